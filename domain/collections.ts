@@ -1,0 +1,73 @@
+import type { z } from 'zod';
+import { accountSchema } from './entities/account';
+import { adviceLogSchema, insightSchema } from './entities/advice';
+import { anchorSchema } from './entities/anchor';
+import { BUDGET_SERVER_FIELDS, budgetSchema } from './entities/budget';
+import { categoryRuleSchema, categorySchema } from './entities/category';
+import { chatMessageSchema } from './entities/chatMessage';
+import { flagSchema } from './entities/flag';
+import { goalSchema } from './entities/goal';
+import { recurringSchema } from './entities/recurring';
+import { reminderSchema } from './entities/reminder';
+import { snapshotSchema } from './entities/snapshot';
+import {
+  IMPORT_SERVER_FIELDS,
+  reviewSchema,
+  statementImportSchema,
+} from './entities/statementImport';
+import { transactionSchema } from './entities/transaction';
+import { USER_ID, USER_SERVER_FIELDS, userSchema } from './entities/user';
+
+export interface CollectionSpec {
+  schema: z.ZodObject;
+  /** `device` records never leave the phone. */
+  writer: 'owner' | 'server' | 'device';
+  /** Fields of an owner's record that only the server writes. */
+  serverFields?: readonly string[];
+}
+
+/** Everything that a user owns. This one list drives storage, sync, rules, export and deletion. */
+export const COLLECTIONS = {
+  users: { schema: userSchema, writer: 'owner', serverFields: USER_SERVER_FIELDS },
+  accounts: { schema: accountSchema, writer: 'owner' },
+  anchors: { schema: anchorSchema, writer: 'owner' },
+  transactions: { schema: transactionSchema, writer: 'owner' },
+  categories: { schema: categorySchema, writer: 'owner' },
+  categoryRules: { schema: categoryRuleSchema, writer: 'owner' },
+  imports: { schema: statementImportSchema, writer: 'owner', serverFields: IMPORT_SERVER_FIELDS },
+  budgets: { schema: budgetSchema, writer: 'owner', serverFields: BUDGET_SERVER_FIELDS },
+  recurring: { schema: recurringSchema, writer: 'owner' },
+  reminders: { schema: reminderSchema, writer: 'owner' },
+  goals: { schema: goalSchema, writer: 'owner' },
+  snapshots: { schema: snapshotSchema, writer: 'owner' },
+  chatMessages: { schema: chatMessageSchema, writer: 'server' },
+  insights: { schema: insightSchema, writer: 'server' },
+  adviceLog: { schema: adviceLogSchema, writer: 'server' },
+  reviews: { schema: reviewSchema, writer: 'device' },
+  flags: { schema: flagSchema, writer: 'device' },
+} as const satisfies Record<string, CollectionSpec>;
+
+export type CollectionName = keyof typeof COLLECTIONS;
+export type RecordOf<Name extends CollectionName> = z.infer<(typeof COLLECTIONS)[Name]['schema']>;
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
+export const CLOUD_COLLECTIONS = COLLECTION_NAMES.filter(
+  (name) => COLLECTIONS[name].writer !== 'device',
+);
+
+export const specOf = (name: CollectionName): CollectionSpec => COLLECTIONS[name];
+
+/**
+ * In Firestore a record is its fields, less `id`, plus `userId`, `version`, `deleted` and the
+ * server timestamp `updatedAt`. A tombstone has only those four.
+ */
+export const DOCUMENT_VERSION = 1;
+
+/** Record ids are unique to their owner, so a guest's records keep theirs in an account. */
+export function documentId(name: CollectionName, userId: string, recordId: string): string {
+  return name === 'users' ? userId : `${userId}_${recordId}`;
+}
+
+export function recordId(name: CollectionName, userId: string, documentName: string): string {
+  return name === 'users' ? USER_ID : documentName.slice(userId.length + 1);
+}

@@ -1,0 +1,40 @@
+import Decimal from 'decimal.js';
+
+/** A decimal string with two places, such as `-85.50`. Negative is money spent. */
+export type Money = string;
+
+export const ZERO: Money = '0.00';
+export const HOME_CURRENCY = 'MXN';
+export const MONEY_PATTERN = /^-?\d{1,12}\.\d{2}$/;
+
+export function toMoney(value: Decimal.Value): Money {
+  const text = new Decimal(value).toFixed(2, Decimal.ROUND_HALF_UP);
+  return text === '-0.00' ? ZERO : text;
+}
+
+export function sum(amounts: Iterable<Money>): Money {
+  let total = new Decimal(0);
+  for (const amount of amounts) total = total.plus(amount);
+  return toMoney(total);
+}
+
+export const add = (a: Money, b: Money): Money => toMoney(Decimal.add(a, b));
+export const subtract = (a: Money, b: Money): Money => toMoney(Decimal.sub(a, b));
+export const multiply = (a: Money, by: Decimal.Value): Money => toMoney(Decimal.mul(a, by));
+export const divide = (a: Money, by: Decimal.Value): Money => toMoney(Decimal.div(a, by));
+
+export const isNegative = (amount: Money): boolean => amount[0] === '-';
+export const isZero = (amount: Money): boolean => amount === ZERO;
+export const isPositive = (amount: Money): boolean => !isNegative(amount) && !isZero(amount);
+export const abs = (amount: Money): Money => (isNegative(amount) ? amount.slice(1) : amount);
+export const negate = (amount: Money): Money => (isPositive(amount) ? `-${amount}` : abs(amount));
+
+/** For sorting and thresholds. Fourteen digits fit a double, so the order is exact. */
+export const compare = (a: Money, b: Money): number => Math.sign(Number(a) - Number(b));
+export const max = (a: Money, b: Money): Money => (compare(a, b) >= 0 ? a : b);
+export const min = (a: Money, b: Money): Money => (compare(a, b) <= 0 ? a : b);
+
+/** `part / whole` as a plain number, or 0 when there is no whole. */
+export function ratio(part: Money, whole: Money): number {
+  return isZero(whole) ? 0 : Decimal.div(part, whole).toNumber();
+}
