@@ -1,0 +1,37 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { adviceFunctions } from './advice/handlers';
+import { chatFunctions } from './chat/handlers';
+import type { Dependencies } from './dependencies';
+import { groupFunctions } from './groups/handlers';
+import { importFunctions } from './imports/handlers';
+import { languageModelFrom } from './languageModel';
+import { membershipFunctions } from './membership/handlers';
+import type { PushSender } from './push/pushSender';
+import { receiptFunctions } from './receipts/handlers';
+import { signInFunctions } from './signIn/handlers';
+
+export function connect(push: PushSender): Dependencies {
+  const app = initializeApp();
+  return {
+    db: getFirestore(app),
+    auth: getAuth(app),
+    now: Date.now,
+    push,
+    languageModel: languageModelFrom(process.env),
+  };
+}
+
+/** Every Cloud Function, by its deployed name. */
+export function createFunctions(dependencies: Dependencies) {
+  return {
+    ...importFunctions(dependencies),
+    ...receiptFunctions(dependencies),
+    ...chatFunctions(dependencies),
+    ...adviceFunctions(dependencies),
+    ...membershipFunctions(dependencies),
+    ...groupFunctions(dependencies),
+    ...signInFunctions(dependencies),
+  };
+}
