@@ -1,0 +1,28 @@
+import { AsyncStorage } from 'expo-sqlite/kv-store';
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import {
+  getReactNativePersistence,
+  initializeAuth,
+  type Auth,
+  type Persistence,
+} from 'firebase/auth';
+import { getFirestore, type Firestore } from 'firebase/firestore';
+import { getFunctions, type Functions } from 'firebase/functions';
+
+export interface Firebase {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export const phonePersistence = (): Persistence => getReactNativePersistence(AsyncStorage);
+
+/** Opens no connection by itself. */
+export function connectFirebase(options: FirebaseOptions, persistence: Persistence): Firebase {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, TARGET, useColors } from '../theme';
+import type { Tone } from './Badge';
+import { Button, type Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  children: ReactNode;
+  tone?: Tone;
+  icon?: IconName;
+  /** A link under the text. */
+  action?: Action;
+  /** Makes the whole banner a button. */
+  onPress?: () => void;
+}
+
+/** A tinted banner. In the `danger` tone it is announced as an alert. */
+export function Notice({ children, tone = 'brand', icon, action, onPress }: NoticeProps) {
+  const colors = useColors();
+  const style = [styles.notice, { backgroundColor: colors[`${tone}Tint`] }];
+  const content = (
+    <>
+      <Icon
+        name={icon ?? (tone === 'danger' ? 'alert-circle-outline' : 'information-outline')}
+        color={tone}
+      />
+      <Column fill>
+        <Text variant="caption">{children}</Text>
+        {action && (
+          <View style={styles.action}>
+            <Button kind="link" {...action} />
+          </View>
+        )}
+      </Column>
+      {onPress && <Icon name="chevron-right" size={20} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View role={tone === 'danger' ? 'alert' : undefined} style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.sm,
+  },
+  action: {
+    alignItems: 'flex-start',
+    marginLeft: -space.sm,
+    marginTop: -space.xs,
+    marginBottom: -space.md,
+  },
+});

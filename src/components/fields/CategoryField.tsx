@@ -1,0 +1,82 @@
+import { CATEGORY_KINDS, type CategoryKind } from '@alcorte/domain/entities/category';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCategories, useCategoryLookup } from '../../hooks/useCategories';
+import { radius, space, themedStyles } from '../../theme';
+import { IconTile } from '../IconTile';
+import { Column } from '../Layout';
+import { SectionTitle } from '../SectionTitle';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import type { FieldProps } from './FieldFrame';
+import { PickerField } from './PickerField';
+
+interface CategoryChoice {
+  value: string | null;
+  onChange: (categoryId: string) => void;
+  /** Which kinds to offer, in order. */
+  kinds?: readonly CategoryKind[];
+}
+
+export function CategoryGrid({ value, onChange, kinds = CATEGORY_KINDS }: CategoryChoice) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const categories = useCategories();
+  return kinds.map((kind) => (
+    <Column key={kind} gap="xs">
+      <SectionTitle>{t(`categoryKinds.${kind}`)}</SectionTitle>
+      <View role="radiogroup" aria-label={t(`categoryKinds.${kind}`)} style={styles.grid}>
+        {categories
+          .filter((category) => category.kind === kind)
+          .map(({ id, name, icon, hue }) => (
+            <Touchable
+              key={id}
+              role="radio"
+              aria-label={name}
+              aria-checked={id === value}
+              onPress={() => onChange(id)}
+              style={[styles.cell, id === value && styles.chosen]}
+            >
+              <IconTile icon={icon} hue={hue} size={36} />
+              <Text variant="small" centered>
+                {name}
+              </Text>
+            </Touchable>
+          ))}
+      </View>
+    </Column>
+  ));
+}
+
+export function CategoryField({ value, onChange, kinds, ...field }: FieldProps & CategoryChoice) {
+  const categoryOf = useCategoryLookup();
+  const chosen = value ? categoryOf(value) : undefined;
+  return (
+    <PickerField {...field} shown={chosen?.name} look={chosen}>
+      {(close) => (
+        <CategoryGrid
+          value={value}
+          kinds={kinds}
+          onChange={(categoryId) => {
+            onChange(categoryId);
+            close();
+          }}
+        />
+      )}
+    </PickerField>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: {
+    width: '33.33%',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: colors.brand, backgroundColor: colors.brandWash },
+}));

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { radius, space, themedStyles } from '../../theme';
+import { Column } from '../Layout';
+import { Text } from '../Text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A field's label above it, and its error or hint below. */
+export function FieldFrame({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  return (
+    <Column gap="xs">
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      {children}
+      {!!(error ?? hint) && (
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          color={error ? 'danger' : 'muted'}
+        >
+          {error ?? hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export const useFieldStyles = themedStyles((colors) => ({
+  box: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
+  invalid: { borderColor: colors.danger },
+}));

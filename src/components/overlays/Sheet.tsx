@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '../../theme';
+import { IconButton } from '../IconButton';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+import { useConfirmDiscard } from './ConfirmProvider';
+import { Overlay } from './Overlay';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** When it answers true, closing asks first. */
+  hasEdits?: () => boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet. It is open for as long as it is mounted. */
+export function Sheet({ title, onClose, hasEdits, footer, children }: SheetProps) {
+  const { t } = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
+  const insets = useSafeAreaInsets();
+
+  async function close() {
+    if (!hasEdits?.() || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Overlay
+      label={title}
+      place="flex-end"
+      onDismiss={() => void close()}
+      style={[styles.sheet, { paddingBottom: insets.bottom }]}
+    >
+      <Row style={styles.header}>
+        <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label={t('close')} onPress={close} />
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer && (
+        <Row gap="md" style={styles.footer}>
+          {footer}
+        </Row>
+      )}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+  header: { padding: space.sm, paddingLeft: space.lg },
+  title: { flex: 1 },
+  content: { gap: space.md, padding: space.lg, paddingTop: 0 },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+});

@@ -1,0 +1,2 @@
+export const APP_NAME = 'Alcorte';
+export const LINK_PREFIX = 'alcorte://';

@@ -1,0 +1,64 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo, useState, type ComponentType } from 'react';
+import { Portal } from 'react-native-paper';
+import { BackgroundWork } from '../background/BackgroundWork';
+import { ConfirmDialog, ConfirmProvider } from '../components/overlays/ConfirmProvider';
+import { ToastProvider } from '../components/overlays/ToastProvider';
+import { APP_NAME } from '../constants/brand';
+import { AppLock } from '../screens/settings/AppLock';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import { useSession } from '../session/useSession';
+import { useColors } from '../theme';
+import { linkingFrom } from './linking';
+import { ROUTES } from './routes';
+import { TabNavigator } from './TabNavigator';
+import type { StackRoutes } from './types';
+
+const Stack = createStackNavigator<StackRoutes>();
+
+export function RootNavigator() {
+  const first = useSession().status === 'new' ? 'Welcome' : 'Tabs';
+  const { ground } = useColors();
+  const [ready, setReady] = useState(false);
+  const linking = useMemo(() => linkingFrom(first), [first]);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
+    [ground],
+  );
+
+  return (
+    <AppLock>
+      <NavigationContainer
+        theme={theme}
+        linking={linking}
+        documentTitle={{ formatter: () => APP_NAME }}
+        onReady={() => setReady(true)}
+      >
+        <ToastProvider>
+          <ConfirmProvider>
+            <Portal.Host>
+              {/* Without `flex`, a card grows with its list and the list mounts every row. */}
+              <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+                {first === 'Welcome' ? (
+                  <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+                ) : (
+                  <Stack.Screen name="Tabs" component={TabNavigator} />
+                )}
+                {Object.entries(ROUTES).map(([name, { screen }]) => (
+                  <Stack.Screen
+                    key={name}
+                    name={name as keyof StackRoutes}
+                    getComponent={screen as () => ComponentType}
+                  />
+                ))}
+              </Stack.Navigator>
+              <ConfirmDialog />
+              {ready && <BackgroundWork />}
+            </Portal.Host>
+          </ConfirmProvider>
+        </ToastProvider>
+      </NavigationContainer>
+    </AppLock>
+  );
+}

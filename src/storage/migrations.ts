@@ -1,0 +1,14 @@
+/** Step N takes the database to `user_version` N. A released step is never edited. */
+export const MIGRATIONS = [
+  `CREATE TABLE records (
+     owner TEXT NOT NULL,
+     collection TEXT NOT NULL,
+     id TEXT NOT NULL,
+     month TEXT,
+     data TEXT NOT NULL,
+     PRIMARY KEY (owner, collection, id)
+   );
+   CREATE INDEX records_by_month ON records (owner, month);
+   CREATE TABLE media (path TEXT PRIMARY KEY, owner TEXT NOT NULL);
+   CREATE TABLE device (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+];

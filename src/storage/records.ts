@@ -1,0 +1,144 @@
+import type { Change } from '@alcorte/domain/changes';
+import {
+  COLLECTION_NAMES,
+  specOf,
+  type CollectionName,
+  type RecordOf,
+} from '@alcorte/domain/collections';
+import { monthOf, type Month } from '@alcorte/domain/day';
+import type { Transaction } from '@alcorte/domain/entities/transaction';
+import { groupBy } from '@alcorte/domain/lists';
+import type { Sql } from './database';
+
+/** Transactions are kept and loaded by month; every other collection is loaded whole. */
+export type SmallCollection = Exclude<CollectionName, 'transactions'>;
+export type SmallRecords = { [Name in SmallCollection]: readonly RecordOf<Name>[] };
+export type RowsByMonth = Record<Month, readonly Transaction[]>;
+
+type AnyRecord = RecordOf<CollectionName>;
+
+/** What happened to one record. Null is "not there". */
+export interface Update<Stored = AnyRecord> {
+  collection: CollectionName;
+  id: string;
+  before: Stored | null;
+  after: Stored | null;
+}
+
+export const SMALL_COLLECTIONS = COLLECTION_NAMES.filter((name) => name !== 'transactions');
+
+// One string for many records, since crossing from SQLite to JavaScript costs by the row.
+const AS_JSON_LIST = `'[' || group_concat(data) || ']' AS list`;
+
+export async function readSmallRecords(sql: Sql, owner: string): Promise<SmallRecords> {
+  const groups = await sql.query<{ collection: string; list: string }>(
+    `SELECT collection, ${AS_JSON_LIST} FROM records INDEXED BY records_by_month
+     WHERE owner = ? AND month IS NULL GROUP BY collection`,
+    [owner],
+  );
+  const entries = SMALL_COLLECTIONS.map((name) => {
+    const list = groups.find(({ collection }) => collection === name)?.list;
+    return [name, list ? specOf(name).schema.array().parse(JSON.parse(list)) : []];
+  });
+  return Object.fromEntries(entries) as SmallRecords;
+}
+
+/** The months that hold transactions, newest first. */
+export async function readMonths(sql: Sql, owner: string): Promise<Month[]> {
+  const rows = await sql.query<{ month: Month }>(
+    'SELECT DISTINCT month FROM records WHERE owner = ? AND month IS NOT NULL ORDER BY month DESC',
+    [owner],
+  );
+  return rows.map(({ month }) => month);
+}
+
+/** These were checked when they were written, and are too many to check again at each launch. */
+export async function readRows(sql: Sql, owner: string, months: Month[]): Promise<RowsByMonth> {
+  const groups = await sql.query<{ month: Month; list: string }>(
+    `SELECT month, ${AS_JSON_LIST} FROM records
+     WHERE owner = ? AND month IN (SELECT value FROM json_each(?)) GROUP BY month`,
+    [owner, JSON.stringify(months)],
+  );
+  return Object.fromEntries(
+    groups.map(({ month, list }) => [month, JSON.parse(list) as Transaction[]]),
+  );
+}
+
+/** Throws when a record would break its schema, which rolls the whole transaction back. */
+export async function writeChanges(
+  sql: Sql,
+  owner: string,
+  changes: readonly Change[],
+): Promise<Update[]> {
+  const written: Update[][] = [];
+  for (const [collection, own] of groupBy(changes, (change) => change.collection)) {
+    const updates = await resolveChanges(sql, owner, collection, own);
+    await writeUpdates(sql, owner, collection, updates);
+    written.push(updates);
+  }
+  return written.flat();
+}
+
+const BY_IDS = 'owner = ? AND collection = ? AND id IN (SELECT value FROM json_each(?))';
+
+async function resolveChanges(
+  sql: Sql,
+  owner: string,
+  collection: CollectionName,
+  changes: Change[],
+): Promise<Update[]> {
+  const [stored] = await sql.query<{ list: string | null }>(
+    `SELECT ${AS_JSON_LIST} FROM records WHERE ${BY_IDS}`,
+    [owner, collection, JSON.stringify(changes.map(({ id }) => id))],
+  );
+  const existing = JSON.parse(stored?.list ?? '[]') as AnyRecord[];
+  const updates = new Map<string, Update>(
+    existing.map((record) => [
+      record.id,
+      { collection, id: record.id, before: record, after: record },
+    ]),
+  );
+  const checked = (record: object) => specOf(collection).schema.parse(record) as AnyRecord;
+
+  for (const change of changes) {
+    const { id } = change;
+    const update = updates.get(id) ?? { collection, id, before: null, after: null };
+    if (change.op === 'remove') update.after = null;
+    else if (change.op === 'put') update.after = checked({ ...change.fields, id });
+    else if (update.after) update.after = checked({ ...update.after, ...change.fields });
+    updates.set(id, update);
+  }
+  return [...updates.values()].filter(
+    ({ before, after }) => JSON.stringify(before) !== JSON.stringify(after),
+  );
+}
+
+async function writeUpdates(
+  sql: Sql,
+  owner: string,
+  collection: CollectionName,
+  updates: Update[],
+) {
+  const removed = updates.filter(({ after }) => !after).map(({ id }) => id);
+  const kept = updates
+    .filter(({ after }) => after)
+    .map(({ id, after }) => [
+      id,
+      collection === 'transactions' ? monthOf((after as Transaction).date) : null,
+      after,
+    ]);
+  if (removed.length > 0) {
+    await sql.query(`DELETE FROM records WHERE ${BY_IDS}`, [
+      owner,
+      collection,
+      JSON.stringify(removed),
+    ]);
+  }
+  if (kept.length > 0) {
+    await sql.query(
+      `INSERT OR REPLACE INTO records (owner, collection, id, month, data)
+       SELECT ?, ?, value ->> 0, value ->> 1, value -> 2 FROM json_each(?)`,
+      [owner, collection, JSON.stringify(kept)],
+    );
+  }
+}
