@@ -1,0 +1,5 @@
+import type { Dependencies } from '../../functions/src/dependencies';
+
+export function billingFunctions(_dependencies: Dependencies) {
+  return {};
+}

@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { createApp } from '../App';
+import { phoneServices } from '../src/services';
+import { openPhoneDatabase } from '../src/storage/phoneDatabase';
+import { browserServices } from './standIns/browserServices';
+import { emulatedFirebase } from './standIns/emulatedFirebase';
+import { localBilling } from './standIns/localBilling';
+import { browserMedia, phoneMedia } from './standIns/localMedia';
+import { offerSeeding } from './standIns/seeding';
+import { testIdentity } from './standIns/testIdentity';
+
+const inBrowser = Platform.OS === 'web';
+
+registerRootComponent(
+  createApp(async () => {
+    const opening = openPhoneDatabase();
+    const firebase = emulatedFirebase();
+    const database = await opening;
+    offerSeeding(database);
+    return {
+      ...(inBrowser ? browserServices() : phoneServices()),
+      firebase,
+      database,
+      identity: testIdentity,
+      billing: localBilling(firebase, database),
+      media: inBrowser ? browserMedia : phoneMedia,
+    };
+  }),
+);

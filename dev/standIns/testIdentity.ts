@@ -1,0 +1,3 @@
+import type { Identity } from '../../src/services/identity';
+
+export const testIdentity: Identity = {};

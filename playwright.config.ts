@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+import { LAUNCH_OPTIONS, PHONE } from './test/browser/support/phone';
+
+const ACCEPTANCE = /check \d+: /;
+
+export default defineConfig({
+  testDir: 'test/browser',
+  outputDir: '.build/test-results',
+  reporter: 'list',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    ...PHONE,
+    launchOptions: LAUNCH_OPTIONS,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'acceptance', grep: ACCEPTANCE },
+    { name: 'features', grepInvert: ACCEPTANCE },
+    { name: 'screenshots', testDir: 'test/screenshots' },
+  ],
+});
