@@ -1,8 +1,9 @@
-import { DAY_MS, type Instant } from './day';
+import { DAY_MS, type Instant, type Month } from './day';
 import type { Membership, Tier } from './entities/user';
 
 export const TRIAL_DAYS = 30;
 
+export type PaidTier = Exclude<Tier, 'free'>;
 export type Allowance = 'statements' | 'receipts';
 
 /** A member's are per month; a guest's are in all. */
@@ -13,6 +14,16 @@ export const ALLOWANCES: Record<Tier | 'guest', Record<Allowance, number>> = {
   pro: { statements: 300, receipts: 1000 },
   family: { statements: 300, receipts: 1000 },
 };
+
+/** One charge covers this many readings of the same file. */
+export const READS_PER_CHARGE = 10;
+
+export type Usage = NonNullable<Membership['usage']>;
+
+/** The readings charged so far. The server's month may be ahead of a traveller's. */
+export function usageIn({ usage }: Membership, month: Month): Usage {
+  return usage && usage.month >= month ? usage : { month, statements: 0, receipts: 0 };
+}
 
 /** What the user bought, while it lasts. */
 export function paidTier({ plan, planEndsAt }: Membership, now: Instant): Tier {

@@ -3,6 +3,7 @@ export const REFUSAL_REASONS = [
   'unavailable',
   'invalid-input',
   'needs-account',
+  'account-deleted',
   'needs-pro',
   'needs-family-plan',
   'allowance-used',
