@@ -70,12 +70,13 @@ export const plans = strings(
     },
     keep: {
       title: 'Conserva tus datos',
+      dismiss: 'Ocultar este aviso',
       rows_zero:
         'Con una cuenta gratis, lo que registres queda respaldado y estrenas {{days}} días de Pro.',
       rows_one:
         'Tu movimiento está solo en este teléfono. Con una cuenta gratis lo conservas y estrenas {{days}} días de Pro.',
       rows_other:
-        'Tus {{rows}} movimientos están solo en este teléfono. Con una cuenta gratis los conservas, con tus presupuestos y metas, y estrenas {{days}} días de Pro.',
+        'Tus {{count}} movimientos están solo en este teléfono. Con una cuenta gratis los conservas, con tus presupuestos y metas, y estrenas {{days}} días de Pro.',
     },
     profile: { unnamed: 'Tu perfil' },
     compare: 'Compara los planes',
@@ -183,12 +184,13 @@ export const plans = strings(
     },
     keep: {
       title: 'Keep your data',
+      dismiss: 'Hide this notice',
       rows_zero:
         'With a free account, what you record is backed up and you get {{days}} days of Pro.',
       rows_one:
         'Your transaction is only on this phone. With a free account you keep it and get {{days}} days of Pro.',
       rows_other:
-        'Your {{rows}} transactions are only on this phone. With a free account you keep them, with your budgets and goals, and get {{days}} days of Pro.',
+        'Your {{count}} transactions are only on this phone. With a free account you keep them, with your budgets and goals, and get {{days}} days of Pro.',
     },
     profile: { unnamed: 'Your profile' },
     compare: 'Compare the plans',
