@@ -1,0 +1,38 @@
+import { loadEngine } from './engine';
+import type { GreyImage, Point, TextBox } from './geometry';
+
+/** The detector takes sides that are multiples of this. */
+const TILE = 32;
+
+function toTextBox([a, b, c, d]: [Point, Point, Point, Point], scale: number): TextBox {
+  const along = { x: b.x - a.x + c.x - d.x, y: b.y - a.y + c.y - d.y };
+  const down = { x: d.x - a.x + c.x - b.x, y: d.y - a.y + c.y - b.y };
+  return {
+    centre: { x: (a.x + b.x + c.x + d.x) / 4 / scale, y: (a.y + b.y + c.y + d.y) / 4 / scale },
+    angle: Math.atan2(along.y, along.x),
+    length: Math.hypot(along.x, along.y) / 2 / scale,
+    thickness: Math.hypot(down.x, down.y) / 2 / scale,
+  };
+}
+
+/** Where the print is, looked for in a copy of at most `maxPixels`, which sets time and memory. */
+export async function findBoxes(image: GreyImage, maxPixels: number): Promise<TextBox[]> {
+  const { sharp, detector, Image } = await loadEngine();
+  const scale = Math.min(1, Math.sqrt(maxPixels / (image.width * image.height)));
+  const [width, height] = [Math.ceil(image.width * scale), Math.ceil(image.height * scale)];
+  const padding = (side: number) => Math.ceil(side / TILE) * TILE - side;
+  const { data, info } = await sharp(image.data, {
+    raw: { width: image.width, height: image.height, channels: 1 },
+  })
+    .resize(width, height, { fit: 'fill' })
+    .extend({ right: padding(width), bottom: padding(height), extendWith: 'copy' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const boxes = await detector.run(new Image(info.width, info.height, 3, data), {
+    inputShape: [3, info.height, info.width],
+  });
+  return boxes
+    .flatMap(({ points }) => (points ? [toTextBox(points, scale)] : []))
+    .filter((box) => box.length >= 1 && box.thickness >= 1);
+}

@@ -1,0 +1,61 @@
+import { levelRows, readingDirection } from './direction';
+import { loadEngine } from './engine';
+import { findBoxes } from './findBoxes';
+import { facing, rotate, type GreyImage, type Point } from './geometry';
+import { readBox } from './readBox';
+
+/** The resolution to render a page at. */
+export const OCR_DPI = 200;
+
+const DETECTION_PIXELS = 1_600_000;
+/** The share of a detected box that the letters fill. */
+const LETTER_HEIGHT = 0.75;
+
+/** Raw pixels, row by row with no padding. The order of the colours doesn't matter. */
+export interface PageImage {
+  data: Uint8Array;
+  width: number;
+  height: number;
+  channels: 1 | 3 | 4;
+}
+
+/** In pixels of the straightened page. `confidence` is that of its least sure character. */
+export interface OcrWord {
+  text: string;
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+  confidence: number;
+}
+
+function straightener({ width, height }: GreyImage, direction: number) {
+  const sideways = Math.abs(Math.sin(direction)) > Math.SQRT1_2;
+  const [across, down] = sideways ? [height, width] : [width, height];
+  return (point: Point): Point => {
+    const { x, y } = rotate({ x: point.x - width / 2, y: point.y - height / 2 }, -direction);
+    return { x: x + across / 2, y: y + down / 2 };
+  };
+}
+
+/** The words of a flat page, rendered or scanned, however it lay on the glass. */
+export async function recognizePage({ data, ...raw }: PageImage): Promise<OcrWord[]> {
+  const { sharp } = await loadEngine();
+  const grey = await sharp(data, { raw }).removeAlpha().greyscale().raw().toBuffer();
+  const page = { data: grey, width: raw.width, height: raw.height };
+  const boxes = await findBoxes(page, DETECTION_PIXELS);
+  const direction = levelRows(boxes, await readingDirection(page, boxes));
+  const straighten = straightener(page, direction);
+
+  const words: OcrWord[] = [];
+  for (const found of boxes) {
+    const box = { ...facing(found, direction), angle: direction };
+    const middle = straighten(box.centre).y;
+    const half = (box.thickness * LETTER_HEIGHT) / 2;
+    for (const { start, end, ...word } of await readBox(page, box)) {
+      const [left, right] = [straighten(start).x, straighten(end).x];
+      words.push({ ...word, left, right, top: middle - half, bottom: middle + half });
+    }
+  }
+  return words;
+}
