@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import type { InferenceSession } from 'onnxruntime-node';
+import type { OrtInferenceSession, OrtModule } from 'paddleocr';
 
 /** The networks are small: more threads than this only wait for each other. */
 const MAX_THREADS = 2;
@@ -40,7 +41,8 @@ async function load() {
     sharp,
     Image: paddle.Image,
     Tensor: ort.Tensor,
-    detector: new paddle.DetectionService(ort, detection, {
+    // paddleocr types the runtime more narrowly than the runtime types itself.
+    detector: new paddle.DetectionService(ort as OrtModule, detection as OrtInferenceSession, {
       boxScoreThreshold: 0.4,
       maxCandidates: 1500,
     }),
