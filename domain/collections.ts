@@ -43,6 +43,7 @@ export const COLLECTIONS = {
   chatMessages: { schema: chatMessageSchema, writer: 'server' },
   insights: { schema: insightSchema, writer: 'server' },
   adviceLog: { schema: adviceLogSchema, writer: 'server' },
+  uploads: { schema: statementImportSchema, writer: 'device' },
   reviews: { schema: reviewSchema, writer: 'device' },
   flags: { schema: flagSchema, writer: 'device' },
 } as const satisfies Record<string, CollectionSpec>;

@@ -18,6 +18,8 @@ export const transactionSchema = z.object({
   instalment: instalmentSchema.nullable(),
   /** The other half of a card payment or of a move between the user's accounts. */
   pairId: field.id.nullable(),
+  /** The category that pairing replaced, which comes back when the pair is undone. */
+  unpairedCategoryId: field.id.nullable(),
   /** Where a transfer went. Until it is paired, it moves that account's balance too. */
   counterAccountId: field.id.nullable(),
   /** The user undid its pairing, so it is not paired again. */
@@ -35,6 +37,7 @@ const DEFAULTS = {
   printed: null,
   instalment: null,
   pairId: null,
+  unpairedCategoryId: null,
   counterAccountId: null,
   keepUnpaired: false,
   receiptPath: null,

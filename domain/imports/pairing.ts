@@ -1,0 +1,160 @@
+import { patch, remove, type Change } from '../changes';
+import { daysBetween } from '../day';
+import type { Account } from '../entities/account';
+import type { Transaction } from '../entities/transaction';
+import { groupBy, indexById } from '../lists';
+import { isNegative, isZero, negate } from '../money';
+import { bestMatches } from './bestMatches';
+import type { Ledger } from './ledger';
+import { namesAccount, paidCardId } from './paidCard';
+
+/** A payment made before a long weekend is posted this much later. */
+const MAX_DAYS_APART = 5;
+/** These say that money moved, but not what for. */
+const VAGUE_CATEGORIES = ['sent', 'received', 'other'];
+
+type Accounts = ReadonlyMap<string, Account>;
+
+const isTransfer = ({ categoryId }: Transaction) =>
+  categoryId === 'card-payment' || categoryId === 'own-transfer';
+const isVague = ({ categoryId }: Transaction) => VAGUE_CATEGORIES.includes(categoryId);
+const isFree = (row: Transaction) =>
+  row.pairId === null && !row.keepUnpaired && !isZero(row.amount);
+const daysApart = (a: Transaction, b: Transaction) => Math.abs(daysBetween(a.date, b.date));
+
+/**
+ * Pairs new or edited rows with their other halves, and parts a pair that an edit has broken.
+ * `changed` holds the rows as they will be, and `ledger` what is saved now. Save the result after
+ * the rows' own changes, in the same list.
+ */
+export function pairingChanges(changed: readonly Transaction[], ledger: Ledger): Change[] {
+  const changedIds = new Set(changed.map(({ id }) => id));
+  const partnerIds = new Set(changed.map(({ pairId }) => pairId));
+  const saved = indexById(ledger.rows.filter(({ id }) => changedIds.has(id) || partnerIds.has(id)));
+  const changes: Change[] = [];
+  const loose: Transaction[] = [];
+
+  for (const row of changed) {
+    const before = saved.get(row.id);
+    if (before && movesTheSameMoney(before, row) && (row.pairId || before.date === row.date))
+      continue;
+    const partner = saved.get(row.pairId ?? '');
+    if (partner) changes.push(patch('transactions', partner.id, released(partner)));
+    if (
+      before &&
+      (row.pairId || (row.counterAccountId && isTransfer(before) && !isTransfer(row)))
+    ) {
+      const chosen = before.categoryId !== row.categoryId && { categoryId: row.categoryId };
+      const fields = { ...released(row), ...chosen };
+      changes.push(patch('transactions', row.id, fields));
+      loose.push({ ...row, ...fields });
+    } else {
+      loose.push(row);
+    }
+  }
+  return [...changes, ...joinLooseRows(loose.filter(isFree), changedIds, ledger)];
+}
+
+/** Undoes a pairing for good: both rows get their categories back and are not paired again. */
+export function unpairingChanges(row: Transaction, { rows }: Pick<Ledger, 'rows'>): Change[] {
+  return rows
+    .filter(({ id }) => id === row.id || id === row.pairId)
+    .map((half) => patch('transactions', half.id, { ...released(half), keepUnpaired: true }));
+}
+
+/** Removes rows, and frees the other half of any pair among them. */
+export function removalChanges(removed: readonly Transaction[], ledger: Ledger): Change[] {
+  const ids = new Set(removed.map(({ id }) => id));
+  const partners = ledger.rows.filter(
+    ({ id, pairId }) => pairId && ids.has(pairId) && !ids.has(id),
+  );
+  return [
+    ...removed.map(({ id }) => remove('transactions', id)),
+    ...partners.map((partner) => {
+      const fields = released(partner);
+      const counterAccountId = paidCardId({ ...partner, ...fields }, ledger);
+      return patch('transactions', partner.id, { ...fields, counterAccountId });
+    }),
+  ];
+}
+
+function movesTheSameMoney(before: Transaction, after: Transaction): boolean {
+  return (
+    before.amount === after.amount &&
+    before.accountId === after.accountId &&
+    before.categoryId === after.categoryId
+  );
+}
+
+function released({ unpairedCategoryId }: Transaction) {
+  return {
+    pairId: null,
+    counterAccountId: null,
+    unpairedCategoryId: null,
+    ...(unpairedCategoryId !== null && { categoryId: unpairedCategoryId }),
+  };
+}
+
+function joinLooseRows(loose: Transaction[], changedIds: Set<string>, ledger: Ledger): Change[] {
+  if (loose.length === 0) return [];
+  const accounts = indexById(ledger.accounts);
+  const wanted = new Set(loose.map(({ amount }) => negate(amount)));
+  const others = ledger.rows.filter(
+    (row) => wanted.has(row.amount) && isFree(row) && !changedIds.has(row.id),
+  );
+  const byAmount = groupBy([...others, ...loose], ({ amount }) => amount);
+  const pairs = bestMatches(
+    loose.flatMap((left) =>
+      (byAmount.get(negate(left.amount)) ?? [])
+        .filter((right) => areHalves(left, right, accounts))
+        .map((right) => ({ left, right, distance: distance(left, right) })),
+    ),
+  );
+  const paired = new Set([...pairs].flat());
+  return [
+    ...[...pairs].flatMap(([a, b]) => join(a, b, accounts)),
+    ...loose.flatMap((row) => {
+      const cardId = !paired.has(row) && !row.counterAccountId && paidCardId(row, ledger);
+      return cardId ? [patch('transactions', row.id, { counterAccountId: cardId })] : [];
+    }),
+  ];
+}
+
+/** Opposite amounts alone prove nothing, so the less the rows say, the closer they must be. */
+function areHalves(a: Transaction, b: Transaction, accounts: Accounts): boolean {
+  const accountOfA = accounts.get(a.accountId);
+  const accountOfB = accounts.get(b.accountId);
+  if (!accountOfA || !accountOfB || accountOfA === accountOfB) return false;
+  if (accountOfA.currency !== accountOfB.currency || daysApart(a, b) > MAX_DAYS_APART) return false;
+
+  // Paying a store's card can read like a purchase there.
+  const paysStoreCard = (row: Transaction, card: Account) =>
+    row.categoryId === 'shopping' && card.type === 'credit' && namesAccount(row, card);
+  if (isTransfer(a)) return isTransfer(b) || isVague(b) || paysStoreCard(b, accountOfA);
+  if (isTransfer(b)) return isVague(a) || paysStoreCard(a, accountOfB);
+
+  const [outgoing, incoming] = isNegative(a.amount) ? [a, b] : [b, a];
+  if (outgoing.categoryId !== 'sent' || incoming.categoryId !== 'received') return false;
+  const named = [namesAccount(a, accountOfB), namesAccount(b, accountOfA)];
+  return a.date === b.date ? named.some(Boolean) : named.every(Boolean);
+}
+
+/** Rows that say they are transfers come first, and then the nearest date. */
+function distance(a: Transaction, b: Transaction): number {
+  const unsure = [a, b].filter((row) => !isTransfer(row)).length;
+  const expected = a.counterAccountId === b.accountId || b.counterAccountId === a.accountId;
+  return unsure * (MAX_DAYS_APART + 1) + daysApart(a, b) + (expected ? 0 : 0.5);
+}
+
+function join(a: Transaction, b: Transaction, accounts: Accounts): Change[] {
+  const incoming = isNegative(a.amount) ? b : a;
+  const categoryId =
+    accounts.get(incoming.accountId)?.type === 'credit' ? 'card-payment' : 'own-transfer';
+  const link = (row: Transaction, other: Transaction) =>
+    patch('transactions', row.id, {
+      pairId: other.id,
+      counterAccountId: other.accountId,
+      ...(row.categoryId !== categoryId && { categoryId, unpairedCategoryId: row.categoryId }),
+    });
+  return [link(a, b), link(b, a)];
+}
