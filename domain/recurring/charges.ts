@@ -1,0 +1,122 @@
+import { put, type Change } from '../changes';
+import { addDays, dayOfMonth, daysBetween, monthOf, type Day } from '../day';
+import type { Account } from '../entities/account';
+import type { Recurring } from '../entities/recurring';
+import { compareText, groupBy } from '../lists';
+import { divide, sum, type Money } from '../money';
+import { periodsAfter, RHYTHMS, SLACK_DAYS } from './cadence';
+import { areAlike, sizeOf } from './runs';
+import { expectedDays, type Series } from './series';
+
+/** A charge made just before a statement closes is often printed on the next one. */
+const POSTING_DAYS = 2;
+
+export type RecurringCharge = Series & Recurring;
+
+export interface RecurringContext {
+  accounts: readonly Account[];
+  /** The stored confirmations and dismissals. */
+  answers: readonly Recurring[];
+  /** By account id, the day up to which no charge can be missing. */
+  knownThrough: ReadonlyMap<string, Day>;
+  today: Day;
+}
+
+function fallsOnBeat(day: Day, { cadence, last }: Series): boolean {
+  const periods = Math.round((daysBetween(last.date, day) * RHYTHMS[cadence].perYear) / 365);
+  const beat = periodsAfter(last.date, cadence, periods, dayOfMonth(last.date));
+  return Math.abs(daysBetween(beat, day)) <= SLACK_DAYS;
+}
+
+/** An answer follows its plan through a new price or a new billing day, though not both at once. */
+function likeness(answer: Recurring, series: Series): number {
+  if (answer.merchantKey !== series.merchantKey || answer.cadence !== series.cadence) return 0;
+  const answered = sizeOf(answer.amount);
+  const sizes = series.rows.map(({ amount }) => sizeOf(amount));
+  const price = sizes.includes(answered)
+    ? 4
+    : sizes.some((size) => areAlike(size, answered))
+      ? 2
+      : 0;
+  return price + Number(fallsOnBeat(answer.nextDate, series));
+}
+
+function answersBySeries(all: readonly Series[], answers: readonly Recurring[]) {
+  const matched = new Map<Series, Recurring>();
+  const unused = new Set(answers);
+  const pairs = answers
+    .flatMap((answer) => all.map((series) => ({ answer, series, score: likeness(answer, series) })))
+    .filter(({ score }) => score > 0)
+    .sort((a, b) => b.score - a.score);
+  for (const { answer, series } of pairs) {
+    if (!matched.has(series) && unused.delete(answer)) matched.set(series, answer);
+  }
+  return matched;
+}
+
+/** Plans at a merchant are numbered, so neither a new charge nor a new price changes an id. */
+function claimId({ cadence, merchantKey }: Series, taken: Set<string>): string {
+  for (let number = 1; ; number++) {
+    const id = `${cadence}-${merchantKey.replace(/\//g, '-')}-${number}`;
+    if (taken.has(id)) continue;
+    taken.add(id);
+    return id;
+  }
+}
+
+function hasLapsed({ cadence, last }: Series, { accounts, knownThrough }: RecurringContext) {
+  const silence = daysBetween(last.date, knownThrough.get(last.accountId) ?? last.date);
+  return (
+    silence > RHYTHMS[cadence].longest + SLACK_DAYS + POSTING_DAYS ||
+    accounts.some(({ id, archived }) => id === last.accountId && archived)
+  );
+}
+
+const firstMonth = ({ rows, last }: Series) => monthOf((rows[0] ?? last).date);
+
+/** The series that are still being charged, each with the user's answer. Soonest first. */
+export function recurringCharges(
+  all: readonly Series[],
+  context: RecurringContext,
+): RecurringCharge[] {
+  // Lapsed series take part, so that their answers don't pass to another plan at that merchant.
+  const answers = answersBySeries(all, context.answers);
+  const taken = new Set(context.answers.map(({ id }) => id));
+  return [...all]
+    .sort(
+      (a, b) => compareText(firstMonth(a), firstMonth(b)) || sizeOf(a.amount) - sizeOf(b.amount),
+    )
+    .map((series) => ({
+      ...series,
+      id: answers.get(series)?.id ?? claimId(series, taken),
+      status: answers.get(series)?.status ?? 'suggested',
+    }))
+    .filter((series) => !hasLapsed(series, context))
+    .map((series) => ({ ...series, nextDate: nextDateOf(series, context.today) }))
+    .sort((a, b) => compareText(a.nextDate, b.nextDate) || compareText(a.id, b.id));
+}
+
+function nextDateOf(series: Series, today: Day): Day {
+  const from = series.last.date > today ? series.last.date : today;
+  const to = addDays(from, RHYTHMS[series.cadence].longest + 1);
+  return expectedDays(series, { from, to })[0] ?? to;
+}
+
+export function answerCharge(charge: RecurringCharge, status: Recurring['status']): Change {
+  const { id, merchantKey, amount, cadence, nextDate } = charge;
+  return put('recurring', { id, merchantKey, amount, cadence, nextDate, status });
+}
+
+export const isCounted = ({ status }: RecurringCharge): boolean => status !== 'dismissed';
+
+/** What the charges that are not dismissed cost, in each currency. */
+export function recurringCosts(
+  charges: readonly RecurringCharge[],
+): { currency: string; monthly: Money; yearly: Money }[] {
+  return [...groupBy(charges.filter(isCounted), ({ currency }) => currency)].map(
+    ([currency, own]) => {
+      const yearly = sum(own.map(({ yearlyCost }) => yearlyCost));
+      return { currency, yearly, monthly: divide(yearly, 12) };
+    },
+  );
+}

@@ -1,0 +1,142 @@
+import type { SystemCategoryId } from '../categories';
+import { dayOfMonth, lastDayOf, monthOf, type Day, type DayRange } from '../day';
+import type { Cadence } from '../entities/recurring';
+import type { Transaction } from '../entities/transaction';
+import { flowReader, type Books } from '../ledger/totals';
+import { groupBy, indexById } from '../lists';
+import { abs, compare, multiply, type Money } from '../money';
+import { periodsAfter, RHYTHMS } from './cadence';
+import { plansAt } from './merchantPlans';
+import { MIN_CHARGES, type Run } from './runs';
+
+/** Enough for three yearly charges, the last of them almost a year old. */
+export const RECURRING_MONTHS = 37;
+
+const NEVER_RECURRING: ReadonlySet<string> = new Set<SystemCategoryId>(['cash', 'sent', 'fees']);
+
+export interface PriceRise {
+  from: Money;
+  to: Money;
+  /** The last charge at the old price and the first at the new one. */
+  before: Transaction;
+  after: Transaction;
+}
+
+/** Charges that repeat at one merchant. Amounts have no sign. */
+export interface Series {
+  merchantKey: string;
+  name: string;
+  currency: string;
+  cadence: Cadence;
+  /** The latest price. */
+  amount: Money;
+  yearlyCost: Money;
+  /** Oldest first. */
+  rows: Transaction[];
+  last: Transaction;
+  rise: PriceRise | null;
+}
+
+/** Only a price that had held can rise: a bill that always varies is not news. */
+function latestRise(rows: Transaction[], last: Transaction): PriceRise | null {
+  const index = rows.map(({ amount }) => amount !== last.amount).lastIndexOf(true);
+  const [earlier, before, after] = [rows[index - 1], rows[index], rows[index + 1]];
+  if (!before || !after) return null;
+  const held = earlier ? earlier.amount === before.amount : after !== last;
+  const [from, to] = [abs(before.amount), abs(after.amount)];
+  return held && compare(to, from) > 0 ? { from, to, before, after } : null;
+}
+
+function seriesOf({ cadence, charges }: Run, currency: string): Series[] {
+  const rows = charges.map(({ row }) => row);
+  const last = rows.at(-1);
+  if (!last) return [];
+  const amount = abs(last.amount);
+  return [
+    {
+      merchantKey: last.merchantKey,
+      name: last.description,
+      currency,
+      cadence,
+      amount,
+      yearlyCost: multiply(amount, RHYTHMS[cadence].perYear),
+      rows,
+      last,
+      rise: latestRise(rows, last),
+    },
+  ];
+}
+
+type Rows = readonly Transaction[];
+
+/**
+ * Finds every series, lapsed or not. Rows come in groups (months, or all in one), and a later call
+ * looks again only at the merchants whose rows changed.
+ */
+export function seriesReader(books: Books): (groups: readonly Rows[]) => Series[] {
+  const flowOf = flowReader(books);
+  const accounts = indexById(books.accounts);
+  const found = new Map<string, Series[]>();
+  let known = new Map<Rows, Map<string, Transaction[]>>();
+  let all: Series[] = [];
+
+  const currencyIfCharge = (row: Transaction) =>
+    row.instalment === null && !NEVER_RECURRING.has(row.categoryId) && flowOf(row) === 'spending'
+      ? accounts.get(row.accountId)?.currency
+      : undefined;
+
+  function seriesIn(rows: Rows): Series[] {
+    if (rows.length < MIN_CHARGES) return [];
+    return [...groupBy(rows, currencyIfCharge)].flatMap(([currency, charges]) =>
+      currency ? plansAt(charges).flatMap((plan) => seriesOf(plan, currency)) : [],
+    );
+  }
+
+  return (groups) => {
+    const current = new Map(
+      groups.map((rows) => [rows, known.get(rows) ?? groupBy(rows, (row) => row.merchantKey)]),
+    );
+    const gone = merged([...known].filter(([rows]) => !current.has(rows)));
+    const come = merged([...current].filter(([rows]) => !known.has(rows)));
+    const kept = [...current].filter(([rows]) => known.has(rows));
+    known = current;
+
+    let changed = false;
+    for (const key of new Set([...gone.keys(), ...come.keys()])) {
+      const [before = [], after = []] = [gone.get(key), come.get(key)];
+      if (key === '' || areSame(before, after)) continue;
+      const series = seriesIn(
+        after.concat(...kept.map(([, merchants]) => merchants.get(key) ?? [])),
+      );
+      if (found.delete(key) || series.length > 0) changed = true;
+      if (series.length > 0) found.set(key, series);
+    }
+    if (changed) all = [...found.values()].flat();
+    return all;
+  };
+}
+
+const areSame = (a: Rows, b: Rows) =>
+  a.length === b.length && a.every((row, index) => row === b[index]);
+
+function merged(groups: [Rows, Map<string, Transaction[]>][]): Map<string, Transaction[]> {
+  const byMerchant = new Map<string, Transaction[]>();
+  for (const [, merchants] of groups) {
+    merchants.forEach((rows, key) =>
+      byMerchant.set(key, byMerchant.get(key)?.concat(rows) ?? rows),
+    );
+  }
+  return byMerchant;
+}
+
+/** The days in the range on which a charge after the last seen one is expected. */
+export function expectedDays({ cadence, rows, last }: Series, { from, to }: DayRange): Day[] {
+  const recent = last.date === lastDayOf(monthOf(last.date)) ? rows.slice(-MIN_CHARGES) : [last];
+  const billingDay = Math.max(...recent.map(({ date }) => dayOfMonth(date)));
+  const days: Day[] = [];
+  for (let periods = 1; ; periods++) {
+    const day = periodsAfter(last.date, cadence, periods, billingDay);
+    if (day > to) return days;
+    if (day >= from) days.push(day);
+  }
+}
