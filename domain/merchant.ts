@@ -1,4 +1,10 @@
-import { capitalize, fold } from './text';
+import { NAME_LENGTH } from './entities/fields';
+import { findBrand } from './merchants/brands';
+import { readDescriptor, type Descriptor } from './merchants/descriptor';
+import { sentenceCase, spellingsIn, titleCase } from './merchants/spelling';
+import type { Transfer } from './merchants/transfer';
+import { MONTHS, wordsOf } from './merchants/words';
+import { fold } from './text';
 
 export interface Merchant {
   /** What lists show. */
@@ -7,12 +13,48 @@ export interface Merchant {
   key: string;
 }
 
-const MAX_LENGTH = 80;
-const NOISE = /^[a-z .]{2,12}\* ?|\brfc\b.*|\S*\d\S*/g;
+/** Parts a name into who it is, which makes the key, and a detail that doesn't. */
+const DETAIL = ' · ';
+const PARTY_LENGTH = 50;
+const OPERATION_NAMES = { 'card-payment': 'Pago a tu tarjeta', cash: 'Retiro de efectivo' };
 
+/** Takes a bank's descriptor, a name that this function gave, or what a person typed. */
 export function normalizeMerchant(text: string): Merchant {
-  const folded = fold(text);
-  const words = folded.replace(NOISE, ' ').match(/[a-z]+/g) ?? [folded.trim()];
-  const name = words.map(capitalize).join(' ').slice(0, MAX_LENGTH);
-  return { name, key: name.toLowerCase() };
+  return merchantOf(readDescriptor(text));
+}
+
+export function merchantOf(descriptor: Descriptor): Merchant {
+  const name = nameOf(descriptor).slice(0, NAME_LENGTH).trim();
+  return { name, key: keyOf(name).slice(0, NAME_LENGTH) };
+}
+
+function nameOf({ printed, operation, transfer, seller }: Descriptor): string {
+  if (printed.includes(DETAIL)) return printed;
+  if (operation) return OPERATION_NAMES[operation];
+  if (transfer) return nameOfTransfer(transfer, printed);
+  return seller.brand?.name ?? (titleCase(seller.name, spellingsIn(printed)) || printed);
+}
+
+function nameOfTransfer({ party, isPerson, concept, last4 }: Transfer, printed: string): string {
+  const spellings = spellingsIn(printed);
+  const purpose = sentenceCase(concept, spellings);
+  const brand = isPerson ? null : findBrand(party);
+  const who = brand?.name ?? (titleCase(party, spellings) || (last4 && `Cuenta ${last4}`));
+  if (who) return who.slice(0, PARTY_LENGTH).trim() + DETAIL + (purpose || 'Transferencia');
+  return purpose ? nameOf({ ...readDescriptor(purpose), transfer: null }) : 'Transferencia';
+}
+
+function keyOf(name: string): string {
+  const [who = '', detail] = fold(name).split(DETAIL);
+  const words = wordsOf(who);
+  if (words.length === 0) return who;
+  // Julio and Abril are people too, so a payee keeps every word.
+  if (detail !== undefined) return words.join(' ');
+  const undated = words.filter(
+    (word, index) =>
+      index === 0 || !(MONTHS.has(word) || (word === 'de' && MONTHS.has(words[index + 1] ?? ''))),
+  );
+  // A number is a counter in "Tanda semana 3", and the name itself in "Bar 27".
+  const uncounted = undated.filter((word, index) => index === 0 || !/^\d+$/.test(word));
+  return (uncounted.length > 1 ? uncounted : undated).join(' ');
 }

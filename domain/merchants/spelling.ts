@@ -1,0 +1,31 @@
+import { capitalize, fold } from '../text';
+import { wordSet } from './words';
+
+const SMALL_WORDS = wordSet('a al con de del e en o para por sin sobre y tu su of and');
+const ACRONYMS = wordSet('iva isr sat imss issste unam ipn uam uanl atm usa ine ptu spei abc');
+const TITLES = wordSet('dr sr mr mrs st');
+
+/** The accented spelling of each folded word that has one. */
+export type Spellings = ReadonlyMap<string, string>;
+
+export function spellingsIn(printed: string): Spellings {
+  if (!/[À-\u036f]/.test(printed)) return new Map();
+  const lower = printed.normalize('NFC').toLowerCase();
+  return new Map((lower.match(/[a-zà-ÿ]+/g) ?? []).map((word) => [fold(word), word]));
+}
+
+function spell(word: string, spellings: Spellings): string {
+  const isAcronym = ACRONYMS.has(word) || (/^[^aeiouy]+$|&/.test(word) && !TITLES.has(word));
+  return isAcronym ? word.toUpperCase() : (spellings.get(word) ?? word);
+}
+
+export function titleCase(words: readonly string[], spellings: Spellings): string {
+  return words
+    .map((word, index) =>
+      index > 0 && SMALL_WORDS.has(word) ? word : capitalize(spell(word, spellings)),
+    )
+    .join(' ');
+}
+
+export const sentenceCase = (words: readonly string[], spellings: Spellings): string =>
+  capitalize(words.map((word) => spell(word, spellings)).join(' '));
