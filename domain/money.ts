@@ -12,10 +12,20 @@ export function toMoney(value: Decimal.Value): Money {
   return text === '-0.00' ? ZERO : text;
 }
 
+const CARRY_AT = 1e15;
+
+/** Adds whole centavos, and carries them into a Decimal before a double could lose one. */
 export function sum(amounts: Iterable<Money>): Money {
-  let total = new Decimal(0);
-  for (const amount of amounts) total = total.plus(amount);
-  return toMoney(total);
+  let carried = new Decimal(0);
+  let centavos = 0;
+  for (const amount of amounts) {
+    centavos += Math.round(+amount * 100);
+    if (centavos > CARRY_AT || centavos < -CARRY_AT) {
+      carried = carried.plus(centavos);
+      centavos = 0;
+    }
+  }
+  return toMoney(carried.plus(centavos).div(100));
 }
 
 export const add = (a: Money, b: Money): Money => toMoney(Decimal.add(a, b));

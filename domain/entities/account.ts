@@ -1,6 +1,10 @@
 import { z } from 'zod';
+import { HOME_CURRENCY } from '../money';
 import * as field from './fields';
 
+export const MAX_LAST4S = 10;
+/** Those offered for a new account. A statement may bring any other. */
+export const CURRENCIES = [HOME_CURRENCY, 'USD', 'EUR', 'CAD', 'GBP'];
 export const ACCOUNT_TYPES = ['debit', 'credit', 'cash', 'savings', 'investment', 'loan'] as const;
 export type AccountType = (typeof ACCOUNT_TYPES)[number];
 
@@ -13,7 +17,7 @@ export const accountSchema = z.object({
   /** The reader's slug for the bank, which sends later statements to this account. */
   bank: field.name.nullable(),
   /** Newest last: a replaced card adds its digits. */
-  last4s: z.array(field.last4).max(10),
+  last4s: z.array(field.last4).max(MAX_LAST4S),
   currency: field.currency,
   creditLimit: field.money.nullable(),
   statementDay: field.dayOfMonth.nullable(),
@@ -26,3 +30,22 @@ export type Account = z.infer<typeof accountSchema>;
 /** Cards and loans hold debt, so their balance is positive when money is owed. */
 export const holdsDebt = ({ type }: Pick<Account, 'type'>): boolean =>
   type === 'credit' || type === 'loan';
+
+/**
+ * Holds what is logged before the user has any account. It is not a cash account, since keeping
+ * one stops withdrawals from counting as spending.
+ */
+export function starterAccount(fields: Pick<Account, 'id' | 'name' | 'createdAt'>): Account {
+  return {
+    type: 'debit',
+    institution: '',
+    bank: null,
+    last4s: [],
+    currency: HOME_CURRENCY,
+    creditLimit: null,
+    statementDay: null,
+    dueDay: null,
+    archived: false,
+    ...fields,
+  };
+}

@@ -118,3 +118,8 @@ export function netWorthOf(
   const liabilities = total(open.filter(holdsDebt));
   return { assets, liabilities, total: subtract(assets, liabilities) };
 }
+
+/** The newest day behind the balances of these accounts. */
+export function asOfDay(accounts: readonly Account[], balances: Balances): Day | null {
+  return latest(accounts.map(({ id }) => balances.get(id)?.asOf ?? '')) || null;
+}

@@ -2,6 +2,7 @@ import { dayAt, monthOf, type Month } from '@alcorte/domain/day';
 import type { Transaction } from '@alcorte/domain/entities/transaction';
 import { NEW_USER } from '@alcorte/domain/entities/user';
 import { balanceReader } from '@alcorte/domain/ledger/balances';
+import { dataThrough } from '@alcorte/domain/ledger/coverage';
 import { totalsOf, type Books } from '@alcorte/domain/ledger/totals';
 import { createSelector } from '@reduxjs/toolkit';
 import type { AppState } from '.';
@@ -60,4 +61,26 @@ export const selectShownMonth = createSelector(
   [(state: AppState) => state.view.month, selectMonths, selectToday],
   (chosen, months, today) =>
     chosen ?? months.find((month) => month <= monthOf(today)) ?? monthOf(today),
+);
+
+/** Up to which day the data goes, or null while there is none. */
+export const selectDataThrough = createSelector(
+  [selectRowGroups, (state: AppState) => state.records.imports, selectToday],
+  dataThrough,
+);
+
+/** The row as it is now, for a sheet that was opened with an earlier copy. */
+export const selectCurrentRow = (state: AppState, row: Transaction): Transaction =>
+  selectMonthRows(state, monthOf(row.date)).find(({ id }) => id === row.id) ?? row;
+
+/** Where the user last logged a row by hand lately, or else their first open account. */
+export const selectUsualAccountId = createSelector(
+  [selectAccounts, selectRowGroups],
+  (accounts, groups): string | undefined => {
+    const open = accounts.filter(({ archived }) => !archived).map(({ id }) => id);
+    const logged = NO_ROWS.concat(...groups.slice(0, 2)).find(
+      ({ source, accountId }) => source !== 'statement' && open.includes(accountId),
+    );
+    return logged?.accountId ?? open[0];
+  },
 );

@@ -1,7 +1,41 @@
-import { useTranslation } from 'react-i18next';
+import { currenciesOf } from '@alcorte/domain/ledger/listing';
+import { HOME_CURRENCY } from '@alcorte/domain/money';
+import { useState } from 'react';
+import { MonthStepper } from '../../components/MonthStepper';
 import { Screen } from '../../components/Screen';
+import { useRecords } from '../../hooks/useLedger';
+import { useShownMonth } from '../../hooks/useShownMonth';
+import { AddMenu } from '../transactions/AddMenu';
+import { TransactionSheet } from '../transactions/TransactionSheet';
+import { BalanceCard } from './BalanceCard';
+import { CurrencyCard } from './CurrencyCard';
+import { FirstSteps } from './FirstSteps';
+import { TopCategories } from './TopCategories';
+import { UntrackedCard } from './UntrackedCard';
 
 export function DashboardScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.Home')}>{null}</Screen>;
+  const [month, setMonth] = useShownMonth();
+  const [adding, setAdding] = useState(false);
+  const accounts = useRecords('accounts');
+  const otherCurrencies = currenciesOf(
+    accounts.filter(({ archived, currency }) => !archived && currency !== HOME_CURRENCY),
+  );
+
+  return (
+    <Screen title={<MonthStepper month={month} onChange={setMonth} />} floating={<AddMenu />}>
+      {accounts.length === 0 ? (
+        <FirstSteps onAddByHand={() => setAdding(true)} />
+      ) : (
+        <>
+          <BalanceCard month={month} />
+          <TopCategories month={month} />
+          <UntrackedCard month={month} />
+          {otherCurrencies.map((currency) => (
+            <CurrencyCard key={currency} month={month} currency={currency} />
+          ))}
+        </>
+      )}
+      {adding && <TransactionSheet onClose={() => setAdding(false)} />}
+    </Screen>
+  );
 }

@@ -1,3 +1,4 @@
 import type { RouteTable } from '../../navigation/types';
+import { RowsScreen } from './RowsScreen';
 
-export const transactionsRoutes = {} satisfies RouteTable;
+export const transactionsRoutes = { Rows: { screen: () => RowsScreen } } satisfies RouteTable;

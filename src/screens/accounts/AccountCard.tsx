@@ -1,0 +1,44 @@
+import type { Account } from '@alcorte/domain/entities/account';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Column, Row } from '../../components/Layout';
+import { MoneyText } from '../../components/MoneyText';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { ACCOUNT_LOOKS } from '../../constants/looks';
+import { useAccountSummary } from './useAccountSummary';
+import { UtilizationBar } from './UtilizationBar';
+
+interface AccountCardProps {
+  account: Account;
+  onOpen: (accountId: string) => void;
+}
+
+export function AccountCard({ account, onOpen }: AccountCardProps) {
+  const { balance, shown, caption, kind } = useAccountSummary(account);
+  return (
+    <Touchable onPress={() => onOpen(account.id)}>
+      <Card>
+        <Row gap="md">
+          <IconTile {...ACCOUNT_LOOKS[account.type]} />
+          <Column fill>
+            <Row spread wrap style={styles.line}>
+              <Text variant="strong" numberOfLines={2} style={styles.name}>
+                {account.name}
+              </Text>
+              <MoneyText amount={shown} currency={account.currency} />
+            </Row>
+            <Row spread wrap style={styles.line}>
+              <Text variant="caption" color="muted">{kind}</Text>
+              <Text variant="caption" color="muted">{caption}</Text>
+            </Row>
+          </Column>
+        </Row>
+        {account.type === 'credit' && !account.archived && <UtilizationBar account={account} debt={balance} />}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ line: { rowGap: 0 }, name: { flexShrink: 1 } });

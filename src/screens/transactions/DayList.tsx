@@ -1,0 +1,89 @@
+import { addDays, yearOf, type Day } from '@alcorte/domain/day';
+import type { Transaction } from '@alcorte/domain/entities/transaction';
+import { groupBy } from '@alcorte/domain/lists';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FLOATING_CLEARANCE } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useToday';
+import { space, themedStyles } from '../../theme';
+import { TransactionRow } from './TransactionRow';
+
+/** FlashList lays out all of its data on each change, so it gets the rows as they are reached. */
+const PAGE = 300;
+
+type Item = Day | Transaction;
+
+interface DayListProps {
+  /** Newest first. */
+  rows: readonly Transaction[];
+  /** What the rows answer. A new question returns the list to its top. */
+  question: string;
+  onOpen: (row: Transaction) => void;
+}
+
+export function DayList({ rows, question, onOpen }: DayListProps) {
+  const styles = useStyles();
+  const list = useRef<FlashListRef<Item>>(null);
+  const [reached, setReached] = useState({ question, count: PAGE });
+  const count = reached.question === question ? reached.count : PAGE;
+  const items = useMemo(
+    (): Item[] => [...groupBy(rows.slice(0, count), ({ date }) => date)].flat(2),
+    [rows, count],
+  );
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [question]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => typeof item}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <DayHeading day={item} />
+        ) : (
+          <View style={styles.row}>
+            <TransactionRow transaction={item} onPress={onOpen} />
+          </View>
+        )
+      }
+      onEndReached={() => count < rows.length && setReached({ question, count: count + PAGE })}
+      onEndReachedThreshold={4}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function DayHeading({ day }: { day: Day }) {
+  const { t } = useTranslation('transactions');
+  const styles = useStyles();
+  const format = useFormat();
+  const today = useToday();
+  const near = { [today]: t('today'), [addDays(today, -1)]: t('yesterday') };
+  return (
+    <View style={styles.heading}>
+      <SectionTitle>
+        {near[day] ?? format.day(day, yearOf(day) === yearOf(today) ? 'weekday' : 'weekdayWithYear')}
+      </SectionTitle>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  content: { paddingBottom: FLOATING_CLEARANCE },
+  heading: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  row: {
+    paddingHorizontal: space.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

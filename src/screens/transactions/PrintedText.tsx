@@ -1,0 +1,33 @@
+import type { Transaction } from '@alcorte/domain/entities/transaction';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecords } from '../../hooks/useLedger';
+import { radius, space, themedStyles } from '../../theme';
+
+/** What the bank printed for a row, whatever the user has edited since. */
+export function PrintedText({ transaction: { printed, accountId } }: { transaction: Transaction }) {
+  const { t } = useTranslation('transactions');
+  const styles = useStyles();
+  const format = useFormat();
+  const currency = useRecords('accounts').find(({ id }) => id === accountId)?.currency;
+  if (!printed) return null;
+  return (
+    <Column style={styles.box}>
+      <Text variant="small" color="muted">
+        {t('printed')}
+      </Text>
+      <Text variant="label" selectable>
+        {printed.text}
+      </Text>
+      <Text variant="caption" color="muted">
+        {format.day(printed.date, 'medium')} · {format.money(printed.amount, { currency, signed: true })}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  box: { gap: 2, padding: space.md, borderRadius: radius.md, backgroundColor: colors.mutedTint },
+}));
