@@ -12,6 +12,17 @@ const MARGINS = 2 * (space.md + space.lg);
 export function HeroMoney({ amount, currency }: { amount: Money; currency?: string }) {
   const { width, fontScale } = useWindowDimensions();
   const { length } = useFormat().money(amount, { currency });
-  const fontSize = Math.min(typeScale.hero.fontSize, (width - MARGINS) / (length * DIGIT_WIDTH * fontScale));
-  return <MoneyText variant="hero" color="onDark" amount={amount} currency={currency} style={{ fontSize }} />;
+  const fontSize = Math.min(
+    typeScale.hero.fontSize,
+    (width - MARGINS) / (length * DIGIT_WIDTH * fontScale),
+  );
+  return (
+    <MoneyText
+      variant="hero"
+      color="onDark"
+      amount={amount}
+      currency={currency}
+      style={{ fontSize }}
+    />
+  );
 }

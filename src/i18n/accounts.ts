@@ -34,7 +34,12 @@ export const accounts = strings(
     credit: 'Saldo a favor',
     asOf: '{{figure}} al {{day}}',
     utilization: 'Uso del crédito',
-    levels: { low: 'Uso bajo', raised: 'Uso medio', high: 'Uso alto', none: 'Sin límite registrado' },
+    levels: {
+      low: 'Uso bajo',
+      raised: 'Uso medio',
+      high: 'Uso alto',
+      none: 'Sin límite registrado',
+    },
     ofLimit: '{{level}} · límite {{limit}}',
     available: 'Crédito disponible',
     toPay: 'Qué pagar',
@@ -105,6 +110,7 @@ export const accounts = strings(
     archive: 'Archive account',
     restore: 'Restore account',
     archivedToast: 'Account archived',
-    archivedNotice: 'It is archived: it is not in your total balance, and its transactions are kept.',
+    archivedNotice:
+      'It is archived: it is not in your total balance, and its transactions are kept.',
   },
 );

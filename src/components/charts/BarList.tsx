@@ -24,19 +24,36 @@ export function BarList({ bars, currency }: { bars: readonly Bar[]; currency?: s
   const { fontScale } = useWindowDimensions();
   const largest = bars[0]?.amount ?? ZERO;
   // Every figure gets the widest one's room, so that the bars share one scale.
-  const minWidth = format.money(largest, { currency, whole: true }).length * DIGIT_WIDTH * fontScale;
+  const minWidth =
+    format.money(largest, { currency, whole: true }).length * DIGIT_WIDTH * fontScale;
 
   return (
     <View>
       {bars.map(({ id, label, amount, hue, onPress }) => (
-        <Touchable key={id} aria-label={`${label}: ${format.money(amount, { currency })}`} onPress={onPress} style={styles.row}>
+        <Touchable
+          key={id}
+          aria-label={`${label}: ${format.money(amount, { currency })}`}
+          onPress={onPress}
+          style={styles.row}
+        >
           <Text variant="caption" numberOfLines={2} style={styles.label}>
             {label}
           </Text>
           <View style={styles.track}>
-            <View style={[styles.bar, { width: `${ratio(amount, largest) * 100}%`, backgroundColor: hues[hue][scheme] }]} />
+            <View
+              style={[
+                styles.bar,
+                { width: `${ratio(amount, largest) * 100}%`, backgroundColor: hues[hue][scheme] },
+              ]}
+            />
           </View>
-          <MoneyText whole variant="label" amount={amount} currency={currency} style={[styles.figure, { minWidth }]} />
+          <MoneyText
+            whole
+            variant="label"
+            amount={amount}
+            currency={currency}
+            style={[styles.figure, { minWidth }]}
+          />
         </Touchable>
       ))}
     </View>

@@ -30,12 +30,18 @@ export function AccountCard({ account, onOpen }: AccountCardProps) {
               <MoneyText amount={shown} currency={account.currency} />
             </Row>
             <Row spread wrap style={styles.line}>
-              <Text variant="caption" color="muted">{kind}</Text>
-              <Text variant="caption" color="muted">{caption}</Text>
+              <Text variant="caption" color="muted">
+                {kind}
+              </Text>
+              <Text variant="caption" color="muted">
+                {caption}
+              </Text>
             </Row>
           </Column>
         </Row>
-        {account.type === 'credit' && !account.archived && <UtilizationBar account={account} debt={balance} />}
+        {account.type === 'credit' && !account.archived && (
+          <UtilizationBar account={account} debt={balance} />
+        )}
       </Card>
     </Touchable>
   );

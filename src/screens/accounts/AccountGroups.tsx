@@ -17,7 +17,9 @@ interface AccountGroupsProps {
 /** One currency's open accounts, as what the user has and what they owe. */
 export function AccountGroups({ currency, onOpen }: AccountGroupsProps) {
   const { t } = useTranslation('accounts');
-  const open = useRecords('accounts').filter((account) => !account.archived && account.currency === currency);
+  const open = useRecords('accounts').filter(
+    (account) => !account.archived && account.currency === currency,
+  );
   const { assets, liabilities } = netWorthOf(open, useBalances(), currency);
   return [
     { title: t('assets'), total: assets, accounts: open.filter((account) => !holdsDebt(account)) },
@@ -28,7 +30,13 @@ export function AccountGroups({ currency, onOpen }: AccountGroupsProps) {
       <Column key={title} gap="sm">
         <Row spread wrap>
           <SectionTitle>{title}</SectionTitle>
-          <MoneyText variant="label" color="muted" amount={total} currency={currency} style={styles.total} />
+          <MoneyText
+            variant="label"
+            color="muted"
+            amount={total}
+            currency={currency}
+            style={styles.total}
+          />
         </Row>
         {accounts.map((account) => (
           <AccountCard key={account.id} account={account} onOpen={onOpen} />

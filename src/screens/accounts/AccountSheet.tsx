@@ -1,5 +1,11 @@
 import { patchChanged, put } from '@alcorte/domain/changes';
-import { ACCOUNT_TYPES, CURRENCIES, holdsDebt, starterAccount, type Account } from '@alcorte/domain/entities/account';
+import {
+  ACCOUNT_TYPES,
+  CURRENCIES,
+  holdsDebt,
+  starterAccount,
+  type Account,
+} from '@alcorte/domain/entities/account';
 import { typedAnchor } from '@alcorte/domain/entities/anchor';
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
@@ -27,14 +33,18 @@ export function AccountSheet({ account, initial, onSaved, onClose }: AccountShee
   const format = useFormat();
   const today = useToday();
   const save = useSave();
-  const [opened] = useState(() => account ?? { ...starterAccount({ ...newStamp(), name: '' }), ...initial });
+  const [opened] = useState(
+    () => account ?? { ...starterAccount({ ...newStamp(), name: '' }), ...initial },
+  );
   const known = useBalances().get(opened.id)?.amount;
 
   const form = useForm(accountForm(opened), typedAccount(opened), async ({ edited, balance }) => {
     const saved = { ...opened, ...edited };
     const changes = account ? patchChanged('accounts', opened, edited) : [put('accounts', saved)];
     if (balance !== null) {
-      changes.push(put('anchors', typedAnchor({ ...newStamp(), accountId: saved.id, day: today, balance })));
+      changes.push(
+        put('anchors', typedAnchor({ ...newStamp(), accountId: saved.id, day: today, balance })),
+      );
     }
     if (!(await save(changes))) return;
     onSaved?.(saved);
@@ -52,7 +62,10 @@ export function AccountSheet({ account, initial, onSaved, onClose }: AccountShee
           <field.Chips
             label={t('type')}
             hint={type === 'cash' ? t('cashHint') : undefined}
-            options={ACCOUNT_TYPES.map((value) => ({ value, label: t(`common:accountTypes.${value}`) }))}
+            options={ACCOUNT_TYPES.map((value) => ({
+              value,
+              label: t(`common:accountTypes.${value}`),
+            }))}
           />
         )}
       </form.AppField>
@@ -64,7 +77,10 @@ export function AccountSheet({ account, initial, onSaved, onClose }: AccountShee
           <field.Money
             {...optional}
             label={t(owes ? 'debtToday' : 'balanceToday')}
-            hint={known && t('balanceHint', { amount: format.money(known, { currency: opened.currency }) })}
+            hint={
+              known &&
+              t('balanceHint', { amount: format.money(known, { currency: opened.currency }) })
+            }
           />
         )}
       </form.AppField>
@@ -103,7 +119,10 @@ export function AccountSheet({ account, initial, onSaved, onClose }: AccountShee
           <field.Chips
             label={t('currency')}
             hint={account && t('currencyHint')}
-            options={[...new Set([...CURRENCIES, opened.currency])].map((value) => ({ value, label: value }))}
+            options={[...new Set([...CURRENCIES, opened.currency])].map((value) => ({
+              value,
+              label: value,
+            }))}
           />
         )}
       </form.AppField>

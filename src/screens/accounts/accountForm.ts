@@ -1,4 +1,10 @@
-import { ACCOUNT_TYPES, holdsDebt, MAX_LAST4S, type Account, type AccountType } from '@alcorte/domain/entities/account';
+import {
+  ACCOUNT_TYPES,
+  holdsDebt,
+  MAX_LAST4S,
+  type Account,
+  type AccountType,
+} from '@alcorte/domain/entities/account';
 import { NAME_LENGTH } from '@alcorte/domain/entities/fields';
 import { negate } from '@alcorte/domain/money';
 import { t } from 'i18next';
@@ -11,7 +17,9 @@ const fields = z.object({
   type: z.enum(ACCOUNT_TYPES),
   name: typed.name,
   institution: typed.optionalText(NAME_LENGTH),
-  last4: typed.orNull(z.string().regex(/^\d{4}$/, { error: () => t('last4Problem', { ns: 'accounts' }) })),
+  last4: typed.orNull(
+    z.string().regex(/^\d{4}$/, { error: () => t('last4Problem', { ns: 'accounts' }) }),
+  ),
   currency: z.string(),
   /** Empty leaves the balance as it is. */
   balance: typed.orNull(typed.money),

@@ -18,7 +18,9 @@ export function BalanceCard({ month }: { month: Month }) {
   const { t } = useTranslation('dashboard');
   const format = useFormat();
   const balances = useBalances();
-  const accounts = useRecords('accounts').filter(({ archived, currency }) => !archived && currency === HOME_CURRENCY);
+  const accounts = useRecords('accounts').filter(
+    ({ archived, currency }) => !archived && currency === HOME_CURRENCY,
+  );
   const [explaining, setExplaining] = useState(false);
   const asOf = asOfDay(accounts, balances);
   const day = asOf && format.day(asOf, yearOf(asOf) === yearOf(month) ? 'short' : 'medium');
@@ -34,7 +36,12 @@ export function BalanceCard({ month }: { month: Month }) {
         </Row>
         <HeroMoney amount={netWorthOf(accounts, balances).total} />
       </Touchable>
-      <MonthFigures onDark month={month} currency={HOME_CURRENCY} namesMonth={asOf !== null && monthOf(asOf) !== month} />
+      <MonthFigures
+        onDark
+        month={month}
+        currency={HOME_CURRENCY}
+        namesMonth={asOf !== null && monthOf(asOf) !== month}
+      />
       {explaining && <BalanceSheet currency={HOME_CURRENCY} onClose={() => setExplaining(false)} />}
     </HeadlineCard>
   );

@@ -2,9 +2,11 @@ import { currenciesOf } from '@alcorte/domain/ledger/listing';
 import { HOME_CURRENCY } from '@alcorte/domain/money';
 import { useState } from 'react';
 import { MonthStepper } from '../../components/MonthStepper';
+import { SignUpPrompt } from '../../components/plans/SignUpPrompt';
 import { Screen } from '../../components/Screen';
 import { useRecords } from '../../hooks/useLedger';
 import { useShownMonth } from '../../hooks/useShownMonth';
+import { UnfinishedReviews } from '../imports/UnfinishedReviews';
 import { AddMenu } from '../transactions/AddMenu';
 import { TransactionSheet } from '../transactions/TransactionSheet';
 import { BalanceCard } from './BalanceCard';
@@ -23,6 +25,7 @@ export function DashboardScreen() {
 
   return (
     <Screen title={<MonthStepper month={month} onChange={setMonth} />} floating={<AddMenu />}>
+      <UnfinishedReviews />
       {accounts.length === 0 ? (
         <FirstSteps onAddByHand={() => setAdding(true)} />
       ) : (
@@ -33,6 +36,7 @@ export function DashboardScreen() {
           {otherCurrencies.map((currency) => (
             <CurrencyCard key={currency} month={month} currency={currency} />
           ))}
+          <SignUpPrompt />
         </>
       )}
       {adding && <TransactionSheet onClose={() => setAdding(false)} />}

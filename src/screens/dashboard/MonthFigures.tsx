@@ -12,7 +12,11 @@ import { useOpenRows } from './useOpenRows';
 
 const FIGURES = ['income', 'spending'] as const;
 const ON_CARD = { label: 'muted', income: 'positive', spending: 'text' } as const;
-const ON_DARK = { label: 'onDarkMuted', income: 'onDarkPositive', spending: 'onDarkBrand' } as const;
+const ON_DARK = {
+  label: 'onDarkMuted',
+  income: 'onDarkPositive',
+  spending: 'onDarkBrand',
+} as const;
 
 interface MonthFiguresProps {
   month: Month;
@@ -34,7 +38,9 @@ export function MonthFigures({ month, currency, onDark, namesMonth }: MonthFigur
       {FIGURES.map((flow) => (
         <Touchable key={flow} onPress={() => openRows(t(flow), { flow })} style={styles.figure}>
           <Text variant="caption" color={inks.label}>
-            {namesMonth ? t('ofMonth', { figure: t(flow), month: format.month(month, 'short') }) : t(flow)}
+            {namesMonth
+              ? t('ofMonth', { figure: t(flow), month: format.month(month, 'short') })
+              : t(flow)}
           </Text>
           <MoneyText amount={totals[flow]} currency={currency} color={inks[flow]} />
         </Touchable>

@@ -34,13 +34,22 @@ export function TopCategories({ month }: { month: Month }) {
   const seeAll = { label: t('seeAll'), onPress: () => navigation.navigate('Spending') };
 
   return (
-    <Card title={t('whereItWent')} action={categories.length > 0 ? seeAll : undefined} style={bars.length > 0 && styles.tight}>
+    <Card
+      title={t('whereItWent')}
+      action={categories.length > 0 ? seeAll : undefined}
+      style={bars.length > 0 && styles.tight}
+    >
       {bars.length > 0 ? (
         <BarList bars={bars} />
       ) : (
         <>
           <Text color="muted">{t('noSpending', { month: monthName })}</Text>
-          <Button kind="secondary" icon="file-upload-outline" label={t('uploadMonth', { month: monthName })} onPress={() => navigation.navigate('Upload')} />
+          <Button
+            kind="secondary"
+            icon="file-upload-outline"
+            label={t('uploadMonth', { month: monthName })}
+            onPress={() => navigation.navigate('Upload')}
+          />
         </>
       )}
       <DataThrough month={month} />

@@ -15,7 +15,11 @@ export function UntrackedCard({ month }: { month: Month }) {
   if (payments.length === 0) return null;
   const paid = abs(sum(payments.map(({ amount }) => amount)));
   return (
-    <Notice tone="info" icon="credit-card-search-outline" action={{ label: t('uploadCard'), onPress: () => navigation.navigate('Upload') }}>
+    <Notice
+      tone="info"
+      icon="credit-card-search-outline"
+      action={{ label: t('uploadCard'), onPress: () => navigation.navigate('Upload') }}
+    >
       {t('untrackedCard', { amount: format.money(paid) })}
     </Notice>
   );

@@ -25,9 +25,21 @@ export function AddMenu() {
       {open === 'menu' && (
         <Sheet title={t('add')} onClose={close}>
           <Column>
-            <ListRow title={t('uploadStatement')} look={{ icon: 'file-upload-outline', hue: 'amber' }} onPress={() => go('Upload')} />
-            <ListRow title={t('snapReceipt')} look={{ icon: 'camera-outline', hue: 'blue' }} onPress={() => go('Receipt')} />
-            <ListRow title={t('addTransaction')} look={{ icon: 'pencil-outline', hue: 'green' }} onPress={() => setOpen('form')} />
+            <ListRow
+              title={t('uploadStatement')}
+              look={{ icon: 'file-upload-outline', hue: 'amber' }}
+              onPress={() => go('Upload')}
+            />
+            <ListRow
+              title={t('snapReceipt')}
+              look={{ icon: 'camera-outline', hue: 'blue' }}
+              onPress={() => go('Receipt')}
+            />
+            <ListRow
+              title={t('addTransaction')}
+              look={{ icon: 'pencil-outline', hue: 'green' }}
+              onPress={() => setOpen('form')}
+            />
           </Column>
         </Sheet>
       )}

@@ -71,7 +71,8 @@ function DayHeading({ day }: { day: Day }) {
   return (
     <View style={styles.heading}>
       <SectionTitle>
-        {near[day] ?? format.day(day, yearOf(day) === yearOf(today) ? 'weekday' : 'weekdayWithYear')}
+        {near[day] ??
+          format.day(day, yearOf(day) === yearOf(today) ? 'weekday' : 'weekdayWithYear')}
       </SectionTitle>
     </View>
   );

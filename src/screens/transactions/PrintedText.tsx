@@ -22,7 +22,8 @@ export function PrintedText({ transaction: { printed, accountId } }: { transacti
         {printed.text}
       </Text>
       <Text variant="caption" color="muted">
-        {format.day(printed.date, 'medium')} · {format.money(printed.amount, { currency, signed: true })}
+        {format.day(printed.date, 'medium')} ·{' '}
+        {format.money(printed.amount, { currency, signed: true })}
       </Text>
     </Column>
   );

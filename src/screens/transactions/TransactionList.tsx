@@ -64,13 +64,22 @@ export function TransactionList({ scope = EVERYTHING }: { scope?: RowFilter }) {
       {(hasRows || asking) && (
         <View style={styles.tools}>
           <View style={styles.search}>
-            <SearchField label={t('search')} value={typedQuery} onChange={setTypedQuery} maxLength={100} />
+            <SearchField
+              label={t('search')}
+              value={typedQuery}
+              onChange={setTypedQuery}
+              maxLength={100}
+            />
           </View>
           {hasRows && <ListTotal listing={listing} />}
         </View>
       )}
       {hasRows ? (
-        <DayList rows={listing.rows} question={JSON.stringify([query, filter])} onOpen={setEditing} />
+        <DayList
+          rows={listing.rows}
+          question={JSON.stringify([query, filter])}
+          onOpen={setEditing}
+        />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
           {complete ? emptyState : <LoadingState />}

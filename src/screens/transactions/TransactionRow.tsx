@@ -20,7 +20,11 @@ interface TransactionRowProps {
   showDate?: boolean;
 }
 
-export const TransactionRow = memo(function TransactionRow({ transaction, onPress, showDate }: TransactionRowProps) {
+export const TransactionRow = memo(function TransactionRow({
+  transaction,
+  onPress,
+  showDate,
+}: TransactionRowProps) {
   const { t } = useTranslation('transactions');
   const shortDay = useShortDay();
   const { description, amount, date, instalment, note, deductible, receiptPath } = transaction;

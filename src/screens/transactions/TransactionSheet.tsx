@@ -12,8 +12,16 @@ import { useBooks } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store';
 import { selectCurrentRow, selectUsualAccountId } from '../../store/selectors';
+import { PairingSection } from '../imports/PairingSection';
+import { ReceiptPhoto } from '../receipts/ReceiptPhoto';
 import { PrintedText } from './PrintedText';
-import { DEFAULT_CATEGORY, DIRECTIONS, transactionForm, typedTransaction, type TypedTransaction } from './transactionForm';
+import {
+  DEFAULT_CATEGORY,
+  DIRECTIONS,
+  transactionForm,
+  typedTransaction,
+  type TypedTransaction,
+} from './transactionForm';
 import { useDeleteTransaction } from './useDeleteTransaction';
 import { useSaveTransaction } from './useSaveTransaction';
 
@@ -52,7 +60,9 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
   const [initial] = useState(() =>
     typedTransaction(opened ?? { date: today, accountId: accountId ?? usualAccountId }),
   );
-  const form = useForm(transactionForm, initial, (values) => opened ? edit(opened, values) : add(values));
+  const form = useForm(transactionForm, initial, (values) =>
+    opened ? edit(opened, values) : add(values),
+  );
   const direction = useStore(form.store, ({ values }) => values.direction);
   const surprise = useStore(form.store, ({ values }) => surpriseOf(values, books));
 
@@ -71,9 +81,12 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
       form={form}
       title={current ? t('edit') : t('common:addTransaction')}
       onClose={onClose}
-      destructive={current && { label: t('common:delete'), onPress: () => deleteTransaction(current) }}
+      destructive={
+        current && { label: t('common:delete'), onPress: () => deleteTransaction(current) }
+      }
     >
       {current && <PrintedText transaction={current} />}
+      {current && <PairingSection transaction={current} />}
       <ChipChoice
         label={t('direction')}
         options={DIRECTIONS.map((value) => ({ value, label: t(value) }))}
@@ -111,6 +124,7 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
       <form.AppField name="deductible">
         {(field) => <field.Switch label={t('deductible')} detail={t('deductibleDetail')} />}
       </form.AppField>
+      {current && <ReceiptPhoto transaction={current} />}
     </FormSheet>
   );
 }
