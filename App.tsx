@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { AppLock } from './src/screens/settings/AppLock';
 import type { Services } from './src/services';
 import { ServicesProvider } from './src/services/ServicesProvider';
 import { SessionProvider } from './src/session/SessionProvider';
@@ -20,9 +21,11 @@ export function createApp(openServices: () => Promise<Services>) {
             <ErrorBoundary>
               <QueryClientProvider client={startup}>
                 <ServicesProvider open={openServices}>
-                  <SessionProvider>
-                    <RootNavigator />
-                  </SessionProvider>
+                  <AppLock>
+                    <SessionProvider>
+                      <RootNavigator />
+                    </SessionProvider>
+                  </AppLock>
                 </ServicesProvider>
               </QueryClientProvider>
             </ErrorBoundary>

@@ -36,10 +36,19 @@ export function trialDaysLeft({ trialEndsAt }: Membership, now: Instant): number
 
 /** The tier in force: the paid one, raised to Pro by a family or the trial. */
 export function tierInForce(membership: Membership, now: Instant): Tier {
+  const source = planSource(membership, now);
+  return source === 'family' || source === 'trial' ? 'pro' : paidTier(membership, now);
+}
+
+export type PlanSource = 'free' | 'paid' | 'family' | 'trial';
+
+/** Why the user has the tier in force. */
+export function planSource(membership: Membership, now: Instant): PlanSource {
   const paid = paidTier(membership, now);
-  if (paid === 'family') return paid;
-  const throughFamily = now < (membership.familyPlanEndsAt ?? 0);
-  return throughFamily || trialDaysLeft(membership, now) > 0 ? 'pro' : paid;
+  if (includesPro(paid)) return 'paid';
+  if (now < (membership.familyPlanEndsAt ?? 0)) return 'family';
+  if (trialDaysLeft(membership, now) > 0) return 'trial';
+  return paid === 'free' ? 'free' : 'paid';
 }
 
 export const includesPro = (tier: Tier | 'guest'): boolean => tier === 'pro' || tier === 'family';

@@ -6,4 +6,6 @@ export const browserLock: DeviceLock = {
   isEnabled: async () => localStorage.getItem('app-lock') === 'true',
   setEnabled: async (enabled) => localStorage.setItem('app-lock', String(enabled)),
   unlock: async (prompt) => confirm(prompt),
+  hidePreview: async () => localStorage.setItem('app-preview', 'hidden'),
+  showPreview: async () => localStorage.removeItem('app-preview'),
 };

@@ -107,6 +107,8 @@ export const plans = strings(
       choose: 'Elegir {{tier}}',
       restore: 'Restaurar compras',
       unavailable: 'Las compras aún no están disponibles.',
+      confirming:
+        'La tienda registró tu plan {{tier}} y esperamos su confirmación. Si tarda, restaura tus compras.',
       bought: 'Listo. Contrataste {{tier}}.',
       restored: 'Restauramos tu plan {{tier}}.',
       nothingToRestore: 'No encontramos compras vigentes.',
@@ -221,6 +223,8 @@ export const plans = strings(
       choose: 'Choose {{tier}}',
       restore: 'Restore purchases',
       unavailable: 'Purchases aren’t available yet.',
+      confirming:
+        'The store has your {{tier}} plan and we are waiting for its confirmation. If it takes long, restore your purchases.',
       bought: 'Done. You subscribed to {{tier}}.',
       restored: 'Your {{tier}} plan is restored.',
       nothingToRestore: 'We found no active purchases.',

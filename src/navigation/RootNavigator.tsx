@@ -6,7 +6,6 @@ import { BackgroundWork } from '../background/BackgroundWork';
 import { ConfirmDialog, ConfirmProvider } from '../components/overlays/ConfirmProvider';
 import { ToastProvider } from '../components/overlays/ToastProvider';
 import { APP_NAME } from '../constants/brand';
-import { AppLock } from '../screens/settings/AppLock';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useSession } from '../session/useSession';
 import { useColors } from '../theme';
@@ -28,37 +27,35 @@ export function RootNavigator() {
   );
 
   return (
-    <AppLock>
-      <NavigationContainer
-        theme={theme}
-        linking={linking}
-        documentTitle={{ formatter: () => APP_NAME }}
-        onReady={() => setReady(true)}
-      >
-        <ToastProvider>
-          <ConfirmProvider>
-            <Portal.Host>
-              {/* Without `flex`, a card grows with its list and the list mounts every row. */}
-              <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
-                {first === 'Welcome' ? (
-                  <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
-                ) : (
-                  <Stack.Screen name="Tabs" component={TabNavigator} />
-                )}
-                {Object.entries(ROUTES).map(([name, { screen }]) => (
-                  <Stack.Screen
-                    key={name}
-                    name={name as keyof StackRoutes}
-                    getComponent={screen as () => ComponentType}
-                  />
-                ))}
-              </Stack.Navigator>
-              <ConfirmDialog />
-              {ready && <BackgroundWork />}
-            </Portal.Host>
-          </ConfirmProvider>
-        </ToastProvider>
-      </NavigationContainer>
-    </AppLock>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => APP_NAME }}
+      onReady={() => setReady(true)}
+    >
+      <ToastProvider>
+        <ConfirmProvider>
+          <Portal.Host>
+            {/* Without `flex`, a card grows with its list and the list mounts every row. */}
+            <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+              {first === 'Welcome' ? (
+                <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+              ) : (
+                <Stack.Screen name="Tabs" component={TabNavigator} />
+              )}
+              {Object.entries(ROUTES).map(([name, { screen }]) => (
+                <Stack.Screen
+                  key={name}
+                  name={name as keyof StackRoutes}
+                  getComponent={screen as () => ComponentType}
+                />
+              ))}
+            </Stack.Navigator>
+            <ConfirmDialog />
+            {ready && <BackgroundWork />}
+          </Portal.Host>
+        </ConfirmProvider>
+      </ToastProvider>
+    </NavigationContainer>
   );
 }

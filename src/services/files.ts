@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { asErrand } from './errands';
 
 export interface TextFile {
   name: string;
@@ -13,7 +14,11 @@ export interface Files {
   /** Removes the copy that a picker or the camera left in the cache. */
   discard(uri: string): void;
   share(file: TextFile): Promise<void>;
+  /** A shared file outlives its share sheet, since the receiving app may read it later. */
+  discardShared(): void;
 }
+
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
 
 export const phoneFiles: Files = {
   read: (uri) => new File(uri).bytes(),
@@ -22,8 +27,14 @@ export const phoneFiles: Files = {
     if (file.exists) file.delete();
   },
   async share({ name, mimeType, text }) {
-    const file = new File(Paths.cache, name);
+    const folder = sharedFolder();
+    folder.create({ idempotent: true });
+    const file = new File(folder, name);
     file.write(text);
-    await shareAsync(file.uri, { mimeType });
+    await asErrand(() => shareAsync(file.uri, { mimeType }));
+  },
+  discardShared() {
+    const folder = sharedFolder();
+    if (folder.exists) folder.delete();
   },
 };

@@ -2,6 +2,7 @@ import type { Instant } from '@alcorte/domain/day';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { APP_NAME } from '../constants/brand';
+import { asErrand } from './errands';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -49,7 +50,7 @@ export function phoneNotifier(): Notifier {
     async requestPermission() {
       // Android shows its prompt only once a channel exists.
       await ensureChannel();
-      return (await Notifications.requestPermissionsAsync()).status;
+      return (await asErrand(Notifications.requestPermissionsAsync)).status;
     },
     async show(notification) {
       await ensureChannel();

@@ -49,6 +49,7 @@ export async function eraseAccount({ db, auth }: Dependencies, uid: string): Pro
       deleteAll(db.collection(name).where('userId', '==', uid)),
     ),
   );
+  await db.recursiveDelete(recordRef(db, 'users', uid, USER_ID));
   await unlessLoginIsGone(auth.deleteUser(uid));
   await deletions(db).doc(uid).delete();
 }
