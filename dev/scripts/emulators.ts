@@ -12,6 +12,8 @@ interface EmulatorOptions {
   functions?: boolean;
   /** Where data is kept between runs. */
   dataFolder?: string;
+  /** A folder whose `functions/` is served in place of the dev entry. */
+  installedIn?: string;
 }
 
 /** What the Admin SDK reads to find the emulators. */
@@ -59,16 +61,16 @@ async function prepareProject(folder: string, ports: Ports, host: string) {
 /** Resolves once the emulators answer. */
 export async function startEmulators(
   ports: Ports,
-  { host = LOOPBACK, functions = true, dataFolder }: EmulatorOptions = {},
+  { host = LOOPBACK, functions = true, dataFolder, installedIn }: EmulatorOptions = {},
 ): Promise<ChildProcess> {
   findProgram(['java'], 'Install Java 17 or later, which the Firestore emulator runs on.');
   const firebase = findProgram(
     ['firebase'],
     'Install the Firebase CLI: npm install -g firebase-tools@14',
   );
-  const folder = join(BUILD, `emulators-${ports.app}`);
+  const folder = installedIn ?? join(BUILD, `emulators-${ports.app}`);
   await prepareProject(folder, ports, host);
-  if (functions)
+  if (functions && !installedIn)
     await bundleFunctions(
       join(ROOT, 'dev/functions/index.ts'),
       join(folder, 'functions/lib/index.js'),
