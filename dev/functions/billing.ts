@@ -1,5 +1,11 @@
+import { callable } from '../../functions/src/callable';
 import type { Dependencies } from '../../functions/src/dependencies';
+import { grantPlan } from '../../functions/src/membership/grantPlan';
+import { reportPurchase } from '../standIns/purchaseCall';
 
-export function billingFunctions(_dependencies: Dependencies) {
-  return {};
+export function billingFunctions(dependencies: Dependencies) {
+  return callable(dependencies, reportPurchase, async (grant, { uid }) => {
+    await grantPlan(dependencies, uid, grant);
+    return {};
+  });
 }

@@ -7,13 +7,37 @@ import { getExportRecords, type UserData } from './userData';
 
 const LABELS = {
   es: {
-    header: ['Fecha', 'Descripción', 'Monto', 'Moneda', 'Categoría', 'Cuenta', 'Nota', 'Deducible', 'Origen', 'Texto del banco', 'Id'],
+    header: [
+      'Fecha',
+      'Descripción',
+      'Monto',
+      'Moneda',
+      'Categoría',
+      'Cuenta',
+      'Nota',
+      'Deducible',
+      'Origen',
+      'Texto del banco',
+      'Id',
+    ],
     yes: 'Sí',
     no: 'No',
     sources: { statement: 'Estado de cuenta', receipt: 'Ticket', manual: 'Manual' },
   },
   en: {
-    header: ['Date', 'Description', 'Amount', 'Currency', 'Category', 'Account', 'Note', 'Deductible', 'Source', 'Bank text', 'Id'],
+    header: [
+      'Date',
+      'Description',
+      'Amount',
+      'Currency',
+      'Category',
+      'Account',
+      'Note',
+      'Deductible',
+      'Source',
+      'Bank text',
+      'Id',
+    ],
     yes: 'Yes',
     no: 'No',
     sources: { statement: 'Statement', receipt: 'Receipt', manual: 'Manual' },
@@ -56,7 +80,11 @@ function buildFieldTable(records: readonly Record<string, unknown>[]): CsvCell[]
 }
 
 /** Transactions get localised columns with names for ids. Other collections get one column per field. */
-export function exportCsv(userData: UserData, collection: CollectionName, language: Language): string {
+export function exportCsv(
+  userData: UserData,
+  collection: CollectionName,
+  language: Language,
+): string {
   return toCsv(
     collection === 'transactions'
       ? buildTransactionTable(userData, language)

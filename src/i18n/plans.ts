@@ -9,8 +9,7 @@ export const plans = strings(
     daysLeft_other: 'Quedan {{count}} días',
     notNow: 'Ahora no',
     signUp: 'Crear cuenta gratis',
-    standing: {
-      title: 'Tu plan',
+    status: {
       guest: 'Tus datos están solo en este teléfono.',
       free: 'Sin costo y sin fecha de vencimiento.',
       trial: 'El {{date}} pasas a {{tier}} con todos tus datos. La prueba no genera cobros.',
@@ -42,9 +41,9 @@ export const plans = strings(
       receipts_other: 'Sin cuenta te quedan {{count}} tickets por leer.',
     },
     upgrade: {
-      guestTitle: 'Sigue con una cuenta gratis',
+      guestTitle: 'Crea tu cuenta para seguir',
       guest:
-        'Conservas lo que ya tienes, subes {{statements}} estados de cuenta al mes y estrenas {{days}} días de Pro, sin tarjeta.',
+        'Con una cuenta gratis conservas lo que ya tienes, subes {{statements}} estados de cuenta al mes y estrenas {{days}} días de Pro, sin tarjeta.',
       allowanceTitle: '¿Necesitas más lecturas?',
       allowance: 'Las tuyas se renuevan el día 1. Con un plan mayor puedes seguir hoy.',
       proTitle: 'Conoce Pro',
@@ -125,8 +124,7 @@ export const plans = strings(
     daysLeft_other: '{{count}} days left',
     notNow: 'Not now',
     signUp: 'Create a free account',
-    standing: {
-      title: 'Your plan',
+    status: {
       guest: 'Your data is only on this phone.',
       free: 'No charge and no end date.',
       trial: 'On {{date}} you move to {{tier}} with all your data. The trial charges nothing.',
@@ -158,9 +156,9 @@ export const plans = strings(
       receipts_other: 'Without an account you have {{count}} receipts left.',
     },
     upgrade: {
-      guestTitle: 'Go on with a free account',
+      guestTitle: 'Create your account to go on',
       guest:
-        'You keep what you have, upload {{statements}} statements a month and get {{days}} days of Pro, with no card.',
+        'With a free account you keep what you have, upload {{statements}} statements a month and get {{days}} days of Pro, with no card.',
       allowanceTitle: 'Need more readings?',
       allowance: 'Yours renew on the 1st. With a larger plan you can go on today.',
       proTitle: 'Meet Pro',

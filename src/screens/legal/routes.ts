@@ -1,3 +1,7 @@
 import type { RouteTable } from '../../navigation/types';
+import { PrivacyScreen, TermsScreen } from './LegalScreens';
 
-export const legalRoutes = {} satisfies RouteTable;
+export const legalRoutes = {
+  Privacy: { screen: () => PrivacyScreen, path: 'privacy' },
+  Terms: { screen: () => TermsScreen, path: 'terms' },
+} satisfies RouteTable;

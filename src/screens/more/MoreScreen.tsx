@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { ProfileHead } from './ProfileHead';
+import { ProfileHeader } from './ProfileHeader';
 
 const MENU = [
   {
@@ -48,7 +48,7 @@ export function MoreScreen() {
   const navigation = useNavigation();
   return (
     <Screen title={t('common:tabs.More')}>
-      <ProfileHead />
+      <ProfileHeader />
       {MENU.map(({ section, entries }) => (
         <Fragment key={section}>
           <SectionTitle>{t(`sections.${section}`)}</SectionTitle>

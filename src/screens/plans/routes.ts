@@ -1,3 +1,6 @@
 import type { RouteTable } from '../../navigation/types';
+import { PlansScreen } from './PlansScreen';
 
-export const plansRoutes = {} satisfies RouteTable;
+export const plansRoutes = {
+  Plans: { screen: () => PlansScreen, path: 'plans' },
+} satisfies RouteTable;

@@ -1,0 +1,75 @@
+import { strings } from './strings';
+
+/** Keep in step with the code and with docs/privacy.md. A newline starts a paragraph. */
+export const privacyNotice = strings(
+  {
+    title: 'Aviso de privacidad',
+    summary:
+      'Tus datos son tuyos. No los vendemos, no hay publicidad y nunca pedimos las claves de tu banco.',
+    sections: {
+      data: {
+        title: 'Qué datos usamos',
+        text: 'Datos financieros que subes o capturas: cuentas, sus últimos cuatro dígitos, saldos, movimientos con el texto del banco, presupuestos y metas.\nSi creas una cuenta: tu nombre, correo, plan, idioma, zona horaria y preferencias, tus mensajes del chat y el identificador que tu teléfono usa para recibir notificaciones.\nNo recabamos identificadores de publicidad, ubicación, contactos ni estadísticas de uso.',
+      },
+      purposes: {
+        title: 'Para qué',
+        text: 'Solo para darte el servicio: leer y clasificar tus movimientos, mostrarte tus finanzas, respaldarlas, avisarte y aplicar los límites de tu plan. Con Pro, también para responder tus preguntas y darte consejos.\nLo que la categorización aprende de tus movimientos solo se usa contigo. Te pedimos tu consentimiento antes de enviar tu primer archivo.',
+      },
+      guest: {
+        title: 'Si no tienes cuenta',
+        text: 'Tus datos están solo en tu teléfono, y nada se envía hasta que subes un archivo. Entonces el servidor guarda un identificador anónimo, cuántas lecturas llevas y una huella de cada archivo, de la que no se puede obtener su contenido.',
+      },
+      files: {
+        title: 'Tus PDF y fotos',
+        text: 'Viajan cifrados a nuestro servidor, que los lee y los descarta. La contraseña de un PDF nunca se guarda. Si la app conserva una copia del archivo, está solo en tu teléfono.\nLa lectura y el chat funcionan en servidores que operamos nosotros. No enviamos tus datos a servicios de inteligencia artificial de terceros.',
+      },
+      recipients: {
+        title: 'Quién más interviene',
+        text: 'Google (Firebase) aloja por encargo nuestro tu acceso, tus datos y el servidor, que pueden estar fuera de México, y registra datos técnicos de cada conexión, como la dirección IP. Apple y Google entregan las notificaciones, cobran los planes y, si los eliges, confirman quién eres.\nTu familia ve tu nombre y totales, nunca tus movimientos ni los nombres de tus cuentas. En un reto, los demás ven tu nombre y tu avance.\nFuera de eso, solo entregamos datos cuando una autoridad lo exige conforme a la ley.',
+      },
+      rights: {
+        title: 'Tus derechos ARCO',
+        text: 'Acceso: exporta tus datos en Ajustes. Rectificación: edítalos en la app. Cancelación: elimina tu cuenta o borra tus datos en Ajustes; así también revocas tu consentimiento. Oposición: apaga los consejos y las notificaciones.\nTambién puedes ejercerlos escribiendo al responsable desde el correo de tu cuenta.',
+      },
+      retention: {
+        title: 'Cuánto tiempo los guardamos',
+        text: 'Hasta que los borres. Eliminar tu cuenta borra tus registros del servidor, tu acceso y lo que hay en ese teléfono. Cerrar sesión no borra tu cuenta.\nSi este aviso cambia, verás aquí la nueva versión con su fecha.',
+      },
+    },
+  },
+  {
+    title: 'Privacy notice',
+    summary:
+      'Your data is yours. We don’t sell it, there are no ads, and we never ask for your bank login.',
+    sections: {
+      data: {
+        title: 'What data we use',
+        text: 'Financial data that you upload or type: accounts, their last four digits, balances, transactions with the bank’s text, budgets and goals.\nIf you create an account: your name, e-mail, plan, language, time zone and preferences, your chat messages, and the identifier that your phone uses to receive notifications.\nWe collect no advertising identifiers, location, contacts or usage statistics.',
+      },
+      purposes: {
+        title: 'What for',
+        text: 'Only to provide the service: to read and categorise your transactions, show you your finances, back them up, notify you and apply your plan’s limits. With Pro, also to answer your questions and give you advice.\nWhat categorisation learns from your transactions is used only for you. We ask for your consent before your first file is sent.',
+      },
+      guest: {
+        title: 'Without an account',
+        text: 'Your data is only on your phone, and nothing is sent until you upload a file. The server then keeps an anonymous identifier, your number of readings and a fingerprint of each file, from which its content can’t be recovered.',
+      },
+      files: {
+        title: 'Your PDFs and photos',
+        text: 'They travel encrypted to our server, which reads and discards them. A PDF’s password is never stored. If the app keeps a copy of the file, it is only on your phone.\nReading and chat run on servers that we operate. We send your data to no third-party artificial intelligence service.',
+      },
+      recipients: {
+        title: 'Who else is involved',
+        text: 'Google (Firebase) hosts your login, your data and the server on our behalf, possibly outside Mexico, and logs technical data about each connection, such as the IP address. Apple and Google deliver notifications, charge for plans and, if you choose them, confirm who you are.\nYour family sees your name and totals, never your transactions or account names. In a challenge, the others see your name and your progress.\nBeyond that, we hand over data only when an authority lawfully requires it.',
+      },
+      rights: {
+        title: 'Your rights (ARCO)',
+        text: 'Access: export your data in Settings. Rectification: edit it in the app. Cancellation: delete your account or erase your data in Settings, which also withdraws your consent. Objection: turn off advice and notifications.\nYou can also exercise them by writing to us from your account’s e-mail address.',
+      },
+      retention: {
+        title: 'How long we keep it',
+        text: 'Until you delete it. Deleting your account removes your records from the server, your login and what is on that phone. Signing out does not delete your account.\nIf this notice changes, you will see the new version here with its date.',
+      },
+    },
+  },
+);
