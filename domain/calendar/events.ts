@@ -3,7 +3,7 @@ import type { Account } from '../entities/account';
 import type { Anchor, InstalmentPlan } from '../entities/anchor';
 import { compareText, groupBy } from '../lists';
 import { abs, compare, multiply, subtract, type Money } from '../money';
-import { isCounted, type RecurringCharge } from '../recurring/charges';
+import { isActiveCharge, type RecurringCharge } from '../recurring/charges';
 import { expectedDays } from '../recurring/series';
 import { billedAccounts, billsDue, type Bill, type BillSources } from './bills';
 import { closingDates, statementsOf } from './cycle';
@@ -74,7 +74,7 @@ function chargeEvent(charge: RecurringCharge, day: Day): CalendarEvent {
   return { kind: 'charge', id: `charge-${charge.id}-${day}`, day, charge };
 }
 
-export function calendarEvents(
+export function listCalendarEvents(
   range: DayRange,
   sources: BillSources,
   charges: readonly RecurringCharge[],
@@ -86,7 +86,7 @@ export function calendarEvents(
       instalmentEvents(range, account, sources.anchors),
     ),
     ...charges
-      .filter(isCounted)
+      .filter(isActiveCharge)
       .flatMap((charge) => expectedDays(charge, range).map((day) => chargeEvent(charge, day))),
   ].sort(soonestFirst);
 }
@@ -96,22 +96,21 @@ export const upcomingRange = (today: Day): DayRange => ({
   to: addDays(today, UPCOMING_DAYS),
 });
 
-/** Each card's next unpaid bill. Recurring charges fill the places left, so none hides a bill. */
-export function upcomingPayments(
+/** Returns each account's next unpaid bill, padded with recurring charges to `UPCOMING_COUNT`. */
+export function listUpcomingPayments(
   today: Day,
   sources: BillSources,
   charges: readonly RecurringCharge[],
 ): CalendarEvent[] {
   const range = upcomingRange(today);
-  const open = dueEvents(range, sources)
+  const unpaidBills = dueEvents(range, sources)
     .filter(({ bill }) => bill.status === 'open' && bill.payableUntil >= today)
     .sort(soonestFirst);
-  const bills = [...groupBy(open, ({ account }) => account.id).values()].flatMap((own) =>
-    own.slice(0, 1),
-  );
-  const expected = charges
-    .filter((charge) => isCounted(charge) && charge.nextDate <= range.to)
+  const billsByAccount = groupBy(unpaidBills, ({ account }) => account.id);
+  const nextBills = [...billsByAccount.values()].flatMap((bills) => bills.slice(0, 1));
+  const nextCharges = charges
+    .filter((charge) => isActiveCharge(charge) && charge.nextDate <= range.to)
     .map((charge) => chargeEvent(charge, charge.nextDate))
     .sort(soonestFirst);
-  return [...bills, ...expected].slice(0, UPCOMING_COUNT).sort(soonestFirst);
+  return [...nextBills, ...nextCharges].slice(0, UPCOMING_COUNT).sort(soonestFirst);
 }

@@ -2,6 +2,7 @@ import { put, type Change } from '../changes';
 import { addDays, dayOfMonth, daysBetween, monthOf, type Day } from '../day';
 import type { Account } from '../entities/account';
 import type { Recurring } from '../entities/recurring';
+import type { StatementImport } from '../entities/statementImport';
 import { compareText, groupBy } from '../lists';
 import { divide, sum, type Money } from '../money';
 import { periodsAfter, RHYTHMS, SLACK_DAYS } from './cadence';
@@ -11,14 +12,18 @@ import { expectedDays, type Series } from './series';
 /** A charge made just before a statement closes is often printed on the next one. */
 const POSTING_DAYS = 2;
 
-export type RecurringCharge = Series & Recurring;
+export interface RecurringCharge extends Series, Recurring {
+  /** The data shows that an expected charge was not made, or the account is archived. */
+  lapsed: boolean;
+}
 
 export interface RecurringContext {
   accounts: readonly Account[];
   /** The stored confirmations and dismissals. */
   answers: readonly Recurring[];
-  /** By account id, the day up to which no charge can be missing. */
-  knownThrough: ReadonlyMap<string, Day>;
+  imports: readonly Pick<StatementImport, 'accountId' | 'status' | 'periodEnd'>[];
+  /** The last day that any row or statement covers. */
+  dataThrough: Day | null;
   today: Day;
 }
 
@@ -64,35 +69,38 @@ function claimId({ cadence, merchantKey }: Series, taken: Set<string>): string {
   }
 }
 
-function hasLapsed({ cadence, last }: Series, { accounts, knownThrough }: RecurringContext) {
-  const silence = daysBetween(last.date, knownThrough.get(last.accountId) ?? last.date);
-  return (
-    silence > RHYTHMS[cadence].longest + SLACK_DAYS + POSTING_DAYS ||
-    accounts.some(({ id, archived }) => id === last.accountId && archived)
-  );
+/** Measures up to the account's last statement, so a missing upload is not a cancellation. */
+function hasLapsed({ cadence, last }: Series, context: RecurringContext): boolean {
+  if (context.accounts.some(({ id, archived }) => id === last.accountId && archived)) return true;
+  const lastPeriodEnd = context.imports
+    .filter(({ accountId, status }) => accountId === last.accountId && status === 'confirmed')
+    .flatMap(({ periodEnd }) => periodEnd ?? [])
+    .sort()
+    .at(-1);
+  const elapsedDays = daysBetween(last.date, lastPeriodEnd ?? context.dataThrough ?? last.date);
+  return elapsedDays > RHYTHMS[cadence].longest + SLACK_DAYS + POSTING_DAYS;
 }
 
 const firstMonth = ({ rows, last }: Series) => monthOf((rows[0] ?? last).date);
 
-/** The series that are still being charged, each with the user's answer. Soonest first. */
-export function recurringCharges(
-  all: readonly Series[],
+/** Joins each series with its stored answer and next date. Sorted by `nextDate`. */
+export function listRecurringCharges(
+  allSeries: readonly Series[],
   context: RecurringContext,
 ): RecurringCharge[] {
-  // Lapsed series take part, so that their answers don't pass to another plan at that merchant.
-  const answers = answersBySeries(all, context.answers);
-  const taken = new Set(context.answers.map(({ id }) => id));
-  return [...all]
+  const answers = answersBySeries(allSeries, context.answers);
+  const usedIds = new Set(context.answers.map(({ id }) => id));
+  return [...allSeries]
     .sort(
       (a, b) => compareText(firstMonth(a), firstMonth(b)) || sizeOf(a.amount) - sizeOf(b.amount),
     )
     .map((series) => ({
       ...series,
-      id: answers.get(series)?.id ?? claimId(series, taken),
+      id: answers.get(series)?.id ?? claimId(series, usedIds),
       status: answers.get(series)?.status ?? 'suggested',
+      lapsed: hasLapsed(series, context),
+      nextDate: nextDateOf(series, context.today),
     }))
-    .filter((series) => !hasLapsed(series, context))
-    .map((series) => ({ ...series, nextDate: nextDateOf(series, context.today) }))
     .sort((a, b) => compareText(a.nextDate, b.nextDate) || compareText(a.id, b.id));
 }
 
@@ -107,16 +115,20 @@ export function answerCharge(charge: RecurringCharge, status: Recurring['status'
   return put('recurring', { id, merchantKey, amount, cadence, nextDate, status });
 }
 
-export const isCounted = ({ status }: RecurringCharge): boolean => status !== 'dismissed';
+export const isActiveCharge = ({ status, lapsed }: RecurringCharge): boolean =>
+  status !== 'dismissed' && !lapsed;
 
-/** What the charges that are not dismissed cost, in each currency. */
-export function recurringCosts(
-  charges: readonly RecurringCharge[],
-): { currency: string; monthly: Money; yearly: Money }[] {
-  return [...groupBy(charges.filter(isCounted), ({ currency }) => currency)].map(
-    ([currency, own]) => {
-      const yearly = sum(own.map(({ yearlyCost }) => yearlyCost));
-      return { currency, yearly, monthly: divide(yearly, 12) };
-    },
-  );
+export interface RecurringCost {
+  currency: string;
+  monthly: Money;
+  yearly: Money;
+}
+
+/** Sums the active charges, one total for each currency. */
+export function sumRecurringCosts(charges: readonly RecurringCharge[]): RecurringCost[] {
+  const chargesByCurrency = groupBy(charges.filter(isActiveCharge), ({ currency }) => currency);
+  return [...chargesByCurrency].map(([currency, currencyCharges]) => {
+    const yearly = sum(currencyCharges.map(({ yearlyCost }) => yearlyCost));
+    return { currency, yearly, monthly: divide(yearly, 12) };
+  });
 }

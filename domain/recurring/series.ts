@@ -67,66 +67,27 @@ function seriesOf({ cadence, charges }: Run, currency: string): Series[] {
   ];
 }
 
-type Rows = readonly Transaction[];
+/** Returns every series in `rows`, lapsed or not. `rows` may be in any order. */
+export function detectSeries(rows: readonly Transaction[], books: Books): Series[] {
+  if (rows.length < MIN_CHARGES) return [];
+  const getFlow = flowReader(books);
+  const accountsById = indexById(books.accounts);
+  const charges = rows.filter(
+    (row) =>
+      row.merchantKey !== '' &&
+      row.instalment === null &&
+      !NEVER_RECURRING.has(row.categoryId) &&
+      getFlow(row) === 'spending',
+  );
+  const chargesByCurrency = groupBy(charges, (row) => accountsById.get(row.accountId)?.currency);
 
-/**
- * Finds every series, lapsed or not. Rows come in groups (months, or all in one), and a later call
- * looks again only at the merchants whose rows changed.
- */
-export function seriesReader(books: Books): (groups: readonly Rows[]) => Series[] {
-  const flowOf = flowReader(books);
-  const accounts = indexById(books.accounts);
-  const found = new Map<string, Series[]>();
-  let known = new Map<Rows, Map<string, Transaction[]>>();
-  let all: Series[] = [];
-
-  const currencyIfCharge = (row: Transaction) =>
-    row.instalment === null && !NEVER_RECURRING.has(row.categoryId) && flowOf(row) === 'spending'
-      ? accounts.get(row.accountId)?.currency
-      : undefined;
-
-  function seriesIn(rows: Rows): Series[] {
-    if (rows.length < MIN_CHARGES) return [];
-    return [...groupBy(rows, currencyIfCharge)].flatMap(([currency, charges]) =>
-      currency ? plansAt(charges).flatMap((plan) => seriesOf(plan, currency)) : [],
-    );
-  }
-
-  return (groups) => {
-    const current = new Map(
-      groups.map((rows) => [rows, known.get(rows) ?? groupBy(rows, (row) => row.merchantKey)]),
-    );
-    const gone = merged([...known].filter(([rows]) => !current.has(rows)));
-    const come = merged([...current].filter(([rows]) => !known.has(rows)));
-    const kept = [...current].filter(([rows]) => known.has(rows));
-    known = current;
-
-    let changed = false;
-    for (const key of new Set([...gone.keys(), ...come.keys()])) {
-      const [before = [], after = []] = [gone.get(key), come.get(key)];
-      if (key === '' || areSame(before, after)) continue;
-      const series = seriesIn(
-        after.concat(...kept.map(([, merchants]) => merchants.get(key) ?? [])),
-      );
-      if (found.delete(key) || series.length > 0) changed = true;
-      if (series.length > 0) found.set(key, series);
-    }
-    if (changed) all = [...found.values()].flat();
-    return all;
-  };
-}
-
-const areSame = (a: Rows, b: Rows) =>
-  a.length === b.length && a.every((row, index) => row === b[index]);
-
-function merged(groups: [Rows, Map<string, Transaction[]>][]): Map<string, Transaction[]> {
-  const byMerchant = new Map<string, Transaction[]>();
-  for (const [, merchants] of groups) {
-    merchants.forEach((rows, key) =>
-      byMerchant.set(key, byMerchant.get(key)?.concat(rows) ?? rows),
-    );
-  }
-  return byMerchant;
+  return [...chargesByCurrency].flatMap(([currency, currencyCharges]) => {
+    if (!currency) return [];
+    const chargesByMerchant = groupBy(currencyCharges, (row) => row.merchantKey);
+    return [...chargesByMerchant.values()]
+      .flatMap(plansAt)
+      .flatMap((run) => seriesOf(run, currency));
+  });
 }
 
 /** The days in the range on which a charge after the last seen one is expected. */

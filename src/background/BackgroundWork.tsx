@@ -4,6 +4,7 @@ import { useFamilyUpdates } from './useFamilyUpdates';
 import { useNotificationLinks } from './useNotificationLinks';
 import { usePhoneLocale } from './usePhoneLocale';
 import { usePushRegistration } from './usePushRegistration';
+import { useRecurringDetection } from './useRecurringDetection';
 import { useReminders } from './useReminders';
 import { useSnapshots } from './useSnapshots';
 import { useSync } from './useSync';
@@ -16,6 +17,7 @@ export function BackgroundWork() {
   useNotificationLinks();
   usePushRegistration();
   useBudgetAlerts();
+  useRecurringDetection();
   useReminders();
   useSnapshots();
   useFamilyUpdates();

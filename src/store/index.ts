@@ -3,6 +3,7 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import { clockSlice } from './slices/clockSlice';
 import { ledgerSlice } from './slices/ledgerSlice';
 import { recordsSlice } from './slices/recordsSlice';
+import { recurringSlice } from './slices/recurringSlice';
 import { viewSlice } from './slices/viewSlice';
 
 export function createAppStore() {
@@ -11,6 +12,7 @@ export function createAppStore() {
       clock: clockSlice.reducer,
       ledger: ledgerSlice.reducer,
       records: recordsSlice.reducer,
+      recurring: recurringSlice.reducer,
       view: viewSlice.reducer,
     },
     // These checks would walk every transaction on every action.

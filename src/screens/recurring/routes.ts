@@ -1,3 +1,6 @@
 import type { RouteTable } from '../../navigation/types';
+import { RecurringScreen } from './RecurringScreen';
 
-export const recurringRoutes = {} satisfies RouteTable;
+export const recurringRoutes = {
+  Recurring: { screen: () => RecurringScreen, path: 'recurring' },
+} satisfies RouteTable;
