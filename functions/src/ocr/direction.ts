@@ -1,14 +1,12 @@
-import { facing, median, rotate, sum, type GreyImage, type TextBox } from './geometry';
+import { facing, isElongated, median, rotate, sum, type GreyImage, type TextBox } from './geometry';
 import { readStrip } from './readStrip';
 import { cutStrip } from './strip';
 
 const DEGREE = Math.PI / 180;
 const SAMPLE_BOXES = 5;
+const SAMPLE_ASPECT_RATIO = 9;
 /** Upside-down print never reads this well. */
 const SURELY_UPRIGHT = 0.95;
-
-/** Only a box much longer than it is thick says which way its text runs. */
-export const isLong = (box: TextBox) => box.length > 3 * box.thickness;
 
 function lineAxis(long: TextBox[]): number {
   // Doubled angles, so that opposite directions add up and don't cancel out.
@@ -30,36 +28,42 @@ async function legibility(image: GreyImage, boxes: TextBox[], direction: number)
   return { score, sure: confidences.length > 15 && score / confidences.length > SURELY_UPRIGHT };
 }
 
-/** The way that most of the text reads, at any angle, upside down included. */
-export async function readingDirection(image: GreyImage, boxes: TextBox[]): Promise<number> {
-  const long = boxes
+/** Returns the dominant reading direction in radians, for any rotation including 180°. */
+export async function detectTextAngle(image: GreyImage, boxes: TextBox[]): Promise<number> {
+  const elongatedBoxes = boxes
     .map((box) => (box.length >= box.thickness ? box : facing(box, box.angle + Math.PI / 2)))
-    .filter(isLong);
-  const axis = lineAxis(long);
-  const oddness = (box: TextBox) => Math.abs(box.length / box.thickness - 9);
-  const sample = long.sort((a, b) => oddness(a) - oddness(b)).slice(0, SAMPLE_BOXES);
+    .filter(isElongated);
+  const axis = lineAxis(elongatedBoxes);
+  const getAspectError = (box: TextBox) =>
+    Math.abs(box.length / box.thickness - SAMPLE_ASPECT_RATIO);
+  const sample = elongatedBoxes
+    .sort((a, b) => getAspectError(a) - getAspectError(b))
+    .slice(0, SAMPLE_BOXES);
   const forward = await legibility(image, sample, axis);
   if (forward.sure) return axis;
   const backward = await legibility(image, sample, axis + Math.PI);
   return backward.score > forward.score ? axis + Math.PI : axis;
 }
 
-/** Boxes give their angle to about a degree. A row across a whole page needs a tenth of that. */
-export function levelRows(boxes: TextBox[], direction: number): number {
-  const reach = median(boxes.map((box) => facing(box, direction).thickness)) / 4;
-  const alignment = (angle: number) => {
-    const heights = boxes.map((box) => rotate(box.centre, -angle).y).sort((a, b) => a - b);
+/** Refines `textAngle` from about 1° of error to the 0.1° that a page-wide row requires. */
+export function refineTextAngle(boxes: TextBox[], textAngle: number): number {
+  const tolerance = median(boxes.map((box) => facing(box, textAngle).thickness)) / 4;
+  const scoreAlignment = (angle: number) => {
+    const offsets = boxes.map((box) => rotate(box.centre, -angle).y).sort((a, b) => a - b);
     let score = 0;
-    heights.forEach((y, at) => {
-      for (let next = at + 1; next < heights.length && heights[next]! - y < reach; next++)
-        score += 1 - ((heights[next]! - y) / reach) ** 2;
+    offsets.forEach((offset, index) => {
+      for (let nextIndex = index + 1; nextIndex < offsets.length; nextIndex++) {
+        const distance = (offsets[nextIndex] ?? Infinity) - offset;
+        if (distance >= tolerance) break;
+        score += 1 - (distance / tolerance) ** 2;
+      }
     });
     return score;
   };
-  let best = { angle: direction, score: alignment(direction) };
+  let best = { angle: textAngle, score: scoreAlignment(textAngle) };
   for (let step = -20; step <= 20; step++) {
-    const angle = direction + step * 0.04 * DEGREE;
-    const score = alignment(angle);
+    const angle = textAngle + step * 0.04 * DEGREE;
+    const score = scoreAlignment(angle);
     if (score > best.score) best = { angle, score };
   }
   return best.angle;

@@ -3,6 +3,8 @@ import type { GreyImage, Point, TextBox } from './geometry';
 
 /** The detector takes sides that are multiples of this. */
 const TILE = 32;
+/** Upscaling improves the detector's recall on small text. */
+const MAX_UPSCALE = 2;
 
 function toTextBox([a, b, c, d]: [Point, Point, Point, Point], scale: number): TextBox {
   const along = { x: b.x - a.x + c.x - d.x, y: b.y - a.y + c.y - d.y };
@@ -15,10 +17,10 @@ function toTextBox([a, b, c, d]: [Point, Point, Point, Point], scale: number): T
   };
 }
 
-/** Where the print is, looked for in a copy of at most `maxPixels`, which sets time and memory. */
+/** Detects text in a copy of `image` resized to `maxPixels`, which bounds time and memory. */
 export async function findBoxes(image: GreyImage, maxPixels: number): Promise<TextBox[]> {
   const { sharp, detector, Image } = await loadEngine();
-  const scale = Math.min(1, Math.sqrt(maxPixels / (image.width * image.height)));
+  const scale = Math.min(MAX_UPSCALE, Math.sqrt(maxPixels / (image.width * image.height)));
   const [width, height] = [Math.ceil(image.width * scale), Math.ceil(image.height * scale)];
   const padding = (side: number) => Math.ceil(side / TILE) * TILE - side;
   const { data, info } = await sharp(image.data, {

@@ -49,10 +49,10 @@ export function facing(box: TextBox, direction: number): TextBox {
     : { ...box, angle, length: box.thickness, thickness: box.length };
 }
 
-export function quantile(values: ArrayLike<number>, share: number): number {
-  return Float64Array.from(values).sort()[Math.floor((values.length - 1) * share)] ?? 0;
-}
+/** `box.angle` is reliable only at a high aspect ratio. */
+export const isElongated = (box: TextBox) => box.length > 3 * box.thickness;
 
-export const median = (values: ArrayLike<number>) => quantile(values, 0.5);
+export const median = (values: readonly number[]): number =>
+  Float64Array.from(values).sort()[Math.floor((values.length - 1) / 2)] ?? 0;
 
 export const sum = (values: readonly number[]) => values.reduce((a, b) => a + b, 0);

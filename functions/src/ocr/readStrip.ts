@@ -14,46 +14,47 @@ export interface Character {
   spaceBefore: number;
 }
 
-function toPlanes({ ink, width }: Strip, inputWidth: number): Float32Array {
-  const plane = STRIP_HEIGHT * inputWidth;
-  const planes = new Float32Array(3 * plane);
+function toInputPlanes({ ink, width }: Strip, inputWidth: number): Float32Array {
+  const planeSize = STRIP_HEIGHT * inputWidth;
+  const planes = new Float32Array(3 * planeSize);
+  const values = ink.map((density) => 1 - 2 * density);
   for (let y = 0; y < STRIP_HEIGHT; y++)
-    for (let x = 0; x < width; x++) planes[y * inputWidth + x] = 1 - 2 * ink[y * width + x]!;
-  return planes.copyWithin(plane, 0, plane).copyWithin(2 * plane, 0, plane);
+    planes.set(values.subarray(y * width, (y + 1) * width), y * inputWidth);
+  return planes.copyWithin(planeSize, 0, planeSize).copyWithin(2 * planeSize, 0, planeSize);
 }
 
-/** Decoded here because paddleocr's own recogniser drops where each character stands. */
+/** Greedy CTC decoding, done here because paddleocr's decoder drops character positions. */
 export async function readStrip(strip: Strip): Promise<Character[]> {
   const { recognition, Tensor, alphabet } = await loadEngine();
   const inputWidth = Math.max(MIN_INPUT_WIDTH, (Math.ceil(strip.width / SLICE) + 1) * SLICE);
-  const input = new Tensor('float32', toPlanes(strip, inputWidth), [
-    1,
-    3,
-    STRIP_HEIGHT,
-    inputWidth,
-  ]);
-  const outputs = await recognition.run({ [recognition.inputNames[0]!]: input });
-  const output = outputs[recognition.outputNames[0]!]!;
-  const [, slices = 0, classes = 0] = output.dims;
+  const inputShape = [1, 3, STRIP_HEIGHT, inputWidth];
+  const input = new Tensor('float32', toInputPlanes(strip, inputWidth), inputShape);
+  const [output] = Object.values(await recognition.run({ x: input }));
+  if (!output) throw new Error('The recognition model returned no output tensor');
+  const [, sliceCount = 0, classCount = 0] = output.dims;
+  const probabilities = output.data as Float32Array;
 
   const characters: Character[] = [];
-  let previous = '';
+  let previousText = '';
   let spaceBefore = 0;
-  for (let slice = 0; slice < slices; slice++) {
-    const odds = (output.data as Float32Array).subarray(slice * classes, (slice + 1) * classes);
-    const { text, index } = alphabet.reduce((a, b) => (odds[b.index]! > odds[a.index]! ? b : a));
-    const confidence = odds[index]!;
+  for (let slice = 0; slice < sliceCount; slice++) {
+    const getProbability = (classIndex: number) =>
+      probabilities[slice * classCount + classIndex] ?? 0;
+    const { text, index } = alphabet.reduce((a, b) =>
+      getProbability(b.index) > getProbability(a.index) ? b : a,
+    );
+    const confidence = getProbability(index);
     const last = characters.at(-1);
     if (text.trim() === '') {
-      spaceBefore = Math.max(spaceBefore, odds[classes - 1]!);
-    } else if (last && text === previous) {
+      spaceBefore = Math.max(spaceBefore, getProbability(classCount - 1));
+    } else if (last && text === previousText) {
       last.x += SLICE / 2;
       last.confidence = Math.max(last.confidence, confidence);
     } else {
       characters.push({ text, x: (slice + 0.5) * SLICE, confidence, spaceBefore });
       spaceBefore = 0;
     }
-    previous = text;
+    previousText = text;
   }
   return characters;
 }

@@ -1,4 +1,4 @@
-import { levelRows, readingDirection } from './direction';
+import { detectTextAngle, refineTextAngle } from './direction';
 import { loadEngine } from './engine';
 import { findBoxes } from './findBoxes';
 import { facing, rotate, type GreyImage, type Point } from './geometry';
@@ -38,23 +38,23 @@ function straightener({ width, height }: GreyImage, direction: number) {
   };
 }
 
-/** The words of a flat page, rendered or scanned, however it lay on the glass. */
+/** Recognizes the words of a rendered or scanned page, at any rotation. */
 export async function recognizePage({ data, ...raw }: PageImage): Promise<OcrWord[]> {
   const { sharp } = await loadEngine();
-  const grey = await sharp(data, { raw }).removeAlpha().greyscale().raw().toBuffer();
-  const page = { data: grey, width: raw.width, height: raw.height };
-  const boxes = await findBoxes(page, DETECTION_PIXELS);
-  const direction = levelRows(boxes, await readingDirection(page, boxes));
-  const straighten = straightener(page, direction);
+  const pixels = await sharp(data, { raw }).removeAlpha().greyscale().raw().toBuffer();
+  const page = { data: pixels, width: raw.width, height: raw.height };
+  const boxes = await findBoxes(page, Math.min(DETECTION_PIXELS, pixels.length));
+  const textAngle = refineTextAngle(boxes, await detectTextAngle(page, boxes));
+  const deskewPoint = straightener(page, textAngle);
 
   const words: OcrWord[] = [];
-  for (const found of boxes) {
-    const box = { ...facing(found, direction), angle: direction };
-    const middle = straighten(box.centre).y;
-    const half = (box.thickness * LETTER_HEIGHT) / 2;
+  for (const detectedBox of boxes) {
+    const box = { ...facing(detectedBox, textAngle), angle: textAngle };
+    const centreY = deskewPoint(box.centre).y;
+    const halfHeight = (box.thickness * LETTER_HEIGHT) / 2;
     for (const { start, end, ...word } of await readBox(page, box)) {
-      const [left, right] = [straighten(start).x, straighten(end).x];
-      words.push({ ...word, left, right, top: middle - half, bottom: middle + half });
+      const [left, right] = [deskewPoint(start).x, deskewPoint(end).x];
+      words.push({ ...word, left, right, top: centreY - halfHeight, bottom: centreY + halfHeight });
     }
   }
   return words;

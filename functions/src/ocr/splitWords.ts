@@ -27,25 +27,26 @@ const NARROW_ROOM = 5;
 
 const widthOf = (gap: Gap) => gap.to - gap.from;
 
-/** The rows that the letters fill, which leaves out rules and the next line's print. */
-function letterRows({ ink, width }: Strip) {
-  const hasLetters = (y: number) => {
-    const inked = ink.subarray(y * width, (y + 1) * width).filter((depth) => depth >= INKED).length;
-    return inked > 0.03 * width && inked < RULE * width;
+/** Returns the pixel rows of the glyphs, excluding table rules and adjacent lines. */
+function findGlyphRows({ ink, width }: Strip) {
+  const hasGlyphs = (y: number) => {
+    const row = ink.subarray(y * width, (y + 1) * width);
+    const inkedCount = row.filter((density) => density >= INKED).length;
+    return inkedCount > 0.03 * width && inkedCount < RULE * width;
   };
   let [top, bottom] = [STRIP_HEIGHT / 3, (2 * STRIP_HEIGHT) / 3];
-  while (top > 2 && hasLetters(top - 1)) top--;
-  while (bottom < STRIP_HEIGHT - 3 && hasLetters(bottom)) bottom++;
+  while (top > 2 && hasGlyphs(top - 1)) top--;
+  while (bottom < STRIP_HEIGHT - 3 && hasGlyphs(bottom)) bottom++;
   return { top, bottom };
 }
 
-function blankRuns({ ink, width }: Strip): Gap[] {
-  const { top, bottom } = letterRows({ ink, width });
+function findBlankRuns({ ink, width }: Strip): Gap[] {
+  const { top, bottom } = findGlyphRows({ ink, width });
   const runs: Gap[] = [];
   for (let x = 0; x < width; x++) {
-    let blank = true;
-    for (let y = top; blank && y < bottom; y++) blank = ink[y * width + x]! < INKED;
-    if (!blank) continue;
+    let isBlank = true;
+    for (let y = top; isBlank && y < bottom; y++) isBlank = (ink[y * width + x] ?? 0) < INKED;
+    if (!isBlank) continue;
     const last = runs.at(-1);
     if (last?.to === x) last.to++;
     else runs.push({ from: x, to: x + 1 });
@@ -60,38 +61,44 @@ function gapBetween(runs: Gap[], before: Character, after: Character): Gap {
     .reduce((a, b) => (widthOf(b) > widthOf(a) ? b : a), { from: middle, to: middle });
 }
 
-function isSpace(before: Character, after: Character, extraWidth: number): boolean {
-  const pair = before.text + after.text;
-  const room = NARROW_ROOM * [...pair].filter((text) => NARROW.test(text)).length;
-  // An amount cut in two is worse than two words run together.
-  if (/^(\d[.,]|[.,]\d)$/.test(pair)) return extraWidth > 2 * SPACE + room;
-  if (after.spaceBefore > 0.5 && !/\d\d/.test(pair)) return true;
-  return extraWidth > (after.spaceBefore > 0.05 ? (SPACE + room) / 2 : SPACE + room);
+/** `extraWidth` is the gap after `characters[index]` minus the median gap, in pixels. */
+function isSpaceAfter(characters: Character[], index: number, extraWidth: number): boolean {
+  const context = [-1, 0, 1, 2].map((offset) => characters[index + offset]?.text ?? ' ').join('');
+  const pair = context.slice(1, 3);
+  const spaceProbability = characters[index + 1]?.spaceBefore ?? 0;
+  const padding = NARROW_ROOM * [...pair].filter((text) => NARROW.test(text)).length;
+  // Splitting an amount or a date is worse than merging two words.
+  if (/\d[.,:/-]\d/.test(context)) return extraWidth > 2 * SPACE + padding;
+  if (spaceProbability > 0.5 && !/\d\d/.test(pair)) return true;
+  if (/^[a-z][.,:;]\w\w/i.test(context)) return extraWidth > SPACE;
+  return extraWidth > (spaceProbability > 0.05 ? (SPACE + padding) / 2 : SPACE + padding);
 }
 
-/** The recogniser leaves out many spaces and places characters roughly, so the ink decides both. */
+/** Splits on blank pixel columns, since the model omits spaces and its positions are coarse. */
 export function splitWords(characters: Character[], strip: Strip): StripWord[] {
   const [first, last] = [characters[0], characters.at(-1)];
   if (!first || !last) return [];
-  const runs = blankRuns(strip);
-  const gaps = characters.slice(1).map((after, at) => gapBetween(runs, characters[at]!, after));
-  const usualGap = Math.min(SPACE, median(gaps.map(widthOf)));
+  const runs = findBlankRuns(strip);
+  const gaps = characters.flatMap((character, index) => {
+    const next = characters[index + 1];
+    return next ? [gapBetween(runs, character, next)] : [];
+  });
+  const medianGap = Math.min(SPACE, median(gaps.map(widthOf)));
 
   const words: StripWord[] = [];
-  let start = 0;
+  let startIndex = 0;
   let from = runs.filter((run) => run.from < first.x - SPACE / 2).at(-1)?.to ?? 0;
   const end = runs.find((run) => run.to > last.x + SPACE)?.from ?? strip.width;
-  [...gaps, { from: end, to: end }].forEach((gap, at) => {
-    const next = characters[at + 1];
-    if (next && !isSpace(characters[at]!, next, widthOf(gap) - usualGap)) return;
-    const letters = characters.slice(start, at + 1);
+  [...gaps, { from: end, to: end }].forEach((gap, index) => {
+    if (index < gaps.length && !isSpaceAfter(characters, index, widthOf(gap) - medianGap)) return;
+    const wordCharacters = characters.slice(startIndex, index + 1);
     words.push({
-      text: repairDigits(letters.map(({ text }) => text).join('')),
+      text: repairDigits(wordCharacters.map(({ text }) => text).join('')),
       from,
       to: Math.max(gap.from, from + 1),
-      confidence: Math.min(...letters.map(({ confidence }) => confidence)),
+      confidence: Math.min(...wordCharacters.map(({ confidence }) => confidence)),
     });
-    [start, from] = [at + 1, gap.to];
+    [startIndex, from] = [index + 1, gap.to];
   });
   return words;
 }

@@ -14,19 +14,17 @@ export interface Strip {
   width: number;
 }
 
-/** Makes faded, shaded and white-on-dark print look alike. */
-function toInk(pixels: Uint8Array): Float32Array {
+/** Maps `pixels` to ink density from 0 to 1, for faded, shaded and inverted text alike. */
+function normalizeContrast(pixels: Uint8Array): Float32Array {
   const sorted = pixels.slice().sort();
-  const level = (share: number) => sorted[Math.floor(sorted.length * share)]!;
-  const [dark, usual, light] = [level(0.01), level(0.5), level(0.97)];
+  const getQuantile = (fraction: number) => sorted[Math.floor(sorted.length * fraction)] ?? 0;
+  const [dark, median, light] = [getQuantile(0.01), getQuantile(0.5), getQuantile(0.97)];
   const range = Math.max(light - dark, MIN_CONTRAST);
-  const lightOnDark = usual - dark < 0.25 * (light - dark);
-  const ink = new Float32Array(pixels.length);
-  for (let at = 0; at < pixels.length; at++) {
-    const depth = lightOnDark ? pixels[at]! - dark : light - pixels[at]!;
-    ink[at] = Math.min(1, Math.max(0, depth / range));
-  }
-  return ink;
+  const isInverted = median - dark < 0.25 * (light - dark);
+  return new Float32Array(pixels).map((pixel) => {
+    const contrast = isInverted ? pixel - dark : light - pixel;
+    return Math.min(1, Math.max(0, contrast / range));
+  });
 }
 
 export async function cutStrip(image: GreyImage, box: TextBox): Promise<Strip> {
@@ -35,5 +33,5 @@ export async function cutStrip(image: GreyImage, box: TextBox): Promise<Strip> {
   const { data } = new Image(image.width, image.height, 1, image.data)
     .cropRotated(cornersOf(box))
     .resize({ width, height: STRIP_HEIGHT });
-  return { ink: toInk(data), width };
+  return { ink: normalizeContrast(data), width };
 }
