@@ -18,6 +18,7 @@ export function anAccount(fields: Partial<Account> = {}): Account {
     statementDay: null,
     dueDay: null,
     archived: false,
+    cashTrackedUntil: null,
     createdAt: 0,
     ...fields,
   };

@@ -23,6 +23,8 @@ export const accountSchema = z.object({
   statementDay: field.dayOfMonth.nullable(),
   dueDay: field.dayOfMonth.nullable(),
   archived: z.boolean(),
+  /** For an archived cash account: the last day on which withdrawals are transfers into it. */
+  cashTrackedUntil: field.day.nullable().default(null),
   createdAt: field.instant,
 });
 export type Account = z.infer<typeof accountSchema>;
@@ -46,6 +48,7 @@ export function starterAccount(fields: Pick<Account, 'id' | 'name' | 'createdAt'
     statementDay: null,
     dueDay: null,
     archived: false,
+    cashTrackedUntil: null,
     ...fields,
   };
 }

@@ -4,7 +4,7 @@ import type { Anchor } from '../entities/anchor';
 import type { Transaction } from '../entities/transaction';
 import { groupBy } from '../lists';
 import { add, HOME_CURRENCY, negate, subtract, sum, ZERO, type Money } from '../money';
-import { walletsOf } from './totals';
+import { createCashAccountResolver } from './cashAccounts';
 
 export interface Balance {
   /** Debt is positive on a card or a loan. */
@@ -49,8 +49,8 @@ function isAfter(anchor: Anchor | undefined, row: Transaction): boolean {
 const latest = (days: Day[]) => days.reduce((a, b) => (a > b ? a : b), '');
 
 /**
- * Gives each account's newest anchor moved by later rows. Rows come in groups (months), and a
- * group that it has seen before is not added up again.
+ * Returns a function that computes each account's balance: its newest anchor plus later rows.
+ * Rows are passed in groups (one per month), and each group's subtotal is cached by identity.
  */
 export function balanceReader(
   accounts: readonly Account[],
@@ -58,8 +58,8 @@ export function balanceReader(
   until?: Day,
 ) {
   const newest = newestAnchors(anchors, until);
-  const wallets = walletsOf(accounts);
-  const seen = new WeakMap<readonly Transaction[], Movement[]>();
+  const resolveCashAccountId = createCashAccountResolver(accounts);
+  const subtotalCache = new WeakMap<readonly Transaction[], Movement[]>();
 
   function netMovements(rows: readonly Transaction[]): Movement[] {
     const movements: Movement[] = [];
@@ -68,32 +68,32 @@ export function balanceReader(
       if (isAfter(newest.get(row.accountId), row)) movements.push(row);
       if (row.pairId !== null) continue;
       const accountId =
-        row.categoryId === 'cash' ? wallets.get(row.accountId) : row.counterAccountId;
+        row.categoryId === 'cash' ? resolveCashAccountId(row.accountId, row.date) : row.counterAccountId;
       if (accountId && isAfter(newest.get(accountId), row)) {
         movements.push({ accountId, amount: negate(row.amount), date: row.date });
       }
     }
-    return [...groupBy(movements, ({ accountId }) => accountId)].map(([accountId, own]) => ({
+    return [...groupBy(movements, ({ accountId }) => accountId)].map(([accountId, accountMovements]) => ({
       accountId,
-      amount: sum(own.map(({ amount }) => amount)),
-      date: latest(own.map(({ date }) => date)),
+      amount: sum(accountMovements.map(({ amount }) => amount)),
+      date: latest(accountMovements.map(({ date }) => date)),
     }));
   }
 
   return (groups: readonly (readonly Transaction[])[]): Balances => {
     const movements = groups.flatMap((rows) => {
-      const net = seen.get(rows) ?? netMovements(rows);
-      seen.set(rows, net);
+      const net = subtotalCache.get(rows) ?? netMovements(rows);
+      subtotalCache.set(rows, net);
       return net;
     });
     const byAccount = groupBy(movements, ({ accountId }) => accountId);
     return new Map(
       accounts.map((account) => {
         const anchor = newest.get(account.id);
-        const own = byAccount.get(account.id) ?? [];
-        const moved = sum(own.map(({ amount }) => amount));
-        const amount = (holdsDebt(account) ? subtract : add)(anchor?.balance ?? ZERO, moved);
-        const asOf = latest([anchor?.day ?? '', ...own.map(({ date }) => date)]) || null;
+        const accountMovements = byAccount.get(account.id) ?? [];
+        const netAmount = sum(accountMovements.map(({ amount }) => amount));
+        const amount = (holdsDebt(account) ? subtract : add)(anchor?.balance ?? ZERO, netAmount);
+        const asOf = latest([anchor?.day ?? '', ...accountMovements.map(({ date }) => date)]) || null;
         return [account.id, { amount, asOf }];
       }),
     );

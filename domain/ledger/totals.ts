@@ -4,6 +4,7 @@ import type { Category } from '../entities/category';
 import type { Transaction } from '../entities/transaction';
 import { groupBy, indexById } from '../lists';
 import { abs, compare, HOME_CURRENCY, isNegative, sum, type Money } from '../money';
+import { createCashAccountResolver } from './cashAccounts';
 
 /** What a row means for the totals. Refunds and transfers are neither spending nor income. */
 export const FLOWS = ['spending', 'income', 'refund', 'transfer'] as const;
@@ -15,7 +16,7 @@ export interface Books {
   categories: readonly Category[];
 }
 
-export type CountedRow = Pick<Transaction, 'accountId' | 'categoryId' | 'amount'>;
+export type CountedRow = Pick<Transaction, 'accountId' | 'categoryId' | 'amount' | 'date'>;
 
 export interface CategoryTotal {
   categoryId: string;
@@ -31,23 +32,10 @@ export interface Totals {
   categories: CategoryTotal[];
 }
 
-/** For each account, the cash account that its withdrawals go to, when the user keeps one. */
-export function walletsOf(accounts: readonly Account[]): Map<string, string> {
-  const kept = accounts
-    .filter(({ type, archived }) => type === 'cash' && !archived)
-    .sort((a, b) => a.createdAt - b.createdAt);
-  const wallets = new Map<string, string>();
-  for (const account of accounts) {
-    const wallet = kept.find(({ currency }) => currency === account.currency);
-    if (wallet && account.type !== 'cash') wallets.set(account.id, wallet.id);
-  }
-  return wallets;
-}
-
 export function flowReader({ accounts, categories }: Books): (row: CountedRow) => Flow {
-  const wallets = walletsOf(accounts);
-  return ({ accountId, categoryId, amount }) => {
-    if (categoryId === 'cash' && wallets.has(accountId)) return 'transfer';
+  const resolveCashAccountId = createCashAccountResolver(accounts);
+  return ({ accountId, categoryId, amount, date }) => {
+    if (categoryId === 'cash' && resolveCashAccountId(accountId, date)) return 'transfer';
     const kind = kindOfCategory(categoryId, categories);
     if (kind !== 'expense') return kind;
     return isNegative(amount) ? 'spending' : 'refund';
