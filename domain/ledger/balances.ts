@@ -68,16 +68,20 @@ export function balanceReader(
       if (isAfter(newest.get(row.accountId), row)) movements.push(row);
       if (row.pairId !== null) continue;
       const accountId =
-        row.categoryId === 'cash' ? resolveCashAccountId(row.accountId, row.date) : row.counterAccountId;
+        row.categoryId === 'cash'
+          ? resolveCashAccountId(row.accountId, row.date)
+          : row.counterAccountId;
       if (accountId && isAfter(newest.get(accountId), row)) {
         movements.push({ accountId, amount: negate(row.amount), date: row.date });
       }
     }
-    return [...groupBy(movements, ({ accountId }) => accountId)].map(([accountId, accountMovements]) => ({
-      accountId,
-      amount: sum(accountMovements.map(({ amount }) => amount)),
-      date: latest(accountMovements.map(({ date }) => date)),
-    }));
+    return [...groupBy(movements, ({ accountId }) => accountId)].map(
+      ([accountId, accountMovements]) => ({
+        accountId,
+        amount: sum(accountMovements.map(({ amount }) => amount)),
+        date: latest(accountMovements.map(({ date }) => date)),
+      }),
+    );
   }
 
   return (groups: readonly (readonly Transaction[])[]): Balances => {
@@ -93,7 +97,8 @@ export function balanceReader(
         const accountMovements = byAccount.get(account.id) ?? [];
         const netAmount = sum(accountMovements.map(({ amount }) => amount));
         const amount = (holdsDebt(account) ? subtract : add)(anchor?.balance ?? ZERO, netAmount);
-        const asOf = latest([anchor?.day ?? '', ...accountMovements.map(({ date }) => date)]) || null;
+        const asOf =
+          latest([anchor?.day ?? '', ...accountMovements.map(({ date }) => date)]) || null;
         return [account.id, { amount, asOf }];
       }),
     );

@@ -1,3 +1,4 @@
+import { monthOf } from '../day';
 import type { Account } from '../entities/account';
 import type { Transaction } from '../entities/transaction';
 import { compareText } from '../lists';
@@ -5,6 +6,9 @@ import { HOME_CURRENCY, sum, type Money } from '../money';
 import { createSearch } from '../search';
 import { rowMatcher, type RowFilter } from './filter';
 import type { Books } from './totals';
+
+/** One array of rows per month. Months and rows are sorted newest first. */
+type RowGroups = readonly (readonly Transaction[])[];
 
 export interface Listing {
   rows: readonly Transaction[];
@@ -20,10 +24,28 @@ export function currenciesOf(accounts: readonly Account[]): string[] {
   );
 }
 
-export const narrows = (filter: RowFilter): boolean =>
+export const isFilterActive = (filter: RowFilter): boolean =>
   Object.values(filter).some((value) => value !== undefined);
 
-function totalsByCurrency(rows: readonly Transaction[], accounts: readonly Account[]) {
+/** Drops the months that lie outside the filter's date range. */
+export function filterGroupsByDate(groups: RowGroups, { from, to }: RowFilter): RowGroups {
+  return groups.filter(([firstRow]) => {
+    const month = monthOf(firstRow?.date ?? '');
+    return (!from || month >= monthOf(from)) && (!to || month <= monthOf(to));
+  });
+}
+
+/** Returns the account's newest rows, at most `limit`, without scanning older months. */
+export function findLatestRows(groups: RowGroups, accountId: string, limit: number): Transaction[] {
+  let rows: Transaction[] = [];
+  for (const group of groups) {
+    rows = rows.concat(group.filter((row) => row.accountId === accountId));
+    if (rows.length >= limit) break;
+  }
+  return rows.slice(0, limit);
+}
+
+function sumByCurrency(rows: readonly Transaction[], accounts: readonly Account[]) {
   const byCurrency = new Map(currenciesOf(accounts).map((currency) => [currency, [] as Money[]]));
   const byAccount = new Map(accounts.map(({ id, currency }) => [id, byCurrency.get(currency)]));
   rows.forEach((row) => byAccount.get(row.accountId)?.push(row.amount));
@@ -32,23 +54,26 @@ function totalsByCurrency(rows: readonly Transaction[], accounts: readonly Accou
     .map(([currency, amounts]) => ({ currency, amount: sum(amounts) }));
 }
 
-/** Lists the rows that pass every filter and hold the query. `prepare` reads a month in advance. */
+/**
+ * `listRows` returns the rows that match `query` and every filter. `indexGroup` builds one month's
+ * search index ahead of the first query.
+ */
 export function createLister() {
-  const { find, prepare } = createSearch<Transaction>(
+  const search = createSearch<Transaction>(
     (row) => `${row.description}\n${row.note}\n${row.printed?.text ?? ''}\n${row.amount}`,
   );
 
-  function list(
-    groups: readonly (readonly Transaction[])[],
+  function listRows(
+    groups: RowGroups,
     books: Books,
     filters: readonly RowFilter[],
     query: string,
   ): Listing {
-    const rows = filters
-      .filter(narrows)
-      .reduce((kept, filter) => kept.filter(rowMatcher(filter, books)), find(groups, query));
-    return { rows, totals: totalsByCurrency(rows, books.accounts) };
+    const activeFilters = filters.filter(isFilterActive);
+    let rows = search.find(activeFilters.reduce(filterGroupsByDate, groups), query);
+    for (const filter of activeFilters) rows = rows.filter(rowMatcher(filter, books));
+    return { rows, totals: sumByCurrency(rows, books.accounts) };
   }
 
-  return { list, prepare };
+  return { listRows, indexGroup: search.prepare };
 }

@@ -48,7 +48,7 @@ export const ACCOUNT_LOOKS: Record<AccountType, Look> = {
 };
 
 /** What the user can pick for a category of their own. */
-export const OWN_CATEGORY_LOOKS: Look[] = [
+export const OWN_CATEGORY_LOOKS = [
   { icon: 'tag-outline', hue: 'slate' },
   { icon: 'gift-outline', hue: 'pink' },
   { icon: 'baby-carriage', hue: 'cyan' },
@@ -61,4 +61,4 @@ export const OWN_CATEGORY_LOOKS: Look[] = [
   { icon: 'party-popper', hue: 'red' },
   { icon: 'sprout-outline', hue: 'lime' },
   { icon: 'account-group-outline', hue: 'blue' },
-];
+] as const satisfies Look[];

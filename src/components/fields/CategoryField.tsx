@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCategories, useCategoryLookup } from '../../hooks/useCategories';
 import { radius, space, themedStyles } from '../../theme';
+import { Button } from '../Button';
 import { IconTile } from '../IconTile';
 import { Column } from '../Layout';
 import { SectionTitle } from '../SectionTitle';
@@ -48,20 +49,39 @@ export function CategoryGrid({ value, onChange, kinds = CATEGORY_KINDS }: Catego
   ));
 }
 
-export function CategoryField({ value, onChange, kinds, ...field }: FieldProps & CategoryChoice) {
-  const categoryOf = useCategoryLookup();
-  const chosen = value ? categoryOf(value) : undefined;
+interface CategoryFieldProps extends FieldProps, CategoryChoice {
+  /** When set, the picker ends with a "New category" button that calls it. */
+  onCreate?: () => void;
+}
+
+export function CategoryField({ value, onChange, kinds, onCreate, ...field }: CategoryFieldProps) {
+  const { t } = useTranslation('categories');
+  const getCategory = useCategoryLookup();
+  const selectedCategory = value ? getCategory(value) : undefined;
   return (
-    <PickerField {...field} shown={chosen?.name} look={chosen}>
-      {(close) => (
-        <CategoryGrid
-          value={value}
-          kinds={kinds}
-          onChange={(categoryId) => {
-            onChange(categoryId);
-            close();
-          }}
-        />
+    <PickerField {...field} shown={selectedCategory?.name} look={selectedCategory}>
+      {(closePicker) => (
+        <>
+          <CategoryGrid
+            value={value}
+            kinds={kinds}
+            onChange={(categoryId) => {
+              onChange(categoryId);
+              closePicker();
+            }}
+          />
+          {onCreate && (
+            <Button
+              kind="secondary"
+              icon="plus"
+              label={t('add')}
+              onPress={() => {
+                closePicker();
+                onCreate();
+              }}
+            />
+          )}
+        </>
       )}
     </PickerField>
   );

@@ -1,3 +1,6 @@
 import type { RouteTable } from '../../navigation/types';
+import { AccountScreen } from './AccountScreen';
 
-export const accountsRoutes = {} satisfies RouteTable;
+export const accountsRoutes = {
+  Account: { screen: () => AccountScreen, path: 'accounts/:accountId' },
+} satisfies RouteTable;

@@ -1,3 +1,6 @@
 import type { RouteTable } from '../../navigation/types';
+import { CategoriesScreen } from './CategoriesScreen';
 
-export const categoriesRoutes = {} satisfies RouteTable;
+export const categoriesRoutes = {
+  Categories: { screen: () => CategoriesScreen, path: 'categories' },
+} satisfies RouteTable;

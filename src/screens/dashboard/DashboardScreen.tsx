@@ -6,6 +6,7 @@ import { SignUpPrompt } from '../../components/plans/SignUpPrompt';
 import { Screen } from '../../components/Screen';
 import { useRecords } from '../../hooks/useLedger';
 import { useShownMonth } from '../../hooks/useShownMonth';
+import { BudgetWarnings } from '../budgets/BudgetWarnings';
 import { UnfinishedReviews } from '../imports/UnfinishedReviews';
 import { AddMenu } from '../transactions/AddMenu';
 import { TransactionSheet } from '../transactions/TransactionSheet';
@@ -32,6 +33,7 @@ export function DashboardScreen() {
         <>
           <BalanceCard month={month} />
           <TopCategories month={month} />
+          <BudgetWarnings month={month} />
           <UntrackedCard month={month} />
           {otherCurrencies.map((currency) => (
             <CurrencyCard key={currency} month={month} currency={currency} />

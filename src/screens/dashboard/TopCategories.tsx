@@ -12,32 +12,33 @@ import { useFormat } from '../../hooks/useFormat';
 import { useTotals } from '../../hooks/useLedger';
 import { space } from '../../theme';
 import { DataThrough } from './DataThrough';
+import { RefundRow } from './RefundRow';
 import { useOpenRows } from './useOpenRows';
 
-const TOP = 5;
+const BAR_COUNT = 5;
 
 export function TopCategories({ month }: { month: Month }) {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   const monthName = useFormat().month(month, 'name');
-  const categoryOf = useCategoryLookup();
+  const getCategory = useCategoryLookup();
   const openRows = useOpenRows(month, HOME_CURRENCY);
-  const { categories } = useTotals(month);
+  const { categories, refunds } = useTotals(month);
   const bars = categories
     .filter(({ spent }) => isPositive(spent))
-    .slice(0, TOP)
+    .slice(0, BAR_COUNT)
     .map(({ categoryId, spent }) => {
-      const { id, name, hue } = categoryOf(categoryId);
+      const { id, name, hue } = getCategory(categoryId);
       const onPress = () => openRows(name, { categoryIds: [id], flow: 'spending' });
       return { id, label: name, amount: spent, hue, onPress };
     });
-  const seeAll = { label: t('seeAll'), onPress: () => navigation.navigate('Spending') };
+  const seeAllAction = { label: t('seeAll'), onPress: () => navigation.navigate('Spending') };
 
   return (
     <Card
       title={t('whereItWent')}
-      action={categories.length > 0 ? seeAll : undefined}
-      style={bars.length > 0 && styles.tight}
+      action={categories.length > 0 ? seeAllAction : undefined}
+      style={bars.length > 0 && styles.compact}
     >
       {bars.length > 0 ? (
         <BarList bars={bars} />
@@ -52,9 +53,12 @@ export function TopCategories({ month }: { month: Month }) {
           />
         </>
       )}
+      {isPositive(refunds) && (
+        <RefundRow amount={refunds} onPress={() => openRows(t('refunds'), { flow: 'refund' })} />
+      )}
       <DataThrough month={month} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ tight: { gap: space.xs, paddingBottom: space.md } });
+const styles = StyleSheet.create({ compact: { gap: space.xs, paddingBottom: space.md } });

@@ -1,3 +1,6 @@
 import type { RouteTable } from '../../navigation/types';
+import { SpendingScreen } from './SpendingScreen';
 
-export const dashboardRoutes = {} satisfies RouteTable;
+export const dashboardRoutes = {
+  Spending: { screen: () => SpendingScreen, path: 'spending' },
+} satisfies RouteTable;

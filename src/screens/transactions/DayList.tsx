@@ -4,7 +4,7 @@ import { groupBy } from '@alcorte/domain/lists';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { FLOATING_CLEARANCE } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useFormat } from '../../hooks/useFormat';
@@ -12,35 +12,35 @@ import { useToday } from '../../hooks/useToday';
 import { space, themedStyles } from '../../theme';
 import { TransactionRow } from './TransactionRow';
 
-/** FlashList lays out all of its data on each change, so it gets the rows as they are reached. */
-const PAGE = 300;
+/** FlashList lays out all of its data on each change, so rows are passed to it in pages. */
+const PAGE_SIZE = 300;
 
 type Item = Day | Transaction;
 
 interface DayListProps {
   /** Newest first. */
   rows: readonly Transaction[];
-  /** What the rows answer. A new question returns the list to its top. */
-  question: string;
+  /** Identifies the query behind `rows`. A change resets the paging and the scroll offset. */
+  queryKey: string;
   onOpen: (row: Transaction) => void;
 }
 
-export function DayList({ rows, question, onOpen }: DayListProps) {
+export function DayList({ rows, queryKey, onOpen }: DayListProps) {
   const styles = useStyles();
-  const list = useRef<FlashListRef<Item>>(null);
-  const [reached, setReached] = useState({ question, count: PAGE });
-  const count = reached.question === question ? reached.count : PAGE;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const [paging, setPaging] = useState({ queryKey, rowCount: PAGE_SIZE });
+  const rowCount = paging.queryKey === queryKey ? paging.rowCount : PAGE_SIZE;
   const items = useMemo(
-    (): Item[] => [...groupBy(rows.slice(0, count), ({ date }) => date)].flat(2),
-    [rows, count],
+    (): Item[] => [...groupBy(rows.slice(0, rowCount), ({ date }) => date)].flat(2),
+    [rows, rowCount],
   );
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [question]);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [queryKey]);
 
   return (
     <FlashList
-      ref={list}
+      ref={listRef}
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}
@@ -53,10 +53,13 @@ export function DayList({ rows, question, onOpen }: DayListProps) {
           </View>
         )
       }
-      onEndReached={() => count < rows.length && setReached({ question, count: count + PAGE })}
+      onEndReached={() =>
+        rowCount < rows.length && setPaging({ queryKey, rowCount: rowCount + PAGE_SIZE })
+      }
       onEndReachedThreshold={4}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,6 +1,6 @@
 import type { Transaction } from '@alcorte/domain/entities/transaction';
 import type { RowFilter } from '@alcorte/domain/ledger/filter';
-import { narrows } from '@alcorte/domain/ledger/listing';
+import { isFilterActive } from '@alcorte/domain/ledger/listing';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,40 +10,41 @@ import { EmptyState, LoadingState } from '../../components/States';
 import { useLedgerComplete } from '../../hooks/useLedger';
 import { space, themedStyles } from '../../theme';
 import { DayList } from './DayList';
+import { FilterBar } from './filters/FilterBar';
 import { ListTotal } from './ListTotal';
 import { TransactionSheet } from './TransactionSheet';
 import { useListing } from './useListing';
 
-const EVERYTHING: RowFilter = {};
+const EMPTY_FILTER: RowFilter = {};
 
 /** The rows of `scope`, which the user can search, filter and edit. */
-export function TransactionList({ scope = EVERYTHING }: { scope?: RowFilter }) {
+export function TransactionList({ scope = EMPTY_FILTER }: { scope?: RowFilter }) {
   const { t } = useTranslation(['transactions', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
-  const complete = useLedgerComplete();
-  const [typedQuery, setTypedQuery] = useState('');
-  const [filter, setFilter] = useState(EVERYTHING);
+  const isLoaded = useLedgerComplete();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState(EMPTY_FILTER);
   const [editing, setEditing] = useState<Transaction | 'new' | null>(null);
-  const query = useDeferredValue(typedQuery.trim());
+  const query = useDeferredValue(searchText.trim());
   const listing = useListing(scope, filter, query);
-  const asking = query !== '' || narrows(filter);
+  const isFiltering = query !== '' || isFilterActive(filter);
   const hasRows = listing.rows.length > 0;
   const accountId = scope.accountIds?.[0];
   const add = { label: t('common:addTransaction'), onPress: () => setEditing('new') };
 
-  function showAll() {
-    setTypedQuery('');
-    setFilter(EVERYTHING);
+  function clearFilters() {
+    setSearchText('');
+    setFilter(EMPTY_FILTER);
   }
 
-  const emptyState = asking ? (
+  const emptyState = isFiltering ? (
     <EmptyState
       icon="magnify"
       hue="slate"
       title={t('noMatch.title')}
       message={t('noMatch.message')}
-      action={{ label: t('noMatch.clear'), onPress: showAll }}
+      action={{ label: t('noMatch.clear'), onPress: clearFilters }}
       otherAction={add}
     />
   ) : (
@@ -61,28 +62,29 @@ export function TransactionList({ scope = EVERYTHING }: { scope?: RowFilter }) {
 
   return (
     <>
-      {(hasRows || asking) && (
-        <View style={styles.tools}>
+      {(hasRows || isFiltering) && (
+        <View style={styles.toolbar}>
           <View style={styles.search}>
             <SearchField
               label={t('search')}
-              value={typedQuery}
-              onChange={setTypedQuery}
+              value={searchText}
+              onChange={setSearchText}
               maxLength={100}
             />
           </View>
+          <FilterBar scope={scope} filter={filter} onChange={setFilter} />
           {hasRows && <ListTotal listing={listing} />}
         </View>
       )}
       {hasRows ? (
         <DayList
           rows={listing.rows}
-          question={JSON.stringify([query, filter])}
+          queryKey={JSON.stringify([query, filter])}
           onOpen={setEditing}
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
-          {complete ? emptyState : <LoadingState />}
+          {isLoaded ? emptyState : <LoadingState />}
         </ScrollView>
       )}
       {editing && (
@@ -97,7 +99,7 @@ export function TransactionList({ scope = EVERYTHING }: { scope?: RowFilter }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  tools: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
-  search: { padding: space.md, paddingBottom: space.xs },
+  toolbar: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  search: { padding: space.md, paddingBottom: 2 },
   empty: { flexGrow: 1 },
 }));

@@ -12,6 +12,8 @@ import { useBooks } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store';
 import { selectCurrentRow, selectUsualAccountId } from '../../store/selectors';
+import { CategorySheet } from '../categories/CategorySheet';
+import { useCategorySuggester } from '../categories/useCategorySuggester';
 import { PairingSection } from '../imports/PairingSection';
 import { ReceiptPhoto } from '../receipts/ReceiptPhoto';
 import { PrintedText } from './PrintedText';
@@ -38,10 +40,17 @@ interface TransactionSheetProps {
   onClose: () => void;
 }
 
-/** How the row will count, when that is not plain spending or income. */
-function surpriseOf({ direction, categoryId, accountId }: TypedTransaction, books: Books) {
-  const amount = direction === 'out' ? '-1.00' : '1.00';
-  const flow = flowReader(books)({ amount, categoryId, accountId: accountId ?? '' });
+/** Returns the `countsAs` text key, or null when the values are plain spending or income. */
+function getFlowHintKey(
+  { direction, categoryId, accountId, date }: TypedTransaction,
+  books: Books,
+) {
+  const flow = flowReader(books)({
+    amount: direction === 'out' ? '-1.00' : '1.00',
+    categoryId,
+    accountId: accountId ?? '',
+    date: date ?? '',
+  });
   if (flow === 'income') return direction === 'out' ? 'lessIncome' : null;
   return flow === 'spending' ? null : flow;
 }
@@ -54,26 +63,42 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
   const current = useAppSelector((state) => transaction && selectCurrentRow(state, transaction));
   const { add, edit } = useSaveTransaction(onClose);
   const deleteTransaction = useDeleteTransaction(onClose);
+  const suggestCategoryId = useCategorySuggester();
+  const [isCreatingCategory, setIsCreatingCategory] = useState(false);
 
-  // Edits are measured from the row as it was opened, so a change from another device is kept.
-  const [opened] = useState(transaction);
-  const [initial] = useState(() =>
-    typedTransaction(opened ?? { date: today, accountId: accountId ?? usualAccountId }),
+  // Edits are diffed against this snapshot, so a concurrent change to another field is preserved.
+  const [snapshot] = useState(transaction);
+  const [initialValues] = useState(() =>
+    typedTransaction(snapshot ?? { date: today, accountId: accountId ?? usualAccountId }),
   );
-  const form = useForm(transactionForm, initial, (values) =>
-    opened ? edit(opened, values) : add(values),
+  const form = useForm(transactionForm, initialValues, (values) =>
+    snapshot ? edit(snapshot, values) : add(values),
   );
   const direction = useStore(form.store, ({ values }) => values.direction);
-  const surprise = useStore(form.store, ({ values }) => surpriseOf(values, books));
+  const flowHintKey = useStore(form.store, ({ values }) => getFlowHintKey(values, books));
 
-  function turn(next: typeof direction) {
+  /** Fills in a new transaction's category until the user selects one. */
+  function applySuggestedCategory() {
+    if (snapshot || form.getFieldMeta('categoryId')?.isDirty) return;
+    const { values } = form.state;
+    const categoryId = suggestCategoryId(values.description, values.direction === 'out');
+    form.setFieldValue('categoryId', categoryId ?? DEFAULT_CATEGORY[values.direction], {
+      dontUpdateMeta: true,
+    });
+  }
+
+  function changeDirection(nextDirection: typeof direction) {
+    if (nextDirection === direction) return;
     const { categoryId } = form.state.values;
-    const misfits =
-      next === 'out'
+    const shouldResetCategory =
+      nextDirection === 'out'
         ? kindOfCategory(categoryId, books.categories) === 'income'
         : categoryId === DEFAULT_CATEGORY.out;
-    form.setFieldValue('direction', next);
-    if (misfits && next !== direction) form.setFieldValue('categoryId', DEFAULT_CATEGORY[next]);
+    form.setFieldValue('direction', nextDirection);
+    if (shouldResetCategory) {
+      form.setFieldValue('categoryId', DEFAULT_CATEGORY[nextDirection], { dontUpdateMeta: true });
+    }
+    applySuggestedCategory();
   }
 
   return (
@@ -91,12 +116,12 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
         label={t('direction')}
         options={DIRECTIONS.map((value) => ({ value, label: t(value) }))}
         value={direction}
-        onChange={turn}
+        onChange={changeDirection}
       />
       <form.AppField name="amount">
         {(field) => <field.Money label={t('common:fields.amount')} autoFocus={!current} />}
       </form.AppField>
-      <form.AppField name="description">
+      <form.AppField name="description" listeners={{ onChange: applySuggestedCategory }}>
         {(field) => <field.Text label={t('common:fields.description')} />}
       </form.AppField>
       <form.AppField name="categoryId">
@@ -104,14 +129,15 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
           <field.Category
             label={t('common:fields.category')}
             kinds={KINDS[direction]}
-            hint={surprise ? t(`countsAs.${surprise}`) : undefined}
+            hint={flowHintKey ? t(`countsAs.${flowHintKey}`) : undefined}
+            onCreate={() => setIsCreatingCategory(true)}
           />
         )}
       </form.AppField>
       <form.AppField name="date">
         {(field) => <field.Date label={t('common:fields.date')} max={today} />}
       </form.AppField>
-      {initial.accountId === null ? (
+      {initialValues.accountId === null ? (
         <Notice tone="muted">{t('starterNotice')}</Notice>
       ) : (
         <form.AppField name="accountId">
@@ -125,6 +151,13 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
         {(field) => <field.Switch label={t('deductible')} detail={t('deductibleDetail')} />}
       </form.AppField>
       {current && <ReceiptPhoto transaction={current} />}
+      {isCreatingCategory && (
+        <CategorySheet
+          initialKind={KINDS[direction][0]}
+          onSaved={({ id }) => form.setFieldValue('categoryId', id)}
+          onClose={() => setIsCreatingCategory(false)}
+        />
+      )}
     </FormSheet>
   );
 }

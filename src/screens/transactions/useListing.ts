@@ -1,32 +1,35 @@
 import type { RowFilter } from '@alcorte/domain/ledger/filter';
-import { createLister, type Listing } from '@alcorte/domain/ledger/listing';
+import { createLister, filterGroupsByDate, type Listing } from '@alcorte/domain/ledger/listing';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useBooks } from '../../hooks/useLedger';
 import { useAppSelector } from '../../store';
 import { selectRowGroups } from '../../store/selectors';
 
-/** The rows of `scope` that the user's filter and query leave. It rests while out of view. */
+/** Returns the rows that match `scope`, `filter` and `query`. Updates pause while unfocused. */
 export function useListing(scope: RowFilter, filter: RowFilter, query: string): Listing {
   const [lister] = useState(createLister);
   const books = useBooks();
-  const focused = useIsFocused();
-  const groups = useAppSelector(selectRowGroups, (shown, next) => !focused || shown === next);
+  const isFocused = useIsFocused();
+  const groups = useAppSelector(
+    selectRowGroups,
+    (previous, next) => !isFocused || previous === next,
+  );
 
-  // A month is read for search on each turn of the event loop, ahead of the first keystroke.
+  // Indexes one month per event-loop turn, so neither mounting nor the first keystroke blocks.
   useEffect(() => {
-    const waiting = [...groups];
-    let timer = setTimeout(function prepareNext() {
-      const group = waiting.shift();
+    const queue = [...filterGroupsByDate(groups, scope)];
+    let timer = setTimeout(function indexNextGroup() {
+      const group = queue.shift();
       if (!group) return;
-      lister.prepare(group);
-      timer = setTimeout(prepareNext);
+      lister.indexGroup(group);
+      timer = setTimeout(indexNextGroup);
     });
     return () => clearTimeout(timer);
-  }, [lister, groups]);
+  }, [lister, groups, scope]);
 
   return useMemo(
-    () => lister.list(groups, books, [scope, filter], query),
+    () => lister.listRows(groups, books, [scope, filter], query),
     [lister, groups, books, scope, filter, query],
   );
 }
