@@ -1,7 +1,5 @@
 import type { Transaction } from '../entities/transaction';
-import { groupBy, indexById } from '../lists';
-import type { Books } from '../ledger/totals';
-import { compare, HOME_CURRENCY, isNegative, negate, sum, type Money } from '../money';
+import { isNegative } from '../money';
 import { fold } from '../text';
 
 // Medicines count only on a hospital's invoice, and enrolment, materials and university never do.
@@ -30,46 +28,4 @@ export function isLikelyDeductible({
   if (!wording || deductible || !isNegative(amount)) return false;
   const text = fold(`${description} ${printed?.text ?? ''}`);
   return wording.test(text) && !NEVER.test(text);
-}
-
-export interface DeductibleRow {
-  transaction: Transaction;
-  accountName: string;
-  currency: string;
-  /** SAT asks for deductions to be paid through a bank. */
-  paidInCash: boolean;
-}
-
-export interface TaxReport {
-  /** In pesos. A refund that is marked deductible lowers it. */
-  total: Money;
-  groups: { categoryId: string; total: Money; rows: DeductibleRow[] }[];
-}
-
-/** The marked rows among those given, by category, largest first. */
-export function taxReportOf(transactions: readonly Transaction[], books: Books): TaxReport {
-  const accounts = indexById(books.accounts);
-  const marked = transactions
-    .filter(({ deductible }) => deductible)
-    .map((transaction) => {
-      const account = accounts.get(transaction.accountId);
-      return {
-        transaction,
-        accountName: account?.name ?? '',
-        currency: account?.currency ?? HOME_CURRENCY,
-        paidInCash: account?.type === 'cash',
-      };
-    });
-  const inPesos = (rows: DeductibleRow[]) =>
-    negate(
-      sum(
-        rows
-          .filter(({ currency }) => currency === HOME_CURRENCY)
-          .map(({ transaction }) => transaction.amount),
-      ),
-    );
-  const groups = [...groupBy(marked, ({ transaction }) => transaction.categoryId)].map(
-    ([categoryId, rows]) => ({ categoryId, total: inPesos(rows), rows }),
-  );
-  return { total: inPesos(marked), groups: groups.sort((a, b) => compare(b.total, a.total)) };
 }

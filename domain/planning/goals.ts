@@ -4,22 +4,20 @@ import { toDate, type Day } from '../day';
 import type { Goal } from '../entities/goal';
 import { isPositive, subtract, toMoney, type Money } from '../money';
 
-export type GoalOutlook =
+export type GoalStatus =
   | { state: 'reached' }
-  | { state: 'open' | 'overdue'; missing: Money }
-  | { state: 'dated'; missing: Money; monthly: Money; deadline: Day };
+  | { state: 'undated' | 'overdue'; remaining: Money }
+  | { state: 'dated'; remaining: Money; monthlyAmount: Money };
 
-export function outlookOf({ target, saved, deadline }: Goal, today: Day): GoalOutlook {
-  const missing = subtract(target, saved);
-  if (!isPositive(missing)) return { state: 'reached' };
-  if (deadline === null) return { state: 'open', missing };
-  if (deadline < today) return { state: 'overdue', missing };
-  const months = Math.max(1, differenceInMonths(toDate(deadline), toDate(today)));
-  // Rounded up, or the last month would fall a few centavos short.
-  return {
-    state: 'dated',
-    missing,
-    deadline,
-    monthly: toMoney(Decimal.div(missing, months).toDecimalPlaces(2, Decimal.ROUND_UP)),
-  };
+export function getGoalStatus({ target, saved, deadline }: Goal, today: Day): GoalStatus {
+  const remaining = subtract(target, saved);
+  if (!isPositive(remaining)) return { state: 'reached' };
+  if (deadline === null) return { state: 'undated', remaining };
+  if (deadline < today) return { state: 'overdue', remaining };
+  const monthCount = Math.max(1, differenceInMonths(toDate(deadline), toDate(today)));
+  // Rounded up, so that the contributions add up to at least `remaining`.
+  const monthlyAmount = toMoney(
+    Decimal.div(remaining, monthCount).toDecimalPlaces(2, Decimal.ROUND_UP),
+  );
+  return { state: 'dated', remaining, monthlyAmount };
 }

@@ -6,7 +6,6 @@ import { usePhoneLocale } from './usePhoneLocale';
 import { usePushRegistration } from './usePushRegistration';
 import { useRecurringDetection } from './useRecurringDetection';
 import { useReminders } from './useReminders';
-import { useSnapshots } from './useSnapshots';
 import { useSync } from './useSync';
 
 /** What goes on whichever screen is open. It draws nothing. */
@@ -19,7 +18,6 @@ export function BackgroundWork() {
   useBudgetAlerts();
   useRecurringDetection();
   useReminders();
-  useSnapshots();
   useFamilyUpdates();
   return null;
 }

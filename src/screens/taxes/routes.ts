@@ -1,3 +1,6 @@
 import type { RouteTable } from '../../navigation/types';
+import { TaxesScreen } from './TaxesScreen';
 
-export const taxesRoutes = {} satisfies RouteTable;
+export const taxesRoutes = {
+  Taxes: { screen: () => TaxesScreen, path: 'taxes' },
+} satisfies RouteTable;

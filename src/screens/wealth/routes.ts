@@ -1,3 +1,6 @@
 import type { RouteTable } from '../../navigation/types';
+import { WealthScreen } from './WealthScreen';
 
-export const wealthRoutes = {} satisfies RouteTable;
+export const wealthRoutes = {
+  Wealth: { screen: () => WealthScreen, path: 'wealth' },
+} satisfies RouteTable;
