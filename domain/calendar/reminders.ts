@@ -1,31 +1,19 @@
 import { patch, put, type Change } from '../changes';
-import {
-  addDays,
-  DAY_MS,
-  dayAt,
-  dayNumber,
-  daysBetween,
-  wallClock,
-  type Day,
-  type DayRange,
-  type Instant,
-} from '../day';
+import { addDays, fromDate, toDate, type Day, type DayRange, type Instant } from '../day';
 import { MAX_MARKED_PAID, reminderOf, type Reminder } from '../entities/reminder';
 import { compareText } from '../lists';
 import type { Bill, BillSources } from './bills';
 import { isSameCycle } from './cycle';
 import { closingEvents, dueEvents, type EventOf } from './events';
 
-export const REMINDER_HOUR = 9;
+const REMINDER_HOUR = 9;
 /** iOS keeps only this many scheduled notifications for an app. */
-export const MAX_SCHEDULED = 64;
+const MAX_SCHEDULED = 64;
 const DAYS_AHEAD = 185;
-const HOUR_MS = DAY_MS / 24;
 
 export interface PlannedReminder {
   at: Instant;
-  /** The day on which it shows. */
-  day: Day;
+  daysBefore: number;
   event: EventOf<'due' | 'statement'>;
 }
 
@@ -34,35 +22,28 @@ export const reminderRange = (today: Day): DayRange => ({
   to: addDays(today, DAYS_AHEAD),
 });
 
-function reminderInstant(day: Day, timeZone: string): Instant {
-  function corrected(guess: Instant) {
-    const clock = wallClock(guess, timeZone);
-    return guess + daysBetween(clock.day, day) * DAY_MS + (REMINDER_HOUR - clock.hour) * HOUR_MS;
-  }
-  // Twice, since the first correction may step over a daylight-saving change.
-  return corrected(corrected(dayNumber(day) * DAY_MS));
-}
-
-/** The soonest reminders that a phone can hold. An unpaid bill gets a second one on its due date. */
-export function plannedReminders(
-  sources: BillSources,
-  now: Instant,
-  timeZone: string,
-): PlannedReminder[] {
-  const today = dayAt(now, timeZone);
-  const range = reminderRange(today);
-  const first = reminderInstant(today, timeZone) > now ? today : addDays(today, 1);
-  const unpaid = dueEvents(range, sources).filter(({ bill }) => bill.status === 'open');
-  return [...unpaid, ...closingEvents(range, sources)]
+/**
+ * Returns the next `MAX_SCHEDULED` reminders, at `REMINDER_HOUR` in the device's time zone.
+ * An unpaid bill gets a second reminder on its due date.
+ */
+export function planReminders(sources: BillSources, now: Instant): PlannedReminder[] {
+  if (!sources.reminders.some(({ enabled }) => enabled)) return [];
+  const range = reminderRange(fromDate(new Date(now)));
+  const unpaidBills = dueEvents(range, sources).filter(({ bill }) => bill.status === 'open');
+  return [...unpaidBills, ...closingEvents(range, sources)]
     .flatMap((event) => {
-      const { enabled, daysBefore } = reminderOf(sources.reminders, event.account.id, event.kind);
-      const leads = new Set(event.kind === 'due' ? [daysBefore, 0] : [daysBefore]);
-      return enabled ? [...leads].map((lead) => ({ event, day: addDays(event.day, -lead) })) : [];
+      const reminder = reminderOf(sources.reminders, event.account.id, event.kind);
+      if (!reminder.enabled) return [];
+      const offsets = new Set([reminder.daysBefore]);
+      if (event.kind === 'due') offsets.add(0);
+      return [...offsets].map((daysBefore) => {
+        const at = toDate(addDays(event.day, -daysBefore)).setHours(REMINDER_HOUR);
+        return { at, daysBefore, event };
+      });
     })
-    .filter(({ day }) => day >= first)
-    .sort((a, b) => compareText(a.day, b.day))
-    .slice(0, MAX_SCHEDULED)
-    .map((reminder) => ({ ...reminder, at: reminderInstant(reminder.day, timeZone) }));
+    .filter(({ at }) => at > now)
+    .sort((a, b) => a.at - b.at)
+    .slice(0, MAX_SCHEDULED);
 }
 
 export function editReminder(

@@ -54,6 +54,7 @@ export const calendar = strings(
       allow: 'Permitir notificaciones',
       muted: 'Apagaste los recordatorios en Ajustes.',
       unmute: 'Activar recordatorios',
+      failed: 'No pudimos programar tus recordatorios de pago.',
     },
     notification: {
       due_zero: '{{account}}: tu pago vence hoy',
@@ -120,6 +121,7 @@ export const calendar = strings(
       allow: 'Allow notifications',
       muted: 'You turned reminders off in Settings.',
       unmute: 'Turn reminders on',
+      failed: 'We couldn’t schedule your payment reminders.',
     },
     notification: {
       due_zero: '{{account}}: your payment is due today',

@@ -13,12 +13,14 @@ export interface LocalNotification {
   link: string;
 }
 
+export type ScheduledNotification = LocalNotification & { at: Instant };
+
 export interface Notifier {
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   show(notification: LocalNotification): Promise<void>;
   /** Replaces everything that was scheduled before. */
-  schedule(notifications: (LocalNotification & { at: Instant })[]): Promise<void>;
+  schedule(notifications: ScheduledNotification[]): Promise<void>;
   /** The device's own FCM or APNs token. */
   pushTarget(): Promise<{ platform: 'ios' | 'android'; token: string }>;
   /** Reports tapped notifications, the one that launched the app included. */
@@ -35,7 +37,31 @@ const ensureChannel = () =>
 
 const contentOf = ({ title, body, link }: LocalNotification) => ({ title, body, data: { link } });
 
+/** Android 13 and later report `status: 'denied'` before the first prompt, so `status` is not used. */
+function toPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function replaceScheduled(notifications: ScheduledNotification[]): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  if (notifications.length > 0) await ensureChannel();
+  for (const notification of notifications) {
+    // iOS rejects a date trigger that has passed.
+    if (notification.at <= Date.now()) continue;
+    await Notifications.scheduleNotificationAsync({
+      content: contentOf(notification),
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: notification.at,
+        channelId,
+      },
+    });
+  }
+}
+
 export function phoneNotifier(): Notifier {
+  let scheduleQueue = Promise.resolve();
   Notifications.setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({
@@ -46,11 +72,11 @@ export function phoneNotifier(): Notifier {
       }),
   });
   return {
-    permission: async () => (await Notifications.getPermissionsAsync()).status,
+    permission: async () => toPermission(await Notifications.getPermissionsAsync()),
     async requestPermission() {
       // Android shows its prompt only once a channel exists.
       await ensureChannel();
-      return (await asErrand(Notifications.requestPermissionsAsync)).status;
+      return toPermission(await asErrand(Notifications.requestPermissionsAsync));
     },
     async show(notification) {
       await ensureChannel();
@@ -59,19 +85,11 @@ export function phoneNotifier(): Notifier {
         trigger: { channelId },
       });
     },
-    async schedule(notifications) {
-      await ensureChannel();
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      for (const notification of notifications) {
-        await Notifications.scheduleNotificationAsync({
-          content: contentOf(notification),
-          trigger: {
-            type: Notifications.SchedulableTriggerInputTypes.DATE,
-            date: notification.at,
-            channelId,
-          },
-        });
-      }
+    schedule(notifications) {
+      // Calls are serialized, since two that interleave would leave duplicate notifications.
+      const replace = () => replaceScheduled(notifications);
+      scheduleQueue = scheduleQueue.then(replace, replace);
+      return scheduleQueue;
     },
     async pushTarget() {
       const token = await Notifications.getDevicePushTokenAsync();

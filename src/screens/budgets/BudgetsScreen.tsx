@@ -1,7 +1,48 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { FloatingButton } from '../../components/FloatingButton';
+import { MonthStepper } from '../../components/MonthStepper';
 import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { useShownMonth } from '../../hooks/useShownMonth';
+import { BudgetRow } from './BudgetRow';
+import { BudgetSheet, type BudgetSheetTarget } from './BudgetSheet';
+import { CoverageNotice, PastMonthNotice } from './MonthNotices';
+import { PlanShortcuts } from './PlanShortcuts';
+import { PlanSummary } from './PlanSummary';
+import { UnbudgetedSpending } from './UnbudgetedSpending';
+import { usePlan } from './usePlan';
 
 export function BudgetsScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.Budgets')}>{null}</Screen>;
+  const { t } = useTranslation('budgets');
+  const [month, setMonth] = useShownMonth();
+  const plan = usePlan(month);
+  const [sheetTarget, setSheetTarget] = useState<BudgetSheetTarget | null>(null);
+  const addAction = { label: t('add'), onPress: () => setSheetTarget({}) };
+
+  return (
+    <Screen
+      title={<MonthStepper month={month} onChange={setMonth} />}
+      floating={plan.length > 0 && <FloatingButton {...addAction} />}
+    >
+      <PastMonthNotice month={month} onChange={setMonth} />
+      {plan.length === 0 ? (
+        <EmptyState icon="chart-donut" title={t('empty.title')} message={t('empty.message')} action={addAction} />
+      ) : (
+        <>
+          <PlanSummary plan={plan} />
+          <CoverageNotice month={month} />
+          <Card list>
+            {plan.map((progress) => (
+              <BudgetRow key={progress.budget.id} progress={progress} onPress={() => setSheetTarget({ budget: progress.budget })} />
+            ))}
+          </Card>
+        </>
+      )}
+      <PlanShortcuts month={month} />
+      <UnbudgetedSpending month={month} onSelect={(categoryId) => setSheetTarget({ initialCategoryId: categoryId })} />
+      {sheetTarget && <BudgetSheet {...sheetTarget} month={month} onClose={() => setSheetTarget(null)} />}
+    </Screen>
+  );
 }

@@ -1,3 +1,6 @@
 import type { RouteTable } from '../../navigation/types';
+import { CalendarScreen } from './CalendarScreen';
 
-export const calendarRoutes = {} satisfies RouteTable;
+export const calendarRoutes = {
+  Calendar: { screen: () => CalendarScreen, path: 'calendar' },
+} satisfies RouteTable;
