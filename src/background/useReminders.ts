@@ -31,8 +31,17 @@ export function useReminders(): void {
     function reschedule() {
       const reminders = isEnabled ? planReminders(sources, Date.now()) : [];
       notifier
-        .schedule(reminders.map((reminder) => buildReminderNotification(reminder, format, notifyWithDetails)))
-        .catch(() => toast(t('reminders.failed', { ns: 'calendar' }), { label: t('retry'), onPress: reschedule }));
+        .schedule(
+          reminders.map((reminder) =>
+            buildReminderNotification(reminder, format, notifyWithDetails),
+          ),
+        )
+        .catch(() =>
+          toast(t('reminders.failed', { ns: 'calendar' }), {
+            label: t('retry'),
+            onPress: reschedule,
+          }),
+        );
     }
     const timer = setTimeout(reschedule, DEBOUNCE_MS);
     return () => clearTimeout(timer);

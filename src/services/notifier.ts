@@ -38,7 +38,10 @@ const ensureChannel = () =>
 const contentOf = ({ title, body, link }: LocalNotification) => ({ title, body, data: { link } });
 
 /** Android 13 and later report `status: 'denied'` before the first prompt, so `status` is not used. */
-function toPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): NotificationPermission {
+function toPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (granted) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }

@@ -15,19 +15,29 @@ import { space } from '../../theme';
 const BAR_COLORS = { 80: 'warning', 100: 'danger' } as const;
 const BADGE_TONES = { 80: 'brand', 100: 'danger' } as const;
 
-export function BudgetRow({ progress, onPress }: { progress: BudgetProgress; onPress: () => void }) {
+export function BudgetRow({
+  progress,
+  onPress,
+}: {
+  progress: BudgetProgress;
+  onPress: () => void;
+}) {
   const { t } = useTranslation('budgets');
   const format = useFormat();
   const { budget, limit, percent, reached, refunded, remaining, spent } = progress;
   const category = useCategoryLookup()(budget.categoryId);
   const isExceeded = isNegative(remaining);
   const spentText = t('spentOf', { spent: format.money(spent), limit: format.money(limit) });
-  const remainingText = t(isExceeded ? 'exceeded' : 'remaining', { amount: format.money(abs(remaining)) });
+  const remainingText = t(isExceeded ? 'exceeded' : 'remaining', {
+    amount: format.money(abs(remaining)),
+  });
   const refundText = isPositive(refunded) && t('refunded', { amount: format.money(refunded) });
 
   return (
     <Touchable
-      aria-label={[category.name, `${percent}%`, spentText, remainingText, refundText].filter(Boolean).join(', ')}
+      aria-label={[category.name, `${percent}%`, spentText, remainingText, refundText]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
       style={styles.row}
     >
@@ -45,7 +55,11 @@ export function BudgetRow({ progress, onPress }: { progress: BudgetProgress; onP
             </Text>
           )}
         </Row>
-        <ProgressBar label={category.name} progress={ratio(spent, limit)} color={reached ? BAR_COLORS[reached] : 'positive'} />
+        <ProgressBar
+          label={category.name}
+          progress={ratio(spent, limit)}
+          color={reached ? BAR_COLORS[reached] : 'positive'}
+        />
         <Row spread wrap style={styles.amounts}>
           <Text variant="small" color="muted">
             {spentText}

@@ -74,7 +74,10 @@ export function BudgetSheet({ month, budget, initialCategoryId, onClose }: Budge
   async function openSpending(target: Budget) {
     if (!form.state.isDefaultValue && !(await confirmDiscard())) return;
     onClose();
-    openRows(getCategory(target.categoryId).name, { categoryIds: [target.categoryId], flow: 'spending' });
+    openRows(getCategory(target.categoryId).name, {
+      categoryIds: [target.categoryId],
+      flow: 'spending',
+    });
   }
 
   return (
@@ -105,7 +108,9 @@ export function BudgetSheet({ month, budget, initialCategoryId, onClose }: Budge
             onPress={() => form.setFieldValue('limit', suggestion.limit)}
           />
         )}
-        {budget && <Button kind="link" label={t('sheet.seeRows')} onPress={() => openSpending(budget)} />}
+        {budget && (
+          <Button kind="link" label={t('sheet.seeRows')} onPress={() => openSpending(budget)} />
+        )}
       </Row>
     </FormSheet>
   );

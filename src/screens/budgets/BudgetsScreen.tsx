@@ -28,21 +28,35 @@ export function BudgetsScreen() {
     >
       <PastMonthNotice month={month} onChange={setMonth} />
       {plan.length === 0 ? (
-        <EmptyState icon="chart-donut" title={t('empty.title')} message={t('empty.message')} action={addAction} />
+        <EmptyState
+          icon="chart-donut"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={addAction}
+        />
       ) : (
         <>
           <PlanSummary plan={plan} />
           <CoverageNotice month={month} />
           <Card list>
             {plan.map((progress) => (
-              <BudgetRow key={progress.budget.id} progress={progress} onPress={() => setSheetTarget({ budget: progress.budget })} />
+              <BudgetRow
+                key={progress.budget.id}
+                progress={progress}
+                onPress={() => setSheetTarget({ budget: progress.budget })}
+              />
             ))}
           </Card>
         </>
       )}
       <PlanShortcuts month={month} />
-      <UnbudgetedSpending month={month} onSelect={(categoryId) => setSheetTarget({ initialCategoryId: categoryId })} />
-      {sheetTarget && <BudgetSheet {...sheetTarget} month={month} onClose={() => setSheetTarget(null)} />}
+      <UnbudgetedSpending
+        month={month}
+        onSelect={(categoryId) => setSheetTarget({ initialCategoryId: categoryId })}
+      />
+      {sheetTarget && (
+        <BudgetSheet {...sheetTarget} month={month} onClose={() => setSheetTarget(null)} />
+      )}
     </Screen>
   );
 }

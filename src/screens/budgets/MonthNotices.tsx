@@ -23,7 +23,13 @@ export function CoverageNotice({ month }: { month: Month }) {
   );
 }
 
-export function PastMonthNotice({ month, onChange }: { month: Month; onChange: (month: Month) => void }) {
+export function PastMonthNotice({
+  month,
+  onChange,
+}: {
+  month: Month;
+  onChange: (month: Month) => void;
+}) {
   const { t } = useTranslation('budgets');
   const format = useFormat();
   const currentMonth = monthOf(useToday());

@@ -22,7 +22,9 @@ export function PlanShortcuts({ month }: { month: Month }) {
   const { months, limits } = useSuggestedLimits();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const budgetsById = indexById(budgets);
-  const suggestions = limits.filter(({ categoryId }) => !budgetsById.has(budgetId(month, categoryId)));
+  const suggestions = limits.filter(
+    ({ categoryId }) => !budgetsById.has(budgetId(month, categoryId)),
+  );
   if (!planCopy && suggestions.length === 0) return null;
 
   return (
@@ -35,10 +37,19 @@ export function PlanShortcuts({ month }: { month: Month }) {
         />
       )}
       {suggestions.length > 0 && (
-        <ListRow look={{ icon: 'lightbulb-on-outline', hue: 'amber' }} title={t('suggest.open')} onPress={() => setIsSheetOpen(true)} />
+        <ListRow
+          look={{ icon: 'lightbulb-on-outline', hue: 'amber' }}
+          title={t('suggest.open')}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       {isSheetOpen && (
-        <SuggestionSheet month={month} suggestions={suggestions} averagedMonths={months} onClose={() => setIsSheetOpen(false)} />
+        <SuggestionSheet
+          month={month}
+          suggestions={suggestions}
+          averagedMonths={months}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Card>
   );

@@ -18,7 +18,12 @@ interface SuggestionSheetProps {
   onClose: () => void;
 }
 
-export function SuggestionSheet({ month, suggestions, averagedMonths, onClose }: SuggestionSheetProps) {
+export function SuggestionSheet({
+  month,
+  suggestions,
+  averagedMonths,
+  onClose,
+}: SuggestionSheetProps) {
   const { t } = useTranslation('budgets');
   const format = useFormat();
   const getCategory = useCategoryLookup();
@@ -37,11 +42,18 @@ export function SuggestionSheet({ month, suggestions, averagedMonths, onClose }:
       title={t('suggest.title')}
       onClose={onClose}
       footer={
-        <Button fill label={t('suggest.accept', { count: budgets.length })} disabled={budgets.length === 0} onPress={acceptSuggestions} />
+        <Button
+          fill
+          label={t('suggest.accept', { count: budgets.length })}
+          disabled={budgets.length === 0}
+          onPress={acceptSuggestions}
+        />
       }
     >
       <Text color="muted">
-        {t('suggest.basis', { months: averagedMonths.map((averaged) => format.month(averaged, 'name')).join(', ') })}
+        {t('suggest.basis', {
+          months: averagedMonths.map((averaged) => format.month(averaged, 'name')).join(', '),
+        })}
       </Text>
       <Column>
         {suggestions.map(({ categoryId, average, limit }) => (

@@ -57,7 +57,10 @@ export function AccountReminders({ account, disabled, onEnable }: AccountReminde
             {isOn && (
               <ChipChoice
                 label={t(`reminders.leadTime.${kind}`)}
-                options={DAYS_BEFORE_OPTIONS.map((count) => ({ value: count, label: t('reminders.daysBefore', { count }) }))}
+                options={DAYS_BEFORE_OPTIONS.map((count) => ({
+                  value: count,
+                  label: t('reminders.daysBefore', { count }),
+                }))}
                 value={reminder.daysBefore}
                 onChange={(daysBefore) => save([editReminder(reminders, reminder, { daysBefore })])}
               />
@@ -66,9 +69,15 @@ export function AccountReminders({ account, disabled, onEnable }: AccountReminde
         );
       })}
       {kinds.some((kind) => !hasDates[kind]) && (
-        <Button kind="link" label={t('reminders.addDates')} onPress={() => setIsEditingAccount(true)} />
+        <Button
+          kind="link"
+          label={t('reminders.addDates')}
+          onPress={() => setIsEditingAccount(true)}
+        />
       )}
-      {isEditingAccount && <AccountSheet account={account} onClose={() => setIsEditingAccount(false)} />}
+      {isEditingAccount && (
+        <AccountSheet account={account} onClose={() => setIsEditingAccount(false)} />
+      )}
     </Card>
   );
 }

@@ -40,13 +40,18 @@ export function CalendarScreen() {
           hue="blue"
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{ label: t('common:uploadStatement'), onPress: () => navigation.navigate('Upload') }}
+          action={{
+            label: t('common:uploadStatement'),
+            onPress: () => navigation.navigate('Upload'),
+          }}
           otherAction={{ label: t('empty.addCard'), onPress: () => setIsAddingCard(true) }}
         />
       )}
       {!isEmpty && <MonthView />}
       {accounts.length > 0 && <ReminderSection accounts={accounts} />}
-      {isAddingCard && <AccountSheet initial={{ type: 'credit' }} onClose={() => setIsAddingCard(false)} />}
+      {isAddingCard && (
+        <AccountSheet initial={{ type: 'credit' }} onClose={() => setIsAddingCard(false)} />
+      )}
     </Screen>
   );
 }
@@ -83,7 +88,9 @@ function MonthView() {
       <Card
         list
         title={selectedDay ? capitalize(format.day(selectedDay, 'weekday')) : t('wholeMonth')}
-        action={selectedDay ? { label: t('showMonth'), onPress: () => setSelectedDay(null) } : undefined}
+        action={
+          selectedDay ? { label: t('showMonth'), onPress: () => setSelectedDay(null) } : undefined
+        }
       >
         <EventList events={listedEvents} />
         {listedEvents.length === 0 && (

@@ -17,7 +17,8 @@ interface EventGridProps {
   onDayPress: (day: Day) => void;
 }
 
-const listKinds = (events: readonly CalendarEvent[]) => [...new Set(events.map(({ kind }) => kind))].sort();
+const listKinds = (events: readonly CalendarEvent[]) =>
+  [...new Set(events.map(({ kind }) => kind))].sort();
 
 /** The month's grid, with one dot for each kind of event on a day, and the legend. */
 export function EventGrid({ month, events, selectedDay, onDayPress }: EventGridProps) {
@@ -37,7 +38,11 @@ export function EventGrid({ month, events, selectedDay, onDayPress }: EventGridP
 
   return (
     <>
-      <MonthGrid month={month} markedDates={markedDates} onDayPress={({ dateString }) => onDayPress(dateString)} />
+      <MonthGrid
+        month={month}
+        markedDates={markedDates}
+        onDayPress={({ dateString }) => onDayPress(dateString)}
+      />
       <Row wrap aria-hidden gap="md" style={styles.legend}>
         {listKinds(events).map((kind) => (
           <Row key={kind} gap="xs">

@@ -18,7 +18,10 @@ export function ReminderSection({ accounts }: { accounts: readonly Account[] }) 
     <>
       <SectionTitle>{t('reminders.title')}</SectionTitle>
       {permission === 'denied' && (
-        <Notice icon="bell-off-outline" action={{ label: t('common:openSettings'), onPress: openSettings }}>
+        <Notice
+          icon="bell-off-outline"
+          action={{ label: t('common:openSettings'), onPress: openSettings }}
+        >
           {t('reminders.denied')}
         </Notice>
       )}
@@ -31,7 +34,10 @@ export function ReminderSection({ accounts }: { accounts: readonly Account[] }) 
       {!notifyReminders && (
         <Notice
           icon="bell-off-outline"
-          action={{ label: t('reminders.unmute'), onPress: () => saveProfile({ notifyReminders: true }) }}
+          action={{
+            label: t('reminders.unmute'),
+            onPress: () => saveProfile({ notifyReminders: true }),
+          }}
         >
           {t('reminders.muted')}
         </Notice>

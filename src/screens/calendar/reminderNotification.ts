@@ -13,7 +13,9 @@ export function buildReminderNotification(
   const t = getFixedT(format.language, 'calendar', 'notification');
 
   function describeBill({ account, dueDate, estimated, remaining }: Bill): string {
-    const dateText = t(estimated ? 'estimatedDueDate' : 'dueDate', { day: format.day(dueDate, 'weekday') });
+    const dateText = t(estimated ? 'estimatedDueDate' : 'dueDate', {
+      day: format.day(dueDate, 'weekday'),
+    });
     if (!includeAmounts || remaining === null) return dateText;
     return `${t('amount', { amount: format.money(remaining, { currency: account.currency }) })} ${dateText}`;
   }
