@@ -1,0 +1,90 @@
+import { toMoney, type Money } from '@alcorte/domain/money';
+import { sum } from '../ocr/geometry';
+import { parseAmountInWords } from './parseAmountInWords';
+import { isTotalKind, parseAmounts, type PrintedAmount } from './parseAmounts';
+import { selectBest } from './selectBest';
+import {
+  applyAdjustments,
+  findAdjustedSubtotals,
+  findCashSequences,
+  findItemSums,
+  findVatInclusiveAmounts,
+  getCents,
+  subtractChange,
+} from './totalChecks';
+
+/** A total label reaches this alone; a weak label or an arithmetic check needs corroboration. */
+const MIN_SCORE = 3;
+const SUGGESTED_TIP = /sug(?:erid|erenc|erim|iere)|propina.*(?:opcional|voluntaria|\d ?%)|\d ?%.*propina/;
+
+/** Drops the totals that follow a suggested tip, provided that a total precedes it. */
+function dropSuggestedTotals(amounts: PrintedAmount[], lines: string[]): PrintedAmount[] {
+  const firstTotal =
+    amounts.find(({ kind }) => kind === 'total' || kind === 'grandTotal') ??
+    amounts.find(({ kind }) => kind === 'weakTotal');
+  if (!firstTotal) return amounts;
+  const tipLineIndex = lines.findIndex(
+    (line, index) => index > firstTotal.lineIndex && SUGGESTED_TIP.test(line),
+  );
+  if (tipLineIndex < 0) return amounts;
+  const paid = [...getCents(amounts, 'cardPayment'), ...subtractChange(amounts)];
+  return amounts.filter(
+    ({ kind, lineIndex, cents }) =>
+      lineIndex < tipLineIndex || !isTotalKind(kind) || cents <= firstTotal.cents || paid.includes(cents),
+  );
+}
+
+/** Relabels a total as a subtotal when a discount, tax or tip leads from it to a later total. */
+function relabelIntermediateTotals(amounts: PrintedAmount[]): PrintedAmount[] {
+  return amounts.map((amount, startIndex) => {
+    if (!isTotalKind(amount.kind)) return amount;
+    const following = amounts.slice(startIndex + 1);
+    const isIntermediate = following.some(
+      ({ kind, cents }, index) =>
+        isTotalKind(kind) && applyAdjustments(amount.cents, following.slice(0, index)).includes(cents),
+    );
+    return isIntermediate ? { ...amount, kind: 'subtotal' } : amount;
+  });
+}
+
+/** Corrects `585.50` to `85.50` when OCR read `$` as a digit and only the latter is corroborated. */
+function repairCurrencySigns(amounts: PrintedAmount[], derived: number[]): PrintedAmount[] {
+  return amounts.map((amount) => {
+    if (!isTotalKind(amount.kind)) return amount;
+    const others = amounts.filter((other) => other !== amount).map(({ cents }) => cents);
+    const known = [...derived, ...getCents(amounts, 'subtotal', 'cardPayment'), sum(getCents(amounts, 'item'))];
+    const cents = Number(String(amount.cents).replace(/^[3589](?=[1-9])/, ''));
+    const isMisread = known.includes(cents) && ![...known, ...others].includes(amount.cents);
+    return isMisread ? { ...amount, cents } : amount;
+  });
+}
+
+/** Returns the amount with the most evidence of being the total. `lines` are folded. */
+export function extractTotal(lines: string[]): Money | null {
+  const amountInWords = parseAmountInWords(lines);
+  const inWords = amountInWords === null ? [] : [amountInWords];
+  const printed = dropSuggestedTotals(parseAmounts(lines), lines);
+  const cashPaid = subtractChange(printed);
+  const amounts = relabelIntermediateTotals(repairCurrencySigns(printed, [...inWords, ...cashPaid]));
+  const comparable = getCents(amounts, 'grandTotal', 'total', 'weakTotal', 'cardPayment', 'item', 'unlabelled');
+  const hasChangeLabel = lines.some((line) => line.includes('cambio'));
+
+  const evidence: [weight: number, candidates: number[]][] = [
+    [5, getCents(amounts, 'grandTotal')],
+    [4, getCents(amounts, 'total')],
+    [2, getCents(amounts, 'weakTotal')],
+    [4.5, inWords],
+    [3, [...cashPaid, ...(hasChangeLabel ? findCashSequences(amounts) : [])]],
+    [2, getCents(amounts, 'cardPayment')],
+    [2.5, [...findAdjustedSubtotals(amounts), ...findVatInclusiveAmounts(amounts)]],
+    [2, findItemSums(amounts)],
+    [1, [Math.max(0, ...comparable)]],
+  ];
+  const scores = new Map<number, number>();
+  for (const [weight, candidates] of evidence)
+    for (const cents of new Set(candidates))
+      if (cents > 0) scores.set(cents, (scores.get(cents) ?? 0) + weight);
+
+  const totalCents = selectBest(scores, MIN_SCORE);
+  return totalCents === null ? null : toMoney(totalCents / 100);
+}

@@ -1,0 +1,76 @@
+import { sum } from '../ocr/geometry';
+import type { AmountKind } from './amountLabels';
+import { isTotalKind, type PrintedAmount } from './parseAmounts';
+
+/** The general rate and the border-zone rate. */
+const VAT_RATES = [0.16, 0.08];
+const SMALLEST_BANKNOTE_STEP_CENTS = 1000;
+
+export const getCents = (amounts: PrintedAmount[], ...kinds: AmountKind[]) =>
+  amounts.filter(({ kind }) => kinds.includes(kind)).map(({ cents }) => cents);
+
+/** Returns the totals that `base` can reach through the adjustments in `amounts`. */
+export function applyAdjustments(base: number, amounts: PrintedAmount[]): number[] {
+  const sumDistinct = (kind: AmountKind) => sum([...new Set(getCents(amounts, kind))]);
+  const adjusted = base - sumDistinct('discount') + sumDistinct('surcharge');
+  // The printed tax may already be included in `base`.
+  return [adjusted, adjusted + sumDistinct('tax')].filter((cents) => cents !== base);
+}
+
+/** Returns each amount that equals an earlier subtotal plus the adjustments between the two. */
+export function findAdjustedSubtotals(amounts: PrintedAmount[]): number[] {
+  return amounts.flatMap((subtotal, startIndex) => {
+    if (subtotal.kind !== 'subtotal') return [];
+    const following = amounts.slice(startIndex + 1);
+    return following
+      .map(({ cents }) => cents)
+      .filter((cents, index) => applyAdjustments(subtotal.cents, following.slice(0, index)).includes(cents));
+  });
+}
+
+/** Returns each amount that is the sum of another amount and its VAT, whatever their labels. */
+export function findVatInclusiveAmounts(amounts: PrintedAmount[]): number[] {
+  const values = new Set(amounts.map(({ cents }) => cents));
+  return [...values].filter((gross) =>
+    VAT_RATES.some((rate) =>
+      [-1, 0, 1].some((roundingError) => {
+        const net = Math.round(gross / (1 + rate)) + roundingError;
+        return net < gross && values.has(net) && values.has(gross - net);
+      }),
+    ),
+  );
+}
+
+/** Returns the cash tendered minus the change, for a purchase that was paid only in cash. */
+export function subtractChange(amounts: PrintedAmount[]): number[] {
+  const [change] = getCents(amounts, 'change');
+  if (change === undefined || sum(getCents(amounts, 'cardPayment')) > 0) return [];
+  return getCents(amounts, 'tendered').map((tendered) => tendered - change);
+}
+
+/** Finds consecutive total, cash and change amounts, whose labels may be shifted by a row. */
+export function findCashSequences(amounts: PrintedAmount[]): number[] {
+  return amounts.flatMap(({ cents }, index) => {
+    const [cash, change] = amounts.slice(index + 1, index + 3);
+    if (!cash || !change || cash.kind === 'item' || change.cents === 0) return [];
+    const isRound = cash.cents % SMALLEST_BANKNOTE_STEP_CENTS === 0;
+    return isRound && cash.cents - change.cents === cents ? [cents] : [];
+  });
+}
+
+/** Returns each amount that is the sum of two or more item lines directly above it. */
+export function findItemSums(amounts: PrintedAmount[]): number[] {
+  const lastPerLine = amounts.filter(
+    ({ lineIndex }, index) => amounts[index + 1]?.lineIndex !== lineIndex,
+  );
+  return lastPerLine.flatMap(({ cents, kind }, index) => {
+    if (kind === 'tendered') return [];
+    const items = getCents(lastPerLine.slice(0, index), 'item', 'unlabelled');
+    // Without a total label, a partial sum is likely to be a coincidence.
+    const startIndexes = isTotalKind(kind) ? [...items.keys()] : [0];
+    const isSum = startIndexes.some(
+      (startIndex) => items.length - startIndex >= 2 && sum(items.slice(startIndex)) === cents,
+    );
+    return isSum ? [cents] : [];
+  });
+}
