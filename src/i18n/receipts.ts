@@ -5,7 +5,8 @@ export const receipts = strings(
     title: 'Escanear ticket',
     take: 'Tomar foto',
     gallery: 'Elegir de la galería',
-    torch: 'Linterna',
+    torchOn: 'Encender la linterna',
+    torchOff: 'Apagar la linterna',
     hint: 'Que se vean el nombre, la fecha y el total',
     ask: {
       title: 'Toma una foto de tu ticket',
@@ -42,6 +43,9 @@ export const receipts = strings(
       account: 'Pagado con',
       newAccount: 'Agregar una cuenta',
       incomplete: 'Lo que no pudimos leer quedó vacío. Complétalo con tu ticket.',
+      alreadySaved:
+        'Ya tienes un gasto por ese monto: {{description}}, {{date}}. Si es el mismo, no lo guardes dos veces.',
+      attach: 'Agregar la foto a ese gasto',
       confirm: 'Confirmar',
       saved: 'Ticket guardado',
       savedWithoutPhoto: 'Gasto guardado, sin la foto',
@@ -61,7 +65,8 @@ export const receipts = strings(
     title: 'Scan a receipt',
     take: 'Take photo',
     gallery: 'Choose from gallery',
-    torch: 'Flashlight',
+    torchOn: 'Turn the flashlight on',
+    torchOff: 'Turn the flashlight off',
     hint: 'Keep the name, the date and the total in view',
     ask: {
       title: 'Take a photo of your receipt',
@@ -97,6 +102,9 @@ export const receipts = strings(
       account: 'Paid with',
       newAccount: 'Add an account',
       incomplete: 'What we couldn’t read is left empty. Fill it in from your receipt.',
+      alreadySaved:
+        'You already have an expense of that amount: {{description}}, {{date}}. If it is the same one, don’t save it twice.',
+      attach: 'Add the photo to that expense',
       confirm: 'Confirm',
       saved: 'Receipt saved',
       savedWithoutPhoto: 'Expense saved, without the photo',

@@ -2,6 +2,7 @@ import { detectTextAngle } from './direction';
 import { findBoxes } from './findBoxes';
 import { facing, isElongated, median, sum, type GreyImage, type TextBox } from './geometry';
 import { groupRows } from './groupRows';
+import { mergeAdjacentBoxes } from './mergeAdjacentBoxes';
 import { readBox, type PlacedWord } from './readBox';
 import { cropToText } from './transformImage';
 
@@ -22,7 +23,7 @@ export interface OcrLine {
 
 async function recognizeRow(image: GreyImage, row: TextBox[]): Promise<OcrLine | null> {
   const words: PlacedWord[] = [];
-  for (const box of row) words.push(...(await readBox(image, box)));
+  for (const box of mergeAdjacentBoxes(row)) words.push(...(await readBox(image, box)));
   if (words.length === 0) return null;
   return {
     text: words.map(({ text }) => text).join(' '),

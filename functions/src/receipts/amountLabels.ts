@@ -56,7 +56,10 @@ const LABEL_RULES: [RegExp, AmountKind][] = [
   [/propina|^tips?$|redondeo|donativo|donacion|comision|^servicios?$|envio/, 'surcharge'],
   [/^(?:total(?:de)?|importe)?(?:[il1]va|[il]eps|impuesto|impto|ish|tax(?!i))/, 'tax'],
   [/efect|efvo|recibi|entregado|supago|pag[oa]con|pagado|cash|totalpagos?s?$/, 'tendered'],
-  [/tarj|debito|credito|visa|mastercard|amex|americanexpress|^t[dc][cd]?s?$|transferencia/, 'cardPayment'],
+  [
+    /tarj|debito|credito|visa|mastercard|amex|americanexpress|^t[dc][cd]?s?$|transferencia/,
+    'cardPayment',
+  ],
   [
     new RegExp(
       `total|^.{0,2}(?:${createFuzzyPattern('importe')}|monto|venta|compra|consumo|cobro|cargo|pago|pagaste|cuota|tarifa|peaje|neto)${PURCHASE}?${CURRENCY}$|pagar${CURRENCY}$`,

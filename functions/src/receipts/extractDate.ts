@@ -51,7 +51,8 @@ function scoreContext({ before, after, previousLine, nextLine }: DateContext): n
 export function extractDate(lines: string[], today: Day): Day | null {
   const isPlausible = (date: Day) => date <= today && yearOf(today) - yearOf(date) <= MAX_AGE_YEARS;
   const datesByLine = lines.map(parseDates);
-  const getUndatedLine = (index: number) => (datesByLine[index]?.length ? '' : (lines[index] ?? ''));
+  const getUndatedLine = (index: number) =>
+    datesByLine[index]?.length ? '' : (lines[index] ?? '');
 
   const scores = new Map<Day, number>();
   for (const [lineIndex, line] of lines.entries()) {

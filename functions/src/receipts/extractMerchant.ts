@@ -9,7 +9,8 @@ const MAX_HEADER_LINES = 8;
 const MIN_NAME_CONFIDENCE = 0.7;
 
 const AMOUNT = /\d[.,]\d\d(?![\d.,])/;
-const GREETING = /^\W*(?:bienvenid[oa@]s?(?: a\b)?|gracias por (?:su|tu) (?:compra|visita|preferencia)(?: en\b)?|gracias por comprar en)/i;
+const GREETING =
+  /^\W*(?:bienvenid[oa@]s?(?: a\b)?|gracias por (?:su|tu) (?:compra|visita|preferencia)(?: en\b)?|gracias por comprar en)/i;
 const WEB_DOMAIN = /([a-z0-9-]{3,})\.(?:com|mx)\b/;
 const ADDRESS = anyOf(
   /^(?:av|ave|avenida|calle|blvd|boulevard|calz|calzada|carr|carretera|prol|paseo|plaza|local)\b/,
@@ -27,7 +28,12 @@ const tokenize = (text: string) => wordsOf(fold(text));
 
 function isPlausibleName({ text, confidence }: OcrLine): boolean {
   const words = tokenize(text).join(' ');
-  return confidence >= MIN_NAME_CONFIDENCE && /[a-z]{4}/.test(words) && !/\d{3}/.test(words) && !NON_NAME.test(words);
+  return (
+    confidence >= MIN_NAME_CONFIDENCE &&
+    /[a-z]{4}/.test(words) &&
+    !/\d{3}/.test(words) &&
+    !NON_NAME.test(words)
+  );
 }
 
 function findBrandName(texts: string[]): string | undefined {

@@ -20,24 +20,56 @@ describe('selects the total over', () => {
     ['the tax total', 'TOTAL 58.00 | TOTAL IVA 8.00 | TOTAL DE IMPUESTOS 8.00', '58.00'],
     ['a product named Total', 'COLGATE TOTAL 45.00 | JABON 20.00 | TOTAL 65.00', '65.00'],
     ['a prize', 'IMPORTE $40.00 | Participa y gana $10,000.00', '40.00'],
-    ['the dollar equivalent', 'TOTAL M.N. 360.00 | TOTAL USD 20.00 | TIPO DE CAMBIO 18.00', '360.00'],
+    [
+      'the dollar equivalent',
+      'TOTAL M.N. 360.00 | TOTAL USD 20.00 | TIPO DE CAMBIO 18.00',
+      '360.00',
+    ],
     ['a split payment', 'TOTAL 500.00 | TARJETA 300.00 | EFECTIVO 200.00 | CAMBIO 0.00', '500.00'],
-    ['a payment partly in vouchers', 'TOTAL 480.00 | VALES 300.00 | EFECTIVO 200.00 | CAMBIO 20.00', '480.00'],
-    ['a rounded cash payment', 'TOTAL 45.50 | REDONDEO 0.50 | EFECTIVO 50.00 | CAMBIO 4.00', '45.50'],
+    [
+      'a payment partly in vouchers',
+      'TOTAL 480.00 | VALES 300.00 | EFECTIVO 200.00 | CAMBIO 20.00',
+      '480.00',
+    ],
+    [
+      'a rounded cash payment',
+      'TOTAL 45.50 | REDONDEO 0.50 | EFECTIVO 50.00 | CAMBIO 4.00',
+      '45.50',
+    ],
     ['fuel volume and price', 'MAGNA 20.842 LTS 23.99 500.00 | Total: $500.00', '500.00'],
     ['a lost-ticket fee', 'Importe 36.00 MXN | Boleto perdido $250.00', '36.00'],
     ['a column header', 'CANT DESCRIPCION TOTAL | 45.00 | PAN 10.00 | TOTAL 55.00', '55.00'],
-    ['a pre-discount total', 'A 60.00 | B 40.00 | TOTAL 100.00 | DESCUENTO -10.00 | TOTAL 90.00', '90.00'],
+    [
+      'a pre-discount total',
+      'A 60.00 | B 40.00 | TOTAL 100.00 | DESCUENTO -10.00 | TOTAL 90.00',
+      '90.00',
+    ],
   ]);
 });
 
 describe('tips', () => {
   testCases([
     ['includes a charged tip', 'CONSUMO $500.00 | PROPINA $50.00 | TOTAL $550.00', '550.00'],
-    ['includes a charged percentage', 'Monto $500.00 | Propina (10%) $50.00 | Total $550.00', '550.00'],
-    ['excludes a suggested tip', 'TOTAL 500.00 | PROPINA SUGERIDA 50.00 | TOTAL A PAGAR 550.00', '500.00'],
-    ['excludes a table of tips', 'TOTAL 200.00 | PROPINA 10% 20.00 TOTAL 220.00 | PROPINA 15% 30.00 TOTAL 230.00', '200.00'],
-    ['includes a suggested tip that was paid', 'TOTAL 500.00 | PROPINA SUGERIDA 50.00 | GRAN TOTAL 550.00 | VISA 550.00', '550.00'],
+    [
+      'includes a charged percentage',
+      'Monto $500.00 | Propina (10%) $50.00 | Total $550.00',
+      '550.00',
+    ],
+    [
+      'excludes a suggested tip',
+      'TOTAL 500.00 | PROPINA SUGERIDA 50.00 | TOTAL A PAGAR 550.00',
+      '500.00',
+    ],
+    [
+      'excludes a table of tips',
+      'TOTAL 200.00 | PROPINA 10% 20.00 TOTAL 220.00 | PROPINA 15% 30.00 TOTAL 230.00',
+      '200.00',
+    ],
+    [
+      'includes a suggested tip that was paid',
+      'TOTAL 500.00 | PROPINA SUGERIDA 50.00 | GRAN TOTAL 550.00 | VISA 550.00',
+      '550.00',
+    ],
   ]);
 });
 
@@ -65,9 +97,17 @@ describe('formats', () => {
 describe('amounts in words', () => {
   testCases([
     ['parses one line', 'SON: CIENTO VEINTIÚN PESOS 50/100 M.N.', '121.50'],
-    ['parses wrapped lines', '(DOS MIL TRESCIENTOS CUA | RENTA Y CINCO PESOS | 00/100 M.N.)', '2345.00'],
+    [
+      'parses wrapped lines',
+      '(DOS MIL TRESCIENTOS CUA | RENTA Y CINCO PESOS | 00/100 M.N.)',
+      '2345.00',
+    ],
     ['parses merged, misread words', 'MILD0SCIENT0SDIECISEISPES0S 05/100MN', '1216.05'],
-    ['corrects a misread total', 'TOTAL 86.50 | DEBITO 85.50 | OCHENTA Y CINCO PESOS 50/100', '85.50'],
+    [
+      'corrects a misread total',
+      'TOTAL 86.50 | DEBITO 85.50 | OCHENTA Y CINCO PESOS 50/100',
+      '85.50',
+    ],
   ]);
 });
 
@@ -79,8 +119,16 @@ describe('recovers from', () => {
     ['a dropped decimal point', 'PAN 85.50 | TOTAL 8550', '85.50'],
     ['an illegible total', 'TOTAL | EFECTIVO 100.00 | CAMBIO 14.50', '85.50'],
     ['an illegible label', 'SUBTOTAL 100.00 | IVA 16.00 | XQZRW 116.00', '116.00'],
-    ['amounts shifted down a row', 'SUBTOTAL | IVA 100.00 | TOTAL 16.00 | EFECTIVO 116.00 | CAMBIO 200.00 | 84.00', '116.00'],
-    ['amounts shifted up a row', '30.00 | PAN 55.50 | LECHE 85.50 | TOTAL 100.00 | EFECTIVO 14.50 | CAMBIO', '85.50'],
+    [
+      'amounts shifted down a row',
+      'SUBTOTAL | IVA 100.00 | TOTAL 16.00 | EFECTIVO 116.00 | CAMBIO 200.00 | 84.00',
+      '116.00',
+    ],
+    [
+      'amounts shifted up a row',
+      '30.00 | PAN 55.50 | LECHE 85.50 | TOTAL 100.00 | EFECTIVO 14.50 | CAMBIO',
+      '85.50',
+    ],
   ]);
 });
 

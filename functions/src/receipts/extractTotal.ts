@@ -15,7 +15,8 @@ import {
 
 /** A total label reaches this alone; a weak label or an arithmetic check needs corroboration. */
 const MIN_SCORE = 3;
-const SUGGESTED_TIP = /sug(?:erid|erenc|erim|iere)|propina.*(?:opcional|voluntaria|\d ?%)|\d ?%.*propina/;
+const SUGGESTED_TIP =
+  /sug(?:erid|erenc|erim|iere)|propina.*(?:opcional|voluntaria|\d ?%)|\d ?%.*propina/;
 
 /** Drops the totals that follow a suggested tip, provided that a total precedes it. */
 function dropSuggestedTotals(amounts: PrintedAmount[], lines: string[]): PrintedAmount[] {
@@ -30,7 +31,10 @@ function dropSuggestedTotals(amounts: PrintedAmount[], lines: string[]): Printed
   const paid = [...getCents(amounts, 'cardPayment'), ...subtractChange(amounts)];
   return amounts.filter(
     ({ kind, lineIndex, cents }) =>
-      lineIndex < tipLineIndex || !isTotalKind(kind) || cents <= firstTotal.cents || paid.includes(cents),
+      lineIndex < tipLineIndex ||
+      !isTotalKind(kind) ||
+      cents <= firstTotal.cents ||
+      paid.includes(cents),
   );
 }
 
@@ -41,7 +45,8 @@ function relabelIntermediateTotals(amounts: PrintedAmount[]): PrintedAmount[] {
     const following = amounts.slice(startIndex + 1);
     const isIntermediate = following.some(
       ({ kind, cents }, index) =>
-        isTotalKind(kind) && applyAdjustments(amount.cents, following.slice(0, index)).includes(cents),
+        isTotalKind(kind) &&
+        applyAdjustments(amount.cents, following.slice(0, index)).includes(cents),
     );
     return isIntermediate ? { ...amount, kind: 'subtotal' } : amount;
   });
@@ -52,7 +57,11 @@ function repairCurrencySigns(amounts: PrintedAmount[], derived: number[]): Print
   return amounts.map((amount) => {
     if (!isTotalKind(amount.kind)) return amount;
     const others = amounts.filter((other) => other !== amount).map(({ cents }) => cents);
-    const known = [...derived, ...getCents(amounts, 'subtotal', 'cardPayment'), sum(getCents(amounts, 'item'))];
+    const known = [
+      ...derived,
+      ...getCents(amounts, 'subtotal', 'cardPayment'),
+      sum(getCents(amounts, 'item')),
+    ];
     const cents = Number(String(amount.cents).replace(/^[3589](?=[1-9])/, ''));
     const isMisread = known.includes(cents) && ![...known, ...others].includes(amount.cents);
     return isMisread ? { ...amount, cents } : amount;
@@ -65,16 +74,27 @@ export function extractTotal(lines: string[]): Money | null {
   const inWords = amountInWords === null ? [] : [amountInWords];
   const printed = dropSuggestedTotals(parseAmounts(lines), lines);
   const cashPaid = subtractChange(printed);
-  const amounts = relabelIntermediateTotals(repairCurrencySigns(printed, [...inWords, ...cashPaid]));
-  const comparable = getCents(amounts, 'grandTotal', 'total', 'weakTotal', 'cardPayment', 'item', 'unlabelled');
-  const hasChangeLabel = lines.some((line) => line.includes('cambio'));
+  const amounts = relabelIntermediateTotals(
+    repairCurrencySigns(printed, [...inWords, ...cashPaid]),
+  );
+  const comparable = getCents(
+    amounts,
+    'grandTotal',
+    'total',
+    'weakTotal',
+    'cardPayment',
+    'item',
+    'unlabelled',
+  );
+  const cashSequences = findCashSequences(amounts);
 
   const evidence: [weight: number, candidates: number[]][] = [
     [5, getCents(amounts, 'grandTotal')],
     [4, getCents(amounts, 'total')],
     [2, getCents(amounts, 'weakTotal')],
     [4.5, inWords],
-    [3, [...cashPaid, ...(hasChangeLabel ? findCashSequences(amounts) : [])]],
+    [3, [...cashPaid, ...cashSequences.map(({ cents }) => cents)]],
+    [3, cashSequences.filter(({ isShifted }) => isShifted).map(({ cents }) => cents)],
     [2, getCents(amounts, 'cardPayment')],
     [2.5, [...findAdjustedSubtotals(amounts), ...findVatInclusiveAmounts(amounts)]],
     [2, findItemSums(amounts)],

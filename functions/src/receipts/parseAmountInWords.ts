@@ -25,7 +25,8 @@ function parseNumberWords(letters: string): number | null {
   const words = letters.match(NUMBER_WORD);
   if (words?.join('') !== letters) return null;
   return words.reduce(
-    (value, word) => (word === 'mil' ? (value || 1) * 1000 : value + (VALUE_BY_WORD.get(word) ?? 0)),
+    (value, word) =>
+      word === 'mil' ? (value || 1) * 1000 : value + (VALUE_BY_WORD.get(word) ?? 0),
     0,
   );
 }

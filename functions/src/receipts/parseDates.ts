@@ -56,7 +56,8 @@ function listInterpretations(match: RegExpExecArray): Day[] {
   const interpretations = [makeDay(fullYear, namedMonth || Number(month), Number(day))];
   // Some point-of-sale systems keep the US order.
   const isYearFirst = match[0].startsWith(String(fullYear));
-  if (!namedMonth && !isYearFirst) interpretations.push(makeDay(fullYear, Number(day), Number(month)));
+  if (!namedMonth && !isYearFirst)
+    interpretations.push(makeDay(fullYear, Number(day), Number(month)));
   return interpretations.filter((date) => date !== null);
 }
 
@@ -66,8 +67,11 @@ export function parseDates(line: string): PrintedDate[] {
   for (const match of DATE_PATTERNS.flatMap((pattern) => [...line.matchAll(pattern)])) {
     const [startIndex, endIndex] = [match.index, match.index + match[0].length];
     const interpretations = listInterpretations(match);
-    const hasOverlap = dates.some((date) => startIndex < date.endIndex && date.startIndex < endIndex);
-    if (interpretations.length > 0 && !hasOverlap) dates.push({ interpretations, startIndex, endIndex });
+    const hasOverlap = dates.some(
+      (date) => startIndex < date.endIndex && date.startIndex < endIndex,
+    );
+    if (interpretations.length > 0 && !hasOverlap)
+      dates.push({ interpretations, startIndex, endIndex });
   }
   return dates.sort((a, b) => a.startIndex - b.startIndex);
 }

@@ -52,7 +52,8 @@ export async function readReceipt(
   const { merchant, date, total } = await recognizeFieldsWithRetry(photo, today);
   if (!total && !date) return { status: 'failed', reason: 'unreadable' };
   const suggestedCategoryId = merchant
-    ? categorize({ description: merchant, amount: negate(total ?? ZERO), accountType: 'debit' }).categoryId
+    ? categorize({ description: merchant, amount: negate(total ?? ZERO), accountType: 'debit' })
+        .categoryId
     : null;
   return { status: 'ready', merchant, date, total, suggestedCategoryId };
 }

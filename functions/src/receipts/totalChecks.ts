@@ -4,7 +4,7 @@ import { isTotalKind, type PrintedAmount } from './parseAmounts';
 
 /** The general rate and the border-zone rate. */
 const VAT_RATES = [0.16, 0.08];
-const SMALLEST_BANKNOTE_STEP_CENTS = 1000;
+const ROUND_CASH_CENTS = 1000;
 
 export const getCents = (amounts: PrintedAmount[], ...kinds: AmountKind[]) =>
   amounts.filter(({ kind }) => kinds.includes(kind)).map(({ cents }) => cents);
@@ -24,7 +24,9 @@ export function findAdjustedSubtotals(amounts: PrintedAmount[]): number[] {
     const following = amounts.slice(startIndex + 1);
     return following
       .map(({ cents }) => cents)
-      .filter((cents, index) => applyAdjustments(subtotal.cents, following.slice(0, index)).includes(cents));
+      .filter((cents, index) =>
+        applyAdjustments(subtotal.cents, following.slice(0, index)).includes(cents),
+      );
   });
 }
 
@@ -48,13 +50,18 @@ export function subtractChange(amounts: PrintedAmount[]): number[] {
   return getCents(amounts, 'tendered').map((tendered) => tendered - change);
 }
 
-/** Finds consecutive total, cash and change amounts, whose labels may be shifted by a row. */
-export function findCashSequences(amounts: PrintedAmount[]): number[] {
-  return amounts.flatMap(({ cents }, index) => {
+/** Finds consecutive amounts that satisfy total = cash - change, with a round cash amount. */
+export function findCashSequences(amounts: PrintedAmount[]) {
+  return amounts.flatMap((total, index) => {
     const [cash, change] = amounts.slice(index + 1, index + 3);
-    if (!cash || !change || cash.kind === 'item' || change.cents === 0) return [];
-    const isRound = cash.cents % SMALLEST_BANKNOTE_STEP_CENTS === 0;
-    return isRound && cash.cents - change.cents === cents ? [cents] : [];
+    if (!cash || !change?.cents || cash.cents - change.cents !== total.cents) return [];
+    if (cash.cents % ROUND_CASH_CENTS !== 0) return [];
+    if (getCents([total, cash, change], 'tendered', 'change').length === 0) return [];
+    // On warped paper, the amount column can be offset from its labels by one row.
+    const isShifted =
+      cash.kind === 'change' ||
+      (change.kind === 'tendered' && getCents(amounts, 'change', 'cardPayment').length === 0);
+    return [{ cents: total.cents, isShifted }];
   });
 }
 

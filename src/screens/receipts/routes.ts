@@ -1,3 +1,6 @@
 import type { RouteTable } from '../../navigation/types';
+import { ReceiptScreen } from './ReceiptScreen';
 
-export const receiptsRoutes = {} satisfies RouteTable;
+export const receiptsRoutes = {
+  Receipt: { screen: () => ReceiptScreen, path: 'receipt' },
+} satisfies RouteTable;

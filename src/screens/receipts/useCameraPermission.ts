@@ -1,0 +1,25 @@
+import { PermissionStatus, useCameraPermissions } from 'expo-camera';
+import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { asErrand } from '../../services/errands';
+
+/** Prompts on first use. `status` is undefined until the permission has been queried. */
+export function useCameraPermission() {
+  const [permission, promptForPermission, refreshPermission] = useCameraPermissions();
+  const status = permission?.status;
+  const requestPermission = useCallback(() => asErrand(promptForPermission), [promptForPermission]);
+
+  useEffect(() => {
+    if (status === PermissionStatus.UNDETERMINED) void requestPermission();
+  }, [status, requestPermission]);
+
+  // The user may have changed the permission in the system settings.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void refreshPermission();
+    });
+    return () => subscription.remove();
+  }, [refreshPermission]);
+
+  return { status, requestPermission };
+}
