@@ -14,20 +14,23 @@ export function toMoney(value: Decimal.Value): Money {
 
 const CARRY_AT = 1e15;
 
-/** Adds whole centavos, and carries them into a Decimal before a double could lose one. */
-export function sum(amounts: Iterable<Money>): Money {
-  let carried = new Decimal(0);
-  let centavos = 0;
-  for (const amount of amounts) {
-    centavos += Math.round(+amount * 100);
-    if (centavos > CARRY_AT || centavos < -CARRY_AT) {
-      carried = carried.plus(centavos);
-      centavos = 0;
+export const toCentavos = (amount: Money): number => Math.round(+amount * 100);
+
+/** Adds integer centavos, and carries the subtotal into a Decimal before it can lose precision. */
+export function sumCentavos(amounts: Iterable<number>): Money {
+  let carry = new Decimal(0);
+  let subtotal = 0;
+  for (const centavos of amounts) {
+    subtotal += centavos;
+    if (subtotal > CARRY_AT || subtotal < -CARRY_AT) {
+      carry = carry.plus(subtotal);
+      subtotal = 0;
     }
   }
-  return toMoney(carried.plus(centavos).div(100));
+  return toMoney(carry.plus(subtotal).div(100));
 }
 
+export const sum = (amounts: Iterable<Money>): Money => sumCentavos([...amounts].map(toCentavos));
 export const add = (a: Money, b: Money): Money => toMoney(Decimal.add(a, b));
 export const subtract = (a: Money, b: Money): Money => toMoney(Decimal.sub(a, b));
 export const multiply = (a: Money, by: Decimal.Value): Money => toMoney(Decimal.mul(a, by));

@@ -12,6 +12,9 @@ const FUSE_OPTIONS = {
   includeScore: true,
 };
 
+/** Tests the item at `index` of one group. */
+type IndexPredicate = (index: number) => boolean;
+
 interface GroupIndex {
   texts: string[];
   joined: string;
@@ -52,62 +55,74 @@ function termsOf(query: string): string[] {
     .filter(Boolean);
 }
 
+/** Returns `term` with a space after each prefix that is a known word: `ubereats`, `uber eats`. */
+function getSplitSpellings(term: string, vocabulary: ReadonlyMap<string, number>): string[] {
+  return Array.from(term, (_, length) => term.slice(0, length))
+    .filter((prefix) => vocabulary.has(prefix))
+    .map((prefix) => `${prefix} ${term.slice(prefix.length)}`);
+}
+
 /**
- * Finds the items that hold every word of a query, whatever its accents or case. A word that is
- * nowhere stands for the nearest that are. Items come in groups, and each group is read once.
+ * `find` returns the items whose text contains every term of the query, ignoring case and accents.
+ * A term that no item contains is replaced by its closest spellings. Each group's index is cached
+ * by identity; `prepare` builds it in advance. `compileQuery` gives the same test as a predicate.
  */
-export function createSearch<Item>(textOf: (item: Item) => string) {
-  const indexes = new WeakMap<readonly Item[], GroupIndex>();
+export function createSearch<Item>(getText: (item: Item) => string) {
+  const indexCache = new WeakMap<readonly Item[], GroupIndex>();
   const vocabulary = new Map<string, number>();
 
-  function prepare(group: readonly Item[]): GroupIndex {
-    const known = indexes.get(group);
-    if (known) return known;
-    const texts = group.map((item) => fold(textOf(item)));
+  function getIndex(group: readonly Item[]): GroupIndex {
+    const cachedIndex = indexCache.get(group);
+    if (cachedIndex) return cachedIndex;
+    const texts = group.map((item) => fold(getText(item)));
     const index = { texts, joined: texts.join('\n') };
     for (const word of index.joined.match(WORD) ?? []) {
       if (!vocabulary.has(word)) vocabulary.set(word, lettersOf(word));
     }
-    indexes.set(group, index);
+    indexCache.set(group, index);
     return index;
   }
 
-  function spellingsOf(term: string, occurs: (text: string) => boolean): string[] {
-    if (!CORRECTABLE.test(term) || occurs(term)) return [term];
+  function getSpellings(term: string, isPresent: (text: string) => boolean): string[] {
+    if (!CORRECTABLE.test(term) || isPresent(term)) return [term];
+    const splitSpellings = getSplitSpellings(term, vocabulary).filter(isPresent);
+    if (splitSpellings.length > 0) return splitSpellings;
+
     const letters = term.replace(/[^a-z]/g, '');
-    const near = new Fuse(plausibleWords(letters, vocabulary), FUSE_OPTIONS).search(letters);
-    const best = near.find(({ item }) => occurs(item));
-    return best ? near.filter(({ score }) => score === best.score).map(({ item }) => item) : [];
+    const results = new Fuse(plausibleWords(letters, vocabulary), FUSE_OPTIONS).search(letters);
+    const bestResult = results.find(({ item }) => isPresent(item));
+    if (!bestResult) return [];
+    return results.filter(({ score }) => score === bestResult.score).map(({ item }) => item);
   }
 
-  function find(groups: readonly (readonly Item[])[], query: string): Item[] {
-    const found: Item[] = [];
-    const occurs = (text: string) => groups.some((group) => prepare(group).joined.includes(text));
-    const wanted = termsOf(query).map((term) => spellingsOf(term, occurs));
-    if (wanted.length === 0) return found.concat(...groups);
-
-    for (const group of groups) {
-      const { texts, joined } = prepare(group);
-      const present = wanted.map((spellings) => spellings.filter((one) => joined.includes(one)));
-      if (present.some((spellings) => spellings.length === 0)) continue;
-      const holdsAll = matcherOf(present);
-      group.forEach((item, at) => {
-        if (holdsAll(texts[at] ?? '')) found.push(item);
-      });
-    }
-    return found;
+  function createPredicate(group: readonly Item[], spellingsByTerm: string[][]): IndexPredicate {
+    if (spellingsByTerm.length === 0) return () => true;
+    const { texts, joined } = getIndex(group);
+    // Nested closures are faster without a JIT than `every` and `some` on each item.
+    return spellingsByTerm
+      .map((spellings): IndexPredicate => {
+        const predicates = spellings
+          .filter((spelling) => joined.includes(spelling))
+          .map((spelling): IndexPredicate => (index) => (texts[index] ?? '').includes(spelling));
+        if (predicates.length === 0) return () => false;
+        return predicates.reduce((a, b) => (index) => a(index) || b(index));
+      })
+      .reduce((a, b) => (index) => a(index) && b(index));
   }
 
-  return { find, prepare };
-}
+  function compileQuery(groups: readonly (readonly Item[])[], query: string) {
+    const isPresent = (text: string) => groups.some((group) => getIndex(group).joined.includes(text));
+    const spellingsByTerm = termsOf(query).map((term) => getSpellings(term, isPresent));
+    return (group: readonly Item[]) => createPredicate(group, spellingsByTerm);
+  }
 
-/** Built once from closures, since loops inside the test of each row cost more than the test. */
-function matcherOf(wanted: string[][]): (text: string) => boolean {
-  return wanted
-    .map((spellings) =>
-      spellings
-        .map((spelling) => (text: string) => text.includes(spelling))
-        .reduce((a, b) => (text) => a(text) || b(text)),
-    )
-    .reduce((a, b) => (text) => a(text) && b(text));
+  function findItems(groups: readonly (readonly Item[])[], query: string): Item[] {
+    const getPredicate = compileQuery(groups, query);
+    return groups.flatMap((group) => {
+      const matchesQuery = getPredicate(group);
+      return group.filter((_, index) => matchesQuery(index));
+    });
+  }
+
+  return { find: findItems, compileQuery, prepare: getIndex };
 }

@@ -2,7 +2,7 @@ import { monthOf } from '../day';
 import type { Account } from '../entities/account';
 import type { Transaction } from '../entities/transaction';
 import { compareText } from '../lists';
-import { HOME_CURRENCY, sum, type Money } from '../money';
+import { HOME_CURRENCY, sumCentavos, toCentavos, type Money } from '../money';
 import { createSearch } from '../search';
 import { rowMatcher, type RowFilter } from './filter';
 import type { Books } from './totals';
@@ -45,35 +45,65 @@ export function findLatestRows(groups: RowGroups, accountId: string, limit: numb
   return rows.slice(0, limit);
 }
 
-function sumByCurrency(rows: readonly Transaction[], accounts: readonly Account[]) {
-  const byCurrency = new Map(currenciesOf(accounts).map((currency) => [currency, [] as Money[]]));
+/** A row with its amount parsed, because parsing would dominate the total on each keystroke. */
+interface Entry {
+  row: Transaction;
+  /** The row's index in its group. */
+  index: number;
+  centavos: number;
+}
+
+const entryCache = new WeakMap<readonly Transaction[], Entry[]>();
+
+function getEntries(group: readonly Transaction[]): Entry[] {
+  const entries = entryCache.get(group) ?? group.map((row, index) => ({ row, index, centavos: toCentavos(row.amount) }));
+  entryCache.set(group, entries);
+  return entries;
+}
+
+function buildListing(entryGroups: Entry[][], accounts: readonly Account[]): Listing {
+  const byCurrency = new Map(currenciesOf(accounts).map((currency) => [currency, [] as number[]]));
   const byAccount = new Map(accounts.map(({ id, currency }) => [id, byCurrency.get(currency)]));
-  rows.forEach((row) => byAccount.get(row.accountId)?.push(row.amount));
-  return [...byCurrency]
+  const rows: Transaction[] = [];
+  for (const entries of entryGroups) {
+    for (const { row, centavos } of entries) {
+      rows.push(row);
+      byAccount.get(row.accountId)?.push(centavos);
+    }
+  }
+  const totals = [...byCurrency]
     .filter(([, amounts]) => amounts.length > 0)
-    .map(([currency, amounts]) => ({ currency, amount: sum(amounts) }));
+    .map(([currency, amounts]) => ({ currency, amount: sumCentavos(amounts) }));
+  return { rows, totals };
 }
 
 /**
- * `listRows` returns the rows that match `query` and every filter. `indexGroup` builds one month's
- * search index ahead of the first query.
+ * `applyFilters` evaluates the filters once and returns a function that searches the remaining
+ * rows, so a keystroke costs only the search. `indexGroup` builds one month's index in advance.
  */
 export function createLister() {
   const search = createSearch<Transaction>(
     (row) => `${row.description}\n${row.note}\n${row.printed?.text ?? ''}\n${row.amount}`,
   );
 
-  function listRows(
-    groups: RowGroups,
-    books: Books,
-    filters: readonly RowFilter[],
-    query: string,
-  ): Listing {
+  function applyFilters(allGroups: RowGroups, books: Books, filters: readonly RowFilter[]) {
     const activeFilters = filters.filter(isFilterActive);
-    let rows = search.find(activeFilters.reduce(filterGroupsByDate, groups), query);
-    for (const filter of activeFilters) rows = rows.filter(rowMatcher(filter, books));
-    return { rows, totals: sumByCurrency(rows, books.accounts) };
+    const matchers = activeFilters.map((filter) => rowMatcher(filter, books));
+    const groups = activeFilters.reduce(filterGroupsByDate, allGroups);
+    const filteredGroups = groups.map((group) => ({
+      group,
+      entries: matchers.reduce((entries, matchesRow) => entries.filter(({ row }) => matchesRow(row)), getEntries(group)),
+    }));
+
+    return function searchRows(query: string): Listing {
+      const getPredicate = search.compileQuery(groups, query);
+      const matches = filteredGroups.map(({ group, entries }) => {
+        const matchesQuery = getPredicate(group);
+        return entries.filter((entry) => matchesQuery(entry.index));
+      });
+      return buildListing(matches, books.accounts);
+    };
   }
 
-  return { listRows, indexGroup: search.prepare };
+  return { applyFilters, indexGroup: search.prepare };
 }

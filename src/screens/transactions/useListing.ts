@@ -28,8 +28,9 @@ export function useListing(scope: RowFilter, filter: RowFilter, query: string): 
     return () => clearTimeout(timer);
   }, [lister, groups, scope]);
 
-  return useMemo(
-    () => lister.listRows(groups, books, [scope, filter], query),
-    [lister, groups, books, scope, filter, query],
+  const searchRows = useMemo(
+    () => lister.applyFilters(groups, books, [scope, filter]),
+    [lister, groups, books, scope, filter],
   );
+  return useMemo(() => searchRows(query), [searchRows, query]);
 }
