@@ -103,7 +103,11 @@ export function createSearch<Item>(getText: (item: Item) => string) {
       .map((spellings): IndexPredicate => {
         const predicates = spellings
           .filter((spelling) => joined.includes(spelling))
-          .map((spelling): IndexPredicate => (index) => (texts[index] ?? '').includes(spelling));
+          .map(
+            (spelling): IndexPredicate =>
+              (index) =>
+                (texts[index] ?? '').includes(spelling),
+          );
         if (predicates.length === 0) return () => false;
         return predicates.reduce((a, b) => (index) => a(index) || b(index));
       })
@@ -111,7 +115,8 @@ export function createSearch<Item>(getText: (item: Item) => string) {
   }
 
   function compileQuery(groups: readonly (readonly Item[])[], query: string) {
-    const isPresent = (text: string) => groups.some((group) => getIndex(group).joined.includes(text));
+    const isPresent = (text: string) =>
+      groups.some((group) => getIndex(group).joined.includes(text));
     const spellingsByTerm = termsOf(query).map((term) => getSpellings(term, isPresent));
     return (group: readonly Item[]) => createPredicate(group, spellingsByTerm);
   }

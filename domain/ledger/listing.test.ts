@@ -4,7 +4,11 @@ import { rangeOfMonth } from '../day';
 import { createLister, findLatestRows } from './listing';
 
 const books = {
-  accounts: [anAccount(), anAccount({ id: 'card', type: 'credit' }), anAccount({ id: 'usd', currency: 'USD' })],
+  accounts: [
+    anAccount(),
+    anAccount({ id: 'card', type: 'credit' }),
+    anAccount({ id: 'usd', currency: 'USD' }),
+  ],
   categories: [],
 };
 const printed = { date: '2026-03-01', amount: '-85.50', text: 'OXXO SUC NARVARTE' };
@@ -14,9 +18,18 @@ const groups = [
     aTransaction({ id: 'refund', date: '2026-03-09', amount: '400.00', accountId: 'card' }),
     aTransaction({ id: 'charge', date: '2026-03-01', amount: '-85.50', printed }),
   ],
-  [aTransaction({ id: 'dollars', date: '2026-02-28', amount: '-7.00', accountId: 'usd', note: 'Cumpleaños' })],
+  [
+    aTransaction({
+      id: 'dollars',
+      date: '2026-02-28',
+      amount: '-7.00',
+      accountId: 'usd',
+      note: 'Cumpleaños',
+    }),
+  ],
 ];
-const listRows = (filter, query = '') => createLister().applyFilters(groups, books, [filter])(query);
+const listRows = (filter, query = '') =>
+  createLister().applyFilters(groups, books, [filter])(query);
 const listIds = (filter, query) => listRows(filter, query).rows.map(({ id }) => id);
 
 test.each([

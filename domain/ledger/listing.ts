@@ -56,7 +56,9 @@ interface Entry {
 const entryCache = new WeakMap<readonly Transaction[], Entry[]>();
 
 function getEntries(group: readonly Transaction[]): Entry[] {
-  const entries = entryCache.get(group) ?? group.map((row, index) => ({ row, index, centavos: toCentavos(row.amount) }));
+  const entries =
+    entryCache.get(group) ??
+    group.map((row, index) => ({ row, index, centavos: toCentavos(row.amount) }));
   entryCache.set(group, entries);
   return entries;
 }
@@ -92,7 +94,10 @@ export function createLister() {
     const groups = activeFilters.reduce(filterGroupsByDate, allGroups);
     const filteredGroups = groups.map((group) => ({
       group,
-      entries: matchers.reduce((entries, matchesRow) => entries.filter(({ row }) => matchesRow(row)), getEntries(group)),
+      entries: matchers.reduce(
+        (entries, matchesRow) => entries.filter(({ row }) => matchesRow(row)),
+        getEntries(group),
+      ),
     }));
 
     return function searchRows(query: string): Listing {

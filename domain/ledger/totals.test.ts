@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { anAccount } from '../../dev/samples/records';
+import { alertTransition } from '../budgets/alerts';
 import { totalsOf } from './totals';
 
 const accounts = [
@@ -26,6 +27,15 @@ test('a refund stands beside its category', () => {
     refunds: '400.00',
     categories: [{ categoryId: 'shopping', spent: '900.00', refunded: '400.00' }],
   });
+});
+
+test('a refund alone in its category counts as no spending and raises no budget alert', () => {
+  const totals = totalsOf([row('400.00', 'shopping')], books);
+  const budget = { month: '2026-03', limit: '100.00', alerted80: false, alerted100: false };
+  expect(totals.categories).toEqual([
+    { categoryId: 'shopping', spent: '0.00', refunded: '400.00' },
+  ]);
+  expect(alertTransition(budget, totals.spending, '2026-03-10')).toBeNull();
 });
 
 test('currencies are never added together', () => {
