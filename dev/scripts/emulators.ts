@@ -11,9 +11,9 @@ interface EmulatorOptions {
   /** False starts only Auth and Firestore. */
   functions?: boolean;
   /** Where data is kept between runs. */
-  dataFolder?: string;
-  /** A folder whose `functions/` is served in place of the dev entry. */
-  installedIn?: string;
+  dataDirectory?: string;
+  /** A directory whose `functions/` is served in place of the dev entry. */
+  deploymentDirectory?: string;
 }
 
 /** What the Admin SDK reads to find the emulators. */
@@ -31,9 +31,9 @@ function writeJson(path: string, value: object) {
 }
 
 /** Lays out a Firebase project of the real rules and the functions' dev entry. */
-async function prepareProject(folder: string, ports: Ports, host: string) {
+async function prepareProject(projectDirectory: string, ports: Ports, host: string) {
   const local = (port: number) => ({ host: LOOPBACK, port });
-  writeJson(join(folder, 'firebase.json'), {
+  writeJson(join(projectDirectory, 'firebase.json'), {
     firestore: { rules: 'firestore.rules' },
     functions: { source: 'functions', runtime: 'nodejs22' },
     emulators: {
@@ -49,31 +49,31 @@ async function prepareProject(folder: string, ports: Ports, host: string) {
     },
   });
   // A message of the day that looks fresh keeps the CLI from fetching one.
-  writeJson(join(folder, 'configstore/firebase-tools.json'), {
+  writeJson(join(projectDirectory, 'configstore/firebase-tools.json'), {
     motd: { fetched: Date.now() },
     usage: false,
   });
-  mkdirSync(join(folder, 'tmp'), { recursive: true });
+  mkdirSync(join(projectDirectory, 'tmp'), { recursive: true });
   for (const file of ['firestore.rules', 'functions/package.json'])
-    cpSync(join(ROOT, file), join(folder, file));
+    cpSync(join(ROOT, file), join(projectDirectory, file));
 }
 
 /** Resolves once the emulators answer. */
 export async function startEmulators(
   ports: Ports,
-  { host = LOOPBACK, functions = true, dataFolder, installedIn }: EmulatorOptions = {},
+  { host = LOOPBACK, functions = true, dataDirectory, deploymentDirectory }: EmulatorOptions = {},
 ): Promise<ChildProcess> {
   findProgram(['java'], 'Install Java 17 or later, which the Firestore emulator runs on.');
   const firebase = findProgram(
     ['firebase'],
     'Install the Firebase CLI: npm install -g firebase-tools@14',
   );
-  const folder = installedIn ?? join(BUILD, `emulators-${ports.app}`);
-  await prepareProject(folder, ports, host);
-  if (functions && !installedIn)
+  const projectDirectory = deploymentDirectory ?? join(BUILD, `emulators-${ports.app}`);
+  await prepareProject(projectDirectory, ports, host);
+  if (functions && !deploymentDirectory)
     await bundleFunctions(
       join(ROOT, 'dev/functions/index.ts'),
-      join(folder, 'functions/lib/index.js'),
+      join(projectDirectory, 'functions/lib/index.js'),
     );
 
   const args = [
@@ -83,25 +83,25 @@ export async function startEmulators(
     '--only',
     functions ? 'auth,firestore,functions' : 'auth,firestore',
   ];
-  if (dataFolder) {
-    mkdirSync(dataFolder, { recursive: true });
-    args.push('--import', dataFolder, '--export-on-exit');
+  if (dataDirectory) {
+    mkdirSync(dataDirectory, { recursive: true });
+    args.push('--import', dataDirectory, '--export-on-exit');
   }
   const child = start(firebase, args, {
-    cwd: folder,
+    cwd: projectDirectory,
     stdio: ['ignore', 'pipe', 'pipe'],
     // In its own group, so that Ctrl-C doesn't kill Firestore before its data is exported.
     detached: true,
     env: {
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-      TMPDIR: join(folder, 'tmp'),
-      XDG_CONFIG_HOME: folder,
+      TMPDIR: join(projectDirectory, 'tmp'),
+      XDG_CONFIG_HOME: projectDirectory,
       npm_config_offline: 'true',
     },
   });
 
-  const logPath = join(folder, 'emulators.log');
+  const logPath = join(projectDirectory, 'emulators.log');
   const log = createWriteStream(logPath);
   return new Promise((resolve, reject) => {
     const fail = () =>
