@@ -17,7 +17,7 @@ registerRootComponent(
     const opening = openPhoneDatabase();
     const firebase = emulatedFirebase();
     const database = await opening;
-    offerSeeding(database);
+    offerSeeding(database, firebase);
     return {
       ...(inBrowser ? browserServices() : phoneServices()),
       firebase,

@@ -22,7 +22,7 @@ export interface CollectionSpec {
   schema: z.ZodObject;
   /** `device` records never leave the phone. */
   writer: 'owner' | 'server' | 'device';
-  /** Fields of an owner's record that only the server writes. */
+  /** Fields of an owner's record that only the server writes. Each needs a schema default. */
   serverFields?: readonly string[];
 }
 
@@ -57,6 +57,12 @@ export const CLOUD_COLLECTIONS = COLLECTION_NAMES.filter(
 );
 
 export const specOf = (name: CollectionName): CollectionSpec => COLLECTIONS[name];
+
+/** The fields that a phone may send to Firestore: all but `id` and the server's. */
+export function listOwnerFields(name: CollectionName): string[] {
+  const { schema, serverFields = [] } = specOf(name);
+  return Object.keys(schema.shape).filter((key) => key !== 'id' && !serverFields.includes(key));
+}
 
 /**
  * In Firestore a record is its fields, less `id`, plus `userId`, `version`, `deleted` and the

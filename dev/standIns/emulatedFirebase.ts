@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 import { connectFirebase, phonePersistence, type Firebase } from '../../src/api/firebase';
@@ -19,6 +20,7 @@ export function emulatedFirebase(): Firebase {
   );
   connectAuthEmulator(firebase.auth, `http://${hostname}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.firestore, hostname, ports.firestore);
+  connectLiteEmulator(firebase.firestoreLite, hostname, ports.firestore);
   connectFunctionsEmulator(firebase.functions, hostname, ports.functions);
   return firebase;
 }

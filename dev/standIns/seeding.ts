@@ -1,16 +1,33 @@
 import type { Change } from '@alcorte/domain/changes';
-import { saveOwner } from '../../src/session/savedOwner';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+import type { Firebase } from '../../src/api/firebase';
+import { writeOwner } from '../../src/session/savedOwner';
 import type { Database } from '../../src/storage/database';
 import { GUEST, LocalStore } from '../../src/storage/localStore';
+import { ensureReplica } from '../../src/storage/replica';
+import { createFirestoreRemote } from '../../src/storage/sync/firestoreRemote';
+import { pullAll } from '../../src/storage/sync/puller';
 
 export async function seedGuest(database: Database, changes: Change[]): Promise<void> {
   await new LocalStore(database, GUEST).save(changes);
-  await saveOwner(database, GUEST);
+  await database.transaction((sql) => writeOwner(sql, GUEST));
 }
 
-/** Lets a browser test or the console fill a guest's store. It shows after a reload. */
-export function offerSeeding(database: Database): void {
+/** Signs in to an open account and downloads it, without the screens or a function call. */
+async function seedMember(database: Database, firebase: Firebase, email: string, password: string) {
+  const { uid } = (await signInWithEmailAndPassword(firebase.auth, email, password)).user;
+  await database.transaction((sql) => ensureReplica(sql, uid, false));
+  await pullAll(new LocalStore(database, uid), createFirestoreRemote(firebase, uid));
+  await database.transaction((sql) => writeOwner(sql, uid));
+}
+
+/** Lets a browser test or the console fill the local store. The result shows after a reload. */
+export function offerSeeding(database: Database, firebase: Firebase): void {
   Object.assign(globalThis, {
     seedGuest: (json: string) => seedGuest(database, JSON.parse(json) as Change[]),
+    seedMember: (email: string, password: string) =>
+      seedMember(database, firebase, email, password),
+    countUnsentEdits: async () =>
+      (await database.transaction((sql) => sql.query('SELECT 1 FROM outbox'))).length,
   });
 }

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-/** Who may call: `anyone` includes a guest's anonymous sign-in. */
-export type Access = 'anyone' | 'signed-in' | 'member' | 'pro';
+/** Who may call: `public` needs no login, and `anyone` includes a guest's anonymous sign-in. */
+export type Access = 'public' | 'anyone' | 'signed-in' | 'member' | 'pro';
 
 /** One Cloud Function's contract, shared by the app and the server. */
 export interface Call<

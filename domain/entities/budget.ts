@@ -10,7 +10,7 @@ export const budgetSchema = z.object({
   alerted80: z.boolean(),
   alerted100: z.boolean(),
   /** Set by the server while the budget is shared. */
-  familyId: field.id.nullable(),
+  familyId: field.id.nullable().default(null),
 });
 export type Budget = z.infer<typeof budgetSchema>;
 

@@ -51,6 +51,35 @@ async function admit(
   return { uid, tier, user };
 }
 
+function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.output<Input> {
+  const input = schema.safeParse(data);
+  if (!input.success) throw new Refusal('invalid-input');
+  return input.data;
+}
+
+/** Defines the Cloud Function for `call`. Every error that `handle` throws becomes a typed reason. */
+function defineFunction(
+  call: Call,
+  options: CallableOptions,
+  handle: (request: CallableRequest) => Promise<unknown>,
+) {
+  const handler = onCall(
+    { timeoutSeconds: call.timeoutSeconds ?? 60, ...options },
+    async (request) => {
+      try {
+        return await handle(request);
+      } catch (error) {
+        if (error instanceof Refusal) {
+          throw new HttpsError('failed-precondition', error.reason, { reason: error.reason });
+        }
+        logFailure(call.name, error);
+        throw new HttpsError('internal', 'unavailable', { reason: 'unavailable' });
+      }
+    },
+  );
+  return { [call.name]: handler };
+}
+
 /** Wraps a handler with the checks of caller, plan and input. Spread the result into the exports. */
 export function callable<Input extends z.ZodType, Output extends z.ZodType, Who extends Access>(
   dependencies: Dependencies,
@@ -62,22 +91,16 @@ export function callable<Input extends z.ZodType, Output extends z.ZodType, Who 
   ) => Promise<z.input<Output>>,
   options: CallableOptions = {},
 ) {
-  const handler = onCall(
-    { timeoutSeconds: call.timeoutSeconds ?? 60, ...options },
-    async (request) => {
-      try {
-        const caller = await admit(dependencies, request, call.access);
-        const input = call.input.safeParse(request.data);
-        if (!input.success) throw new Refusal('invalid-input');
-        return await handle(input.data, caller as Caller<Who>, request);
-      } catch (error) {
-        if (error instanceof Refusal) {
-          throw new HttpsError('failed-precondition', error.reason, { reason: error.reason });
-        }
-        logFailure(call.name, error);
-        throw new HttpsError('internal', 'unavailable', { reason: 'unavailable' });
-      }
-    },
-  );
-  return { [call.name]: handler };
+  return defineFunction(call, options, async (request) => {
+    const caller = await admit(dependencies, request, call.access);
+    return handle(parseInput(call.input, request.data), caller as Caller<Who>, request);
+  });
+}
+
+/** Like `callable`, for a caller with no login. */
+export function publicCallable<Input extends z.ZodType, Output extends z.ZodType>(
+  call: Call<Input, Output, 'public'>,
+  handle: (input: z.output<Input>) => Promise<z.input<Output>>,
+) {
+  return defineFunction(call, {}, (request) => handle(parseInput(call.input, request.data)));
 }

@@ -7,11 +7,18 @@ import {
   type Persistence,
 } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
+import {
+  getFirestore as getFirestoreLite,
+  type Firestore as FirestoreLite,
+} from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 export interface Firebase {
   auth: Auth;
+  /** For snapshot listeners. */
   firestore: Firestore;
+  /** For reads and commits. It has no cache or write queue, so offline requests reject. */
+  firestoreLite: FirestoreLite;
   functions: Functions;
 }
 
@@ -23,6 +30,7 @@ export function connectFirebase(options: FirebaseOptions, persistence: Persisten
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
+    firestoreLite: getFirestoreLite(app),
     functions: getFunctions(app),
   };
 }

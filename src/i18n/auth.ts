@@ -1,3 +1,174 @@
 import { strings } from './strings';
 
-export const auth = strings({}, {});
+export const auth = strings(
+  {
+    email: 'Correo',
+    password: 'Contraseña',
+    passwordHint: 'Mínimo {{min}} caracteres. No uses la de tu banco.',
+    showPassword: 'Mostrar contraseña',
+    hidePassword: 'Ocultar contraseña',
+    forgotPassword: 'Olvidé mi contraseña',
+    or: 'o',
+    continueWith: { google: 'Continuar con Google', apple: 'Continuar con Apple' },
+    signedInWith: {
+      email: 'Entras con correo y contraseña',
+      google: 'Entras con Google',
+      apple: 'Entras con Apple',
+    },
+    signUp: {
+      tab: 'Cuenta nueva',
+      title: 'Que nada se pierda',
+      subtitle: 'Respalda tus datos y prueba Pro gratis por {{days}} días, sin tarjeta.',
+      submit: 'Crear cuenta',
+    },
+    signIn: {
+      tab: 'Ya tengo cuenta',
+      title: 'Qué bueno verte',
+      subtitle: 'Entra y trae a este teléfono tus cuentas, movimientos y presupuestos.',
+      submit: 'Entrar',
+    },
+    legal: {
+      agreement: 'Al continuar aceptas:',
+      terms: 'Términos',
+      privacy: 'Aviso de privacidad',
+    },
+    merge: {
+      title: '¿Agregar a tu cuenta lo de este teléfono?',
+      message:
+        'Aquí hay datos que se guardaron sin cuenta. Si los agregas, no se repiten los estados de cuenta ni los presupuestos que ya tengas. Si no, se quedan aparte en este teléfono.',
+      confirm: 'Agregar a mi cuenta',
+      cancel: 'Dejarlos aparte',
+    },
+    reset: {
+      title: 'Recupera tu acceso',
+      subtitle: 'Te enviamos un enlace para elegir una contraseña nueva.',
+      submit: 'Enviar enlace',
+      sentTitle: 'Revisa tu correo',
+      sent: 'Si {{email}} tiene una cuenta, ahí llegará el enlace. Busca también en correo no deseado.',
+      back: 'Listo',
+      notReceived: 'No me llegó',
+    },
+    change: {
+      title: 'Cambiar contraseña',
+      current: 'Contraseña actual',
+      new: 'Contraseña nueva',
+      otherDevices: 'En tus otros teléfonos tendrás que entrar de nuevo.',
+      wrongPassword: 'Esa no es tu contraseña actual.',
+      done: 'Cambiaste tu contraseña.',
+    },
+    verify: {
+      message: 'Confirma tu correo con el enlace que te enviamos, para poder recuperar tu cuenta.',
+      resend: 'Reenviar enlace',
+      sent: 'Te enviamos el enlace.',
+    },
+    signOut: {
+      label: 'Cerrar sesión',
+      title: '¿Cerrar sesión?',
+      message:
+        'Tus datos siguen en tu cuenta. Tus fotos y PDF quedan ocultos en este teléfono hasta que vuelvas a entrar.',
+      unsentTitle_one: 'Tienes 1 cambio sin enviar',
+      unsentTitle_other: 'Tienes {{count}} cambios sin enviar',
+      unsentMessage:
+        'Lo que falta por enviar solo está en este teléfono. Llegará a tu cuenta cuando vuelvas a entrar aquí, y se pierde si desinstalas la app.',
+    },
+    ended: {
+      expired: 'Tu sesión terminó. Entra de nuevo: no se perdió nada.',
+      deleted: 'Tu cuenta se eliminó y sus datos se borraron de este teléfono.',
+    },
+    errors: {
+      invalidEmail: 'Escribe un correo como ana@correo.com.',
+      shortPassword: 'Usa al menos {{min}} caracteres.',
+      weakPassword: 'Elige una contraseña más difícil de adivinar.',
+      wrongCredentials: 'El correo o la contraseña no coinciden.',
+      emailInUse: 'Ese correo ya tiene cuenta. Entra desde «Ya tengo cuenta».',
+      otherProvider: 'Ese correo ya tiene cuenta. Entra de la misma forma en que la creaste.',
+      disabled: 'Esta cuenta está suspendida.',
+      tooManyTries: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',
+      unreachable: 'No pudimos conectarnos. Revisa tu conexión e intenta de nuevo.',
+      unknown: 'No se pudo completar. Intenta de nuevo.',
+    },
+  },
+  {
+    email: 'Email',
+    password: 'Password',
+    passwordHint: 'At least {{min}} characters. Don’t use your bank’s.',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    forgotPassword: 'I forgot my password',
+    or: 'or',
+    continueWith: { google: 'Continue with Google', apple: 'Continue with Apple' },
+    signedInWith: {
+      email: 'You sign in with email and password',
+      google: 'You sign in with Google',
+      apple: 'You sign in with Apple',
+    },
+    signUp: {
+      tab: 'New account',
+      title: 'Keep it all',
+      subtitle: 'Back up your data and try Pro free for {{days}} days, with no card.',
+      submit: 'Sign up',
+    },
+    signIn: {
+      tab: 'I have an account',
+      title: 'Good to see you',
+      subtitle: 'Sign in to bring your accounts, transactions and budgets to this phone.',
+      submit: 'Sign in',
+    },
+    legal: { agreement: 'By continuing you accept:', terms: 'Terms', privacy: 'Privacy notice' },
+    merge: {
+      title: 'Add what’s on this phone to your account?',
+      message:
+        'Some data here was saved without an account. If you add it, statements and budgets that you already have aren’t repeated. If you don’t, it stays separate on this phone.',
+      confirm: 'Add to my account',
+      cancel: 'Keep it separate',
+    },
+    reset: {
+      title: 'Get back in',
+      subtitle: 'We’ll send you a link to choose a new password.',
+      submit: 'Send link',
+      sentTitle: 'Check your email',
+      sent: 'If {{email}} has an account, the link is on its way. Check your spam folder too.',
+      back: 'Done',
+      notReceived: 'I didn’t get it',
+    },
+    change: {
+      title: 'Change password',
+      current: 'Current password',
+      new: 'New password',
+      otherDevices: 'You’ll need to sign in again on your other phones.',
+      wrongPassword: 'That isn’t your current password.',
+      done: 'Your password was changed.',
+    },
+    verify: {
+      message: 'Confirm your email with the link we sent, so that you can recover your account.',
+      resend: 'Resend link',
+      sent: 'We sent you the link.',
+    },
+    signOut: {
+      label: 'Sign out',
+      title: 'Sign out?',
+      message:
+        'Your data stays in your account. Your photos and PDFs stay hidden on this phone until you sign in again.',
+      unsentTitle_one: 'You have 1 unsent change',
+      unsentTitle_other: 'You have {{count}} unsent changes',
+      unsentMessage:
+        'What hasn’t been sent is only on this phone. It reaches your account when you sign in here again, and is lost if you uninstall the app.',
+    },
+    ended: {
+      expired: 'Your session ended. Sign in again: nothing was lost.',
+      deleted: 'Your account was deleted, and its data was erased from this phone.',
+    },
+    errors: {
+      invalidEmail: 'Enter an email like ana@mail.com.',
+      shortPassword: 'Use at least {{min}} characters.',
+      weakPassword: 'Choose a password that is harder to guess.',
+      wrongCredentials: 'The email or the password doesn’t match.',
+      emailInUse: 'That email already has an account. Sign in from “I have an account”.',
+      otherProvider: 'That email already has an account. Sign in the way you created it.',
+      disabled: 'This account is suspended.',
+      tooManyTries: 'Too many tries. Wait a few minutes and try again.',
+      unreachable: 'We couldn’t connect. Check your connection and try again.',
+      unknown: 'That didn’t go through. Try again.',
+    },
+  },
+);

@@ -20,6 +20,7 @@ import { receipts } from './receipts';
 import { recurring } from './recurring';
 import { review } from './review';
 import { settings } from './settings';
+import { sync } from './sync';
 import { taxes } from './taxes';
 import { tools } from './tools';
 import { transactions } from './transactions';
@@ -47,6 +48,7 @@ const NAMESPACES = {
   recurring,
   review,
   settings,
+  sync,
   taxes,
   tools,
   transactions,

@@ -1,9 +1,10 @@
-import type { Database } from '../storage/database';
-import { readDeviceValue, writeDeviceValue } from '../storage/deviceValues';
+import type { Sql } from '../storage/database';
+import { deleteDeviceValue, readDeviceValue, writeDeviceValue } from '../storage/deviceValues';
 
-/** Whose records open at launch: the guest's, a member's, or nobody's yet. */
-export const readOwner = (database: Database) =>
-  database.transaction((sql) => readDeviceValue(sql, 'owner'));
+const OWNER_KEY = 'owner';
 
-export const saveOwner = (database: Database, owner: string) =>
-  database.transaction((sql) => writeDeviceValue(sql, 'owner', owner));
+/** Returns the owner whose records open at launch: GUEST, a member's uid, or null. */
+export const readOwner = (sql: Sql) => readDeviceValue(sql, OWNER_KEY);
+
+export const writeOwner = (sql: Sql, owner: string | null) =>
+  owner === null ? deleteDeviceValue(sql, OWNER_KEY) : writeDeviceValue(sql, OWNER_KEY, owner);

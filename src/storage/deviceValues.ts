@@ -9,3 +9,7 @@ export async function readDeviceValue(sql: Sql, key: string): Promise<string | n
 export async function writeDeviceValue(sql: Sql, key: string, value: string): Promise<void> {
   await sql.query('INSERT OR REPLACE INTO device (key, value) VALUES (?, ?)', [key, value]);
 }
+
+export async function deleteDeviceValue(sql: Sql, key: string): Promise<void> {
+  await sql.query('DELETE FROM device WHERE key = ?', [key]);
+}

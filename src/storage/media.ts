@@ -1,5 +1,5 @@
 import type { MediaStore } from '../services/mediaStore';
-import type { Database } from './database';
+import type { Database, Sql } from './database';
 
 /** A MediaStore that notes whose each file is, and hides everyone else's. */
 export function ownedMedia(database: Database, media: MediaStore, owner: string): MediaStore {
@@ -20,4 +20,20 @@ export function ownedMedia(database: Database, media: MediaStore, owner: string)
       await query('DELETE FROM media WHERE path = ? AND owner = ?', path);
     },
   };
+}
+
+/** The owner of files whose user was erased, until `purgeErasedMedia` has deleted them. */
+export const ERASED = 'erased';
+
+export async function transferMedia(sql: Sql, fromOwner: string, toOwner: string): Promise<void> {
+  await sql.query('UPDATE media SET owner = ? WHERE owner = ?', [toOwner, fromOwner]);
+}
+
+/** Deletes the files of erased users. A file that fails stays listed for the next call. */
+export async function purgeErasedMedia(database: Database, media: MediaStore): Promise<void> {
+  const rows = await database.transaction((sql) =>
+    sql.query<{ path: string }>('SELECT path FROM media WHERE owner = ?', [ERASED]),
+  );
+  const erasedMedia = ownedMedia(database, media, ERASED);
+  await Promise.allSettled(rows.map(({ path }) => erasedMedia.remove(path)));
 }

@@ -10,5 +10,16 @@ export const MIGRATIONS = [
    );
    CREATE INDEX records_by_month ON records (owner, month);
    CREATE TABLE media (path TEXT PRIMARY KEY, owner TEXT NOT NULL);
-   CREATE TABLE device (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+   CREATE TABLE device (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+   CREATE TABLE replicas (owner TEXT PRIMARY KEY, state TEXT NOT NULL);
+   CREATE TABLE outbox (
+     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+     owner TEXT NOT NULL,
+     batch TEXT NOT NULL,
+     collection TEXT NOT NULL,
+     id TEXT NOT NULL,
+     fields TEXT,
+     status TEXT NOT NULL DEFAULT 'pending'
+   );
+   CREATE INDEX outbox_by_record ON outbox (owner, collection, id);`,
 ];

@@ -15,7 +15,7 @@ export type SmallCollection = Exclude<CollectionName, 'transactions'>;
 export type SmallRecords = { [Name in SmallCollection]: readonly RecordOf<Name>[] };
 export type RowsByMonth = Record<Month, readonly Transaction[]>;
 
-type AnyRecord = RecordOf<CollectionName>;
+export type AnyRecord = RecordOf<CollectionName>;
 
 /** What happened to one record. Null is "not there". */
 export interface Update<Stored = AnyRecord> {
@@ -81,31 +81,42 @@ export async function writeChanges(
 
 const BY_IDS = 'owner = ? AND collection = ? AND id IN (SELECT value FROM json_each(?))';
 
+/** The stored records among `ids`. */
+export async function readRecordsById(
+  sql: Sql,
+  owner: string,
+  collection: CollectionName,
+  ids: readonly string[],
+): Promise<AnyRecord[]> {
+  const [stored] = await sql.query<{ list: string | null }>(
+    `SELECT ${AS_JSON_LIST} FROM records WHERE ${BY_IDS}`,
+    [owner, collection, JSON.stringify(ids)],
+  );
+  return JSON.parse(stored?.list ?? '[]') as AnyRecord[];
+}
+
 async function resolveChanges(
   sql: Sql,
   owner: string,
   collection: CollectionName,
   changes: Change[],
 ): Promise<Update[]> {
-  const [stored] = await sql.query<{ list: string | null }>(
-    `SELECT ${AS_JSON_LIST} FROM records WHERE ${BY_IDS}`,
-    [owner, collection, JSON.stringify(changes.map(({ id }) => id))],
-  );
-  const existing = JSON.parse(stored?.list ?? '[]') as AnyRecord[];
+  const ids = changes.map(({ id }) => id);
+  const existing = await readRecordsById(sql, owner, collection, ids);
   const updates = new Map<string, Update>(
     existing.map((record) => [
       record.id,
       { collection, id: record.id, before: record, after: record },
     ]),
   );
-  const checked = (record: object) => specOf(collection).schema.parse(record) as AnyRecord;
+  const parseRecord = (record: object) => specOf(collection).schema.parse(record) as AnyRecord;
 
   for (const change of changes) {
     const { id } = change;
     const update = updates.get(id) ?? { collection, id, before: null, after: null };
     if (change.op === 'remove') update.after = null;
-    else if (change.op === 'put') update.after = checked({ ...change.fields, id });
-    else if (update.after) update.after = checked({ ...update.after, ...change.fields });
+    else if (change.op === 'put') update.after = parseRecord({ ...change.fields, id });
+    else if (update.after) update.after = parseRecord({ ...update.after, ...change.fields });
     updates.set(id, update);
   }
   return [...updates.values()].filter(

@@ -17,11 +17,18 @@ async function openOwner(database: Database, owner: string) {
   return { local, queries: new QueryClient(), ...(await openStore(local)) };
 }
 
-/** Everything below belongs to one owner, and remounts when the owner changes. */
-export function StoreProvider({ owner, children }: { owner: string; children: ReactNode }) {
+interface StoreProviderProps {
+  owner: string;
+  generation?: number;
+  children: ReactNode;
+}
+
+/** Everything below belongs to `owner`, and remounts when `owner` or `generation` changes. */
+export function StoreProvider({ owner, generation = 0, children }: StoreProviderProps) {
   const { database } = useServices();
+  const storeKey = `store/${owner}/${generation}`;
   return (
-    <Opening key={owner} name={`store/${owner}`} open={() => openOwner(database, owner)}>
+    <Opening key={storeKey} name={storeKey} open={() => openOwner(database, owner)}>
       {(opened) => <OwnerProviders {...opened}>{children}</OwnerProviders>}
     </Opening>
   );

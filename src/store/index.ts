@@ -4,6 +4,7 @@ import { clockSlice } from './slices/clockSlice';
 import { ledgerSlice } from './slices/ledgerSlice';
 import { recordsSlice } from './slices/recordsSlice';
 import { recurringSlice } from './slices/recurringSlice';
+import { syncSlice } from './slices/syncSlice';
 import { viewSlice } from './slices/viewSlice';
 
 export function createAppStore() {
@@ -13,6 +14,7 @@ export function createAppStore() {
       ledger: ledgerSlice.reducer,
       records: recordsSlice.reducer,
       recurring: recurringSlice.reducer,
+      sync: syncSlice.reducer,
       view: viewSlice.reducer,
     },
     // These checks would walk every transaction on every action.

@@ -4,8 +4,10 @@ import { chunk } from '@alcorte/domain/lists';
 import { createAppStore, type AppStore } from '.';
 import type { LocalStore } from '../storage/localStore';
 import { readMonths, readRows, readSmallRecords, type SmallRecords } from '../storage/records';
+import { readSyncProgress } from '../storage/syncProgress';
 import { monthsLoaded } from './slices/ledgerSlice';
 import { recordsLoaded, recordsUpdated } from './slices/recordsSlice';
+import { syncProgressChanged } from './slices/syncSlice';
 
 const MONTHS_PER_READ = 6;
 
@@ -25,6 +27,7 @@ export async function openStore(
   const { database, owner } = local;
   const store = createAppStore();
   local.onUpdate((updates) => store.dispatch(recordsUpdated(updates)));
+  local.onSyncProgress((progress) => store.dispatch(syncProgressChanged(progress)));
 
   const older = await database.transaction(async (sql) => {
     const records = await readSmallRecords(sql, owner);
@@ -32,6 +35,7 @@ export async function openStore(
     const first = all[0] ? firstNeededMonth(records, all[0]) : '';
     const needed = all.filter((month) => month >= first);
     store.dispatch(recordsLoaded(records));
+    store.dispatch(syncProgressChanged(await readSyncProgress(sql, owner)));
     store.dispatch(
       monthsLoaded({
         months: await readRows(sql, owner, needed),

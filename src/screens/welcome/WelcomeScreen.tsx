@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import type { ScreenProps } from '../../navigation/types';
 import { useSession } from '../../session/useSession';
 import { fonts, radius, space, TARGET, themedStyles, useColors } from '../../theme';
+import { SessionEndNotice } from '../auth/SessionEndNotice';
 import { CheckPicture, PrivacyPicture, UploadPicture } from './WelcomePictures';
 
 const SLIDES = [
@@ -74,6 +75,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           </Touchable>
         </ScrollView>
         <Column gap="md" style={styles.buttons}>
+          <SessionEndNotice />
           <Button label={t('explore')} onPress={explore} />
           <Button
             kind="secondary"

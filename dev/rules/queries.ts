@@ -1,0 +1,41 @@
+import { CLOUD_COLLECTIONS } from '@alcorte/domain/collections';
+import { SERVER_COLLECTIONS } from '../../functions/src/serverCollections';
+
+export interface QueryShape {
+  /** The source files that build the query. */
+  files: string[];
+  collections: readonly string[];
+  /** The fields filtered with `==` or `in`. */
+  equalityFields: string[];
+  /** The field filtered with `array-contains`. */
+  arrayField?: string;
+  /** The field of the `orderBy` or of the range filter. */
+  order?: { fieldPath: string; order: 'ASCENDING' | 'DESCENDING' };
+}
+
+/** Every Firestore query of the app and the functions. firestore.indexes.json is built from this. */
+export const QUERIES: QueryShape[] = [
+  {
+    files: ['src/storage/sync/firestoreRemote.ts', 'src/storage/sync/firestoreListeners.ts'],
+    collections: CLOUD_COLLECTIONS,
+    equalityFields: ['userId'],
+    order: { fieldPath: 'updatedAt', order: 'ASCENDING' },
+  },
+  {
+    files: ['src/storage/sync/firestoreRemote.ts'],
+    collections: ['transactions'],
+    equalityFields: ['userId'],
+    order: { fieldPath: 'date', order: 'DESCENDING' },
+  },
+  {
+    files: ['functions/src/records.ts'],
+    collections: ['transactions'],
+    equalityFields: ['userId'],
+    order: { fieldPath: 'date', order: 'ASCENDING' },
+  },
+  {
+    files: ['functions/src/records.ts', 'functions/src/membership/deletion.ts'],
+    collections: [...CLOUD_COLLECTIONS, ...SERVER_COLLECTIONS],
+    equalityFields: ['userId'],
+  },
+];

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocalStore } from '../../store/StoreProvider';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { Sheet } from '../overlays/Sheet';
+import { useToast } from '../overlays/ToastProvider';
+import { Text } from '../Text';
+
+export function RefusedEditsNotice({ count }: { count: number }) {
+  const { t } = useTranslation(['sync', 'common']);
+  const local = useLocalStore();
+  const toast = useToast();
+  const [isOpen, setOpen] = useState(false);
+  const reportFailure = () => toast(t('common:saveFailed'));
+  return (
+    <>
+      <Notice tone="danger" icon="cloud-alert" onPress={() => setOpen(true)}>
+        {t('refused', { count })}
+      </Notice>
+      {isOpen && (
+        <Sheet
+          title={t('refusedTitle')}
+          onClose={() => setOpen(false)}
+          footer={
+            <>
+              <Button
+                kind="danger"
+                label={t('discard')}
+                onPress={() => local.discardRefused().catch(reportFailure)}
+              />
+              <Button
+                fill
+                label={t('common:retry')}
+                onPress={() => local.retryRefused().catch(reportFailure)}
+              />
+            </>
+          }
+        >
+          <Text color="muted">{t('refusedDetail')}</Text>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { strings } from './strings';
+
+export const sync = strings(
+  {
+    downloading: 'Descargando tu historial. Las cifras pueden cambiar.',
+    downloadPaused: 'Falta descargar parte de tu historial. Seguiremos cuando haya conexión.',
+    sending_one: 'Enviando 1 cambio',
+    sending_other: 'Enviando {{count}} cambios',
+    waiting_one: '1 cambio se enviará cuando haya conexión',
+    waiting_other: '{{count}} cambios se enviarán cuando haya conexión',
+    refused_one: '1 cambio no se pudo guardar en tu cuenta',
+    refused_other: '{{count}} cambios no se pudieron guardar en tu cuenta',
+    refusedTitle: 'Cambios sin guardar',
+    refusedDetail:
+      'El servidor no los aceptó, así que solo están en este teléfono. Todo lo demás se sigue respaldando. Si los descartas, vuelve lo que hay en tu cuenta.',
+    discard: 'Descartar',
+    outdated: 'Actualiza Alcorte para seguir sincronizando. Tus cambios siguen en este teléfono.',
+  },
+  {
+    downloading: 'Downloading your history. Figures may change.',
+    downloadPaused:
+      'Part of your history is still to download. We’ll go on when there’s a connection.',
+    sending_one: 'Sending 1 change',
+    sending_other: 'Sending {{count}} changes',
+    waiting_one: '1 change will be sent when there’s a connection',
+    waiting_other: '{{count}} changes will be sent when there’s a connection',
+    refused_one: '1 change could not be saved to your account',
+    refused_other: '{{count}} changes could not be saved to your account',
+    refusedTitle: 'Unsaved changes',
+    refusedDetail:
+      'The server didn’t accept them, so they are only on this phone. Everything else is still backed up. If you discard them, what your account has comes back.',
+    discard: 'Discard',
+    outdated: 'Update Alcorte to keep syncing. Your changes are still on this phone.',
+  },
+);
