@@ -24,15 +24,17 @@ export function normalizeMerchant(text: string): Merchant {
 }
 
 export function merchantOf(descriptor: Descriptor): Merchant {
-  const name = nameOf(descriptor).slice(0, NAME_LENGTH).trim();
+  const name = formatName(descriptor).slice(0, NAME_LENGTH).trim();
   return { name, key: keyOf(name).slice(0, NAME_LENGTH) };
 }
 
-function nameOf({ printed, operation, transfer, seller }: Descriptor): string {
+function formatName({ printed, wording, operation, transfer, seller }: Descriptor): string {
   if (printed.includes(DETAIL)) return printed;
   if (operation) return OPERATION_NAMES[operation];
   if (transfer) return nameOfTransfer(transfer, printed);
-  return seller.brand?.name ?? (titleCase(seller.name, spellingsIn(printed)) || printed);
+  if (seller.brand) return seller.brand.name;
+  const words = seller.name.length > 0 ? seller.name : wordsOf(wording);
+  return titleCase(words, spellingsIn(printed)) || printed;
 }
 
 function nameOfTransfer({ party, isPerson, concept, last4 }: Transfer, printed: string): string {
@@ -41,7 +43,7 @@ function nameOfTransfer({ party, isPerson, concept, last4 }: Transfer, printed: 
   const brand = isPerson ? null : findBrand(party);
   const who = brand?.name ?? (titleCase(party, spellings) || (last4 && `Cuenta ${last4}`));
   if (who) return who.slice(0, PARTY_LENGTH).trim() + DETAIL + (purpose || 'Transferencia');
-  return purpose ? nameOf({ ...readDescriptor(purpose), transfer: null }) : 'Transferencia';
+  return purpose ? formatName({ ...readDescriptor(purpose), transfer: null }) : 'Transferencia';
 }
 
 function keyOf(name: string): string {

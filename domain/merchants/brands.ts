@@ -15,7 +15,10 @@ export interface Brand {
   spellings: string[];
 }
 
-/** Each entry of a list is `Name` or `Name = spelling | spelling`. Spaces don't count. */
+/**
+ * Each entry of a list is `Name` or `Name = spelling | spelling`. Spaces are ignored, and a
+ * spelling that ends in `*` also matches at the start of a longer word.
+ */
 export function listBrands(): Brand[] {
   const lists = { ...EATING_BRANDS, ...SHOP_BRANDS, ...MOVING_BRANDS, ...SERVICE_BRANDS };
   return (Object.keys(lists) as (keyof typeof lists)[]).flatMap((categoryId) =>
@@ -28,9 +31,9 @@ export function listBrands(): Brand[] {
 
 /** Words that may stand before a brand: `REST VIPS` is Vips, but `REST LIVERPOOL` is no shop. */
 const LEADS = new Map<string, SystemCategoryId | 'any'>([
-  ...entriesOf('the, tienda, tiendas, tda, grupo, suc, google, operadora, recarga, recibo').map(
-    (word) => [word, 'any'] as const,
-  ),
+  ...entriesOf(
+    'the, tienda, tiendas, tda, tdas, grupo, suc, google, operadora, recarga, recibo',
+  ).map((word) => [word, 'any'] as const),
   ...entriesOf('rest, restaurante, restaurantes, restaurant, cafe, caf, helados, pasteleria').map(
     (word) => [word, 'food'] as const,
   ),
@@ -50,8 +53,9 @@ const FUSED_ENDING = /^(?:\d|mx|mex|com(?:mx|$)|online|store|app$)/;
 
 interface Spelling {
   letters: string;
-  /** The fewest of its letters that still name it when the bank cuts the text. */
-  shortest: number;
+  /** The minimum prefix of `letters` that still matches a truncated descriptor. */
+  minLength: number;
+  isFusable: boolean;
   brand: Brand;
 }
 
@@ -60,9 +64,14 @@ let buckets: Map<string, Spelling[]> | undefined;
 function indexSpellings(): Map<string, Spelling[]> {
   const spellings = listBrands().flatMap((brand) =>
     brand.spellings.map((spelling) => {
-      const letters = spelling.replace(/[ &]/g, '');
-      const lastWord = spelling.length - spelling.lastIndexOf(' ') - 1;
-      return { letters, shortest: Math.max(10, letters.length - Math.min(5, lastWord - 2)), brand };
+      const letters = spelling.replace(/[ &*]/g, '');
+      const lastWordLength = spelling.length - spelling.lastIndexOf(' ') - 1;
+      return {
+        letters,
+        minLength: Math.max(10, letters.length - Math.min(5, lastWordLength - 2)),
+        isFusable: letters.length >= FUSABLE_LENGTH || spelling.endsWith('*'),
+        brand,
+      };
     }),
   );
   spellings.sort((a, b) => b.letters.length - a.letters.length);
@@ -74,24 +83,24 @@ function endsWord(words: readonly string[], length: number): boolean {
   return words.some((word) => (end += word.replace(/&/g, '').length) === length);
 }
 
-function brandAtStart(words: readonly string[]): Brand | null {
+function findLeadingBrand(words: readonly string[]): Brand | null {
   const text = words.join('').replace(/&/g, '');
   const candidates = (buckets ??= indexSpellings()).get(text.slice(0, BUCKET_LETTERS));
-  const found = candidates?.find(({ letters, shortest }) =>
+  const found = candidates?.find(({ letters, minLength, isFusable }) =>
     text.startsWith(letters)
-      ? letters.length >= FUSABLE_LENGTH ||
+      ? isFusable ||
         endsWord(words, letters.length) ||
         (letters.length > 2 && FUSED_ENDING.test(text.slice(letters.length)))
-      : text.length >= shortest && letters.startsWith(text),
+      : text.length >= minLength && letters.startsWith(text),
   );
   return found?.brand ?? null;
 }
 
 /** Only the start counts, since what follows is a place: `OXXO LIVERPOOL` is an Oxxo. */
 export function findBrand(words: readonly string[]): Brand | null {
-  const brand = brandAtStart(words);
+  const brand = findLeadingBrand(words);
   const lead = LEADS.get(words[0] ?? '');
   if (brand || !lead) return brand;
-  const next = brandAtStart(words.slice(1));
+  const next = findLeadingBrand(words.slice(1));
   return lead === 'any' || next?.categoryId === lead ? next : null;
 }

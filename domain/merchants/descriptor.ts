@@ -20,9 +20,9 @@ const READ_LENGTH = 500;
 const REFERENCE = anyOf(
   /(?:rfc[: ]*)?[a-z&]{3} ?\d{6}[a-z0-9]{2}[a0-9]\b/,
   /rfc\b[: ]*(?:s\.i\.|[a-z&]{3,4} ?\d\S*)?|(?:rfc)?[a-z]{4}\d{6}\w{3}\b/,
-  /(?:aut\w*|ref\w*|folio|hora|caja|suc|term\w*|iva(?=:))[:.# ]+[*•·x]*\d\S*/,
+  /(?:aut(?:orizacion)?|ref(?:erencia)?|folio|hora|caja|suc|term(?:inacion)?|iva(?=:))[:.# ]+[*•·x]*\d\S*/,
   /(?:tarjeta (?:virtual|digital|fisica|adicional)|virtual) ?[#*•·x ]*\d[\d*•·x]*/,
-  /(?:usd|eur|cad|gbp|mxn|us\$|dolar u\.s\.a\.|tc)[: ]*\d\S*/,
+  /(?:usd|eur|cad|gbp|mxn|us\$|dolar u\.s\.a\.|u\.s\. dollar|(?:tc|tipo de cambio)(?=\W*\d+\.))[:$ ]*\d\S*/,
   /(?:(?:cargo|pago|mensualidad|parcialidad) )?\d{1,3}(?: de |\/)\d{1,3}\b(?:\/\d+)?/,
   /(?:a )?(?:\d\d? ?)?(?:msi\b|meses (?:s\/i\w*|(?:sin|con) int\w*))|a \d\d? meses/,
   /\d\d?:\d\d(?::\d\d)?|\d\d[a-z]{3}\d{2,4}\b|\d{5,}/,

@@ -5,14 +5,14 @@ export type Operation = 'card-payment' | 'cash';
 
 const CARD_PAYMENT = anyOf(
   /\b(?:pago|pag|pgo|abono|liquidacion)(?: (?:a|de|en|la|tu|su|mi|minimo|total|automatico|domiciliado|interbancario|spei))* ?(?:tarjetas?|tarj|tdc|t d c|t ?c|t credito)\b/,
-  /\bgracias por (?:su|tu) (?:pago|abono)|^(?:su|tu) (?:pago|abono)\b|\brecibimos (?:su|tu) pago/,
+  /\bgracias por (?:su|tu) (?:pago|abono)|^(?:su|tu) (?:pago|abono)\b(?! en efectivo)|\brecibimos (?:su|tu) pago/,
   /^(?:pago|abono)(?: (?:recibido|en|por|linea|banca|digital|movil|sucursal|efectivo|internet|electronico|spei|app|muchas))* gracias$/,
   /^pago del? (?:resumen|estado de cuenta)|^pago para no generar|\bpayment (?:received|thank)/,
   /\b(?:domiciliacion|traspaso|transferencia|cargo automatico)(?: (?:a|de|tu|su|mi))* (?:tdc|tarjeta (?:de )?credito)/,
 );
 
 const CASH = anyOf(
-  /^(?:retiro|retiraste|ret|disposicion|dispos|disp|avance|extraccion)\b.*\b(?:efectivo|efec\w*|efe|cajeros?|caj|atm|ventanilla|sucursal|sin tarjeta|s tarjeta|qr|corresponsal|comercio|tienda|oxxo|otro banco|red)\b/,
+  /^(?:retiro|retiraste|ret|disposicion|dispos|disp|dis|avance|extraccion)\b.*\b(?:efectivo|efec\w*|efe|cajeros?|caj|atm|ventanilla|sucursal|sin tarjeta|s tarjeta|qr|corresponsal|comercio|tienda|oxxo|otro banco|red)\b/,
   /^(?:cajero|atm|cash advance|cash withdrawal|efectivo (?:movil|express))\b|^(?:retiro|disposicion)$/,
 );
 

@@ -1,5 +1,5 @@
 import { findBrand } from './brands';
-import { GIVEN_NAMES, SURNAMES } from './personalNames';
+import { GIVEN_NAMES, isSurname } from './personalNames';
 import { LEGAL_FORM, MONTHS, wordSet } from './words';
 
 const PARTICLES = wordSet('de del la las los y');
@@ -19,7 +19,6 @@ const PURPOSES = wordSet(`
 
 const isPurpose = (word: string) =>
   PURPOSES.has(word) || /\d/.test(word) || (MONTHS.has(word) && !GIVEN_NAMES.has(word));
-const isSurname = (word: string) => SURNAMES.has(word) || (word.length > 4 && word.endsWith('ez'));
 const isNamePart = (word: string) => GIVEN_NAMES.has(word) || isSurname(word);
 const isOrganisation = (words: readonly string[]) =>
   ORGANISATIONS.has(words[0] ?? '') || LEGAL_FORM.test(words.join(' '));
@@ -52,7 +51,7 @@ function endOfOrganisation(words: readonly string[], start: number): number {
 }
 
 /** Where a name may lie in these words, with a score for how much it looks like one. */
-function nameSpan(words: readonly string[]): { start: number; end: number; score: number } {
+function findNameSpan(words: readonly string[]): { start: number; end: number; score: number } {
   const organisation = words.findIndex((word) => ORGANISATIONS.has(word));
   const named = organisation >= 0 && organisation < words.length - 1;
   if (named || isOrganisation(words)) {
@@ -60,7 +59,10 @@ function nameSpan(words: readonly string[]): { start: number; end: number; score
     const end = endOfOrganisation(words, start);
     if (end - start > 1) return { start, end, score: start === 0 ? 4 : 2 };
   }
-  const first = words.findIndex(isNamePart);
+  // `luz` is the electricity bill, except where it starts a full name.
+  const startsWithLuz =
+    words[0] === 'luz' && words.length > 2 && words.slice(1, 3).some(isNamePart);
+  const first = startsWithLuz ? 0 : words.findIndex(isNamePart);
   if (first >= 0) {
     // An unknown word before a surname is a given name that the list lacks.
     const unlisted = !GIVEN_NAMES.has(words[first] ?? '') && !words.slice(0, first).some(isPurpose);
@@ -75,7 +77,7 @@ function nameSpan(words: readonly string[]): { start: number; end: number; score
 
 /** Picks the other party from stretches of text that the bank printed with no label. */
 export function findParty(stretches: readonly string[][]): { party: string[]; rest: string[][] } {
-  const spans = stretches.map((words) => ({ words, ...nameSpan(words) }));
+  const spans = stretches.map((words) => ({ words, ...findNameSpan(words) }));
   const best = spans.reduce<(typeof spans)[number] | null>(
     (most, span) => (span.score > 0 && span.score >= (most?.score ?? 0) ? span : most),
     null,

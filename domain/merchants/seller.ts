@@ -11,7 +11,7 @@ export interface Seller {
 
 const BANK_PREFIX = anyOf(
   /(?:compras?|consumo)(?: (?:pos|tpv|con tarjeta|tarjeta|de debito|debito|tdd|local|ajeno|propio|nacional|internacional|en linea|en comercio|diferida))*/,
-  /(?:pago|cargo|cobro|cgo)(?: (?:de servicios?|servicios?|recurrente|domiciliado|automatico|referenciado|con qr|con tarjeta|en linea))*/,
+  /(?:pago(?! tardio)|cargo|cobro|cgo)(?: (?:de servicios?|servicios?|recurrente|domiciliado|automatico|referenciado|con qr|con tarjeta|en linea))*/,
   /domiciliacion|domiciliado|domi|pagaste|devolucion|devol|dev|reembolso|reverso|cancelacion|ajuste|refund|www|https?/,
 );
 const BANK_PREFIXES = new RegExp(
@@ -33,7 +33,7 @@ const TRAILING = wordSet(`
   mx mex mexico mexic mxn df cdmx cmx edomex gdl mty qro pue slp ags jal nl nle yuc bc bcs qroo gto
   guadalajara monterrey queretaro puebla tijuana zapopan merida cancun toluca naucalpan tlalnepantla
   aguascalientes hermosillo saltillo mexicali culiacan morelia cuernavaca torreon xalapa pachuca
-  villahermosa ecatepec huixquilucan metepec com net org suc sucursal de del en y`);
+  villahermosa ecatepec huixquilucan metepec com net org suc sucursal de del en y el la los las`);
 
 function withoutProcessor(text: string): string {
   let rest = text.replace(PROCESSOR, '');
@@ -47,7 +47,7 @@ function withoutCode(word: string, index: number): string {
   return /^\d*([a-z]{4,})\d*$/.exec(word)?.[1] ?? (index === 0 && /[a-z]/.test(word) ? word : '');
 }
 
-function nameIn(words: string[]): string[] {
+function extractName(words: string[]): string[] {
   const uncoded = words
     .map(withoutCode)
     .filter(Boolean)
@@ -55,7 +55,9 @@ function nameIn(words: string[]): string[] {
     .replace(/^i v a\b/, 'iva');
   const [company = ''] = uncoded.replace(BANK_SUFFIX, '').replace(LONG_PLACE, '').split(LEGAL_FORM);
   const name = company.split(' ');
-  while (name.length > 1 && TRAILING.has(name[name.length - 1] ?? '')) name.pop();
+  // The location is part of the name in `AGUA DE PUEBLA`.
+  const minLength = name.length > 2 && name[1] === 'de' ? 3 : 1;
+  while (name.length > minLength && TRAILING.has(name[name.length - 1] ?? '')) name.pop();
   return name;
 }
 
@@ -66,7 +68,7 @@ export function readSeller(phrases: readonly string[]): Seller {
     if (own.length === 0) continue;
     const words = [...own, ...wordsOf(phrases.slice(index + 1).join(' '))];
     const brand = findBrand(words);
-    return { words, name: brand ? own : nameIn(own), brand };
+    return { words, name: brand ? own : extractName(own), brand };
   }
   return { words: [], name: [], brand: null };
 }

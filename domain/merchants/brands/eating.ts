@@ -1,19 +1,19 @@
 export const EATING_BRANDS = {
   groceries: `
-    Oxxo = cadena comercial oxxo, 7-Eleven = seven eleven | 7 11 | 7 elev, Circle K = circulo k
-    Walmart = wal mart | nueva wal mart | wm supercenter | walmex, Superama, Sumesa, City Market
-    Walmart Express = wm express, Sam's Club = sams, Costco, City Club, H-E-B, Alsuper, Calimax
-    Bodega Aurrera = aurrera | mi bodega aurrera | bod aurrera | b aurrera | bodega aurr | bae
-    Soriana = mega soriana | mercado soriana | organizacion soriana, Fresko, Casa Ley = super ley
+    Oxxo = oxxo* | cadena comercial oxxo, 7-Eleven = seven eleven | 7 11 | 7 elev, Circle K = circulo k
+    Walmart = walmart* | wal mart | nueva wal mart | wm supercenter | supercenter | walmex, Superama, Sumesa, City Market
+    Walmart Express = wm express, Sam's Club = sams, Costco = costco*, City Club, H-E-B, Alsuper, Calimax
+    Bodega Aurrera = aurrera | mi bodega | bod aurrera | b aurrera | bodega aurr | bae
+    Soriana = soriana* | mega soriana | mercado soriana | organizacion soriana, Fresko, Casa Ley = super ley
     Chedraui = super che | selecto chedraui, La Comer = comercial city fresko | comercial mexicana
     Tiendas 3B = 3b | tres b, Tiendas Neto = tienda neto, Tiendas Extra = tienda extra, Super Aki
-    Super Kompras, Súper San Francisco = san francisco de asis, Smart & Final = smart and final
+    Super Kompras, Súper San Francisco = san francisco de asis, Smart & Final = smart and final | smart n final
     Zorro Abarrotero, Merco, Merza, Arteli, Súper del Norte, Super Willys = willys, Dunosusa, Go Mart
     Super Gutiérrez, Súper Q, Cornershop, Calii, Modelorama, La Europea, Bodegas Alianza, Vinoteca
     Waldo's, Su Bodega, SuKarne, Bachoco, The Green Corner = green corner`,
   food: `
-    Uber Eats = ubr eats | uber eat, DiDi Food = didi foods | didi comida, Rappi, Sin Delantal
-    Starbucks = sbux | cafe sirena, McDonald's = mcdonald | arcos dorados, Burger King, Wendy's
+    Uber Eats = ubr eats | uber uber eats | uber eat, DiDi Food = didi foods | didi comida, Rappi = rappi*, Sin Delantal
+    Starbucks = sbux | cafe sirena, McDonald's = mcdonald | arcos dorados, Burger King = bk, Wendy's
     KFC = kentucky fried, Domino's = dominos pizza, Pizza Hut, Little Caesars = little caesar
     Papa John's, Subway, Carl's Jr, Vips, Toks, El Portón, Wings Army, Wingstop, Chili's
     Italianni's, Applebee's, P.F. Chang's, The Cheesecake Factory = cheesecake factory, IHOP, Denny's
@@ -28,5 +28,6 @@ export const EATING_BRANDS = {
     Pastelerías Esperanza = pasteleria esperanza, Nutrisa, Dairy Queen, Baskin-Robbins, Moyo
     Häagen-Dazs, La Michoacana, Sanborns Café = rest sanborns | sanborns rest | sanborns restaurante
     Taco Bell, Chipotle Mexican Grill, Jack in the Box, Whataburger, Chick-fil-A, In-N-Out, DoorDash
-    Cervecería de Barrio, McCarthy's, Hard Rock Cafe, Johnny Rockets, Quiznos, Cassava Roots`,
+    Cervecería de Barrio, McCarthy's, Hard Rock Cafe, Johnny Rockets, Quiznos, Cassava Roots
+    Restaurante Liverpool = liverpool restaurante | liverpool rest | rest liverpool`,
 };

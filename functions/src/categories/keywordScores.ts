@@ -1,0 +1,87 @@
+import type { SystemCategoryId } from '@alcorte/domain/categories';
+import { groupBy } from '@alcorte/domain/lists';
+import { GIVEN_NAMES, isSurname } from '@alcorte/domain/merchants/personalNames';
+import { wordSet } from '@alcorte/domain/merchants/words';
+import { listConceptKeywords, listMerchantKeywords } from './keywords';
+import { createKeywordSearch, type KeywordHit, type KeywordSearch } from './keywordSearch';
+import type { CategoryMatch } from './types';
+
+const WEIGHTS = { qualifier: 12, trade: 8, hint: 3.6 };
+/** A long name is distinctive. A short one may be an ordinary word, so a trade outweighs it. */
+const LEADING_WEIGHTS = { long: 9, short: 6.2, displaced: 3.4 };
+const LONG_NAME_LENGTH = 9;
+const MIN_DISPLACED_LENGTH = 6;
+/** Spanish puts the trade first and the branch's location last, so later words weigh less. */
+const POSITION_FACTORS = [1, 0.87, 0.84];
+const MIN_POSITION_FACTOR = 0.8;
+/** The share of its weight that a category's second word adds. */
+const SUPPORT_FACTOR = 0.15;
+const MIN_SCORE = 2.6;
+const MAX_CONFIDENCE = 0.95;
+
+/** Words that may precede a name without displacing it from the start. */
+const FILLER_WORDS = wordSet(`
+  el la los las the mi de del y grupo gpo operadora oper op comercializadora comercial distribuidora
+  dist corporativo corporacion corp cia compania tienda tiendas tda suc www app pago pagos google`);
+
+function weighHit({ keyword, wordIndex, quality }: KeywordHit, nameIndex: number): number {
+  const position = Math.max(0, wordIndex - nameIndex);
+  const factor = quality * (POSITION_FACTORS[position] ?? MIN_POSITION_FACTOR);
+  if (keyword.kind !== 'leading') return WEIGHTS[keyword.kind] * factor;
+  const { length } = keyword.letters;
+  if (position > 0) return length >= MIN_DISPLACED_LENGTH ? LEADING_WEIGHTS.displaced * factor : 0;
+  return (length >= LONG_NAME_LENGTH ? LEADING_WEIGHTS.long : LEADING_WEIGHTS.short) * factor;
+}
+
+function scoreHits(hits: readonly KeywordHit[], nameIndex: number): number {
+  const [best, ...others] = hits
+    .map((hit) => ({ wordIndex: hit.wordIndex, weight: weighHit(hit, nameIndex) }))
+    .sort((a, b) => b.weight - a.weight);
+  const support = others.find(({ wordIndex }) => wordIndex !== best?.wordIndex);
+  return (best?.weight ?? 0) + SUPPORT_FACTOR * (support?.weight ?? 0);
+}
+
+/** Rises with the best score, and falls as the runner-up's score approaches it. */
+function estimateConfidence(score: number, runnerUpScore: number): number {
+  const strength = Math.min(MAX_CONFIDENCE, 0.3 + 0.085 * score);
+  return strength - 0.25 * (runnerUpScore / score) ** 3;
+}
+
+function matchKeywords(search: KeywordSearch, words: readonly string[]): CategoryMatch | null {
+  const tokens = words.flatMap((word) => word.match(/\d+|\D+/g) ?? []);
+  const nameIndex = tokens.findIndex((token) => !FILLER_WORDS.has(token) && !/^\d/.test(token));
+  const hitsByCategory = groupBy(search(tokens), (hit): SystemCategoryId => hit.keyword.categoryId);
+  const [best, runnerUp] = [...hitsByCategory]
+    .map(([categoryId, hits]) => ({ categoryId, score: scoreHits(hits, Math.max(0, nameIndex)) }))
+    .sort((a, b) => b.score - a.score);
+  if (!best || best.score < MIN_SCORE) return null;
+  return {
+    categoryId: best.categoryId,
+    confidence: estimateConfidence(best.score, runnerUp?.score ?? 0),
+  };
+}
+
+/** `ANDREA RAMOS` is a sole trader, not the chain Andrea. */
+export function isPersonalName([
+  firstWord = '',
+  secondWord = '',
+  ...otherWords
+]: readonly string[]): boolean {
+  const isNamePart = (word: string) => GIVEN_NAMES.has(word) || isSurname(word);
+  return GIVEN_NAMES.has(firstWord) && [secondWord, ...otherWords].every(isNamePart);
+}
+
+// Built on first use, so that functions that never categorise start faster.
+let merchantSearch: KeywordSearch | undefined;
+let conceptSearch: KeywordSearch | undefined;
+
+export function matchMerchantKeywords(words: readonly string[]): CategoryMatch | null {
+  if (isPersonalName(words)) return null;
+  merchantSearch ??= createKeywordSearch(listMerchantKeywords());
+  return matchKeywords(merchantSearch, words);
+}
+
+export function matchConceptKeywords(words: readonly string[]): CategoryMatch | null {
+  conceptSearch ??= createKeywordSearch(listConceptKeywords());
+  return matchKeywords(conceptSearch, words);
+}

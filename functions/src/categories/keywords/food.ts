@@ -1,0 +1,125 @@
+import type { KeywordTable } from './types';
+
+export const FOOD_KEYWORDS: KeywordTable = {
+  food: {
+    leading: `
+      res, rte, rst, rt, caf, taq, past, pizz, hamb, ff, fast food, com rap, bk, mcd, mc donald*
+      dq, alsea, cmr, operadora vips, premium restaurant brands, prb, franquicias alsea, gastrosur
+      italcafe, especialistas en restaurantes, wings, la parroquia, los bisquets, el cardenal
+      el bajio, contramar, pujol, quintonil, rosetta, maximo bistrot, lardo, sonora prime, mochomos
+      harrys, cuerno, animal masaryk, puerto madero, la docena, la no 20, la unica, la imperial
+      porfirios, rosa negra, nicoletta, cambalache, quebracho, el diez, rincon argentino
+      loma linda, suntory, nobu, moshi moshi, benihana, teriyaki san, sushi factory, tokai, nagaoka
+      daikoku, mikado, sumo, el japonez, hong king, asian bay, pei wei, qin, wok to walk
+      50 friends, cancino, la posta, il fornaio, vapiano, california pizza, mamma mia, sbarro
+      pizza amore, perro negro, chuck e cheese, el huequito, orinoco, los parados, el borrego viudo
+      el vilsito, los gueros, el pata, la lupita, taco palenque, taco naco, los arcos
+      la cevicheria, el cabanna, cabanna, panama, los generales, el gran pastor, el rey del cabrito
+      la nacional, el papalote, los cabritos, las aliadas, karne garibaldi, la chata, santo coyote
+      la casa de los abuelos, los almendros, la chaya maya, los trompos, eladios, wayane, messinas
+      bostons, 100 natural, cien por ciento natural, giornale, green grass, day light salads
+      freshii, ojo de agua, mora mora, jugos acapulco, boca juniors, la buena barra, texas ribs
+      texas roadhouse, tony romas, tgi fridays, fridays, ruths chris, capital grille, mortons
+      fogo de chao, mr pampas, brasil 2000, la vaca argentina, angus, beer factory, la chilanguita
+      la cerveceria, salon corona, sierra madre brewing, senor frogs, carlos n charlies, bubba gump
+      margaritaville, five guys, fatburger, smashburger, butcher & sons, sixties, burger bar
+      hamburguesas al carbon, arbys, sonic drive, del taco, panera, chipotle, sweetgreen
+      pret a manger, raising canes, jersey mikes, jamba, peets, dutch bros, auntie annes, wetzels
+      grubhub, postmates, deliveroo, glovo, just eat, pedidosya, ifood, parrot, foodology, la borra
+      la flor de cordoba, juan valdez, finca santa veracruz, el jarocho, blend station, chiquitito
+      buna, quentin, almanegra, etrusca, gloria jeans, bola de oro, dvolada, coffee bean, gong cha
+      chatime, teavana, teadd, chai, caravanserai, te latte, kyoto, maque, garabatos, sacher
+      la esperanza, lecaroz, la ideal, pastelerias lety, lety, marisa, neufeld, ok pasteleria
+      suspiros, tere cazola, la zarza, el molino, montparnasse, paulette, bonanza, mozart, da silva
+      panmedio, santa clara, holanda, bing, roxy, chiandoni, tepoznieves, neve gelato, amorino
+      cold stone, yogen fruz, yogurtland, ben & jerrys, frody, sultana, dolphy, michoacana
+      sanborns cafe, mister donut, randys donuts, pastes kiko*, el pollo pepe, pollos rio
+      pollo brujo, pollo campero, el pechugon, wing daddys, wings factory, chazz, la lucha
+      la casa del waffle, la crepe, crepes & waffles, kleins, los canarios, azul historico
+      el mayor, los danzantes, la gruta, arroyo, el hidalguense, la polar, el pescadito
+      mi gusto es, los delfines, cabo grill, el negro, la cabana, la casona, sodexo comedor
+      aramark, eurest, areas mexico, mera aeropuertos, tst`,
+    qualifier: `
+      restaurante bar, rest bar, uber eats, didi food, food court`,
+    trade: `
+      rest, resta, restau*, restoran, restorant*, ristorante, resto, restobar, rappi, eats
+      taqueri*, taq, taco, takos, taquito, taquiza, taquero, fonda, fondita, loncheri*, lonche
+      cenaduria, merendero, comedor, cocina economica, cocina, comida, antojito, antojeria, antojo
+      garnacha*, torta, torteria, tamal, tamaleria, pozole*, menuderia, menudo, birria, birrieria
+      barbacoa, carnitas, cochinita, gordita, quesadilla, quekas, sope, huarache azteca, tlayuda
+      cemita, chilaquil*, enchilada, flauta, burrito, burros, tostada, mollete, pambazo, empanada
+      pastes, arepa, elote, esquite, caldo, pancita, mixiote, cabrito, arrachera, asadero, asador
+      asado, carne asada, asadas, parrilla, parrillada, brasa, al carbon, al pastor, grill, steak*
+      bbq, smokehouse, ribs, costillas, rosticeri*, rostizado, rosti, pollo asado, pollos, chicken
+      alita, wings, boneless, burger*, burguer*, hamburgues*, hot dog, dogos, jocho, pizza
+      pizzeri*, pizzas, trattoria, osteria, cucina, pasta, forno, marisco, marisqueri*, ostioneria
+      cevich*, aguachile, cocteleria, coctel, camaron*, seafood, oyster, sushi, ramen, teriyaki
+      teppan*, izakaya, wok, poke, noodle, dumpling, thai, kebab, shawarma, falafel, gyros, paella
+      tapas, bistro, bistrot, brasserie, buffet, diner, eatery, kitchen, food, gastro, gastronom*
+      gastrobar, culinari*, banquete, catering, desayuno, almuerzo, brunch, lunch, breakfast
+      sandwich*, baguet*, bagel, panini, deli, ensalada, salad, cafe, caffe, cafeteri*, cafecito
+      cafeina, coffee, coffe, kaffee, espresso, barista, roasters, tostador, capuccino, latte
+      tisana, casa de te, boba, matcha, bubble tea, jugo, jugueria, juice, licuado, smoothie
+      frappe, fuente de sodas, aguas frescas, helad*, neveri*, nieve, paleteri*, paleta, gelat*
+      ice cream, raspado, yogurt, frozen, creperi*, crepa, crepe, waffle*, hot cakes, churreri*
+      churro, donas, donut, marquesita, pasteleri*, pastel, reposteri*, postre, patisserie
+      boulangerie, bakery, cake, cupcake, cheesecake, brownie, cookie, galleteria, chocolateria
+      snack, botanero, botana, bar, cantina, cerveceri*, cerveza artesanal, pub, taberna, tavern
+      mezcaleri*, pulqueri*, chelas, cheleria, michelada, miches, beer, brewing, brewery, taproom
+      cocktail, drinks, wine bar, lounge, alimentos y bebidas, a y b, ayb, vending, sazon, guisado
+      chicharroneria, lechon, tlacoyo, takeri*, burgues*`,
+    hint: `
+      sabor, sabroso, delicia, rico, fogon, comal, molcajete, metate, cazuela, olla, jarro, jarrito
+      lena, carbon, humo, fuego, horno, maiz, nopal, chile, salsa, mole, aguacate, limon, canela
+      cacao, vainilla, cilantro, epazote, habanero, jalapeno, pimienta, oregano, albahaca, olivo
+      agave, mezcal, tequila, terraza, rincon, meson, palapa, patio, cabana, barra, rooftop
+      gourmet, bocado, mordida, gloton, tragon, gordo, compadre, comadre, abuela, pastor, trompo
+      pollo, pulpo, marlin, fish, pescador, muelle, cochi*, puerco, cerdo, borrego, vaca, toro
+      gaucho, argentin*, italian*, japones*, china, chino, oriental, yucatec*, oaxaquen*
+      sinaloense, norteno, jarocho, veggie, vegan*, bowl, roll, tea, bebida, alimento, crunch, bite
+      yummy, sweet, dulce, chef, mesa, ahogada, tasca`,
+  },
+  groceries: {
+    leading: `
+      bodega, mi bodega, bod, ba, wm, sc, supercenter, wal, mega, ley, heb, s mart, smart mart
+      kiosko, extra, six, neto, bara, super bara, tiendas bara, justo, jokr, merqueo, rappi turbo
+      yema, el florido, florido, chedraui selecto, mi tienda, super isste, superissste, diconsa
+      liconsa, la gran bodega, gran bodega, scorpion, el zorro, garis, puma abarrotero
+      la cabana abarrotes, pitico, la mision, super fasti, fasti, yepas, x24, asturiano
+      super sanchez, monterrey abarrotes, santa fe supermercados, el mirador super, mz
+      tiendas lores, lores, tiendas sumerca, sumerca, super colli, guajardo, del rio, superette
+      bip bip, rapiditos, mambo, am pm, super city, mercamas, bbb, pricesmart, toyo foods, mikasa
+      ucs, estado natural, origenes organicos, mr tofu, la naval, la castellana, la playa, prissa
+      vinos america, la divina, tecate six, cervefrio, tada, beerhouse, carnes ramos
+      carnes san juan, wild fork, meatme, carnemart, maxicarne, keken, pilgrims, lala, alpura
+      bimbo, sigma, coca cola, femsa, bonafont, electropura, epura, ciel, santorini, nespresso
+      dolce gusto, el castillo del dulce, target, kroger, safeway, whole foods, wholefds
+      trader joe*, aldi, lidl, carrefour, mercadona, tesco, publix, vons, ralphs, albertsons
+      food 4 less, instacart, mercado, merc, carn, frut, tort, crem, dep, vin, mini, tiendita
+      tienda de abarrotes, sup, spr, super*, cashi, com city, comercial mex*
+      supermercados internacionales, tiendas tres b, tiendas super precio, super precio
+      operadora futurama, central detallista, la casita, oxxo, despensa a tu casa, jumbo, ucomer
+      smart, super smart, abarrey, la violeta, sahuayo, decasa, tuny, san roberto
+      pollos san antonio, mercasa, la mixteca, el super, fiesta mart, northgate, sprouts, walmart`,
+    qualifier: `
+      minisuper, abarrotes`,
+    trade: `
+      oxxo, walmart, aurrera, soriana, chedraui, costco, 7 eleven, supermercado, supermarket
+      supercenter, minimarket, minimercado, mini mart, hipermercado, autoservicio, conveniencia
+      grocery, groceries, abarrot*, abts, abt, abtes, abarr, abar, miscelanea, misc, miscel
+      tendejon, tendajon, estanquillo, tiendita, ultramarinos, viveres, comestibles, despensa
+      mandado, abasto, central de abasto, carniceri*, carnes, carnes frias, carnicos, obrador
+      tocineria, empacadora, butcher, meat, polleri*, pollo fresco, avicola, huevo, pescaderi*
+      cremeri*, queseri*, queso, lacteo, lecheria, salchichon*, embutido, charcuteria, fruteri*
+      fruta, verduleri*, verdura, legumbre, recauderi*, hortaliza, tortilleri*, tortilla, nixtamal
+      molino, panaderi*, panificador*, panif, expendio, semilla, granos, chiles secos, especias
+      a granel, materias primas, dulceri*, dulces, vinateri*, vinos, licor, licoreria, liquor
+      vinos y licores, deposito de cerveza, cervecentro, agua purificada, purificadora, garrafon
+      hielo, organico, tianguis, frutas y verduras, frutos, carniceria, mini super, vinos y lic*
+      vin y lic*, supermerc*, supercito, agua purif*`,
+    hint: `
+      market, mart, mercadito, mercado, tienda, deposito, bodega, bodeguita, pan, granja, huerta
+      huerto, surtidora, canasta, fresco, cosecha, vino, wine, cava, cerveza, miel, carne, leche
+      super`,
+  },
+};

@@ -1,0 +1,95 @@
+import type { KeywordTable } from './types';
+
+export const MOBILITY_KEYWORDS: KeywordTable = {
+  transport: {
+    leading: `
+      beat, bolt, indriver, yango, easy taxi, blablacar, lime, bird, grin, econduce, dezba, waymo
+      kolors, metro, stc, mi movilidad, tarjeta mi, movilidad integrada, mi macro, siteur
+      metrorrey, urbani, va y ven, qrobus, cablebus, mexicable, tren ligero, el insurgente, rtp
+      ruta, sitio, mta, tfl, pase, tag, i+d mexico, id mexico, easytrip, telepeaje, pinfra
+      aleatica, ohl, ideal autopistas, rco, red via corta, via corta, fonadin, conmex
+      circuito exterior, arco norte, supervia, viaducto bicentenario, libramiento
+      red estatal de autopistas, caminos y puentes, plaza de cobro, puente, tunel, copemsa, ranver
+      central parking, pare, ecoparq, iparkme, parkum, mueve ciudad, blinkay, opesa, epe, est
+      nissan, toyota, volkswagen, vw, chevrolet, ford, honda, mazda, kia, hyundai, seat, renault
+      peugeot, suzuki, bmw, audi, mercedes benz, mg motor, chirey, byd, tesla, jeep, mitsubishi
+      subaru, italika, yamaha, bajaj, vento, kavak, michelin, goodyear, bridgestone, firestone
+      pirelli, euzkadi, continental tire, neumarket, lth, gonher, bardahl, roshfrans, oreilly, napa
+      rolcar, sagaji, orma, midas, meineke, quick lane, bosch car, speedee, precision tune
+      grupo morsa, ref, mec, verif, parco, parkapp, parkx, conc, conces, autop, oper de estac*
+      stcm, sistema de transporte, bicigratis, tembici, uber*, didi*, cabify*, yaxi, nueva imagen
+      porto taxi, yellow cab, excelencia taxi, amozoc perote, pacsa, aunorte, ausur, cem, ecovia`,
+    qualifier: `
+      estacionamiento, estac, estacionam*, parking, valet, automotriz, automotrices, autolavado
+      car wash, auto lavado, lavado de auto, spa de autos, parquimetro, peaje, autopartes, llantas`,
+    trade: `
+      uber, didi, taxi, radiotaxi, cab, rides, transporte, transportacion, transit, metrobus
+      trolebus, subte, movilidad, pasaje, estacio, estaciona*, parkimetro, parqueo
+      pension de autos, caseta, cuota carretera, autopista, autop, autovia, carretera
+      concesionaria, toll, refaccion*, refacc, refac, autoparte, auto parts, mecanic*, taller
+      servicio automotriz, hojalateria, laminado y pintura, vulcanizador*, vulka, vulca, talacha
+      llanter*, llanta, neumatico, tire, rines, mofle, freno, clutch, embrague, amortiguador
+      suspension, alineacion, balanceo, afinacion, radiador, transmisiones, acumulador, lubricante
+      lubricentro, cambio de aceite, autoelectric*, parabrisas, autocristal*, polarizado, grua
+      verificentro, verificacion, lavacar, lavacoches, lavauto*, autobano, detailing, automotor*
+      automovil*, motors, motocicleta, moto, motopartes, bicicleta, bici, scooter, autos
+      recarga tag, recarga pase, pase recarga, recarga metro, tarjeta mi, metro cdmx, tag, televia
+      iave, capufe, autozone, aparcamiento, pension y estac*, servicio mecanico, car service
+      car care, auto service, lavado automotriz`,
+    hint: `
+      auto, car, motor, garage, lavado, wash, bike, baterias, aceites, flete, traslado, pension
+      transp`,
+  },
+  fuel: {
+    leading: `
+      gas, gaso, serv, servicio, es, e s, eess, est serv, arco, valero, exxon, total, marathon
+      phillips 66, sunoco, petromax, petrol, petro, windstar, carroil, ruta gas, eco gasolineras
+      megasur, gasored, gasomax, combu express, cargo gas, nexum, wascon blue, black gold, smartgas
+      gogas, iconn gas, octanfuel, grupo eco, ferche, servifacil, appro, dagal, ener, enerser
+      rendimax, gazpro, gasislo, masterfuel, petrodiesel, qualli, fuel flex, efectigas, energetic*
+      autoservicio gas, grupo gasolinero, el llano gas`,
+    qualifier: `
+      gasolinera, gasolineria, gasol, gasolina, gasolinero, combustible, pemex`,
+    trade: `
+      gasolin*, gasoli, estacion de servicio, estacion de serv, estacion serv*, est de serv*
+      est serv*, estac de serv*, estac serv*, super servicio, super serv, servicentro, combu*
+      carburante, carburacion, diesel, magna, petro*, hidrocarburo, octano, fuel, gas station
+      energeticos, gnv`,
+    hint: `
+      gas, estacion, oil, energy`,
+  },
+  travel: {
+    leading: `
+      viva, vivaaerobus, conc vuela, vuela, interjet, aeromar, tar, calafia, aerus, mexicana
+      united, delta, american air, southwest, alaska air, jetblue, spirit, frontier, westjet, latam
+      british airways, emirates, qatar, turkish, air europa, vueling, easyjet, wizz, tap
+      ita airways, ana airways, wingo, arajet, air, kiwi, kayak, skyscanner, edreams, priceline
+      orbitz, travelocity, hopper, trivago, tripadvisor, viator, getyourguide, civitatis, klook
+      hostelworld, mundo joven, mega travel, julia tours, almundo, omio, busbud, reservamos
+      greyhound, amtrak, renfe, trenitalia, sncf, eurostar, trainline, chepe, ultramar, winjet
+      baja ferries, futura, chihuahuenses, transpais, senda, turimex, tufesa, elite
+      flecha amarilla, flecha roja, costa line, occ, au, ado gl, mi escape, vallarta plus
+      parhikuni, caminante, ovnibus, autovias, la linea, conexion, odm, posadas, one hoteles, one
+      gamma, live aqua, grand fiesta, real inn, quinta real, presidente intercontinental
+      intercontinental, ihg, crowne plaza, staybridge, sheraton, westin, courtyard, fairfield
+      aloft, st regis, ritz carlton, four seasons, fairmont, doubletree, embassy suites, homewood
+      wyndham, ramada, la quinta inn, radisson, novotel, ibis, sofitel, accor, nh, melia, barcelo
+      riu, iberostar, krystal, emporio, mision, vidanta, mayan palace, moon palace, palace resorts
+      secrets, dreams, club med, las brisas, pueblo bonito, park royal, selina, oyo, lucerna
+      araiza, alamo, national car, budget, enterprise, dollar rent, thrifty, mex rent, localiza
+      fox rent, turo, royal caribbean, carnival, norwegian, msc, priority pass, salon premier, aicm
+      aifa, asur, oma, gap aeropuerto, aeropuerto, cbx, cross border xpress, airalo, holafly, htl
+      hot`,
+    qualifier: `
+      agencia de viajes, rent a car, car rental, renta de autos, viajes`,
+    trade: `
+      hotel, hotelera, hoteleria, htl, hostal, hostel, hosteria, motel, posada, resort, suites, inn
+      lodge, hospedaje, alojamiento, cabanas, glamping, camping, bungalow, airbnb, aerolinea
+      airline, airways, air lines, aerovias, aereo, aerea, vuelo, flight, boleto de avion, equipaje
+      viaje, travel, tour, turismo, turistic*, excursion, vacacion*, vacation, crucero, cruise
+      ferry, ferries, naviera, autobus, omnibus, autotransporte, central de autobuses
+      central camionera, duty free, dufry`,
+    hint: `
+      villas, hacienda, beach, aero*, airport, aeropuerto, trip, bus, fly, rail, tren`,
+  },
+};

@@ -1,0 +1,38 @@
+import type { SystemCategoryId } from '@alcorte/domain/categories';
+import { loadClassifier } from '../classifier/classifier';
+import model from './categories.model.json';
+import { isPersonalName, matchMerchantKeywords } from './keywordScores';
+import { CONFIDENCE, type CategoryMatch } from './types';
+
+const MIN_PROBABILITY = 0.3;
+/** The model alone stays below `CONFIDENCE.reliable`, so the user is asked to check its answers. */
+const MAX_MODEL_CONFIDENCE = 0.75;
+/** The probability at which the model confirms an uncertain keyword match. */
+const CONFIRMING_PROBABILITY = 0.8;
+/** The share of a keyword match's confidence that the model must overcome to replace it. */
+const KEYWORD_WEIGHT = 0.8;
+
+const classify = loadClassifier(model);
+
+/** Consults the trained model where the keywords are silent, weak or in conflict. */
+export function matchWithModel(words: readonly string[]): CategoryMatch | null {
+  if (isPersonalName(words)) return null;
+  const keywordMatch = matchMerchantKeywords(words);
+  if (keywordMatch && keywordMatch.confidence >= CONFIDENCE.reliable) return keywordMatch;
+
+  const predictions = classify(words.join(' '));
+  const [{ label, probability }] = predictions;
+  if (label === 'other' || probability < MIN_PROBABILITY) return keywordMatch;
+  const modelMatch = {
+    categoryId: label as SystemCategoryId,
+    confidence: Math.min(probability, MAX_MODEL_CONFIDENCE),
+  };
+  if (!keywordMatch) return modelMatch;
+  if (keywordMatch.categoryId === label && probability >= CONFIRMING_PROBABILITY)
+    return { ...keywordMatch, confidence: CONFIDENCE.reliable };
+
+  const keywordPrediction = predictions.find(({ label }) => label === keywordMatch.categoryId);
+  const keywordScore =
+    KEYWORD_WEIGHT * keywordMatch.confidence + (keywordPrediction?.probability ?? 0);
+  return probability > keywordScore ? modelMatch : keywordMatch;
+}
