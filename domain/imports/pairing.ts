@@ -136,7 +136,7 @@ function areHalves(a: Transaction, b: Transaction, accounts: Accounts): boolean 
   const [outgoing, incoming] = isNegative(a.amount) ? [a, b] : [b, a];
   if (outgoing.categoryId !== 'sent' || incoming.categoryId !== 'received') return false;
   const named = [namesAccount(a, accountOfB), namesAccount(b, accountOfA)];
-  return a.date === b.date ? named.some(Boolean) : named.every(Boolean);
+  return daysApart(a, b) <= 1 ? named.some(Boolean) : named.every(Boolean);
 }
 
 /** Rows that say they are transfers come first, and then the nearest date. */

@@ -1,0 +1,109 @@
+import { patch, put, remove, type Change } from '../changes';
+import { monthOf, type Instant, type Month } from '../day';
+import type { Account } from '../entities/account';
+import { newImport, type StatementImport } from '../entities/statementImport';
+import { newTransaction, type Transaction } from '../entities/transaction';
+import { groupBy } from '../lists';
+import { accountChanges, anchorOf } from './accountUpdate';
+import type { Ledger } from './ledger';
+import { paidCardId } from './paidCard';
+import { pairingChanges } from './pairing';
+import { periodOfReading } from './period';
+import type { ReviewRow } from './reviewRows';
+import { isMerged, isTicked } from './reviewSummary';
+import { closingChanges, openParts, type Part } from './unfinished';
+
+export interface Confirmation {
+  upload: StatementImport;
+  part: Part;
+  account: Account;
+  joinDigits: boolean;
+  rows: readonly ReviewRow[];
+  now: Instant;
+}
+
+/**
+ * Everything that Confirm saves, as one list. Ids come from the import and the row's position, so
+ * confirming on two phones makes the same records, and confirming again makes none.
+ */
+export function confirmChanges(confirmation: Confirmation, ledger: Ledger): Change[] {
+  const { upload, part, account, rows } = confirmation;
+  const open = openParts(upload, ledger.imports);
+  if (!open.some(({ id }) => id === part.id)) return [];
+
+  const transactions = rows.filter((row) => isTicked(row) && !isMerged(row)).map((row) => toTransaction(row, confirmation));
+  const isNewAccount = !ledger.accounts.some(({ id }) => id === account.id);
+  const anchor = anchorOf(confirmation);
+  const after: Ledger = {
+    ...ledger,
+    accounts: isNewAccount ? [...ledger.accounts, account] : ledger.accounts,
+    anchors: anchor ? [...ledger.anchors, anchor] : ledger.anchors,
+  };
+  return [
+    ...accountChanges(confirmation, ledger),
+    ...(anchor ? [put('anchors', anchor)] : []),
+    put('imports', toImport(confirmation, transactions.length)),
+    ...transactions.map((transaction) => put('transactions', transaction)),
+    ...rows.flatMap((row) => linkChanges(row, part.id)),
+    ...(isNewAccount ? earlierPaymentChanges(account, after) : []),
+    ...pairingChanges(transactions, after),
+    ...(open.length === 1 ? closingChanges(upload) : [remove('reviews', part.id)]),
+  ];
+}
+
+function toTransaction(row: ReviewRow, { part, account, now }: Confirmation): Transaction {
+  return newTransaction({
+    // Padded, so that a day's rows sort in the statement's order.
+    id: `${part.id}-${String(row.position).padStart(4, '0')}`,
+    accountId: account.id,
+    source: 'statement',
+    importId: part.id,
+    createdAt: now,
+    date: row.date,
+    description: row.description,
+    merchantKey: row.merchantKey,
+    amount: row.amount,
+    categoryId: row.categoryId,
+    printed: row.printed,
+    instalment: row.instalment,
+    note: row.note,
+    deductible: row.deductible,
+  });
+}
+
+const skippedFor = (row: ReviewRow) => (isTicked(row) ? null : row.duplicateOf);
+const mergedInto = (row: ReviewRow) => (isTicked(row) && row.merged ? row.tipOn : null);
+
+/** Ties a typed row or a receipt to the statement that lists it, so that it explains no other. */
+function linkChanges(row: ReviewRow, importId: string): Change[] {
+  const { printed, amount } = row;
+  const receipt = mergedInto(row);
+  if (receipt) return [patch('transactions', receipt.id, { importId, printed, amount })];
+  const saved = skippedFor(row);
+  return saved && !saved.importId ? [patch('transactions', saved.id, { importId, printed })] : [];
+}
+
+function toImport({ upload, part, account, rows, now }: Confirmation, rowCount: number) {
+  const { fileName, filePath, digest } = upload;
+  const { from, to } = periodOfReading(part.reading);
+  return newImport({
+    id: part.id,
+    status: 'confirmed',
+    accountId: account.id,
+    fileName,
+    filePath,
+    digest,
+    periodStart: from,
+    periodEnd: to,
+    rowCount,
+    sharedRowIds: rows.flatMap((row) => skippedFor(row) ?? []).filter(({ importId }) => importId).map(({ id }) => id),
+    mergedReceipts: rows.flatMap((row) => mergedInto(row) ?? []).map(({ id, amount }) => ({ id, amount })),
+    createdAt: now,
+  });
+}
+
+/** The month that holds most of the rows, which the dashboard opens on. */
+export function busiestMonth(rows: readonly { date: string }[]): Month | undefined {
+  const months = [...groupBy(rows, ({ date }) => monthOf(date))];
+  return months.sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
+}

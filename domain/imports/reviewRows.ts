@@ -1,0 +1,114 @@
+import { kindOfCategory } from '../categories';
+import type { Category, CategoryRule } from '../entities/category';
+import type { AccountReading, StatementRow } from '../entities/statement';
+import type { Review, RowEdit, RowFields } from '../entities/statementImport';
+import type { Transaction } from '../entities/transaction';
+import { normalizeMerchant } from '../merchant';
+import { isNegative } from '../money';
+import type { Matches } from './duplicates';
+
+/** A row as Review shows it: the reading, then the user's rules, its matches and their edits. */
+export interface ReviewRow extends Required<RowEdit>, Pick<Transaction, 'merchantKey' | 'printed' | 'instalment'> {
+  position: number;
+  confidence: number;
+  /** Why the reading needs a look. `gap` is the row nearest to where the sums part. */
+  doubt: StatementRow['doubt'] | 'gap';
+  fromSummary: boolean;
+  /** Printed but not to be counted, like the full price of a purchase in instalments. */
+  notCounted: boolean;
+  duplicateOf: Transaction | null;
+  /** The receipt that this charge may be, with a tip. `merged` accepts that. */
+  tipOn: Transaction | null;
+}
+
+const UNTOUCHED = { note: '', deductible: false, deleted: false, checked: false, merged: false };
+
+export const newReview = (id: string): Review => ({ id, target: null, joinDigits: false, edits: {}, added: [] });
+
+/** Each row with its merchant's clean name. This is the slow step, so it is done once. */
+export function namedRows({ rows, gap }: AccountReading): ReviewRow[] {
+  return rows.map((row, position) => {
+    const { date, amount, description: text, confidence, instalment, fromSummary, included } = row;
+    const { name, key } = normalizeMerchant(text);
+    return {
+      ...UNTOUCHED,
+      position,
+      date,
+      amount,
+      description: name,
+      merchantKey: key,
+      printed: { date, amount, text },
+      categoryId: row.suggestedCategoryId,
+      confidence,
+      doubt: row.doubt ?? (gap?.nearRow === position ? 'gap' : null),
+      instalment,
+      fromSummary,
+      included,
+      notCounted: !included,
+      duplicateOf: null,
+      tipOn: null,
+    };
+  });
+}
+
+export function withRules(
+  rows: readonly ReviewRow[],
+  rules: readonly CategoryRule[],
+  categories: readonly Category[],
+): ReviewRow[] {
+  const byMerchant = new Map(rules.map((rule) => [rule.merchantKey, rule.categoryId]));
+  return rows.map((row) => {
+    const categoryId = byMerchant.get(row.merchantKey);
+    if (!categoryId || !suitsCategory(row, categoryId, categories)) return row;
+    return { ...row, categoryId, confidence: row.doubt ? row.confidence : 1 };
+  });
+}
+
+/** Rent paid to someone says nothing of money that they send, and the other way round. */
+export function suitsCategory(row: ReviewRow, categoryId: string, categories: readonly Category[]): boolean {
+  const kind = kindOfCategory(categoryId, categories);
+  if (isNegative(row.amount)) return kind !== 'income';
+  return kind !== 'expense' || kindOfCategory(row.categoryId, categories) === 'expense';
+}
+
+export function withMatches(rows: readonly ReviewRow[], { duplicates, tips }: Matches): ReviewRow[] {
+  return rows.map((row) => {
+    const duplicateOf = duplicates.get(row.position);
+    if (duplicateOf) return { ...row, duplicateOf, included: false };
+    const tipOn = tips.get(row.position);
+    return tipOn ? { ...row, tipOn } : row;
+  });
+}
+
+/** Deleted rows stay in the list, marked. A row with no edit keeps its identity. */
+export function withEdits(rows: readonly ReviewRow[], { edits, added }: Pick<Review, 'edits' | 'added'>): ReviewRow[] {
+  return [...rows, ...added.map((fields, index) => addedRow(fields, rows.length + index))].map((row) => {
+    const edit = edits[row.position];
+    return edit ? { ...row, ...edit } : row;
+  });
+}
+
+function addedRow(fields: RowFields, position: number): ReviewRow {
+  return {
+    ...UNTOUCHED,
+    ...fields,
+    position,
+    merchantKey: normalizeMerchant(fields.description).key,
+    printed: null,
+    confidence: 1,
+    doubt: null,
+    instalment: null,
+    fromSummary: false,
+    included: true,
+    checked: true,
+    notCounted: false,
+    duplicateOf: null,
+    tipOn: null,
+  };
+}
+
+export function editRows(review: Review, rows: readonly { position: number }[], edit: RowEdit): Review {
+  const edits = { ...review.edits };
+  for (const { position } of rows) edits[position] = { ...edits[position], ...edit };
+  return { ...review, edits };
+}
