@@ -10,6 +10,8 @@ const TIMEOUT_SECONDS = 300;
 /** How long after its start a reading with no result counts as failed. */
 export const READING_DEADLINE_MS = (TIMEOUT_SECONDS + 15) * 1000;
 
+export const MAX_PASSWORD_LENGTH = 128;
+
 export const extractStatement = defineCall({
   name: 'extractStatement',
   access: 'anyone',
@@ -19,7 +21,7 @@ export const extractStatement = defineCall({
     fileName: field.name,
     /** The file in base64. */
     pdf: z.string(),
-    password: z.string().max(128).nullable().default(null),
+    password: z.string().max(MAX_PASSWORD_LENGTH).nullable().default(null),
   }),
   output: z.discriminatedUnion('status', [
     z.object({ status: z.literal('ready'), statement: statementSchema, digest: z.string() }),

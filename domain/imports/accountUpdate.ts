@@ -1,6 +1,6 @@
 import { patchChanged, put, type Change } from '../changes';
 import { dayOfMonth, type Instant } from '../day';
-import type { Account } from '../entities/account';
+import { MAX_LAST4S, type Account } from '../entities/account';
 import type { Anchor } from '../entities/anchor';
 import type { AccountReading } from '../entities/statement';
 import { add, compare, multiply, subtract, sum, type Money } from '../money';
@@ -8,8 +8,6 @@ import type { Ledger } from './ledger';
 import { periodOfReading } from './period';
 import { isConfirmed, type Part } from './unfinished';
 import { mismatchOf } from './warnings';
-
-const MAX_KEPT_DIGITS = 10;
 
 interface Update {
   part: Part;
@@ -66,7 +64,7 @@ function termsOf(reading: AccountReading, account: Account, newest: boolean): Pa
 
 function withDigits(known: string[], digits: string | null, newest: boolean): string[] {
   if (!digits || known.includes(digits)) return known;
-  return (newest ? [...known, digits] : [digits, ...known]).slice(-MAX_KEPT_DIGITS);
+  return (newest ? [...known, digits] : [digits, ...known]).slice(-MAX_LAST4S);
 }
 
 /** Older card layouts close on what is billed, and leave out the instalments still to come. */

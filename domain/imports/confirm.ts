@@ -23,18 +23,18 @@ export interface Confirmation {
 }
 
 /**
- * Everything that Confirm saves, as one list. Ids come from the import and the row's position, so
- * confirming on two phones makes the same records, and confirming again makes none.
+ * Returns every change that Confirm saves. Record ids derive from `part.id` and the row's position,
+ * so two devices create identical records. Returns no changes if `part` is already confirmed.
  */
-export function confirmChanges(confirmation: Confirmation, ledger: Ledger): Change[] {
+export function buildConfirmChanges(confirmation: Confirmation, ledger: Ledger): Change[] {
   const { upload, part, account, rows } = confirmation;
-  const open = openParts(upload, ledger.imports);
-  if (!open.some(({ id }) => id === part.id)) return [];
+  const unconfirmedParts = openParts(upload, ledger.imports);
+  if (!unconfirmedParts.some(({ id }) => id === part.id)) return [];
 
   const transactions = rows.filter((row) => isTicked(row) && !isMerged(row)).map((row) => toTransaction(row, confirmation));
   const isNewAccount = !ledger.accounts.some(({ id }) => id === account.id);
   const anchor = anchorOf(confirmation);
-  const after: Ledger = {
+  const updatedLedger: Ledger = {
     ...ledger,
     accounts: isNewAccount ? [...ledger.accounts, account] : ledger.accounts,
     anchors: anchor ? [...ledger.anchors, anchor] : ledger.anchors,
@@ -45,10 +45,18 @@ export function confirmChanges(confirmation: Confirmation, ledger: Ledger): Chan
     put('imports', toImport(confirmation, transactions.length)),
     ...transactions.map((transaction) => put('transactions', transaction)),
     ...rows.flatMap((row) => linkChanges(row, part.id)),
-    ...(isNewAccount ? earlierPaymentChanges(account, after) : []),
-    ...pairingChanges(transactions, after),
-    ...(open.length === 1 ? closingChanges(upload) : [remove('reviews', part.id)]),
+    ...(isNewAccount ? assignPaymentsToCard(account, updatedLedger) : []),
+    ...pairingChanges(transactions, updatedLedger),
+    ...(unconfirmedParts.length === 1 ? closingChanges(upload) : [remove('reviews', part.id)]),
   ];
+}
+
+/** Sets `counterAccountId` on the payments to `card` that were saved before `card` existed. */
+function assignPaymentsToCard(card: Account, ledger: Ledger): Change[] {
+  return ledger.rows
+    .filter((row) => row.categoryId === 'card-payment' && !row.counterAccountId && !row.keepUnpaired)
+    .filter((row) => paidCardId(row, ledger) === card.id)
+    .map(({ id }) => patch('transactions', id, { counterAccountId: card.id }));
 }
 
 function toTransaction(row: ReviewRow, { part, account, now }: Confirmation): Transaction {

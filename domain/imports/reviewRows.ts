@@ -112,3 +112,14 @@ export function editRows(review: Review, rows: readonly { position: number }[], 
   for (const { position } of rows) edits[position] = { ...edits[position], ...edit };
   return { ...review, edits };
 }
+
+/** Restores the edits that `rows` had in `previous`. Edits to other rows are kept. */
+export function revertEdits(review: Review, previous: Review, rows: readonly { position: number }[]): Review {
+  const edits = { ...review.edits };
+  for (const { position } of rows) {
+    const previousEdit = previous.edits[position];
+    if (previousEdit) edits[position] = previousEdit;
+    else delete edits[position];
+  }
+  return { ...review, edits };
+}

@@ -45,9 +45,12 @@ function titleOf({ bankName, title }: AccountReading): string | null {
   return full.slice(0, NAME_LENGTH);
 }
 
-export function suggestedName({ reading, main }: Part, language: Language): string {
-  const plain = `${reading.bankName ?? ''} ${KIND_NAMES[reading.accountType][language]}`;
-  return (!main && titleOf(reading)) || plain.trim().slice(0, NAME_LENGTH);
+/** Appends the last digits when another account already has the default name. */
+export function suggestAccountName({ reading, main }: Part, accounts: readonly Account[], language: Language): string {
+  const bankAndKind = `${reading.bankName ?? ''} ${KIND_NAMES[reading.accountType][language]}`.trim();
+  const defaultName = (!main && titleOf(reading)) || bankAndKind;
+  const isTaken = accounts.some(({ name }) => name === defaultName);
+  return (isTaken && reading.last4 ? `${defaultName} ${reading.last4}` : defaultName).slice(0, NAME_LENGTH);
 }
 
 interface Choice {
@@ -61,18 +64,27 @@ interface Choice {
 }
 
 /**
- * Where Confirm would save the rows: a saved account, or a new one filled in from the statement.
- * It is worked out afresh each time, so a second statement finds the account that the first made.
+ * Returns the account that Confirm would save to: a saved one, or a new one built from the
+ * statement. It is not cached, so a second statement finds the account that the first created.
  */
-export function targetAccount(choice: Choice, accounts: readonly Account[]): Account {
-  const { part, chosenId, target, language, createdAt } = choice;
-  const saved = (accountId: string | null) => accounts.find(({ id }) => id === accountId);
+export function resolveTargetAccount(choice: Choice, accounts: readonly Account[]): Account {
+  const { part, chosenId, target } = choice;
+  if (target && 'name' in target) return { ...buildAccount(choice, accounts), name: target.name };
+  const selectedId = target?.accountId ?? (part.main ? chosenId : null);
+  return (
+    accounts.find(({ id }) => id === selectedId) ??
+    matchingAccount(part, accounts) ??
+    buildAccount(choice, accounts)
+  );
+}
+
+function buildAccount({ part, language, createdAt }: Choice, accounts: readonly Account[]): Account {
   const { bank, bankName, accountType, currency, last4 } = part.reading;
-  // Two phones that each make this account make the same one.
-  const sharedId = bank && last4 && ['account', bank, accountType, currency, last4].join('-');
-  const fresh: Account = {
-    id: sharedId && !saved(sharedId) ? sharedId : `account-${part.id}`,
-    name: suggestedName(part, language),
+  // A deterministic id, so that two devices create the same account.
+  const derivedId = bank && last4 && ['account', bank, accountType, currency, last4].join('-');
+  return {
+    id: derivedId && !accounts.some(({ id }) => id === derivedId) ? derivedId : `account-${part.id}`,
+    name: suggestAccountName(part, accounts, language),
     type: part.main || last4 || accountType === 'credit' ? accountType : 'savings',
     institution: bankName ?? '',
     bank,
@@ -84,6 +96,18 @@ export function targetAccount(choice: Choice, accounts: readonly Account[]): Acc
     archived: false,
     createdAt,
   };
-  if (target && 'name' in target) return { ...fresh, name: target.name };
-  return saved(target?.accountId ?? (part.main ? chosenId : null)) ?? matchingAccount(part, accounts) ?? fresh;
+}
+
+/**
+ * Finds a saved account that `reading` may belong to although nothing proves it: a card of the same
+ * bank with other digits, or an account created with no bank and no digits.
+ */
+export function findSimilarAccount(reading: AccountReading, accounts: readonly Account[]): Account | undefined {
+  const candidates = accounts.filter(
+    ({ archived, type, currency }) => !archived && type === reading.accountType && currency === reading.currency,
+  );
+  return (
+    candidates.find((account) => isOfBank(reading, account)) ??
+    candidates.find(({ bank, institution, last4s }) => !bank && !institution && last4s.length === 0)
+  );
 }

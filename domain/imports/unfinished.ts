@@ -14,30 +14,43 @@ export interface Part {
 
 export const isConfirmed = ({ status }: StatementImport): boolean => status === 'confirmed';
 
-export const isBeingRead = ({ status }: StatementImport): boolean =>
-  status === 'uploaded' || status === 'extracting';
+interface ImportRecords {
+  /** This device's records. */
+  uploads: readonly StatementImport[];
+  /** Confirmed imports and, for a member, the server's record of each extraction. */
+  imports: readonly StatementImport[];
+}
 
 /**
- * The files that are not yet confirmed or discarded. `uploads` are this phone's copies. A member's
- * `imports` hold the server's too, which has the result when the app was closed before it came.
+ * Lists the files that are neither confirmed nor discarded. `pendingIds` are the imports with a
+ * request in flight. Any other that is still `extracting` after its deadline is reported as failed.
  */
-export function unfinishedImports(
-  uploads: readonly StatementImport[],
-  imports: readonly StatementImport[],
+export function listUnfinishedImports(
+  { uploads, imports }: ImportRecords,
+  pendingIds: readonly string[],
   now: Instant,
 ): StatementImport[] {
-  const byId = indexById(uploads);
-  for (const fromServer of imports.filter((record) => !isConfirmed(record))) {
-    const local = byId.get(fromServer.id) ?? fromServer;
-    if (local !== fromServer && local.status === 'ready') continue;
-    byId.set(local.id, { ...fromServer, accountId: local.accountId, filePath: local.filePath });
+  const recordsById = indexById(uploads);
+  for (const remote of imports.filter((record) => !isConfirmed(record))) {
+    const local = recordsById.get(remote.id);
+    if (!local) recordsById.set(remote.id, remote);
+    else if (!hasResponse(local) && !pendingIds.includes(local.id)) {
+      recordsById.set(local.id, { ...remote, accountId: local.accountId, filePath: local.filePath });
+    }
   }
-  return [...byId.values()].map((record) =>
-    isBeingRead(record) && now > (record.deadline ?? 0)
-      ? { ...record, status: 'failed', error: 'interrupted' }
-      : record,
+  const hasTimedOut = ({ id, status, deadline }: StatementImport) =>
+    status === 'extracting' && !pendingIds.includes(id) && (deadline === null || now > deadline);
+  return [...recordsById.values()].map((record) =>
+    hasTimedOut(record) ? { ...record, status: 'failed', error: 'interrupted' } : record,
   );
 }
+
+const hasResponse = ({ status, error }: StatementImport) =>
+  status !== 'extracting' && error !== 'interrupted';
+
+/** Whether the confirmed import `record` was created from the file with id `uploadId`. */
+export const isPartOf = (record: StatementImport, uploadId: string): boolean =>
+  record.id.startsWith(`${uploadId}-`);
 
 export function partsOf({ id, statement }: StatementImport): Part[] {
   if (!statement) return [];

@@ -1,22 +1,30 @@
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
-import { closingChanges, unfinishedImports } from '@alcorte/domain/imports/unfinished';
-import { createSelector } from '@reduxjs/toolkit';
+import { closingChanges, listUnfinishedImports } from '@alcorte/domain/imports/unfinished';
+import { useMutationState } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/overlays/ToastProvider';
+import { useRecords } from '../../hooks/useLedger';
 import { useMedia } from '../../hooks/useMedia';
 import { useSave } from '../../hooks/useSave';
-import { useAppSelector, useAppStore, type AppState } from '../../store';
+import { useAppSelector, useAppStore } from '../../store';
 
-const selectUnfinished = createSelector(
-  [
-    (state: AppState) => state.records.uploads,
-    (state: AppState) => state.records.imports,
-    (state: AppState) => state.clock.now,
-  ],
-  unfinishedImports,
-);
+/** The mutation's variables must include `importId`. */
+export const UPLOAD_MUTATION_KEY = ['upload-statement'];
 
-export const useUnfinishedImports = () => useAppSelector(selectUnfinished);
+export function useUnfinishedImports(): StatementImport[] {
+  const uploads = useRecords('uploads');
+  const imports = useRecords('imports');
+  const now = useAppSelector((state) => state.clock.now);
+  const pendingIds = useMutationState({
+    filters: { mutationKey: UPLOAD_MUTATION_KEY, status: 'pending' },
+    select: ({ state }) => (state.variables as { importId: string }).importId,
+  });
+  return useMemo(
+    () => listUnfinishedImports({ uploads, imports }, pendingIds, now),
+    [uploads, imports, pendingIds, now],
+  );
+}
 
 /** Deletes a PDF, unless an import still uses it, as the accounts of one file do. */
 export function useReleaseFile(): (path: string | null) => Promise<void> {

@@ -1,0 +1,16 @@
+import type { Review, StatementImport } from '@alcorte/domain/entities/statementImport';
+import { resolveTargetAccount } from '@alcorte/domain/imports/targetAccount';
+import type { Part } from '@alcorte/domain/imports/unfinished';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecords } from '../../hooks/useLedger';
+
+/** The account that Confirm would save `part` to, and whether Confirm would create it. */
+export function useTargetAccount(upload: StatementImport, part: Part, target: Review['target']) {
+  const accounts = useRecords('accounts');
+  const { language } = useFormat();
+  const account = resolveTargetAccount(
+    { part, target, language, chosenId: upload.accountId, createdAt: upload.createdAt },
+    accounts,
+  );
+  return { account, isNewAccount: !accounts.includes(account) };
+}
