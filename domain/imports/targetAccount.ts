@@ -1,5 +1,5 @@
 import type { Instant } from '../day';
-import { holdsDebt, type Account } from '../entities/account';
+import { holdsDebt, starterAccount, type Account } from '../entities/account';
 import { NAME_LENGTH } from '../entities/fields';
 import type { AccountReading } from '../entities/statement';
 import type { Review } from '../entities/statementImport';
@@ -82,19 +82,14 @@ function buildAccount({ part, language, createdAt }: Choice, accounts: readonly 
   const { bank, bankName, accountType, currency, last4 } = part.reading;
   // A deterministic id, so that two devices create the same account.
   const derivedId = bank && last4 && ['account', bank, accountType, currency, last4].join('-');
+  const id = derivedId && !accounts.some((account) => account.id === derivedId) ? derivedId : `account-${part.id}`;
   return {
-    id: derivedId && !accounts.some(({ id }) => id === derivedId) ? derivedId : `account-${part.id}`,
-    name: suggestAccountName(part, accounts, language),
+    ...starterAccount({ id, name: suggestAccountName(part, accounts, language), createdAt }),
     type: part.main || last4 || accountType === 'credit' ? accountType : 'savings',
     institution: bankName ?? '',
     bank,
     last4s: last4 ? [last4] : [],
     currency,
-    creditLimit: null,
-    statementDay: null,
-    dueDay: null,
-    archived: false,
-    createdAt,
   };
 }
 

@@ -11,7 +11,6 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { PrintedText } from '../../transactions/PrintedText';
-import { KINDS } from '../../transactions/transactionForm';
 import { TransactionRow } from '../../transactions/TransactionRow';
 import type { RowActions } from './useRowActions';
 import { useRowWarning } from './useRowWarning';
@@ -65,7 +64,7 @@ export function RowSheet({ row, currency, actions, onEdit, onClose }: RowSheetPr
           )}
         </Column>
       )}
-      <CategoryGrid value={row.categoryId} kinds={KINDS[isPositive(row.amount) ? 'in' : 'out']} onChange={selectCategory} />
+      <CategoryGrid value={row.categoryId} kinds={isPositive(row.amount) ? ['income', 'transfer', 'expense'] : undefined} onChange={selectCategory} />
     </Sheet>
   );
 }

@@ -3,12 +3,14 @@ import { Refusal } from '@alcorte/domain/calls/refusal';
 import { patch, put, remove } from '@alcorte/domain/changes';
 import { MAX_STATEMENT_BYTES } from '@alcorte/domain/entities/statement';
 import { newImport, type ImportFailure, type StatementImport } from '@alcorte/domain/entities/statementImport';
+import { recordGuestRead } from '@alcorte/domain/guestUsage';
 import { validatePdf } from '@alcorte/domain/imports/validatePdf';
 import { useMutation } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import { callServer } from '../../../api/callServer';
 import { useMedia } from '../../../hooks/useMedia';
 import { useSave } from '../../../hooks/useSave';
+import { useTier } from '../../../hooks/useUser';
 import { useServices } from '../../../services/ServicesProvider';
 import { useAppStore } from '../../../store';
 import { UPLOAD_MUTATION_KEY, useReleaseFile } from '../useUnfinishedImports';
@@ -36,6 +38,7 @@ const INTERRUPTED: Extraction = { status: 'failed', error: 'interrupted' };
 export function useUploadStatement() {
   const { firebase } = useServices();
   const store = useAppStore();
+  const isGuest = useTier() === 'guest';
   const media = useMedia();
   const save = useSave();
   const releaseFile = useReleaseFile();
@@ -83,8 +86,8 @@ export function useUploadStatement() {
       await rollBackUpload(upload, previous);
       return response;
     }
-    const flags = response.status === 'ready' ? [put('flags', { id: 'statement-read' })] : [];
-    if (!(await save([patch('uploads', importId, response), ...flags]))) return 'interrupted';
+    const usage = isGuest && response.status === 'ready' ? [recordGuestRead('statements', response.digest)] : [];
+    if (!(await save([patch('uploads', importId, response), ...usage]))) return 'interrupted';
     return response.status === 'failed' ? response.error : null;
   }
 

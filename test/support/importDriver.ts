@@ -1,0 +1,52 @@
+import { put } from '@alcorte/domain/changes';
+import { buildConfirmChanges } from '@alcorte/domain/imports/confirm';
+import { findMatches } from '@alcorte/domain/imports/duplicates';
+import { namedRows, newReview, withEdits, withMatches } from '@alcorte/domain/imports/reviewRows';
+import { resolveTargetAccount } from '@alcorte/domain/imports/targetAccount';
+import { undoImport } from '@alcorte/domain/imports/undo';
+import { openParts } from '@alcorte/domain/imports/unfinished';
+import { buildReadyUpload } from '../../dev/samples/imports';
+import { GUEST, LocalStore } from '../../src/storage/localStore';
+import { openStore } from '../../src/store/openStore';
+import { selectAllRows, selectBalances, selectTotals } from '../../src/store/selectors';
+import { memoryDatabase } from './memoryDatabase';
+
+/** Runs Review, Confirm and Undo on the app's real store, without screens. */
+export async function openImportDriver(initialChanges = []) {
+  const localStore = new LocalStore(await memoryDatabase(), GUEST);
+  const { store } = await openStore(localStore);
+  const save = (changes) => localStore.save(changes);
+  const getLedger = () => ({ ...store.getState().records, rows: selectAllRows(store.getState()) });
+  await save(initialChanges);
+
+  function reviewUpload(upload, reviewFields = {}) {
+    const ledger = getLedger();
+    const [part] = openParts(upload, ledger.imports);
+    const review = { ...newReview(part.id), ...reviewFields };
+    const account = resolveTargetAccount(
+      { part, chosenId: upload.accountId, target: review.target, language: 'es', createdAt: 1 },
+      ledger.accounts,
+    );
+    const matches = findMatches(part.reading, account.id, ledger);
+    const rows = withEdits(withMatches(namedRows(part.reading), matches), review);
+    return { upload, part, account, rows, joinDigits: review.joinDigits, now: upload.createdAt };
+  }
+  const reviewStatement = (statement, reviewFields = {}) => reviewUpload(buildReadyUpload(statement), reviewFields);
+
+  async function confirmReview(review) {
+    await save(buildConfirmChanges(review, getLedger()));
+    return getLedger().imports.find(({ id }) => id === review.part.id);
+  }
+
+  return {
+    save,
+    getLedger,
+    reviewUpload,
+    reviewStatement,
+    confirmReview,
+    importStatement: (statement, reviewFields = {}) => confirmReview(reviewStatement(statement, reviewFields)),
+    undoImport: (record) => save(undoImport(record, getLedger()).changes),
+    getBalance: (accountId) => selectBalances(store.getState()).get(accountId).amount,
+    getTotals: (month) => selectTotals(store.getState(), month, 'MXN'),
+  };
+}
