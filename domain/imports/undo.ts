@@ -5,45 +5,52 @@ import { groupBy } from '../lists';
 import type { Ledger } from './ledger';
 import { removalChanges } from './pairing';
 
-const fromStatement = ({ source }: Transaction) => source === 'statement';
+const isFromStatement = ({ source }: Transaction) => source === 'statement';
+/** An imported row with a receipt photo is kept, because the photo exists nowhere else. */
+const isRemovable = (row: Transaction) => isFromStatement(row) && row.receiptPath === null;
 
-/** Takes back a confirmed import. Its account stays, and so does whatever the user entered. */
+/** Reverts the confirmed import `record`. Its account, manual transactions and receipts are kept. */
 export function undoImport(record: StatementImport, ledger: Ledger): { changes: Change[]; removedCount: number } {
-  const heirs = new Map(
+  const laterImportByRowId = new Map(
     ledger.imports
       .filter(({ id }) => id !== record.id)
       .flatMap((other) => other.sharedRowIds.map((rowId) => [rowId, other] as const)),
   );
-  const byHeir = groupBy(
+  const rowsByLaterImport = groupBy(
     ledger.rows.filter(({ importId }) => importId === record.id),
-    ({ id }) => heirs.get(id),
+    ({ id }) => laterImportByRowId.get(id),
   );
-  const own = byHeir.get(undefined) ?? [];
-  const removed = own.filter(fromStatement);
+  const unsharedRows = rowsByLaterImport.get(undefined) ?? [];
+  const removedRows = unsharedRows.filter(isRemovable);
   const anchors = groupBy(ledger.anchors, ({ importId }) => importId === record.id);
   const changes = [
     remove('imports', record.id),
     ...(anchors.get(true) ?? []).map(({ id }) => remove('anchors', id)),
-    ...removalChanges(removed, { ...ledger, anchors: anchors.get(false) ?? [] }),
-    ...own.filter((row) => !fromStatement(row)).map((row) => unlink(row, record)),
-    ...[...byHeir].flatMap(([heir, rows]) => (heir ? handOver(rows, heir) : [])),
+    ...removalChanges(removedRows, { ...ledger, anchors: anchors.get(false) ?? [] }),
+    ...unsharedRows.filter((row) => !isRemovable(row)).map((row) => unlinkRow(row, record)),
+    ...[...rowsByLaterImport].flatMap(([laterImport, rows]) => (laterImport ? reassignRows(rows, laterImport) : [])),
   ];
-  return { changes, removedCount: removed.length };
+  return { changes, removedCount: removedRows.length };
 }
 
-function unlink(row: Transaction, { mergedReceipts }: StatementImport): Change {
+function unlinkRow(row: Transaction, { mergedReceipts }: StatementImport): Change {
   const merged = mergedReceipts.find(({ id }) => id === row.id);
-  return patch('transactions', row.id, { importId: null, printed: null, ...(merged && { amount: merged.amount }) });
+  return patch('transactions', row.id, {
+    importId: null,
+    printed: null,
+    ...(merged && { amount: merged.amount }),
+    ...(isFromStatement(row) && { source: 'receipt' }),
+  });
 }
 
-/** A later import skipped these rows as duplicates, and its month would be short without them. */
-function handOver(rows: Transaction[], heir: StatementImport): Change[] {
-  const ids = new Set(rows.map(({ id }) => id));
+/** `laterImport` skipped `rows` as duplicates, so its period would be incomplete without them. */
+function reassignRows(rows: Transaction[], laterImport: StatementImport): Change[] {
+  const rowIds = new Set(rows.map(({ id }) => id));
   return [
-    ...rows.map(({ id }) => patch('transactions', id, { importId: heir.id })),
-    patch('imports', heir.id, {
-      rowCount: heir.rowCount + rows.filter(fromStatement).length,
-      sharedRowIds: heir.sharedRowIds.filter((id) => !ids.has(id)),
+    ...rows.map(({ id }) => patch('transactions', id, { importId: laterImport.id })),
+    patch('imports', laterImport.id, {
+      rowCount: laterImport.rowCount + rows.filter(isFromStatement).length,
+      sharedRowIds: laterImport.sharedRowIds.filter((id) => !rowIds.has(id)),
     }),
   ];
 }

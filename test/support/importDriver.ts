@@ -1,4 +1,3 @@
-import { put } from '@alcorte/domain/changes';
 import { buildConfirmChanges } from '@alcorte/domain/imports/confirm';
 import { findMatches } from '@alcorte/domain/imports/duplicates';
 import { namedRows, newReview, withEdits, withMatches } from '@alcorte/domain/imports/reviewRows';

@@ -1,4 +1,4 @@
-import { put } from '@alcorte/domain/changes';
+import { patch, put } from '@alcorte/domain/changes';
 import { repetitionOf } from '@alcorte/domain/imports/warnings';
 import { expect, test } from 'vitest';
 import { buildReadyUpload, buildStatementRow } from '../../../dev/samples/imports';
@@ -46,4 +46,12 @@ test.each([
   const driver = await openWithAccount(put('transactions', transaction));
   await driver.undoImport(await driver.importStatement({ rows: ROWS }, { edits: { 0: { merged: true } } }));
   expect(driver.getLedger().rows).toEqual([transaction]);
+});
+
+test('keeps an imported row with an attached photo as a receipt', async () => {
+  const driver = await openWithAccount();
+  const record = await driver.importStatement({ rows: ROWS });
+  await driver.save([patch('transactions', driver.getLedger().rows[0].id, { receiptPath: 'ticket.jpg' })]);
+  await driver.undoImport(record);
+  expect(driver.getLedger().rows).toMatchObject([{ source: 'receipt', importId: null, receiptPath: 'ticket.jpg' }]);
 });
