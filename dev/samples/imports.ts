@@ -5,7 +5,12 @@ import type { Money } from '@alcorte/domain/money';
 
 let uploadCount = 0;
 
-export function buildStatementRow(date: Day, description: string, amount: Money, fields: Partial<StatementRow> = {}): StatementRow {
+export function buildStatementRow(
+  date: Day,
+  description: string,
+  amount: Money,
+  fields: Partial<StatementRow> = {},
+): StatementRow {
   return {
     date,
     description,
@@ -47,7 +52,10 @@ export function buildStatement(fields: Partial<Statement>): Statement {
 }
 
 /** An `uploads` record that is ready for Review. */
-export function buildReadyUpload(statement: Partial<Statement>, fields: Partial<StatementImport> = {}): StatementImport {
+export function buildReadyUpload(
+  statement: Partial<Statement>,
+  fields: Partial<StatementImport> = {},
+): StatementImport {
   const id = `upload${++uploadCount}`;
   return newImport({
     id,

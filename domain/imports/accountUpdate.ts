@@ -21,11 +21,15 @@ const describes = (reading: AccountReading, account: Account) =>
   [null, 'digits'].includes(mismatchOf(reading, account));
 
 /** Makes the account, or brings it up to date with what the statement says of it. */
-export function accountChanges({ part: { reading }, account, joinDigits }: Update, ledger: Ledger): Change[] {
+export function accountChanges(
+  { part: { reading }, account, joinDigits }: Update,
+  ledger: Ledger,
+): Change[] {
   if (!describes(reading, account)) return [];
   const closed = periodOfReading(reading).to;
   const newest = !ledger.imports.some(
-    (other) => isConfirmed(other) && other.accountId === account.id && (other.periodEnd ?? '') > closed,
+    (other) =>
+      isConfirmed(other) && other.accountId === account.id && (other.periodEnd ?? '') > closed,
   );
   const takesDigits = joinDigits || account.last4s.length === 0;
   const fields = {
@@ -45,15 +49,24 @@ export function anchorOf({ part: { id, reading }, account, now }: Update): Ancho
   if (balance === null || !describes(reading, account)) return null;
   const { dueDate, noInterestPayment, minimumPayment, plans } = reading;
   return {
-    id, accountId: account.id, importId: id, day: periodOfReading(reading).to,
-    balance, dueDate, noInterestPayment, minimumPayment, plans, createdAt: now,
+    id,
+    accountId: account.id,
+    importId: id,
+    day: periodOfReading(reading).to,
+    balance,
+    dueDate,
+    noInterestPayment,
+    minimumPayment,
+    plans,
+    createdAt: now,
   };
 }
 
 /** The newest statement sets a card's terms. An older one only fills in what is missing. */
 function termsOf(reading: AccountReading, account: Account, newest: boolean): Partial<Account> {
   if (reading.accountType !== 'credit') return {};
-  const choose = <Value>(printed: Value | null, saved: Value | null) => (newest ? (printed ?? saved) : (saved ?? printed));
+  const choose = <Value>(printed: Value | null, saved: Value | null) =>
+    newest ? (printed ?? saved) : (saved ?? printed);
   const dateOf = (day: string | null) => (day ? dayOfMonth(day) : null);
   return {
     creditLimit: choose(reading.creditLimit, account.creditLimit),
@@ -72,10 +85,15 @@ function wholeBalance(reading: AccountReading): Money | null {
   const { closingBalance, openingBalance, plans, rows } = reading;
   if (closingBalance === null || plans.length === 0) return closingBalance;
   const pending = sum(
-    plans.map((plan) => plan.pending ?? multiply(plan.monthlyPayment, Math.max(0, plan.total - plan.number))),
+    plans.map(
+      (plan) =>
+        plan.pending ?? multiply(plan.monthlyPayment, Math.max(0, plan.total - plan.number)),
+    ),
   );
   const moved = sum(rows.filter(({ included }) => included).map(({ amount }) => amount));
   const billed = reading.noInterestPayment ?? (openingBalance && subtract(openingBalance, moved));
-  const leavesThemOut = billed ? compare(closingBalance, billed) <= 0 : compare(closingBalance, pending) < 0;
+  const leavesThemOut = billed
+    ? compare(closingBalance, billed) <= 0
+    : compare(closingBalance, pending) < 0;
   return leavesThemOut ? add(closingBalance, pending) : closingBalance;
 }

@@ -31,7 +31,9 @@ export function buildConfirmChanges(confirmation: Confirmation, ledger: Ledger):
   const unconfirmedParts = openParts(upload, ledger.imports);
   if (!unconfirmedParts.some(({ id }) => id === part.id)) return [];
 
-  const transactions = rows.filter((row) => isTicked(row) && !isMerged(row)).map((row) => toTransaction(row, confirmation));
+  const transactions = rows
+    .filter((row) => isTicked(row) && !isMerged(row))
+    .map((row) => toTransaction(row, confirmation));
   const isNewAccount = !ledger.accounts.some(({ id }) => id === account.id);
   const anchor = anchorOf(confirmation);
   const updatedLedger: Ledger = {
@@ -54,7 +56,9 @@ export function buildConfirmChanges(confirmation: Confirmation, ledger: Ledger):
 /** Sets `counterAccountId` on the payments to `card` that were saved before `card` existed. */
 function assignPaymentsToCard(card: Account, ledger: Ledger): Change[] {
   return ledger.rows
-    .filter((row) => row.categoryId === 'card-payment' && !row.counterAccountId && !row.keepUnpaired)
+    .filter(
+      (row) => row.categoryId === 'card-payment' && !row.counterAccountId && !row.keepUnpaired,
+    )
     .filter((row) => paidCardId(row, ledger) === card.id)
     .map(({ id }) => patch('transactions', id, { counterAccountId: card.id }));
 }
@@ -104,8 +108,13 @@ function toImport({ upload, part, account, rows, now }: Confirmation, rowCount: 
     periodStart: from,
     periodEnd: to,
     rowCount,
-    sharedRowIds: rows.flatMap((row) => skippedFor(row) ?? []).filter(({ importId }) => importId).map(({ id }) => id),
-    mergedReceipts: rows.flatMap((row) => mergedInto(row) ?? []).map(({ id, amount }) => ({ id, amount })),
+    sharedRowIds: rows
+      .flatMap((row) => skippedFor(row) ?? [])
+      .filter(({ importId }) => importId)
+      .map(({ id }) => id),
+    mergedReceipts: rows
+      .flatMap((row) => mergedInto(row) ?? [])
+      .map(({ id, amount }) => ({ id, amount })),
     createdAt: now,
   });
 }

@@ -1,4 +1,15 @@
-import { addMonths, dayInMonth, dayOfMonth, isWithin, lastDayOf, monthOf, monthsThrough, type Day, type DayRange, type Month } from '../day';
+import {
+  addMonths,
+  dayInMonth,
+  dayOfMonth,
+  isWithin,
+  lastDayOf,
+  monthOf,
+  monthsThrough,
+  type Day,
+  type DayRange,
+  type Month,
+} from '../day';
 import type { StatementImport } from '../entities/statementImport';
 import { periodOfImport } from './period';
 
@@ -28,7 +39,10 @@ export function coverageOf(imports: readonly StatementImport[], today: Day): Cov
   const periods = imports.flatMap((record) => periodOfImport(record) ?? []);
   const covered = periods.flatMap(monthsOf).sort();
   const [first, last] = [covered[0], covered.at(-1)];
-  const lastClose = periods.map(({ to }) => to).sort().at(-1);
+  const lastClose = periods
+    .map(({ to }) => to)
+    .sort()
+    .at(-1);
   if (!first || !last || !lastClose) return [];
   return monthsThrough(first, addMonths(last, closedSince(lastClose, today))).map((month) => ({
     month,

@@ -104,7 +104,12 @@ const RESEMBLANCES: ((row: StatementRow, saved: Transaction) => boolean)[] = [
 
 function matchTips(rows: Numbered[], receipts: Transaction[]): Map<number, Transaction> {
   const chargesByDay = groupBy(
-    rows.filter((row) => isNegative(row.amount) && !row.instalment && !NEVER_TIPPED.includes(row.suggestedCategoryId)),
+    rows.filter(
+      (row) =>
+        isNegative(row.amount) &&
+        !row.instalment &&
+        !NEVER_TIPPED.includes(row.suggestedCategoryId),
+    ),
     ({ day }) => day,
   );
   return bestMatches(
@@ -112,11 +117,15 @@ function matchTips(rows: Numbered[], receipts: Transaction[]): Map<number, Trans
       const withFullTip = multiply(receipt.amount, MAX_WITH_TIP);
       return daysAround(receipt.date)
         .flatMap((day) => chargesByDay.get(day) ?? [])
-        .filter(({ amount }) => compare(amount, receipt.amount) < 0 && compare(amount, withFullTip) >= 0)
+        .filter(
+          ({ amount }) => compare(amount, receipt.amount) < 0 && compare(amount, withFullTip) >= 0,
+        )
         .map((row) => ({
           left: row.position,
           right: receipt,
-          distance: ratio(row.amount, receipt.amount) + (row.suggestedCategoryId === receipt.categoryId ? 0 : 1),
+          distance:
+            ratio(row.amount, receipt.amount) +
+            (row.suggestedCategoryId === receipt.categoryId ? 0 : 1),
         }));
     }),
   );

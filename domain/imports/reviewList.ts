@@ -18,7 +18,10 @@ export function applyFilters(rows: readonly ReviewRow[]): Record<ReviewFilter, R
 }
 
 export const createReviewSearch = () =>
-  createSearch<ReviewRow>(({ description, printed, note, amount }) => `${description} ${printed?.text ?? ''} ${note} ${amount}`);
+  createSearch<ReviewRow>(
+    ({ description, printed, note, amount }) =>
+      `${description} ${printed?.text ?? ''} ${note} ${amount}`,
+  );
 
 /** Flattens `rows` into list items: each day, oldest first, followed by its rows. */
 export function insertDayHeaders(rows: readonly ReviewRow[]): (Day | ReviewRow)[] {

@@ -8,7 +8,8 @@ import { isNegative } from '../money';
 import type { Matches } from './duplicates';
 
 /** A row as Review shows it: the reading, then the user's rules, its matches and their edits. */
-export interface ReviewRow extends Required<RowEdit>, Pick<Transaction, 'merchantKey' | 'printed' | 'instalment'> {
+export interface ReviewRow
+  extends Required<RowEdit>, Pick<Transaction, 'merchantKey' | 'printed' | 'instalment'> {
   position: number;
   confidence: number;
   /** Why the reading needs a look. `gap` is the row nearest to where the sums part. */
@@ -23,7 +24,13 @@ export interface ReviewRow extends Required<RowEdit>, Pick<Transaction, 'merchan
 
 const UNTOUCHED = { note: '', deductible: false, deleted: false, checked: false, merged: false };
 
-export const newReview = (id: string): Review => ({ id, target: null, joinDigits: false, edits: {}, added: [] });
+export const newReview = (id: string): Review => ({
+  id,
+  target: null,
+  joinDigits: false,
+  edits: {},
+  added: [],
+});
 
 /** Each row with its merchant's clean name. This is the slow step, so it is done once. */
 export function namedRows({ rows, gap }: AccountReading): ReviewRow[] {
@@ -65,13 +72,20 @@ export function withRules(
 }
 
 /** Rent paid to someone says nothing of money that they send, and the other way round. */
-export function suitsCategory(row: ReviewRow, categoryId: string, categories: readonly Category[]): boolean {
+export function suitsCategory(
+  row: ReviewRow,
+  categoryId: string,
+  categories: readonly Category[],
+): boolean {
   const kind = kindOfCategory(categoryId, categories);
   if (isNegative(row.amount)) return kind !== 'income';
   return kind !== 'expense' || kindOfCategory(row.categoryId, categories) === 'expense';
 }
 
-export function withMatches(rows: readonly ReviewRow[], { duplicates, tips }: Matches): ReviewRow[] {
+export function withMatches(
+  rows: readonly ReviewRow[],
+  { duplicates, tips }: Matches,
+): ReviewRow[] {
   return rows.map((row) => {
     const duplicateOf = duplicates.get(row.position);
     if (duplicateOf) return { ...row, duplicateOf, included: false };
@@ -81,11 +95,16 @@ export function withMatches(rows: readonly ReviewRow[], { duplicates, tips }: Ma
 }
 
 /** Deleted rows stay in the list, marked. A row with no edit keeps its identity. */
-export function withEdits(rows: readonly ReviewRow[], { edits, added }: Pick<Review, 'edits' | 'added'>): ReviewRow[] {
-  return [...rows, ...added.map((fields, index) => addedRow(fields, rows.length + index))].map((row) => {
-    const edit = edits[row.position];
-    return edit ? { ...row, ...edit } : row;
-  });
+export function withEdits(
+  rows: readonly ReviewRow[],
+  { edits, added }: Pick<Review, 'edits' | 'added'>,
+): ReviewRow[] {
+  return [...rows, ...added.map((fields, index) => addedRow(fields, rows.length + index))].map(
+    (row) => {
+      const edit = edits[row.position];
+      return edit ? { ...row, ...edit } : row;
+    },
+  );
 }
 
 function addedRow(fields: RowFields, position: number): ReviewRow {
@@ -107,14 +126,22 @@ function addedRow(fields: RowFields, position: number): ReviewRow {
   };
 }
 
-export function editRows(review: Review, rows: readonly { position: number }[], edit: RowEdit): Review {
+export function editRows(
+  review: Review,
+  rows: readonly { position: number }[],
+  edit: RowEdit,
+): Review {
   const edits = { ...review.edits };
   for (const { position } of rows) edits[position] = { ...edits[position], ...edit };
   return { ...review, edits };
 }
 
 /** Restores the edits that `rows` had in `previous`. Edits to other rows are kept. */
-export function revertEdits(review: Review, previous: Review, rows: readonly { position: number }[]): Review {
+export function revertEdits(
+  review: Review,
+  previous: Review,
+  rows: readonly { position: number }[],
+): Review {
   const edits = { ...review.edits };
   for (const { position } of rows) {
     const previousEdit = previous.edits[position];

@@ -48,7 +48,11 @@ export interface Verdict extends Sides {
 }
 
 /** The reader's check, brought up to date. Only the rows that the user changed are added up. */
-export function verdictOf(reading: AccountReading, printed: Sides, rows: readonly ReviewRow[]): Verdict {
+export function verdictOf(
+  reading: AccountReading,
+  printed: Sides,
+  rows: readonly ReviewRow[],
+): Verdict {
   const before = (row: ReviewRow) => (row.printed && !row.notCounted ? row.printed.amount : ZERO);
   const after = (row: ReviewRow) => (isAccountedFor(row) ? row.amount : ZERO);
   const changed = rows.filter((row) => before(row) !== after(row));

@@ -25,17 +25,22 @@ export function matchingAccount(part: Part, accounts: readonly Account[]): Accou
   if (byDigits) return byDigits;
 
   const ofBank = alike.filter((account) => !account.archived && isOfBank(reading, account));
-  if (!part.main) return ofBank.find(({ name }) => !reading.last4 && name === titleOf(reading)) ?? null;
+  if (!part.main)
+    return ofBank.find(({ name }) => !reading.last4 && name === titleOf(reading)) ?? null;
   // An account typed by hand has no digits yet, and some statements print none.
   const possible = ofBank.filter(
-    ({ type, bank, last4s }) => type === reading.accountType && (!reading.last4 || (!bank && last4s.length === 0)),
+    ({ type, bank, last4s }) =>
+      type === reading.accountType && (!reading.last4 || (!bank && last4s.length === 0)),
   );
   return possible.length === 1 ? (possible[0] ?? null) : null;
 }
 
 function isOfBank({ bank, bankName }: AccountReading, account: Account): boolean {
   if (account.bank) return account.bank === bank;
-  return !!bankName && ` ${fold(`${account.institution} ${account.name}`)} `.includes(` ${fold(bankName)} `);
+  return (
+    !!bankName &&
+    ` ${fold(`${account.institution} ${account.name}`)} `.includes(` ${fold(bankName)} `)
+  );
 }
 
 function titleOf({ bankName, title }: AccountReading): string | null {
@@ -46,11 +51,19 @@ function titleOf({ bankName, title }: AccountReading): string | null {
 }
 
 /** Appends the last digits when another account already has the default name. */
-export function suggestAccountName({ reading, main }: Part, accounts: readonly Account[], language: Language): string {
-  const bankAndKind = `${reading.bankName ?? ''} ${KIND_NAMES[reading.accountType][language]}`.trim();
+export function suggestAccountName(
+  { reading, main }: Part,
+  accounts: readonly Account[],
+  language: Language,
+): string {
+  const bankAndKind =
+    `${reading.bankName ?? ''} ${KIND_NAMES[reading.accountType][language]}`.trim();
   const defaultName = (!main && titleOf(reading)) || bankAndKind;
   const isTaken = accounts.some(({ name }) => name === defaultName);
-  return (isTaken && reading.last4 ? `${defaultName} ${reading.last4}` : defaultName).slice(0, NAME_LENGTH);
+  return (isTaken && reading.last4 ? `${defaultName} ${reading.last4}` : defaultName).slice(
+    0,
+    NAME_LENGTH,
+  );
 }
 
 interface Choice {
@@ -78,11 +91,17 @@ export function resolveTargetAccount(choice: Choice, accounts: readonly Account[
   );
 }
 
-function buildAccount({ part, language, createdAt }: Choice, accounts: readonly Account[]): Account {
+function buildAccount(
+  { part, language, createdAt }: Choice,
+  accounts: readonly Account[],
+): Account {
   const { bank, bankName, accountType, currency, last4 } = part.reading;
   // A deterministic id, so that two devices create the same account.
   const derivedId = bank && last4 && ['account', bank, accountType, currency, last4].join('-');
-  const id = derivedId && !accounts.some((account) => account.id === derivedId) ? derivedId : `account-${part.id}`;
+  const id =
+    derivedId && !accounts.some((account) => account.id === derivedId)
+      ? derivedId
+      : `account-${part.id}`;
   return {
     ...starterAccount({ id, name: suggestAccountName(part, accounts, language), createdAt }),
     type: part.main || last4 || accountType === 'credit' ? accountType : 'savings',
@@ -97,9 +116,13 @@ function buildAccount({ part, language, createdAt }: Choice, accounts: readonly 
  * Finds a saved account that `reading` may belong to although nothing proves it: a card of the same
  * bank with other digits, or an account created with no bank and no digits.
  */
-export function findSimilarAccount(reading: AccountReading, accounts: readonly Account[]): Account | undefined {
+export function findSimilarAccount(
+  reading: AccountReading,
+  accounts: readonly Account[],
+): Account | undefined {
   const candidates = accounts.filter(
-    ({ archived, type, currency }) => !archived && type === reading.accountType && currency === reading.currency,
+    ({ archived, type, currency }) =>
+      !archived && type === reading.accountType && currency === reading.currency,
   );
   return (
     candidates.find((account) => isOfBank(reading, account)) ??

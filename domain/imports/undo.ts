@@ -10,7 +10,10 @@ const isFromStatement = ({ source }: Transaction) => source === 'statement';
 const isRemovable = (row: Transaction) => isFromStatement(row) && row.receiptPath === null;
 
 /** Reverts the confirmed import `record`. Its account, manual transactions and receipts are kept. */
-export function undoImport(record: StatementImport, ledger: Ledger): { changes: Change[]; removedCount: number } {
+export function undoImport(
+  record: StatementImport,
+  ledger: Ledger,
+): { changes: Change[]; removedCount: number } {
   const laterImportByRowId = new Map(
     ledger.imports
       .filter(({ id }) => id !== record.id)
@@ -28,7 +31,9 @@ export function undoImport(record: StatementImport, ledger: Ledger): { changes: 
     ...(anchors.get(true) ?? []).map(({ id }) => remove('anchors', id)),
     ...removalChanges(removedRows, { ...ledger, anchors: anchors.get(false) ?? [] }),
     ...unsharedRows.filter((row) => !isRemovable(row)).map((row) => unlinkRow(row, record)),
-    ...[...rowsByLaterImport].flatMap(([laterImport, rows]) => (laterImport ? reassignRows(rows, laterImport) : [])),
+    ...[...rowsByLaterImport].flatMap(([laterImport, rows]) =>
+      laterImport ? reassignRows(rows, laterImport) : [],
+    ),
   ];
   return { changes, removedCount: removedRows.length };
 }

@@ -35,7 +35,11 @@ export function listUnfinishedImports(
     const local = recordsById.get(remote.id);
     if (!local) recordsById.set(remote.id, remote);
     else if (!hasResponse(local) && !pendingIds.includes(local.id)) {
-      recordsById.set(local.id, { ...remote, accountId: local.accountId, filePath: local.filePath });
+      recordsById.set(local.id, {
+        ...remote,
+        accountId: local.accountId,
+        filePath: local.filePath,
+      });
     }
   }
   const hasTimedOut = ({ id, status, deadline }: StatementImport) =>

@@ -6,5 +6,7 @@ const HEADER_BYTES = 1024;
 /** Returns why `bytes` must not be sent to the reader, or null if they may. */
 export function validatePdf(bytes: Uint8Array): 'too-large' | 'not-pdf' | null {
   if (bytes.length > MAX_STATEMENT_BYTES) return 'too-large';
-  return String.fromCharCode(...bytes.subarray(0, HEADER_BYTES)).includes('%PDF-') ? null : 'not-pdf';
+  return String.fromCharCode(...bytes.subarray(0, HEADER_BYTES)).includes('%PDF-')
+    ? null
+    : 'not-pdf';
 }

@@ -18,7 +18,8 @@ export function mismatchOf(reading: AccountReading, account: Account): Mismatch 
   return last4 && account.last4s.length > 0 && !account.last4s.includes(last4) ? 'digits' : null;
 }
 
-export type Repetition = { kind: 'same-file'; importedAt: Instant } | { kind: 'overlap'; period: DayRange };
+export type Repetition =
+  { kind: 'same-file'; importedAt: Instant } | { kind: 'overlap'; period: DayRange };
 
 /** Whether this file, or some of its period in this account, was imported before. */
 export function repetitionOf(

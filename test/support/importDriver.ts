@@ -30,7 +30,8 @@ export async function openImportDriver(initialChanges = []) {
     const rows = withEdits(withMatches(namedRows(part.reading), matches), review);
     return { upload, part, account, rows, joinDigits: review.joinDigits, now: upload.createdAt };
   }
-  const reviewStatement = (statement, reviewFields = {}) => reviewUpload(buildReadyUpload(statement), reviewFields);
+  const reviewStatement = (statement, reviewFields = {}) =>
+    reviewUpload(buildReadyUpload(statement), reviewFields);
 
   async function confirmReview(review) {
     await save(buildConfirmChanges(review, getLedger()));
@@ -43,7 +44,8 @@ export async function openImportDriver(initialChanges = []) {
     reviewUpload,
     reviewStatement,
     confirmReview,
-    importStatement: (statement, reviewFields = {}) => confirmReview(reviewStatement(statement, reviewFields)),
+    importStatement: (statement, reviewFields = {}) =>
+      confirmReview(reviewStatement(statement, reviewFields)),
     undoImport: (record) => save(undoImport(record, getLedger()).changes),
     getBalance: (accountId) => selectBalances(store.getState()).get(accountId).amount,
     getTotals: (month) => selectTotals(store.getState(), month, 'MXN'),

@@ -10,7 +10,10 @@ const getIncluded = ({ rows }) => rows.map(({ included }) => included);
 const openWithTransaction = (fields) =>
   openImportDriver([
     put('accounts', anAccount({ bank: 'bbva', last4s: ['7310'] })),
-    put('transactions', aTransaction({ id: 'saved', date: '2026-05-03', amount: '-89.00', ...fields })),
+    put(
+      'transactions',
+      aTransaction({ id: 'saved', date: '2026-05-03', amount: '-89.00', ...fields }),
+    ),
   ]);
 
 test('identical rows of one file are both included', async () => {
@@ -50,8 +53,16 @@ test('the row with the nearest date is the one flagged', async () => {
 test('equal fares on either side of a closing date are both kept', async () => {
   const driver = await openImportDriver();
   const buildFare = (date) => buildStatementRow(date, 'METROBUS', '-6.00');
-  await driver.importStatement({ periodStart: '2026-04-16', periodEnd: '2026-05-15', rows: [buildFare('2026-05-15')] });
-  await driver.importStatement({ periodStart: '2026-05-16', periodEnd: '2026-06-15', rows: [buildFare('2026-05-16')] });
+  await driver.importStatement({
+    periodStart: '2026-04-16',
+    periodEnd: '2026-05-15',
+    rows: [buildFare('2026-05-15')],
+  });
+  await driver.importStatement({
+    periodStart: '2026-05-16',
+    periodEnd: '2026-06-15',
+    rows: [buildFare('2026-05-16')],
+  });
   expect(driver.getTotals('2026-05').spending).toBe('12.00');
 });
 

@@ -3,12 +3,16 @@ import { describe, expect, test } from 'vitest';
 import { buildStatementRow } from '../../../dev/samples/imports';
 import { openImportDriver } from '../../support/importDriver';
 
-const buildRow = (date, description, amount, suggestedCategoryId) => buildStatementRow(date, description, amount, { suggestedCategoryId });
+const buildRow = (date, description, amount, suggestedCategoryId) =>
+  buildStatementRow(date, description, amount, { suggestedCategoryId });
 
 const CARD = { accountType: 'credit', last4: '4821' };
 const NU = { bank: 'nu', bankName: 'Nu', last4: '1188' };
 const SENT_TO_NU = { rows: [buildRow('2026-05-10', 'SPEI ENVIADO NU MEXICO', '-3000.00', 'sent')] };
-const RECEIVED_FROM_BBVA = { ...NU, rows: [buildRow('2026-05-10', 'SPEI RECIBIDO BBVA', '3000.00', 'received')] };
+const RECEIVED_FROM_BBVA = {
+  ...NU,
+  rows: [buildRow('2026-05-10', 'SPEI RECIBIDO BBVA', '3000.00', 'received')],
+};
 
 async function importAll(statements) {
   const driver = await openImportDriver();
@@ -23,7 +27,13 @@ describe.each([
   test('a card payment is neither spending nor income', async () => {
     const driver = await importStatements([
       { rows: [buildRow('2026-05-20', 'PAGO TARJETA', '-1200.00', 'card-payment')] },
-      { ...CARD, rows: [buildRow('2026-05-05', 'LIVERPOOL', '-1200.00', 'shopping'), buildRow('2026-05-21', 'SU PAGO', '1200.00', 'card-payment')] },
+      {
+        ...CARD,
+        rows: [
+          buildRow('2026-05-05', 'LIVERPOOL', '-1200.00', 'shopping'),
+          buildRow('2026-05-21', 'SU PAGO', '1200.00', 'card-payment'),
+        ],
+      },
     ]);
     expect(driver.getTotals('2026-05')).toMatchObject({ spending: '1200.00', income: '0.00' });
     expect(driver.getLedger().rows.filter(({ pairId }) => pairId)).toHaveLength(2);
@@ -61,5 +71,7 @@ test('unpairing restores both categories', async () => {
 test('undoing one import unpairs the row that remains', async () => {
   const driver = await importAll([SENT_TO_NU]);
   await driver.undoImport(await driver.importStatement(RECEIVED_FROM_BBVA));
-  expect(driver.getLedger().rows).toMatchObject([{ categoryId: 'sent', pairId: null, counterAccountId: null }]);
+  expect(driver.getLedger().rows).toMatchObject([
+    { categoryId: 'sent', pairId: null, counterAccountId: null },
+  ]);
 });

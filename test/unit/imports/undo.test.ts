@@ -5,10 +5,16 @@ import { buildReadyUpload, buildStatementRow } from '../../../dev/samples/import
 import { anAccount, anAnchor, aTransaction } from '../../../dev/samples/records';
 import { openImportDriver } from '../../support/importDriver';
 
-const ROWS = Array.from({ length: 40 }, (_, index) => buildStatementRow('2026-05-03', 'OXXO', `-${index + 1}00.00`));
+const ROWS = Array.from({ length: 40 }, (_, index) =>
+  buildStatementRow('2026-05-03', 'OXXO', `-${index + 1}00.00`),
+);
 
 const openWithAccount = (...changes) =>
-  openImportDriver([put('accounts', anAccount()), put('anchors', anAnchor({ day: '2026-04-30', balance: '900.00' })), ...changes]);
+  openImportDriver([
+    put('accounts', anAccount()),
+    put('anchors', anAnchor({ day: '2026-04-30', balance: '900.00' })),
+    ...changes,
+  ]);
 
 test('restores the previous balance', async () => {
   const driver = await openWithAccount();
@@ -22,7 +28,9 @@ test('lets the same file be imported again with no duplicate and no warning', as
   const driver = await openWithAccount();
   const record = await driver.importStatement({ rows: ROWS });
   await driver.undoImport(record);
-  const { upload, part, rows } = driver.reviewUpload(buildReadyUpload({ rows: ROWS }, { digest: record.digest }));
+  const { upload, part, rows } = driver.reviewUpload(
+    buildReadyUpload({ rows: ROWS }, { digest: record.digest }),
+  );
   expect(rows.filter(({ included }) => included)).toHaveLength(40);
   expect(repetitionOf(upload, part.reading, 'debit', driver.getLedger().imports)).toBeNull();
 });
@@ -44,14 +52,20 @@ test.each([
 ])('restores %s', async (_, fields) => {
   const transaction = aTransaction({ date: '2026-05-03', ...fields });
   const driver = await openWithAccount(put('transactions', transaction));
-  await driver.undoImport(await driver.importStatement({ rows: ROWS }, { edits: { 0: { merged: true } } }));
+  await driver.undoImport(
+    await driver.importStatement({ rows: ROWS }, { edits: { 0: { merged: true } } }),
+  );
   expect(driver.getLedger().rows).toEqual([transaction]);
 });
 
 test('keeps an imported row with an attached photo as a receipt', async () => {
   const driver = await openWithAccount();
   const record = await driver.importStatement({ rows: ROWS });
-  await driver.save([patch('transactions', driver.getLedger().rows[0].id, { receiptPath: 'ticket.jpg' })]);
+  await driver.save([
+    patch('transactions', driver.getLedger().rows[0].id, { receiptPath: 'ticket.jpg' }),
+  ]);
   await driver.undoImport(record);
-  expect(driver.getLedger().rows).toMatchObject([{ source: 'receipt', importId: null, receiptPath: 'ticket.jpg' }]);
+  expect(driver.getLedger().rows).toMatchObject([
+    { source: 'receipt', importId: null, receiptPath: 'ticket.jpg' },
+  ]);
 });

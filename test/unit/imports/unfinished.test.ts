@@ -4,10 +4,14 @@ import { expect, test } from 'vitest';
 
 const NOW = 1_000_000;
 const INTERRUPTED = { status: 'failed', error: 'interrupted' };
-const buildRecord = (fields = {}) => newImport({ id: 'import', status: 'extracting', fileName: 'mayo.pdf', createdAt: 0, ...fields });
+const buildRecord = (fields = {}) =>
+  newImport({ id: 'import', status: 'extracting', fileName: 'mayo.pdf', createdAt: 0, ...fields });
 
 function listImports({ local, remote, pendingIds = [] }) {
-  const records = { uploads: local ? [buildRecord(local)] : [], imports: remote ? [buildRecord(remote)] : [] };
+  const records = {
+    uploads: local ? [buildRecord(local)] : [],
+    imports: remote ? [buildRecord(remote)] : [],
+  };
   return listUnfinishedImports(records, pendingIds, NOW);
 }
 
@@ -17,7 +21,9 @@ test('an upload whose request died with the app is interrupted', () => {
 
 test('a retry in flight hides the server’s earlier failure', () => {
   const remote = { status: 'failed', error: 'password' };
-  expect(listImports({ local: {}, remote, pendingIds: ['import'] })).toMatchObject([{ status: 'extracting' }]);
+  expect(listImports({ local: {}, remote, pendingIds: ['import'] })).toMatchObject([
+    { status: 'extracting' },
+  ]);
 });
 
 test('the server’s extraction continues until its deadline', () => {
@@ -30,7 +36,9 @@ test('the server’s extraction is interrupted after its deadline', () => {
 
 test('the server’s result replaces a lost response and keeps the local account and file', () => {
   const localFields = { accountId: 'debit', filePath: 'mayo.pdf' };
-  expect(listImports({ local: { ...INTERRUPTED, ...localFields }, remote: { status: 'ready' } })).toMatchObject([{ status: 'ready', ...localFields }]);
+  expect(
+    listImports({ local: { ...INTERRUPTED, ...localFields }, remote: { status: 'ready' } }),
+  ).toMatchObject([{ status: 'ready', ...localFields }]);
 });
 
 test('a confirmed import is not listed', () => {

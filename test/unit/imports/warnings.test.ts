@@ -13,7 +13,9 @@ test.each([
   [{ last4: '0001' }, 'digits'],
   [{ last4: null }, null],
 ])('a statement with %o has the mismatch %s', (fields, expected) => {
-  expect(mismatchOf(buildStatement(fields), anAccount({ bank: 'bbva', last4s: ['7310'] }))).toBe(expected);
+  expect(mismatchOf(buildStatement(fields), anAccount({ bank: 'bbva', last4s: ['7310'] }))).toBe(
+    expected,
+  );
 });
 
 test.each([

@@ -31,11 +31,18 @@ export function AccountImports({ account, records, onOpen }: AccountImportsProps
   const format = useFormat();
   const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
-  const newestFirst = [...records].sort((a, b) => compareText(b.periodEnd ?? '', a.periodEnd ?? ''));
+  const newestFirst = [...records].sort((a, b) =>
+    compareText(b.periodEnd ?? '', a.periodEnd ?? ''),
+  );
   // No statement is expected after an archived account's last one.
-  const months = coverageOf(records, account.archived ? (newestFirst[0]?.periodEnd ?? today) : today);
+  const months = coverageOf(
+    records,
+    account.archived ? (newestFirst[0]?.periodEnd ?? today) : today,
+  );
   const missingCount = months.filter(({ covered }) => !covered).length;
-  const isCollapsed = !isExpanded && (months.length > COLLAPSED_MONTH_COUNT || records.length > COLLAPSED_IMPORT_COUNT);
+  const isCollapsed =
+    !isExpanded &&
+    (months.length > COLLAPSED_MONTH_COUNT || records.length > COLLAPSED_IMPORT_COUNT);
 
   return (
     <Card list>
@@ -43,7 +50,11 @@ export function AccountImports({ account, records, onOpen }: AccountImportsProps
         look={ACCOUNT_LOOKS[account.type]}
         title={formatAccountLabel(account)}
         trailing={
-          missingCount > 0 ? <Badge tone="brand" label={t('history.missing', { count: missingCount })} /> : <Badge tone="positive" label={t('history.complete')} />
+          missingCount > 0 ? (
+            <Badge tone="brand" label={t('history.missing', { count: missingCount })} />
+          ) : (
+            <Badge tone="positive" label={t('history.complete')} />
+          )
         }
       />
       <CoverageGrid
@@ -51,9 +62,16 @@ export function AccountImports({ account, records, onOpen }: AccountImportsProps
         onUpload={() => navigation.navigate('Upload', { accountId: account.id })}
       />
       {(isCollapsed ? newestFirst.slice(0, COLLAPSED_IMPORT_COUNT) : newestFirst).map((record) => (
-        <ListRow key={record.id} title={formatImportTitle(record, format)} detail={t('history.rows', { count: record.rowCount })} onPress={() => onOpen(record.id)} />
+        <ListRow
+          key={record.id}
+          title={formatImportTitle(record, format)}
+          detail={t('history.rows', { count: record.rowCount })}
+          onPress={() => onOpen(record.id)}
+        />
       ))}
-      {isCollapsed && <Button kind="link" label={t('history.showAll')} onPress={() => setIsExpanded(true)} />}
+      {isCollapsed && (
+        <Button kind="link" label={t('history.showAll')} onPress={() => setIsExpanded(true)} />
+      )}
     </Card>
   );
 }

@@ -9,14 +9,22 @@ import { useFormat } from '../../../hooks/useFormat';
 import { radius, space, themedStyles } from '../../../theme';
 
 /** One cell per month. A missing month's cell is a button that calls `onUpload`. */
-export function CoverageGrid({ months, onUpload }: { months: CoveredMonth[]; onUpload: () => void }) {
+export function CoverageGrid({
+  months,
+  onUpload,
+}: {
+  months: CoveredMonth[];
+  onUpload: () => void;
+}) {
   const { t } = useTranslation('imports');
   const styles = useStyles();
   const format = useFormat();
   return (
     <Row wrap gap="xs" style={styles.grid}>
       {months.map(({ month, covered }) => {
-        const label = t(covered ? 'history.monthCovered' : 'history.monthMissing', { month: format.month(month) });
+        const label = t(covered ? 'history.monthCovered' : 'history.monthMissing', {
+          month: format.month(month),
+        });
         const color = covered ? 'positive' : 'brandText';
         const content = (
           <>
@@ -27,11 +35,22 @@ export function CoverageGrid({ months, onUpload }: { months: CoveredMonth[]; onU
           </>
         );
         return covered ? (
-          <View key={month} accessible role="img" aria-label={label} style={[styles.cell, styles.covered]}>
+          <View
+            key={month}
+            accessible
+            role="img"
+            aria-label={label}
+            style={[styles.cell, styles.covered]}
+          >
             {content}
           </View>
         ) : (
-          <Touchable key={month} aria-label={label} onPress={onUpload} style={[styles.cell, styles.missing]}>
+          <Touchable
+            key={month}
+            aria-label={label}
+            onPress={onUpload}
+            style={[styles.cell, styles.missing]}
+          >
             {content}
           </Touchable>
         );
@@ -42,7 +61,14 @@ export function CoverageGrid({ months, onUpload }: { months: CoveredMonth[]; onU
 
 const useStyles = themedStyles((colors) => ({
   grid: { paddingVertical: space.sm },
-  cell: { minWidth: 62, minHeight: 48, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radius.sm },
+  cell: {
+    minWidth: 62,
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sm,
+  },
   covered: { backgroundColor: colors.positiveTint },
   missing: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.brand },
 }));

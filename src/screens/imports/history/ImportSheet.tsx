@@ -36,7 +36,9 @@ export function ImportSheet({ record, onClose }: { record: StatementImport; onCl
   const fileLocation = useFileLocation(record.filePath);
   const undo = useUndoImport();
   const title = formatImportTitle(record, format);
-  const importedOn = t('history.importedOn', { day: format.day(dayAt(record.createdAt, timeZone), 'medium') });
+  const importedOn = t('history.importedOn', {
+    day: format.day(dayAt(record.createdAt, timeZone), 'medium'),
+  });
 
   function openRows() {
     onClose();
@@ -45,14 +47,23 @@ export function ImportSheet({ record, onClose }: { record: StatementImport; onCl
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <ListRow look={PDF_LOOK} title={record.fileName} detail={`${importedOn} · ${t('history.rows', { count: record.rowCount })}`} />
+      <ListRow
+        look={PDF_LOOK}
+        title={record.fileName}
+        detail={`${importedOn} · ${t('history.rows', { count: record.rowCount })}`}
+      />
       {fileLocation && (
         <Text variant="caption" color="muted">
           {t(`history.${fileLocation}`)}
         </Text>
       )}
       <Button kind="secondary" label={t('history.seeRows')} onPress={openRows} />
-      <Button kind="danger" label={t('history.undo')} busy={!isLedgerComplete} onPress={() => undo(record)} />
+      <Button
+        kind="danger"
+        label={t('history.undo')}
+        busy={!isLedgerComplete}
+        onPress={() => undo(record)}
+      />
     </Sheet>
   );
 }

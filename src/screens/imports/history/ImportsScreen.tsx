@@ -20,15 +20,34 @@ export function ImportsScreen({ navigation }: ScreenProps<'Imports'>) {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selected = imports.find(({ id }) => id === selectedId);
   const importsByAccount = groupBy(imports, ({ accountId }) => accountId);
-  const uploadAction = { label: t('common:uploadStatement'), onPress: () => navigation.navigate('Upload') };
+  const uploadAction = {
+    label: t('common:uploadStatement'),
+    onPress: () => navigation.navigate('Upload'),
+  };
 
   return (
     <Screen title={t('history.title')} footer={!isEmpty && <Button fill {...uploadAction} />}>
       <UnfinishedReviews />
-      {isEmpty && <EmptyState icon="file-document-multiple-outline" title={t('history.emptyTitle')} message={t('history.empty')} action={uploadAction} />}
+      {isEmpty && (
+        <EmptyState
+          icon="file-document-multiple-outline"
+          title={t('history.emptyTitle')}
+          message={t('history.empty')}
+          action={uploadAction}
+        />
+      )}
       {accounts.map((account) => {
         const records = importsByAccount.get(account.id);
-        return records && <AccountImports key={account.id} account={account} records={records} onOpen={setSelectedId} />;
+        return (
+          records && (
+            <AccountImports
+              key={account.id}
+              account={account}
+              records={records}
+              onOpen={setSelectedId}
+            />
+          )
+        );
       })}
       {selected && <ImportSheet record={selected} onClose={() => setSelectedId(null)} />}
     </Screen>

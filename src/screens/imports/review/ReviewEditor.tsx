@@ -33,7 +33,15 @@ interface ReviewEditorProps {
   onDiscard: () => unknown;
 }
 
-export function ReviewEditor({ upload, part, otherParts, isClosing, onSelectPart, onConfirm, onDiscard }: ReviewEditorProps) {
+export function ReviewEditor({
+  upload,
+  part,
+  otherParts,
+  isClosing,
+  onSelectPart,
+  onConfirm,
+  onDiscard,
+}: ReviewEditorProps) {
   const { t } = useTranslation(['review', 'common']);
   const state = useReview(upload, part);
   const { rows, account, review } = state;
@@ -52,7 +60,11 @@ export function ReviewEditor({ upload, part, otherParts, isClosing, onSelectPart
         title: t('selection.count', { count: selection.size }),
         actions: (
           <>
-            <Button kind="link" label={t('selection.all')} onPress={() => selectRows(visibleRows)} />
+            <Button
+              kind="link"
+              label={t('selection.all')}
+              onPress={() => selectRows(visibleRows)}
+            />
             <IconButton icon="close" label={t('selection.end')} onPress={endSelection} />
           </>
         ),
@@ -69,17 +81,30 @@ export function ReviewEditor({ upload, part, otherParts, isClosing, onSelectPart
       actions: (
         <>
           <IconButton icon="magnify" label={t('search')} onPress={() => setQuery('')} />
-          <IconButton icon="dots-vertical" label={t('menu.title')} onPress={() => setSheet({ type: 'menu' })} />
+          <IconButton
+            icon="dots-vertical"
+            label={t('menu.title')}
+            onPress={() => setSheet({ type: 'menu' })}
+          />
         </>
       ),
     };
   }
 
   const footer = selection ? (
-    <SelectionBar rows={rowsByFilter.all.filter(({ position }) => selection.has(position))} actions={actions} onDone={endSelection} />
+    <SelectionBar
+      rows={rowsByFilter.all.filter(({ position }) => selection.has(position))}
+      actions={actions}
+      onDone={endSelection}
+    />
   ) : (
     <>
-      <Button kind="secondary" label={t('discard.action')} disabled={isClosing} onPress={onDiscard} />
+      <Button
+        kind="secondary"
+        label={t('discard.action')}
+        disabled={isClosing}
+        onPress={onDiscard}
+      />
       <Button
         fill
         label={t('confirm', { count: rows.filter(isTicked).length })}
@@ -104,17 +129,33 @@ export function ReviewEditor({ upload, part, otherParts, isClosing, onSelectPart
         {query === null && (
           <>
             <SummaryCard state={state} onChangeAccount={() => setSheet({ type: 'account' })} />
-            <ReviewNotices state={state} otherParts={otherParts} onSelectPart={onSelectPart} onOpenSheet={setSheet} />
+            <ReviewNotices
+              state={state}
+              otherParts={otherParts}
+              onSelectPart={onSelectPart}
+              onOpenSheet={setSheet}
+            />
           </>
         )}
         <ChipChoice
           label={t('filters.label')}
           value={filter}
           onChange={setFilter}
-          options={REVIEW_FILTERS.map((value) => ({ value, label: `${t(`filters.${value}`)} ${rowsByFilter[value].length}` }))}
+          options={REVIEW_FILTERS.map((value) => ({
+            value,
+            label: `${t(`filters.${value}`)} ${rowsByFilter[value].length}`,
+          }))}
         />
       </ReviewList>
-      {sheet && <ReviewSheets sheet={sheet} state={state} actions={actions} onChange={setSheet} onStartSelection={() => selectRows([])} />}
+      {sheet && (
+        <ReviewSheets
+          sheet={sheet}
+          state={state}
+          actions={actions}
+          onChange={setSheet}
+          onStartSelection={() => selectRows([])}
+        />
+      )}
     </Screen>
   );
 }

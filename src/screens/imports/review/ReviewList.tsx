@@ -21,7 +21,15 @@ interface ReviewListProps extends RowHandlers {
   children: ReactNode;
 }
 
-export function ReviewList({ rows, currency, query, emptyMessage, selection, children, ...handlers }: ReviewListProps) {
+export function ReviewList({
+  rows,
+  currency,
+  query,
+  emptyMessage,
+  selection,
+  children,
+  ...handlers
+}: ReviewListProps) {
   const format = useFormat();
   const list = useRef<FlashListRef<Day | ReviewRow>>(null);
   const items = useMemo(() => insertDayHeaders(rows), [rows]);
@@ -47,7 +55,12 @@ export function ReviewList({ rows, currency, query, emptyMessage, selection, chi
             <SectionTitle>{format.day(item, 'weekday')}</SectionTitle>
           </View>
         ) : (
-          <ReviewListItem row={item} currency={currency} isSelected={selection?.has(item.position)} {...handlers} />
+          <ReviewListItem
+            row={item}
+            currency={currency}
+            isSelected={selection?.has(item.position)}
+            {...handlers}
+          />
         )
       }
       maintainVisibleContentPosition={{ disabled: true }}

@@ -15,7 +15,12 @@ import { useCategoryLookup } from '../../../hooks/useCategories';
 import { space, themedStyles } from '../../../theme';
 import { useRowWarning } from './useRowWarning';
 
-const CONFIDENCE_TONES: Record<ConfidenceLevel, Tone> = { high: 'positive', medium: 'brand', low: 'danger', checked: 'info' };
+const CONFIDENCE_TONES: Record<ConfidenceLevel, Tone> = {
+  high: 'positive',
+  medium: 'brand',
+  low: 'danger',
+  checked: 'info',
+};
 
 const CHECKBOXES = {
   include: { on: 'checkbox-marked', off: 'checkbox-blank-outline', color: 'brand' },
@@ -35,7 +40,14 @@ interface ReviewListItemProps extends RowHandlers {
   isSelected?: boolean;
 }
 
-export const ReviewListItem = memo(function ReviewListItem({ row, currency, isSelected, onToggle, onPress, onLongPress }: ReviewListItemProps) {
+export const ReviewListItem = memo(function ReviewListItem({
+  row,
+  currency,
+  isSelected,
+  onToggle,
+  onPress,
+  onLongPress,
+}: ReviewListItemProps) {
   const { t } = useTranslation(['review', 'transactions']);
   const styles = useStyles();
   const warning = useRowWarning(row);
@@ -47,21 +59,43 @@ export const ReviewListItem = memo(function ReviewListItem({ row, currency, isSe
   const isChecked = isSelected ?? row.included;
 
   function getCategoryLabel() {
-    if (category.kind === 'transfer') return t(isNegative(amount) ? 'row.notSpending' : 'row.notIncome');
+    if (category.kind === 'transfer')
+      return t(isNegative(amount) ? 'row.notSpending' : 'row.notIncome');
     return category.id === 'other' && level === 'low' ? t('row.chooseCategory') : category.name;
   }
 
   return (
     <View style={[styles.item, row.duplicateOf && styles.duplicate, isSelected && styles.selected]}>
-      <Touchable role="checkbox" aria-label={t(`row.${mode}`, { description })} aria-checked={isChecked} onPress={() => onToggle(row)} style={styles.checkbox}>
-        <Icon name={isChecked ? checkbox.on : checkbox.off} size={24} color={isChecked ? checkbox.color : 'muted'} />
+      <Touchable
+        role="checkbox"
+        aria-label={t(`row.${mode}`, { description })}
+        aria-checked={isChecked}
+        onPress={() => onToggle(row)}
+        style={styles.checkbox}
+      >
+        <Icon
+          name={isChecked ? checkbox.on : checkbox.off}
+          size={24}
+          color={isChecked ? checkbox.color : 'muted'}
+        />
       </Touchable>
-      <Touchable onPress={() => onPress(row)} onLongPress={() => onLongPress(row)} style={styles.content}>
+      <Touchable
+        onPress={() => onPress(row)}
+        onLongPress={() => onLongPress(row)}
+        style={styles.content}
+      >
         <Row>
           <Text variant="strong" numberOfLines={1} style={styles.description}>
-            {instalment ? `${description} · ${t('transactions:instalment', instalment)}` : description}
+            {instalment
+              ? `${description} · ${t('transactions:instalment', instalment)}`
+              : description}
           </Text>
-          <MoneyText signed amount={amount} currency={currency} style={!row.included && !row.duplicateOf && styles.excluded} />
+          <MoneyText
+            signed
+            amount={amount}
+            currency={currency}
+            style={!row.included && !row.duplicateOf && styles.excluded}
+          />
         </Row>
         <Row spread>
           <CategoryTag categoryId={category.id} label={getCategoryLabel()} />
@@ -80,7 +114,12 @@ export const ReviewListItem = memo(function ReviewListItem({ row, currency, isSe
 });
 
 const useStyles = themedStyles((colors) => ({
-  item: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  item: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   duplicate: { backgroundColor: colors.brandWash },
   selected: { backgroundColor: colors.infoTint },
   checkbox: { width: 52, paddingTop: 10, paddingLeft: space.lg },

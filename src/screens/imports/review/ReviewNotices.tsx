@@ -32,7 +32,12 @@ export function ReviewNotices({ otherParts, onSelectPart, ...props }: ReviewNoti
       <AccountNotice {...props} />
       <RepetitionNotice state={props.state} />
       {otherParts.map((part) => (
-        <Notice key={part.id} tone="info" icon="file-multiple-outline" onPress={() => onSelectPart(part.id)}>
+        <Notice
+          key={part.id}
+          tone="info"
+          icon="file-multiple-outline"
+          onPress={() => onSelectPart(part.id)}
+        >
           {t('otherAccount.message', {
             account: suggestAccountName(part, [props.state.account], language),
             count: part.reading.rows.length,
@@ -55,11 +60,15 @@ function VerdictNotice({ state: { verdict, part, rows }, onOpenSheet }: NoticePr
   const nearestRow = rows.find(({ position }) => position === gap?.nearRow);
   const sentences = [
     t(isNegative(verdict.gap) ? 'gap.charges' : 'gap.credits', { amount }),
-    nearestRow && t('gap.near', { description: nearestRow.description, day: format.day(nearestRow.date) }),
+    nearestRow &&
+      t('gap.near', { description: nearestRow.description, day: format.day(nearestRow.date) }),
     t('gap.advice'),
   ];
   return (
-    <Notice tone="danger" action={{ label: t('menu.add'), onPress: () => onOpenSheet({ type: 'add' }) }}>
+    <Notice
+      tone="danger"
+      action={{ label: t('menu.add'), onPress: () => onOpenSheet({ type: 'add' }) }}
+    >
       {sentences.filter(Boolean).join(' ')}
     </Notice>
   );
@@ -70,17 +79,26 @@ function AccountNotice({ state, onOpenSheet }: NoticeProps) {
   const accounts = useRecords('accounts');
   const { part, account, isNewAccount, review, setReview } = state;
   const { reading } = part;
-  const similarAccount = isNewAccount && part.main && !review.target && findSimilarAccount(reading, accounts);
+  const similarAccount =
+    isNewAccount && part.main && !review.target && findSimilarAccount(reading, accounts);
   const mismatch = mismatchOf(reading, account);
-  const changeAction = { label: t('account.change'), onPress: () => onOpenSheet({ type: 'account' }) };
+  const changeAction = {
+    label: t('account.change'),
+    onPress: () => onOpenSheet({ type: 'account' }),
+  };
   const createJoinAction = (accountId: string) => ({
     label: t('account.same'),
-    onPress: () => setReview((current) => ({ ...current, target: { accountId }, joinDigits: true })),
+    onPress: () =>
+      setReview((current) => ({ ...current, target: { accountId }, joinDigits: true })),
   });
 
   if (similarAccount) {
     return (
-      <Notice tone="info" icon="credit-card-sync-outline" action={createJoinAction(similarAccount.id)}>
+      <Notice
+        tone="info"
+        icon="credit-card-sync-outline"
+        action={createJoinAction(similarAccount.id)}
+      >
         {t('account.similar', { account: formatAccountLabel(similarAccount) })}
       </Notice>
     );
@@ -94,12 +112,19 @@ function AccountNotice({ state, onOpenSheet }: NoticeProps) {
   }
   if (mismatch) {
     return (
-      <Notice icon="alert-outline" action={mismatch === 'digits' ? createJoinAction(account.id) : changeAction}>
+      <Notice
+        icon="alert-outline"
+        action={mismatch === 'digits' ? createJoinAction(account.id) : changeAction}
+      >
         {describeMismatch(mismatch, reading, account)}
       </Notice>
     );
   }
-  return account.archived && <Notice action={changeAction}>{t('account.archived', { account: account.name })}</Notice>;
+  return (
+    account.archived && (
+      <Notice action={changeAction}>{t('account.archived', { account: account.name })}</Notice>
+    )
+  );
 }
 
 function RepetitionNotice({ state: { upload, part, account } }: Pick<NoticeProps, 'state'>) {

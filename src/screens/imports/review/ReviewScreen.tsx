@@ -22,7 +22,13 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const part = parts.find(({ id }) => id === selectedPartId) ?? parts[0];
 
   if (upload && upload.status !== 'ready') {
-    return <UnreadImport upload={upload} onDiscard={() => discardUpload(upload)} onPickAnother={() => replaceUpload(upload)} />;
+    return (
+      <UnreadImport
+        upload={upload}
+        onDiscard={() => discardUpload(upload)}
+        onPickAnother={() => replaceUpload(upload)}
+      />
+    );
   }
   if (upload && part && isLedgerComplete) {
     return (

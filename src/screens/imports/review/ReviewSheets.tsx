@@ -13,7 +13,11 @@ import { TargetAccountSheet } from './TargetAccountSheet';
 import type { ReviewState } from './useReview';
 import type { RowActions } from './useRowActions';
 
-export type ReviewSheet = { type: 'menu' } | { type: 'account' } | { type: 'add' } | { type: 'row' | 'edit'; position: number };
+export type ReviewSheet =
+  | { type: 'menu' }
+  | { type: 'account' }
+  | { type: 'add' }
+  | { type: 'row' | 'edit'; position: number };
 
 interface ReviewSheetsProps {
   sheet: ReviewSheet;
@@ -28,28 +32,60 @@ function getNewRowDefaults({ part: { reading }, verdict, rows }: ReviewState): P
   const nearestRow = rows.find(({ position }) => position === reading.gap?.nearRow);
   const date = nearestRow?.date ?? periodOfReading(reading).to;
   if (verdict.check !== 'differs' || isZero(verdict.gap)) return { date };
-  return { date, amount: verdict.gap, categoryId: DEFAULT_CATEGORY[isPositive(verdict.gap) ? 'in' : 'out'] };
+  return {
+    date,
+    amount: verdict.gap,
+    categoryId: DEFAULT_CATEGORY[isPositive(verdict.gap) ? 'in' : 'out'],
+  };
 }
 
-export function ReviewSheets({ sheet, state, actions, onChange, onStartSelection }: ReviewSheetsProps) {
+export function ReviewSheets({
+  sheet,
+  state,
+  actions,
+  onChange,
+  onStartSelection,
+}: ReviewSheetsProps) {
   const { t } = useTranslation(['review', 'common', 'transactions']);
   const closeSheet = () => onChange(null);
 
-  if (sheet.type === 'menu') return <MenuSheet onChange={onChange} onStartSelection={onStartSelection} />;
+  if (sheet.type === 'menu')
+    return <MenuSheet onChange={onChange} onStartSelection={onStartSelection} />;
   if (sheet.type === 'account') return <TargetAccountSheet state={state} onClose={closeSheet} />;
   if (sheet.type === 'add') {
-    return <RowFormSheet title={t('common:addTransaction')} defaults={getNewRowDefaults(state)} onSubmit={actions.addRow} onClose={closeSheet} />;
+    return (
+      <RowFormSheet
+        title={t('common:addTransaction')}
+        defaults={getNewRowDefaults(state)}
+        onSubmit={actions.addRow}
+        onClose={closeSheet}
+      />
+    );
   }
   const row = state.rows[sheet.position];
   if (!row) return null;
   return sheet.type === 'edit' ? (
-    <RowFormSheet title={t('transactions:edit')} defaults={row} onSubmit={(fields) => actions.saveRow(row, fields)} onClose={closeSheet} />
+    <RowFormSheet
+      title={t('transactions:edit')}
+      defaults={row}
+      onSubmit={(fields) => actions.saveRow(row, fields)}
+      onClose={closeSheet}
+    />
   ) : (
-    <RowSheet row={row} currency={state.account.currency} actions={actions} onEdit={() => onChange({ ...sheet, type: 'edit' })} onClose={closeSheet} />
+    <RowSheet
+      row={row}
+      accountId={state.account.id}
+      actions={actions}
+      onEdit={() => onChange({ ...sheet, type: 'edit' })}
+      onClose={closeSheet}
+    />
   );
 }
 
-function MenuSheet({ onChange, onStartSelection }: Pick<ReviewSheetsProps, 'onChange' | 'onStartSelection'>) {
+function MenuSheet({
+  onChange,
+  onStartSelection,
+}: Pick<ReviewSheetsProps, 'onChange' | 'onStartSelection'>) {
   const { t } = useTranslation('review');
   const navigation = useNavigation();
 
@@ -61,10 +97,26 @@ function MenuSheet({ onChange, onStartSelection }: Pick<ReviewSheetsProps, 'onCh
   return (
     <Sheet title={t('menu.title')} onClose={() => onChange(null)}>
       <Column>
-        <ListRow title={t('menu.add')} look={{ icon: 'plus', hue: 'green' }} onPress={() => onChange({ type: 'add' })} />
-        <ListRow title={t('menu.select')} look={{ icon: 'checkbox-multiple-marked-outline', hue: 'amber' }} onPress={() => closeAndRun(onStartSelection)} />
-        <ListRow title={t('account.change')} look={{ icon: 'credit-card-outline', hue: 'blue' }} onPress={() => onChange({ type: 'account' })} />
-        <ListRow title={t('menu.rules')} look={{ icon: 'tag-multiple-outline', hue: 'lime' }} onPress={() => closeAndRun(() => navigation.navigate('Categories'))} />
+        <ListRow
+          title={t('menu.add')}
+          look={{ icon: 'plus', hue: 'green' }}
+          onPress={() => onChange({ type: 'add' })}
+        />
+        <ListRow
+          title={t('menu.select')}
+          look={{ icon: 'checkbox-multiple-marked-outline', hue: 'amber' }}
+          onPress={() => closeAndRun(onStartSelection)}
+        />
+        <ListRow
+          title={t('account.change')}
+          look={{ icon: 'credit-card-outline', hue: 'blue' }}
+          onPress={() => onChange({ type: 'account' })}
+        />
+        <ListRow
+          title={t('menu.rules')}
+          look={{ icon: 'tag-multiple-outline', hue: 'lime' }}
+          onPress={() => closeAndRun(() => navigation.navigate('Categories'))}
+        />
       </Column>
     </Sheet>
   );

@@ -23,13 +23,27 @@ export function RowFormSheet({ title, defaults, onSubmit, onClose }: RowFormShee
 
   return (
     <FormSheet form={form} title={title} onClose={onClose}>
-      <form.AppField name="description">{(field) => <field.Text label={t('fields.description')} />}</form.AppField>
-      <form.AppField name="direction">{(field) => <field.Chips label={t('transactions:direction')} options={directions} />}</form.AppField>
-      <form.AppField name="amount">{(field) => <field.Money label={t('fields.amount')} />}</form.AppField>
-      <form.AppField name="date">{(field) => <field.Date label={t('fields.date')} />}</form.AppField>
-      <form.AppField name="categoryId">{(field) => <field.Category label={t('fields.category')} />}</form.AppField>
-      <form.AppField name="note">{(field) => <field.Text label={t('fields.note')} multiline />}</form.AppField>
-      <form.AppField name="deductible">{(field) => <field.Switch label={t('transactions:deductible')} />}</form.AppField>
+      <form.AppField name="description">
+        {(field) => <field.Text label={t('fields.description')} />}
+      </form.AppField>
+      <form.AppField name="direction">
+        {(field) => <field.Chips label={t('transactions:direction')} options={directions} />}
+      </form.AppField>
+      <form.AppField name="amount">
+        {(field) => <field.Money label={t('fields.amount')} />}
+      </form.AppField>
+      <form.AppField name="date">
+        {(field) => <field.Date label={t('fields.date')} />}
+      </form.AppField>
+      <form.AppField name="categoryId">
+        {(field) => <field.Category label={t('fields.category')} />}
+      </form.AppField>
+      <form.AppField name="note">
+        {(field) => <field.Text label={t('fields.note')} multiline />}
+      </form.AppField>
+      <form.AppField name="deductible">
+        {(field) => <field.Switch label={t('transactions:deductible')} />}
+      </form.AppField>
     </FormSheet>
   );
 }

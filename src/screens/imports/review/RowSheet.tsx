@@ -1,4 +1,5 @@
 import type { ReviewRow } from '@alcorte/domain/imports/reviewRows';
+import { newTransaction } from '@alcorte/domain/entities/transaction';
 import { needsLook } from '@alcorte/domain/imports/reviewSummary';
 import { isPositive } from '@alcorte/domain/money';
 import { useTranslation } from 'react-i18next';
@@ -17,14 +18,14 @@ import { useRowWarning } from './useRowWarning';
 
 interface RowSheetProps {
   row: ReviewRow;
-  currency: string;
+  accountId: string;
   actions: RowActions;
   onEdit: () => void;
   onClose: () => void;
 }
 
 /** Shows the bank's text and any matching transaction above the category grid. */
-export function RowSheet({ row, currency, actions, onEdit, onClose }: RowSheetProps) {
+export function RowSheet({ row, accountId, actions, onEdit, onClose }: RowSheetProps) {
   const { t } = useTranslation(['review', 'common']);
   const warning = useRowWarning(row);
   const match = row.duplicateOf ?? row.tipOn;
@@ -45,26 +46,55 @@ export function RowSheet({ row, currency, actions, onEdit, onClose }: RowSheetPr
       onClose={onClose}
       footer={
         <>
-          <IconButton icon="trash-can-outline" color="danger" label={t('common:delete')} onPress={deleteRow} />
+          <IconButton
+            icon="trash-can-outline"
+            color="danger"
+            label={t('common:delete')}
+            onPress={deleteRow}
+          />
           <Button fill kind="secondary" label={t('common:edit')} onPress={onEdit} />
-          {needsLook(row) && <Button fill label={t('row.accept')} onPress={() => selectCategory(row.categoryId)} />}
+          {needsLook(row) && (
+            <Button fill label={t('row.accept')} onPress={() => selectCategory(row.categoryId)} />
+          )}
         </>
       }
     >
-      <PrintedText printed={row.printed} currency={currency} />
+      <PrintedText
+        transaction={newTransaction({
+          ...row,
+          id: '',
+          accountId,
+          source: 'statement',
+          createdAt: 0,
+        })}
+      />
       {warning && !match && <Notice>{warning}</Notice>}
       {match && (
         <Column>
           <SectionTitle>{t('match.title')}</SectionTitle>
           <TransactionRow transaction={match} showDate />
           {row.duplicateOf ? (
-            <SwitchRow label={t('match.keepBoth')} detail={t('match.keepBothDetail')} value={row.included} onChange={() => actions.toggleIncluded(row)} />
+            <SwitchRow
+              label={t('match.keepBoth')}
+              detail={t('match.keepBothDetail')}
+              value={row.included}
+              onChange={() => actions.toggleIncluded(row)}
+            />
           ) : (
-            <SwitchRow label={t('match.merge')} detail={t('match.mergeDetail')} value={row.merged} onChange={(merged) => actions.updateRows([row], { merged })} />
+            <SwitchRow
+              label={t('match.merge')}
+              detail={t('match.mergeDetail')}
+              value={row.merged}
+              onChange={(merged) => actions.updateRows([row], { merged })}
+            />
           )}
         </Column>
       )}
-      <CategoryGrid value={row.categoryId} kinds={isPositive(row.amount) ? ['income', 'transfer', 'expense'] : undefined} onChange={selectCategory} />
+      <CategoryGrid
+        value={row.categoryId}
+        kinds={isPositive(row.amount) ? ['income', 'transfer', 'expense'] : undefined}
+        onChange={selectCategory}
+      />
     </Sheet>
   );
 }

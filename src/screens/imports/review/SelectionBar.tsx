@@ -40,7 +40,12 @@ export function SelectionBar({ rows, actions, onDone }: SelectionBarProps) {
   return (
     <>
       {BUTTONS.map(({ action, icon, color }) => (
-        <Touchable key={action} disabled={rows.length === 0} onPress={() => runAction(action)} style={styles.button}>
+        <Touchable
+          key={action}
+          disabled={rows.length === 0}
+          onPress={() => runAction(action)}
+          style={styles.button}
+        >
           <Icon name={icon} color={color} />
           <Text variant="small" color={color} centered>
             {t(`selection.${action}`)}
@@ -48,7 +53,10 @@ export function SelectionBar({ rows, actions, onDone }: SelectionBarProps) {
         </Touchable>
       ))}
       {isCategorizing && (
-        <Sheet title={t('selection.count', { count: rows.length })} onClose={() => setIsCategorizing(false)}>
+        <Sheet
+          title={t('selection.count', { count: rows.length })}
+          onClose={() => setIsCategorizing(false)}
+        >
           <CategoryGrid value={null} onChange={selectCategory} />
         </Sheet>
       )}

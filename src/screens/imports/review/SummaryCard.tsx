@@ -22,7 +22,13 @@ const VERDICT_STYLES: Record<Verdict['check'], { tone: Tone; icon: IconName }> =
   edited: { tone: 'info', icon: 'pencil' },
 };
 
-export function SummaryCard({ state, onChangeAccount }: { state: ReviewState; onChangeAccount: () => void }) {
+export function SummaryCard({
+  state,
+  onChangeAccount,
+}: {
+  state: ReviewState;
+  onChangeAccount: () => void;
+}) {
   const { t } = useTranslation('review');
   const format = useFormat();
   const colors = useColors();
@@ -33,7 +39,11 @@ export function SummaryCard({ state, onChangeAccount }: { state: ReviewState; on
   return (
     <Card style={styles.card}>
       <Row wrap spread style={styles.header}>
-        <Touchable accessibilityHint={t('account.change')} onPress={onChangeAccount} style={styles.account}>
+        <Touchable
+          accessibilityHint={t('account.change')}
+          onPress={onChangeAccount}
+          style={styles.account}
+        >
           <Row style={styles.accountTitle}>
             <Text variant="strong" numberOfLines={2} style={styles.accountName}>
               {formatAccountLabel(account)}
@@ -44,7 +54,11 @@ export function SummaryCard({ state, onChangeAccount }: { state: ReviewState; on
             {format.range(periodOfReading(part.reading))}
           </Text>
         </Touchable>
-        <Row role="status" gap="xs" style={[styles.verdict, { backgroundColor: colors[`${tone}Tint`] }]}>
+        <Row
+          role="status"
+          gap="xs"
+          style={[styles.verdict, { backgroundColor: colors[`${tone}Tint`] }]}
+        >
           <Icon name={icon} size={15} color={tone} />
           <Text variant="small" color={tone} style={styles.verdictText}>
             {t(`verdict.${verdict.check}`)}
@@ -87,7 +101,13 @@ function Figure({ label, children }: { label: string; children: ReactNode }) {
 const styles = StyleSheet.create({
   card: { paddingTop: space.md, gap: space.sm },
   header: { gap: space.xs },
-  account: { flexGrow: 1, flexShrink: 1, flexBasis: 176, minHeight: TARGET, justifyContent: 'center' },
+  account: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 176,
+    minHeight: TARGET,
+    justifyContent: 'center',
+  },
   accountTitle: { gap: 0 },
   accountName: { flexShrink: 1 },
   verdict: { paddingHorizontal: space.sm, paddingVertical: 6, borderRadius: radius.sm },

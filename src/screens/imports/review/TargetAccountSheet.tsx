@@ -18,15 +18,28 @@ const targetForm = z
   .object({ accountId: z.string().nullable(), name: typed.name })
   .transform(({ accountId, name }) => (accountId ? { accountId } : { name }));
 
-export function TargetAccountSheet({ state, onClose }: { state: ReviewState; onClose: () => void }) {
+export function TargetAccountSheet({
+  state,
+  onClose,
+}: {
+  state: ReviewState;
+  onClose: () => void;
+}) {
   const { t } = useTranslation(['imports', 'common']);
   const { part, account, isNewAccount, setReview } = state;
   const { language } = useFormat();
   const accounts = useRecords('accounts');
   const savedOptions = useAccountOptions(account.id);
-  const newOption = { value: null, label: t('account.new'), detail: t('account.newDetail'), look: NEW_ACCOUNT_LOOK };
+  const newOption = {
+    value: null,
+    label: t('account.new'),
+    detail: t('account.newDetail'),
+    look: NEW_ACCOUNT_LOOK,
+  };
   const [defaultValues] = useState(() =>
-    isNewAccount ? { accountId: null, name: account.name } : { accountId: account.id, name: suggestAccountName(part, accounts, language) },
+    isNewAccount
+      ? { accountId: null, name: account.name }
+      : { accountId: account.id, name: suggestAccountName(part, accounts, language) },
   );
   const form = useForm(targetForm, defaultValues, (target) => {
     setReview((current) => ({ ...current, target, joinDigits: false }));
@@ -41,9 +54,22 @@ export function TargetAccountSheet({ state, onClose }: { state: ReviewState; onC
   }
 
   return (
-    <FormSheet form={form} title={t('account.title')} submitLabel={t('common:done')} onClose={onClose}>
-      <OptionList<string | null> options={[...savedOptions, newOption]} value={accountId} onChange={selectAccount} />
-      {accountId === null && <form.AppField name="name">{(field) => <field.Text label={t('common:fields.name')} />}</form.AppField>}
+    <FormSheet
+      form={form}
+      title={t('account.title')}
+      submitLabel={t('common:done')}
+      onClose={onClose}
+    >
+      <OptionList<string | null>
+        options={[...savedOptions, newOption]}
+        value={accountId}
+        onChange={selectAccount}
+      />
+      {accountId === null && (
+        <form.AppField name="name">
+          {(field) => <field.Text label={t('common:fields.name')} />}
+        </form.AppField>
+      )}
     </FormSheet>
   );
 }

@@ -3,7 +3,11 @@ import type { AccountReading } from '@alcorte/domain/entities/statement';
 import type { Mismatch } from '@alcorte/domain/imports/warnings';
 import { t } from 'i18next';
 
-export function describeMismatch(mismatch: Mismatch, reading: AccountReading, account: Account): string {
+export function describeMismatch(
+  mismatch: Mismatch,
+  reading: AccountReading,
+  account: Account,
+): string {
   const values = {
     currency: { printed: reading.currency, saved: account.currency },
     kind: {

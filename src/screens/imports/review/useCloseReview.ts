@@ -1,5 +1,9 @@
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
-import { buildConfirmChanges, busiestMonth, type Confirmation } from '@alcorte/domain/imports/confirm';
+import {
+  buildConfirmChanges,
+  busiestMonth,
+  type Confirmation,
+} from '@alcorte/domain/imports/confirm';
 import { isTicked } from '@alcorte/domain/imports/reviewSummary';
 import { suggestAccountName } from '@alcorte/domain/imports/targetAccount';
 import { openParts } from '@alcorte/domain/imports/unfinished';
@@ -74,7 +78,8 @@ export function useCloseReview() {
 
   async function confirmPart(result: ReviewResult) {
     if (!(await acceptMismatch(result))) return false;
-    if (!(await save(buildConfirmChanges({ ...result, now: Date.now() }, readLedger())))) return false;
+    if (!(await save(buildConfirmChanges({ ...result, now: Date.now() }, readLedger()))))
+      return false;
     const savedRows = result.rows.filter(isTicked);
     const month = busiestMonth(savedRows);
     if (month) showMonth(month);

@@ -1,7 +1,13 @@
 import { put } from '@alcorte/domain/changes';
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
 import { findMatches } from '@alcorte/domain/imports/duplicates';
-import { namedRows, newReview, withEdits, withMatches, withRules } from '@alcorte/domain/imports/reviewRows';
+import {
+  namedRows,
+  newReview,
+  withEdits,
+  withMatches,
+  withRules,
+} from '@alcorte/domain/imports/reviewRows';
 import { printedSides, verdictOf } from '@alcorte/domain/imports/reviewSummary';
 import type { Part } from '@alcorte/domain/imports/unfinished';
 import { useEffect, useMemo, useState } from 'react';
@@ -45,7 +51,10 @@ export function useReview(upload: StatementImport, part: Part) {
     [extractedRows, rules, categories, matches],
   );
   const rows = useMemo(() => withEdits(uneditedRows, review), [uneditedRows, review]);
-  const verdict = useMemo(() => verdictOf(reading, printedTotals, rows), [reading, printedTotals, rows]);
+  const verdict = useMemo(
+    () => verdictOf(reading, printedTotals, rows),
+    [reading, printedTotals, rows],
+  );
 
   return { upload, part, account, isNewAccount, rows, verdict, review, setReview };
 }

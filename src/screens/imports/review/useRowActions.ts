@@ -1,5 +1,10 @@
 import type { RowEdit, RowFields } from '@alcorte/domain/entities/statementImport';
-import { editRows, revertEdits, suitsCategory, type ReviewRow } from '@alcorte/domain/imports/reviewRows';
+import {
+  editRows,
+  revertEdits,
+  suitsCategory,
+  type ReviewRow,
+} from '@alcorte/domain/imports/reviewRows';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components/overlays/ToastProvider';
@@ -21,10 +26,14 @@ export function useRowActions({ rows, review, setReview }: ReviewState) {
   const toast = useToast();
 
   const updateRows = useCallback(
-    (targets: readonly ReviewRow[], edit: RowEdit) => setReview((current) => editRows(current, targets, edit)),
+    (targets: readonly ReviewRow[], edit: RowEdit) =>
+      setReview((current) => editRows(current, targets, edit)),
     [setReview],
   );
-  const toggleIncluded = useCallback((row: ReviewRow) => updateRows([row], { included: !row.included }), [updateRows]);
+  const toggleIncluded = useCallback(
+    (row: ReviewRow) => updateRows([row], { included: !row.included }),
+    [updateRows],
+  );
 
   function updateWithUndo(targets: readonly ReviewRow[], edit: RowEdit, message: string) {
     updateRows(targets, edit);
@@ -39,7 +48,11 @@ export function useRowActions({ rows, review, setReview }: ReviewState) {
   }
 
   function categorizeRows(targets: readonly ReviewRow[], categoryId: string) {
-    updateWithUndo(targets, { categoryId, checked: true }, t('done.categorize', { count: targets.length }));
+    updateWithUndo(
+      targets,
+      { categoryId, checked: true },
+      t('done.categorize', { count: targets.length }),
+    );
   }
 
   /** Applies `fields` to `row`. A new category is also offered for the merchant's other rows. */

@@ -16,7 +16,8 @@ export function useRowSelection() {
   return {
     selection,
     toggleSelected,
-    selectRows: (rows: readonly ReviewRow[]) => setSelection(new Set(rows.map(({ position }) => position))),
+    selectRows: (rows: readonly ReviewRow[]) =>
+      setSelection(new Set(rows.map(({ position }) => position))),
     endSelection: () => setSelection(null),
   };
 }

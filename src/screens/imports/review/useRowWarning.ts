@@ -7,9 +7,12 @@ export function useRowWarning(row: ReviewRow): string | null {
   const { t } = useTranslation('review');
   const format = useFormat();
   const { duplicateOf, tipOn } = row;
-  if (duplicateOf) return t(`warning.duplicate.${duplicateOf.source}`, { day: format.day(duplicateOf.date) });
-  if (tipOn) return t(row.merged ? 'warning.merged' : 'warning.tip', { day: format.day(tipOn.date) });
+  if (duplicateOf)
+    return t(`warning.duplicate.${duplicateOf.source}`, { day: format.day(duplicateOf.date) });
+  if (tipOn)
+    return t(row.merged ? 'warning.merged' : 'warning.tip', { day: format.day(tipOn.date) });
   if (row.notCounted) return t('warning.notCounted');
-  if (row.doubt && !row.checked) return t(`warning.${row.doubt}`, { day: format.day(row.date, 'medium') });
+  if (row.doubt && !row.checked)
+    return t(`warning.${row.doubt}`, { day: format.day(row.date, 'medium') });
   return row.fromSummary ? t('warning.fromSummary') : null;
 }

@@ -1,4 +1,8 @@
-import { applyFilters, createReviewSearch, type ReviewFilter } from '@alcorte/domain/imports/reviewList';
+import {
+  applyFilters,
+  createReviewSearch,
+  type ReviewFilter,
+} from '@alcorte/domain/imports/reviewList';
 import type { ReviewRow } from '@alcorte/domain/imports/reviewRows';
 import { useDeferredValue, useMemo, useState } from 'react';
 

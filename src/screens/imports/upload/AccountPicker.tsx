@@ -51,7 +51,11 @@ export function AccountPicker({ accountId, onChange, sheet, onSheetChange }: Acc
               closeSheet();
             }}
           />
-          <Button kind="secondary" label={t('account.byHand')} onPress={() => onSheetChange('form')} />
+          <Button
+            kind="secondary"
+            label={t('account.byHand')}
+            onPress={() => onSheetChange('form')}
+          />
         </Sheet>
       )}
       {sheet === 'form' && <AccountSheet onSaved={({ id }) => onChange(id)} onClose={closeSheet} />}

@@ -20,7 +20,13 @@ import { ACCOUNT_LOOKS } from '../../../constants/looks';
 import { describeUploadError, isPasswordError } from './uploadErrors';
 import type { UploadJob } from './useUploadQueue';
 
-export function BatchList({ jobs, onRetry }: { jobs: UploadJob[]; onRetry: (job: UploadJob) => void }) {
+export function BatchList({
+  jobs,
+  onRetry,
+}: {
+  jobs: UploadJob[];
+  onRetry: (job: UploadJob) => void;
+}) {
   const { t } = useTranslation('imports');
   const navigation = useNavigation();
   const imports = useRecords('imports');
@@ -36,7 +42,10 @@ export function BatchList({ jobs, onRetry }: { jobs: UploadJob[]; onRetry: (job:
       <Card title={t('batch.progress', { readCount, fileCount: jobs.length })}>
         <ProgressBar label={t('steps.progress')} progress={readCount / jobs.length} />
         {nextUpload && (
-          <Button label={t('batch.review', { count: readyUploads.length })} onPress={() => openReview(nextUpload.id)} />
+          <Button
+            label={t('batch.review', { count: readyUploads.length })}
+            onPress={() => openReview(nextUpload.id)}
+          />
         )}
       </Card>
       <Card list>
@@ -44,7 +53,12 @@ export function BatchList({ jobs, onRetry }: { jobs: UploadJob[]; onRetry: (job:
           const upload = readyUploads.find(({ id }) => id === job.importId);
           const [part] = upload ? openParts(upload, imports) : [];
           return upload && part ? (
-            <ReadyRow key={job.importId} upload={upload} part={part} onPress={() => openReview(upload.id)} />
+            <ReadyRow
+              key={job.importId}
+              upload={upload}
+              part={part}
+              onPress={() => openReview(upload.id)}
+            />
           ) : (
             <JobRow key={job.importId} job={job} onRetry={() => onRetry(job)} />
           );
@@ -54,7 +68,15 @@ export function BatchList({ jobs, onRetry }: { jobs: UploadJob[]; onRetry: (job:
   );
 }
 
-function ReadyRow({ upload, part, onPress }: { upload: StatementImport; part: Part; onPress: () => void }) {
+function ReadyRow({
+  upload,
+  part,
+  onPress,
+}: {
+  upload: StatementImport;
+  part: Part;
+  onPress: () => void;
+}) {
   const { t } = useTranslation('imports');
   const format = useFormat();
   const review = useRecords('reviews').find(({ id }) => id === part.id);
@@ -79,10 +101,17 @@ function JobRow({ job, onRetry }: { job: UploadJob; onRetry: () => void }) {
   if (error) {
     return (
       <ListRow
-        look={{ icon: isPasswordError(error) ? 'lock-outline' : 'alert-circle-outline', hue: 'red' }}
+        look={{
+          icon: isPasswordError(error) ? 'lock-outline' : 'alert-circle-outline',
+          hue: 'red',
+        }}
         title={fileName}
         detail={`${t('failed')}. ${describeUploadError(error)}`}
-        trailing={!isPasswordError(error) && <IconButton icon="refresh" label={t('batch.retry', { fileName })} onPress={onRetry} />}
+        trailing={
+          !isPasswordError(error) && (
+            <IconButton icon="refresh" label={t('batch.retry', { fileName })} onPress={onRetry} />
+          )
+        }
       />
     );
   }
@@ -90,7 +119,11 @@ function JobRow({ job, onRetry }: { job: UploadJob; onRetry: () => void }) {
     return isSaved ? (
       <ListRow look={{ icon: 'check', hue: 'green' }} title={fileName} detail={t('batch.saved')} />
     ) : (
-      <ListRow look={{ icon: 'close', hue: 'slate' }} title={fileName} detail={t('batch.discarded')} />
+      <ListRow
+        look={{ icon: 'close', hue: 'slate' }}
+        title={fileName}
+        detail={t('batch.discarded')}
+      />
     );
   }
   return (

@@ -22,7 +22,11 @@ export function PasswordCard({ fileCount, wasRejected, onSubmit }: PasswordCardP
 
   return (
     <Card>
-      <FailureMessage cause={wasRejected ? t('failures.wrong-password') : t('password.required', { count: fileCount })} />
+      <FailureMessage
+        cause={
+          wasRejected ? t('failures.wrong-password') : t('password.required', { count: fileCount })
+        }
+      />
       <TextField
         label={t('password.label')}
         hint={t('password.hint')}
@@ -44,7 +48,11 @@ export function PasswordCard({ fileCount, wasRejected, onSubmit }: PasswordCardP
           />
         }
       />
-      <Button label={t('password.open', { count: fileCount })} disabled={password === ''} onPress={submitPassword} />
+      <Button
+        label={t('password.open', { count: fileCount })}
+        disabled={password === ''}
+        onPress={submitPassword}
+      />
     </Card>
   );
 }

@@ -18,7 +18,12 @@ export function PickCard({ isOnline, onPick }: { isOnline: boolean; onPick: () =
           action={{ label: t('pick.one'), onPress: onPick }}
         />
       ) : (
-        <EmptyState icon="cloud-off-outline" hue="slate" title={t('common:refusals.offline')} message={t('offline')} />
+        <EmptyState
+          icon="cloud-off-outline"
+          hue="slate"
+          title={t('common:refusals.offline')}
+          message={t('offline')}
+        />
       )}
     </Card>
   );

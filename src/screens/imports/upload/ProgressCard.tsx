@@ -22,13 +22,21 @@ function useHasElapsed(durationMs: number): boolean {
   return hasElapsed;
 }
 
-export function ProgressCard({ uploadBytes = 0, isReady = false }: { uploadBytes?: number; isReady?: boolean }) {
+export function ProgressCard({
+  uploadBytes = 0,
+  isReady = false,
+}: {
+  uploadBytes?: number;
+  isReady?: boolean;
+}) {
   const { t } = useTranslation('imports');
   const colors = useColors();
   const uploadMs = uploadBytes / UPLOAD_BYTES_PER_MS;
   const isUploaded = useHasElapsed(uploadMs) || isReady;
   const isSlow = useHasElapsed(uploadMs + SLOW_EXTRACTION_MS) && !isReady;
-  const activeIndex = isReady ? STEPS.length : STEPS.indexOf(isUploaded ? 'extracting' : 'uploading');
+  const activeIndex = isReady
+    ? STEPS.length
+    : STEPS.indexOf(isUploaded ? 'extracting' : 'uploading');
 
   return (
     <Card aria-live="polite" style={styles.card}>

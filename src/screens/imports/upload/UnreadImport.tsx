@@ -25,19 +25,31 @@ export function UnreadImport({ upload, onDiscard, onPickAnother }: UnreadImportP
   const error = isPending ? null : (retryError ?? upload.error);
   const retry =
     media && filePath
-      ? (password?: string) => uploadStatement({ importId, fileName, accountId, password, readBytes: () => media.get(filePath) })
+      ? (password?: string) =>
+          uploadStatement({
+            importId,
+            fileName,
+            accountId,
+            password,
+            readBytes: () => media.get(filePath),
+          })
       : undefined;
 
   function renderStatus() {
     if (!error) return <ProgressCard />;
     if (retry && isPasswordError(error)) {
-      return <PasswordCard fileCount={1} wasRejected={error === 'wrong-password'} onSubmit={retry} />;
+      return (
+        <PasswordCard fileCount={1} wasRejected={error === 'wrong-password'} onSubmit={retry} />
+      );
     }
     return <FailureCard error={error} onRetry={retry} onPickAnother={onPickAnother} />;
   }
 
   return (
-    <Screen title={t('common:uploadStatement')} footer={<Button fill kind="secondary" label={t('discard.action')} onPress={onDiscard} />}>
+    <Screen
+      title={t('common:uploadStatement')}
+      footer={<Button fill kind="secondary" label={t('discard.action')} onPress={onDiscard} />}
+    >
       <FileCard fileName={fileName} />
       {renderStatus()}
     </Screen>

@@ -75,10 +75,14 @@ export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>) {
   return (
     <Screen
       title={t('uploadStatement')}
-      footer={isRunning && <Button fill kind="secondary" label={t('cancel')} onPress={cancelUpload} />}
+      footer={
+        isRunning && <Button fill kind="secondary" label={t('cancel')} onPress={cancelUpload} />
+      }
     >
       {jobs.length === 0 && <PickCard isOnline={isOnline} onPick={pickFiles} />}
-      {singleJob && <FileCard fileName={singleJob.fileName} size={singleJob.size} onChange={pickFiles} />}
+      {singleJob && (
+        <FileCard fileName={singleJob.fileName} size={singleJob.size} onChange={pickFiles} />
+      )}
       {lockedJobs.length > 0 && !isRunning && (
         <PasswordCard
           fileCount={lockedJobs.length}
@@ -87,14 +91,25 @@ export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>) {
         />
       )}
       {singleJob?.error && lockedJobs.length === 0 && (
-        <FailureCard error={singleJob.error} onRetry={() => runJobs(jobs, { accountId })} onPickAnother={pickFiles} />
+        <FailureCard
+          error={singleJob.error}
+          onRetry={() => runJobs(jobs, { accountId })}
+          onPickAnother={pickFiles}
+        />
       )}
       {isBatch ? (
         <BatchList jobs={jobs} onRetry={(job) => runJobs([job], { accountId })} />
       ) : (
-        <AccountPicker accountId={accountId} onChange={selectAccount} sheet={accountSheet} onSheetChange={setAccountSheet} />
+        <AccountPicker
+          accountId={accountId}
+          onChange={selectAccount}
+          sheet={accountSheet}
+          onSheetChange={setAccountSheet}
+        />
       )}
-      {singleJob && !singleJob.error && <ProgressCard uploadBytes={singleJob.size} isReady={readyId !== null} />}
+      {singleJob && !singleJob.error && (
+        <ProgressCard uploadBytes={singleJob.size} isReady={readyId !== null} />
+      )}
       <AllowanceNotice kind="statements" />
       {jobs.length === 0 && <UploadHelp />}
     </Screen>

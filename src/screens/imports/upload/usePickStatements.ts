@@ -15,7 +15,9 @@ export function usePickStatements(): () => Promise<DocumentPickerAsset[]> {
   const multiple = useTier() !== 'guest';
 
   return async () => {
-    const result = await asErrand(() => getDocumentAsync({ type: 'application/pdf', multiple, base64: false })).catch(() => null);
+    const result = await asErrand(() =>
+      getDocumentAsync({ type: 'application/pdf', multiple, base64: false }),
+    ).catch(() => null);
     if (!result) toast(t('pick.failed'));
     if (!result?.assets) return [];
     if (await requestConsent('statements')) return result.assets;

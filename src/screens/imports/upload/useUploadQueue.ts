@@ -46,8 +46,14 @@ export function useUploadQueue() {
       : job,
   );
 
-  function setStatus({ importId }: UploadJob, status: UploadJob['status'], error: UploadError | null = null) {
-    setLocalJobs((all) => all.map((job) => (job.importId === importId ? { ...job, status, error } : job)));
+  function setStatus(
+    { importId }: UploadJob,
+    status: UploadJob['status'],
+    error: UploadError | null = null,
+  ) {
+    setLocalJobs((all) =>
+      all.map((job) => (job.importId === importId ? { ...job, status, error } : job)),
+    );
   }
 
   async function runSequentially(batch: UploadJob[], options: RunOptions) {

@@ -2,7 +2,11 @@ import { extractStatement, type Extraction } from '@alcorte/domain/calls/imports
 import { Refusal } from '@alcorte/domain/calls/refusal';
 import { patch, put, remove } from '@alcorte/domain/changes';
 import { MAX_STATEMENT_BYTES } from '@alcorte/domain/entities/statement';
-import { newImport, type ImportFailure, type StatementImport } from '@alcorte/domain/entities/statementImport';
+import {
+  newImport,
+  type ImportFailure,
+  type StatementImport,
+} from '@alcorte/domain/entities/statementImport';
 import { recordGuestRead } from '@alcorte/domain/guestUsage';
 import { validatePdf } from '@alcorte/domain/imports/validatePdf';
 import { useMutation } from '@tanstack/react-query';
@@ -44,14 +48,25 @@ export function useUploadStatement() {
   const releaseFile = useReleaseFile();
 
   /** Stores the file and its `uploads` record. Stores neither and returns null if either fails. */
-  async function storeUpload({ importId, fileName, accountId }: UploadRequest, bytes: Uint8Array, previous?: StatementImport) {
+  async function storeUpload(
+    { importId, fileName, accountId }: UploadRequest,
+    bytes: Uint8Array,
+    previous?: StatementImport,
+  ) {
     let filePath = previous?.filePath ?? null;
     try {
       filePath ??= media && (await media.put('statement', bytes));
     } catch {
       return null;
     }
-    const upload = newImport({ id: importId, status: 'extracting', fileName, filePath, accountId, createdAt: Date.now() });
+    const upload = newImport({
+      id: importId,
+      status: 'extracting',
+      fileName,
+      filePath,
+      accountId,
+      createdAt: Date.now(),
+    });
     if (await save([put('uploads', upload)])) return upload;
     await releaseFile(filePath);
     return null;
@@ -79,14 +94,17 @@ export function useUploadStatement() {
     }
 
     const input = { importId, fileName, password, pdf: fromByteArray(bytes) };
-    const response = await callServer(firebase, extractStatement, input).catch((refusal: Refusal) =>
-      refusal.reason === 'unavailable' ? INTERRUPTED : refusal,
+    const response = await callServer(firebase, extractStatement, input).catch(
+      (refusal: Refusal) => (refusal.reason === 'unavailable' ? INTERRUPTED : refusal),
     );
     if (response instanceof Refusal) {
       await rollBackUpload(upload, previous);
       return response;
     }
-    const usage = isGuest && response.status === 'ready' ? [recordGuestRead('statements', response.digest)] : [];
+    const usage =
+      isGuest && response.status === 'ready'
+        ? [recordGuestRead('statements', response.digest)]
+        : [];
     if (!(await save([patch('uploads', importId, response), ...usage]))) return 'interrupted';
     return response.status === 'failed' ? response.error : null;
   }
