@@ -59,6 +59,17 @@ function answersBySeries(all: readonly Series[], answers: readonly Recurring[]) 
   return matched;
 }
 
+/** Whether `series` restarts, at a similar amount, a dismissed series that ended before it. */
+function resumesDismissedSeries(series: Series, answers: Map<Series, Recurring>): boolean {
+  return [...answers].some(
+    ([earlier, { status }]) =>
+      status === 'dismissed' &&
+      earlier.merchantKey === series.merchantKey &&
+      areAlike(sizeOf(earlier.amount), sizeOf(series.amount)) &&
+      series.rows.every(({ date }) => date > earlier.last.date),
+  );
+}
+
 /** Plans at a merchant are numbered, so neither a new charge nor a new price changes an id. */
 function claimId({ cadence, merchantKey }: Series, taken: Set<string>): string {
   for (let number = 1; ; number++) {
@@ -97,7 +108,7 @@ export function listRecurringCharges(
     .map((series) => ({
       ...series,
       id: answers.get(series)?.id ?? claimId(series, usedIds),
-      status: answers.get(series)?.status ?? 'suggested',
+      status: answers.get(series)?.status ?? (resumesDismissedSeries(series, answers) ? 'dismissed' : 'suggested'),
       lapsed: hasLapsed(series, context),
       nextDate: nextDateOf(series, context.today),
     }))

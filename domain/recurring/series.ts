@@ -1,4 +1,3 @@
-import type { SystemCategoryId } from '../categories';
 import { dayOfMonth, lastDayOf, monthOf, type Day, type DayRange } from '../day';
 import type { Cadence } from '../entities/recurring';
 import type { Transaction } from '../entities/transaction';
@@ -11,8 +10,6 @@ import { MIN_CHARGES, type Run } from './runs';
 
 /** Enough for three yearly charges, the last of them almost a year old. */
 export const RECURRING_MONTHS = 37;
-
-const NEVER_RECURRING: ReadonlySet<string> = new Set<SystemCategoryId>(['cash', 'sent', 'fees']);
 
 export interface PriceRise {
   from: Money;
@@ -76,7 +73,7 @@ export function detectSeries(rows: readonly Transaction[], books: Books): Series
     (row) =>
       row.merchantKey !== '' &&
       row.instalment === null &&
-      !NEVER_RECURRING.has(row.categoryId) &&
+      row.categoryId !== 'cash' &&
       getFlow(row) === 'spending',
   );
   const chargesByCurrency = groupBy(charges, (row) => accountsById.get(row.accountId)?.currency);

@@ -1,0 +1,90 @@
+import { newBudget } from '@alcorte/domain/budgets/planning';
+import { put } from '@alcorte/domain/changes';
+import { anAccount, aTransaction } from '../../dev/samples/records';
+import { button, input, notifications, openAsGuest, openTab, sheet, shown } from './support/app';
+import { denyNotifications } from './support/notificationPermission';
+import { expect, test } from './support/test';
+
+const NOW = '2026-03-20T12:00:00-06:00';
+const ALERT_AT_80 = 'Comida llegó al 80% de su presupuesto';
+const ALERT_AT_100 = 'Comida llegó al 100% de su presupuesto';
+
+const putFoodExpense = (date, amount) => put('transactions', aTransaction({ date, amount, categoryId: 'food' }));
+
+/** A Food budget of 1,000 with 790 spent. */
+const createBudgetChanges = (month = '2026-03') => [
+  put('accounts', anAccount()),
+  put('budgets', newBudget(month, 'food', '1000.00')),
+  putFoodExpense(`${month}-01`, '-790.00'),
+];
+
+const getAlertTitles = async (page) => (await notifications(page, 'shown')).map(({ title }) => title);
+
+async function chooseFoodCategory(page) {
+  await button(sheet(page), /^Categoría: /).click();
+  await page.getByRole('radio', { name: 'Comida' }).click();
+}
+
+async function addFoodExpense(page, amount) {
+  await button(page, 'Agregar').click();
+  await button(sheet(page), 'Agregar movimiento').click();
+  await input(page, 'Monto').fill(amount);
+  await input(page, 'Descripción').fill('Tacos');
+  await chooseFoodCategory(page);
+  await button(page, 'Guardar').click();
+}
+
+test.describe('as a guest', () => {
+  test.beforeEach(({ page }) => page.clock.install({ time: NOW }));
+
+  test('check 4: a budget alerts once at 80% and once at 100%', async ({ page }) => {
+    await openAsGuest(page, createBudgetChanges());
+    await addFoodExpense(page, '20');
+    await expect(shown(page, 'Comida va al 81% de su presupuesto')).toBeVisible();
+    await expect.poll(() => getAlertTitles(page)).toEqual([ALERT_AT_80]);
+
+    await addFoodExpense(page, '200');
+    await expect.poll(() => getAlertTitles(page)).toEqual([ALERT_AT_80, ALERT_AT_100]);
+
+    await page.reload();
+    await addFoodExpense(page, '50');
+    await openTab(page, 'Presupuesto');
+    await expect(shown(page, '$60.00 de más')).toBeVisible();
+    expect(await getAlertTitles(page)).toEqual([ALERT_AT_80, ALERT_AT_100]);
+  });
+
+  test('a lowered limit alerts in the app, offline and with notifications denied', async ({ page }) => {
+    await denyNotifications(page);
+    await openAsGuest(page, createBudgetChanges(), '/budgets');
+    await button(page, /^Comida, 79%/).click();
+    await page.context().setOffline(true);
+    await input(page, 'Límite de marzo').fill('700');
+    await button(page, 'Guardar').click();
+    await expect(shown(page, ALERT_AT_100)).toBeVisible();
+    expect(await getAlertTitles(page)).toEqual([]);
+  });
+
+  test('a new budget can be copied to the next month', async ({ page }) => {
+    await openAsGuest(page, [], '/budgets');
+    await button(page, 'Agregar presupuesto').click();
+    await chooseFoodCategory(page);
+    await input(page, 'Límite de marzo').fill('$1,234.5');
+    await button(page, 'Guardar').click();
+    await button(page, 'Mes siguiente').click();
+    await button(page, 'Copiar el plan de marzo').click();
+    await expect(shown(page, '$0.00 de $1,234.50')).toBeVisible();
+  });
+
+  test('suggested limits average the complete months', async ({ page }) => {
+    const changes = [
+      put('accounts', anAccount()),
+      putFoodExpense('2026-01-02', '-1000.00'),
+      putFoodExpense('2026-02-10', '-1210.50'),
+      putFoodExpense('2026-03-05', '-100.00'),
+    ];
+    await openAsGuest(page, changes, '/budgets');
+    await button(page, 'Sugerir límites').click();
+    await button(page, 'Usar 1 límite').click();
+    await expect(shown(page, '$100.00 de $1,150.00')).toBeVisible();
+  });
+});
