@@ -1,7 +1,9 @@
 import { newBudget } from '@alcorte/domain/budgets/planning';
 import { put } from '@alcorte/domain/changes';
+import { monthOf } from '@alcorte/domain/day';
 import { anAccount, aTransaction } from '../../dev/samples/records';
-import { button, input, notifications, openAsGuest, openTab, sheet, shown } from './support/app';
+import { button, input, notifications, openAsGuest, openTab, sheet, shown, today } from './support/app';
+import { openAsMember, signIn, waitForSync } from './support/member';
 import { denyNotifications } from './support/notificationPermission';
 import { expect, test } from './support/test';
 
@@ -87,4 +89,19 @@ test.describe('as a guest', () => {
     await button(page, 'Usar 1 límite').click();
     await expect(shown(page, '$100.00 de $1,150.00')).toBeVisible();
   });
+});
+
+test('a second device does not repeat an alert', async ({ page, newPhone }) => {
+  const login = await openAsMember(page, { changes: createBudgetChanges(monthOf(today())) });
+  const secondPhone = await newPhone();
+  await signIn(secondPhone, login);
+
+  await addFoodExpense(page, '20');
+  await expect.poll(() => getAlertTitles(page)).toEqual([ALERT_AT_80]);
+  await waitForSync(page);
+  await expect(shown(secondPhone, 'Comida va al 81% de su presupuesto')).toBeVisible();
+
+  await addFoodExpense(secondPhone, '10');
+  await addFoodExpense(secondPhone, '200');
+  await expect.poll(() => getAlertTitles(secondPhone)).toEqual([ALERT_AT_100]);
 });

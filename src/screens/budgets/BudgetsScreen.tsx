@@ -12,11 +12,13 @@ import { CoverageNotice, PastMonthNotice } from './MonthNotices';
 import { PlanShortcuts } from './PlanShortcuts';
 import { PlanSummary } from './PlanSummary';
 import { UnbudgetedSpending } from './UnbudgetedSpending';
+import { useLinkedMonth } from './useLinkedMonth';
 import { usePlan } from './usePlan';
 
 export function BudgetsScreen() {
   const { t } = useTranslation('budgets');
   const [month, setMonth] = useShownMonth();
+  useLinkedMonth();
   const plan = usePlan(month);
   const [sheetTarget, setSheetTarget] = useState<BudgetSheetTarget | null>(null);
   const addAction = { label: t('add'), onPress: () => setSheetTarget({}) };

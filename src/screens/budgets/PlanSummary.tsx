@@ -2,23 +2,16 @@ import { planProgress, type BudgetProgress } from '@alcorte/domain/budgets/progr
 import { abs, isNegative } from '@alcorte/domain/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { HeadlineCard } from '../../components/Card';
-import { HeroMoney } from '../../components/HeroMoney';
 import { Column, Row } from '../../components/Layout';
 import { MoneyText } from '../../components/MoneyText';
+import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
 
 export function PlanSummary({ plan }: { plan: readonly BudgetProgress[] }) {
   const { t } = useTranslation('budgets');
   const { limit, remaining, spent } = planProgress(plan);
   return (
-    <HeadlineCard>
-      <Column accessible>
-        <Text variant="caption" color="onDarkMuted">
-          {t(isNegative(remaining) ? 'over' : 'left')}
-        </Text>
-        <HeroMoney amount={abs(remaining)} />
-      </Column>
+    <SummaryCard label={t(isNegative(remaining) ? 'over' : 'left')} amount={abs(remaining)}>
       <Row wrap>
         <Column accessible style={styles.total}>
           <Text variant="caption" color="onDarkMuted">
@@ -33,7 +26,7 @@ export function PlanSummary({ plan }: { plan: readonly BudgetProgress[] }) {
           <MoneyText amount={spent} color="onDarkBrand" />
         </Column>
       </Row>
-    </HeadlineCard>
+    </SummaryCard>
   );
 }
 
