@@ -19,10 +19,23 @@ export const SAMPLE_CARD_ANCHOR = anAnchor({
   noInterestPayment: '4150.40',
   minimumPayment: '520.00',
   plans: [
-    { description: 'LIVERPOOL', number: 3, total: 12, originalAmount: '12000.00', pending: '9000.00', monthlyPayment: '1000.00' },
+    {
+      description: 'LIVERPOOL',
+      number: 3,
+      total: 12,
+      originalAmount: '12000.00',
+      pending: '9000.00',
+      monthlyPayment: '1000.00',
+    },
   ],
 });
 
 export function createBillSources(fields: Partial<BillSources> = {}): BillSources {
-  return { accounts: [anAccount(), SAMPLE_CARD], anchors: [SAMPLE_CARD_ANCHOR], reminders: [], rows: [], ...fields };
+  return {
+    accounts: [anAccount(), SAMPLE_CARD],
+    anchors: [SAMPLE_CARD_ANCHOR],
+    reminders: [],
+    rows: [],
+    ...fields,
+  };
 }

@@ -11,6 +11,12 @@ export function createCharges(
   let date = startDate;
   return [0, ...intervals].map((interval) => {
     date = addDays(date, interval);
-    return aTransaction({ date, amount: '-249.00', description: 'Netflix', categoryId: 'subscriptions', ...fields });
+    return aTransaction({
+      date,
+      amount: '-249.00',
+      description: 'Netflix',
+      categoryId: 'subscriptions',
+      ...fields,
+    });
   });
 }

@@ -26,7 +26,13 @@ function getFoodProgress(amounts) {
 
 describe('budget alerts', () => {
   it('alerts once at 80% and once at 100%', () => {
-    expect(collectAlerts(['790.00', '810.00', '900.00', '1010.00', '1500.00'])).toEqual([null, 80, null, 100, null]);
+    expect(collectAlerts(['790.00', '810.00', '900.00', '1010.00', '1500.00'])).toEqual([
+      null,
+      80,
+      null,
+      100,
+      null,
+    ]);
   });
 
   it('reaches a threshold at its exact centavo', () => {
@@ -59,7 +65,11 @@ describe('budget alerts', () => {
 
 describe('budget progress', () => {
   it('reports a refund separately from spending', () => {
-    expect(getFoodProgress(['-900.00', '400.00'])).toMatchObject({ spent: '900.00', refunded: '400.00', percent: 90 });
+    expect(getFoodProgress(['-900.00', '400.00'])).toMatchObject({
+      spent: '900.00',
+      refunded: '400.00',
+      percent: 90,
+    });
   });
 
   it('reaches no threshold with a refund alone', () => {

@@ -3,8 +3,15 @@ import { copiedPlan, newBudget, suggestedLimits } from './planning';
 
 describe('copying a plan', () => {
   it('copies the limit and resets the flags and the sharing', () => {
-    const source = { ...newBudget('2026-02', 'food', '1000.00'), alerted80: true, alerted100: true, familyId: 'family' };
-    expect(copiedPlan([source], '2026-03', []).budgets).toEqual([newBudget('2026-03', 'food', '1000.00')]);
+    const source = {
+      ...newBudget('2026-02', 'food', '1000.00'),
+      alerted80: true,
+      alerted100: true,
+      familyId: 'family',
+    };
+    expect(copiedPlan([source], '2026-03', []).budgets).toEqual([
+      newBudget('2026-03', 'food', '1000.00'),
+    ]);
   });
 
   it('keeps a limit that the target month already has', () => {
@@ -13,11 +20,15 @@ describe('copying a plan', () => {
       newBudget('2026-02', 'fuel', '800.00'),
       newBudget('2026-03', 'food', '1500.00'),
     ];
-    expect(copiedPlan(budgets, '2026-03', []).budgets).toEqual([newBudget('2026-03', 'fuel', '800.00')]);
+    expect(copiedPlan(budgets, '2026-03', []).budgets).toEqual([
+      newBudget('2026-03', 'fuel', '800.00'),
+    ]);
   });
 
   it('uses the latest earlier plan when last month has none', () => {
-    const budgets = ['2025-11', '2025-12', '2026-04'].map((month) => newBudget(month, 'food', '1000.00'));
+    const budgets = ['2025-11', '2025-12', '2026-04'].map((month) =>
+      newBudget(month, 'food', '1000.00'),
+    );
     expect(copiedPlan(budgets, '2026-03', []).from).toBe('2025-12');
   });
 
@@ -27,7 +38,9 @@ describe('copying a plan', () => {
 });
 
 describe('suggested limits', () => {
-  const createTotals = (spent, refunded = '0.00') => ({ categories: [{ categoryId: 'food', spent, refunded }] });
+  const createTotals = (spent, refunded = '0.00') => ({
+    categories: [{ categoryId: 'food', spent, refunded }],
+  });
 
   it('rounds the average up to the next 50 pesos', () => {
     expect(suggestedLimits([createTotals('1000.00'), createTotals('1210.50')])).toEqual([

@@ -8,13 +8,22 @@ import { billsDue } from './bills';
 const listBills = (month, fields) => billsDue(rangeOfMonth(month), createBillSources(fields));
 
 const createPayment = (amount, fields = {}) =>
-  aTransaction({ accountId: 'card', categoryId: 'card-payment', date: '2026-03-28', amount, ...fields });
+  aTransaction({
+    accountId: 'card',
+    categoryId: 'card-payment',
+    date: '2026-03-28',
+    amount,
+    ...fields,
+  });
 
 describe('due dates', () => {
-  it.each(['2026-01-31', '2026-02-28', '2028-02-29', '2026-03-31', '2026-04-30'])('maps due day 31 to %s', (dueDate) => {
-    const fields = { accounts: [{ ...SAMPLE_CARD, dueDay: 31 }], anchors: [] };
-    expect(listBills(dueDate.slice(0, 7), fields)).toMatchObject([{ dueDate, estimated: true }]);
-  });
+  it.each(['2026-01-31', '2026-02-28', '2028-02-29', '2026-03-31', '2026-04-30'])(
+    'maps due day 31 to %s',
+    (dueDate) => {
+      const fields = { accounts: [{ ...SAMPLE_CARD, dueDay: 31 }], anchors: [] };
+      expect(listBills(dueDate.slice(0, 7), fields)).toMatchObject([{ dueDate, estimated: true }]);
+    },
+  );
 
   it('replaces the estimate with the printed date', () => {
     expect(listBills('2026-04')).toMatchObject([
@@ -46,7 +55,9 @@ describe('payments', () => {
   });
 
   it('keeps the bill open after a partial payment', () => {
-    expect(listBills('2026-04', { rows: [createPayment('520.00')] })).toMatchObject([{ status: 'open', remaining: '3630.40' }]);
+    expect(listBills('2026-04', { rows: [createPayment('520.00')] })).toMatchObject([
+      { status: 'open', remaining: '3630.40' },
+    ]);
   });
 
   it('counts a payment seen only on the debit account', () => {
@@ -56,7 +67,12 @@ describe('payments', () => {
 
   it('counts a paired payment once', () => {
     const rows = [
-      createPayment('-2100.00', { id: 'out', pairId: 'in', accountId: 'debit', counterAccountId: 'card' }),
+      createPayment('-2100.00', {
+        id: 'out',
+        pairId: 'in',
+        accountId: 'debit',
+        counterAccountId: 'card',
+      }),
       createPayment('2100.00', { id: 'in', pairId: 'out', counterAccountId: 'debit' }),
     ];
     expect(listBills('2026-04', { rows })[0].paid).toBe('2100.00');

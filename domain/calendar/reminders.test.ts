@@ -7,11 +7,17 @@ import { planReminders } from './reminders';
 
 const NOW = '2026-03-20T12:00';
 
-const createReminder = (kind, fields = {}) => ({ ...reminderOf([], 'card', kind), enabled: true, ...fields });
+const createReminder = (kind, fields = {}) => ({
+  ...reminderOf([], 'card', kind),
+  enabled: true,
+  ...fields,
+});
 
 /** `now` and the results are in the local time zone. */
 const listReminderTimes = (fields, now = NOW) =>
-  planReminders(createBillSources(fields), Date.parse(now)).map(({ at }) => format(at, 'yyyy-MM-dd HH:mm'));
+  planReminders(createBillSources(fields), Date.parse(now)).map(({ at }) =>
+    format(at, 'yyyy-MM-dd HH:mm'),
+  );
 
 it('counts back from the printed due date when it is a bank holiday', () => {
   const times = listReminderTimes({ reminders: [createReminder('due', { daysBefore: 3 })] });
@@ -33,12 +39,23 @@ it('schedules nothing for a disabled reminder', () => {
 });
 
 it('skips a reminder whose time has passed', () => {
-  expect(listReminderTimes({ reminders: [createReminder('due')] }, '2026-03-30T09:01')[0]).toBe('2026-04-02 09:00');
+  expect(listReminderTimes({ reminders: [createReminder('due')] }, '2026-03-30T09:01')[0]).toBe(
+    '2026-04-02 09:00',
+  );
 });
 
 it('skips a bill whose payment is in the ledger', () => {
-  const rows = [aTransaction({ accountId: 'card', categoryId: 'card-payment', date: '2026-03-19', amount: '4150.40' })];
-  expect(listReminderTimes({ reminders: [createReminder('due')], rows })[0]).toBe('2026-04-30 09:00');
+  const rows = [
+    aTransaction({
+      accountId: 'card',
+      categoryId: 'card-payment',
+      date: '2026-03-19',
+      amount: '4150.40',
+    }),
+  ];
+  expect(listReminderTimes({ reminders: [createReminder('due')], rows })[0]).toBe(
+    '2026-04-30 09:00',
+  );
 });
 
 it('skips a bill that is marked as paid', () => {
@@ -47,7 +64,10 @@ it('skips a bill that is marked as paid', () => {
 });
 
 it('keeps the 64 earliest reminders', () => {
-  const accounts = Array.from({ length: 16 }, (_, index) => ({ ...SAMPLE_CARD, id: `card-${index}` }));
+  const accounts = Array.from({ length: 16 }, (_, index) => ({
+    ...SAMPLE_CARD,
+    id: `card-${index}`,
+  }));
   const reminders = accounts.map(({ id }) => createReminder('due', { accountId: id }));
   const times = listReminderTimes({ accounts, reminders });
   expect(times).toHaveLength(64);

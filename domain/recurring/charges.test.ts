@@ -29,12 +29,16 @@ describe('answers', () => {
   const answers = [createDismissal(listCharges(NETFLIX_ROWS)[0])];
 
   it('suggests a new series with its next date', () => {
-    expect(listCharges(NETFLIX_ROWS)).toMatchObject([{ status: 'suggested', nextDate: '2026-04-10' }]);
+    expect(listCharges(NETFLIX_ROWS)).toMatchObject([
+      { status: 'suggested', nextDate: '2026-04-10' },
+    ]);
   });
 
   it('keeps a dismissal after new charges at a higher price', () => {
     const rows = [...NETFLIX_ROWS, ...createCharges('2026-04-10', [30, 31], { amount: '-299.00' })];
-    expect(listCharges(rows, { answers })).toMatchObject([{ status: 'dismissed', amount: '299.00' }]);
+    expect(listCharges(rows, { answers })).toMatchObject([
+      { status: 'dismissed', amount: '299.00' },
+    ]);
   });
 
   it('keeps a dismissal after older statements are imported', () => {
@@ -59,22 +63,35 @@ describe('answers', () => {
 
 describe('lapsed charges', () => {
   it('lapses when a later statement lacks the charge', () => {
-    expect(listCharges(NETFLIX_ROWS, { imports: [createImport('2026-04-30')] })[0].lapsed).toBe(true);
+    expect(listCharges(NETFLIX_ROWS, { imports: [createImport('2026-04-30')] })[0].lapsed).toBe(
+      true,
+    );
   });
 
   it('stays active while its account has no later statement', () => {
-    const context = { imports: [createImport('2026-03-31')], dataThrough: '2026-07-01', today: '2026-07-01' };
-    expect(listCharges(NETFLIX_ROWS, context)).toMatchObject([{ lapsed: false, nextDate: '2026-07-10' }]);
+    const context = {
+      imports: [createImport('2026-03-31')],
+      dataThrough: '2026-07-01',
+      today: '2026-07-01',
+    };
+    expect(listCharges(NETFLIX_ROWS, context)).toMatchObject([
+      { lapsed: false, nextDate: '2026-07-10' },
+    ]);
   });
 
   it('lapses when its account is archived', () => {
-    expect(listCharges(NETFLIX_ROWS, { accounts: [anAccount({ archived: true })] })[0].lapsed).toBe(true);
+    expect(listCharges(NETFLIX_ROWS, { accounts: [anAccount({ archived: true })] })[0].lapsed).toBe(
+      true,
+    );
   });
 });
 
 describe('total cost', () => {
   it('sums each currency separately', () => {
-    const dollarRows = createCharges('2026-01-20', [31, 28], { accountId: 'dollars', amount: '-20.00' });
+    const dollarRows = createCharges('2026-01-20', [31, 28], {
+      accountId: 'dollars',
+      amount: '-20.00',
+    });
     expect(sumRecurringCosts(listCharges([...NETFLIX_ROWS, ...dollarRows]))).toEqual([
       { currency: 'MXN', monthly: '249.00', yearly: '2988.00' },
       { currency: 'USD', monthly: '20.00', yearly: '240.00' },

@@ -108,7 +108,9 @@ export function listRecurringCharges(
     .map((series) => ({
       ...series,
       id: answers.get(series)?.id ?? claimId(series, usedIds),
-      status: answers.get(series)?.status ?? (resumesDismissedSeries(series, answers) ? 'dismissed' : 'suggested'),
+      status:
+        answers.get(series)?.status ??
+        (resumesDismissedSeries(series, answers) ? 'dismissed' : 'suggested'),
       lapsed: hasLapsed(series, context),
       nextDate: nextDateOf(series, context.today),
     }))

@@ -20,7 +20,9 @@ function runToCompletion(task) {
 
 it('finds the same series as a single pass', () => {
   const detect = createIncrementalDetector(BOOKS);
-  expect(listNames(runToCompletion(detect(groupByMonth(transactions))))).toEqual(listNames(detectSeries(transactions, BOOKS)));
+  expect(listNames(runToCompletion(detect(groupByMonth(transactions))))).toEqual(
+    listNames(detectSeries(transactions, BOOKS)),
+  );
 });
 
 it('reuses the series of a merchant whose rows did not change', () => {
@@ -34,7 +36,9 @@ it('applies an edit even when the run that first saw it was abandoned', () => {
   const detect = createIncrementalDetector(BOOKS);
   runToCompletion(detect(groupByMonth(transactions)));
   const editedMonths = groupByMonth(
-    transactions.map((row) => (row.description === 'Netflix' ? { ...row, amount: '-299.00' } : row)),
+    transactions.map((row) =>
+      row.description === 'Netflix' ? { ...row, amount: '-299.00' } : row,
+    ),
   );
   detect(editedMonths).next();
   expect(findNetflix(runToCompletion(detect(editedMonths))).amount).toBe('299.00');

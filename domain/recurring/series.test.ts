@@ -4,18 +4,31 @@ import { anAccount, aTransaction } from '../../dev/samples/records';
 import { normalizeMerchant } from '../merchant';
 import { detectSeries, expectedDays } from './series';
 
-const BOOKS = { accounts: [anAccount(), anAccount({ id: 'dollars', currency: 'USD' })], categories: [] };
+const BOOKS = {
+  accounts: [anAccount(), anAccount({ id: 'dollars', currency: 'USD' })],
+  categories: [],
+};
 
 const summarizeSeries = (rows) =>
-  detectSeries(rows, BOOKS).map((series) => `${series.cadence} ${series.amount} x${series.rows.length}`).sort();
+  detectSeries(rows, BOOKS)
+    .map((series) => `${series.cadence} ${series.amount} x${series.rows.length}`)
+    .sort();
 
 function createStatementRow(descriptor, date, amount) {
   const { key, name } = normalizeMerchant(descriptor);
-  return aTransaction({ date, amount, description: name, merchantKey: key, categoryId: 'subscriptions' });
+  return aTransaction({
+    date,
+    amount,
+    description: name,
+    merchantKey: key,
+    categoryId: 'subscriptions',
+  });
 }
 
 const createMonthlyRows = (amounts, categoryId = 'other') =>
-  amounts.map((amount, index) => aTransaction({ date: `2026-0${index + 1}-10`, amount, categoryId }));
+  amounts.map((amount, index) =>
+    aTransaction({ date: `2026-0${index + 1}-10`, amount, categoryId }),
+  );
 
 describe('cadence', () => {
   it.each([
@@ -37,18 +50,26 @@ describe('cadence', () => {
   );
 
   it('continues a series across a missing statement', () => {
-    expect(summarizeSeries(createCharges('2026-01-10', [31, 28, 61]))).toEqual(['monthly 249.00 x4']);
+    expect(summarizeSeries(createCharges('2026-01-10', [31, 28, 61]))).toEqual([
+      'monthly 249.00 x4',
+    ]);
   });
 
   it('restores the billing day after a short month', () => {
     const [series] = detectSeries(createCharges('2025-12-31', [31, 28]), BOOKS);
-    expect(expectedDays(series, { from: '2026-03-01', to: '2026-05-31' })).toEqual(['2026-03-31', '2026-04-30', '2026-05-31']);
+    expect(expectedDays(series, { from: '2026-03-01', to: '2026-05-31' })).toEqual([
+      '2026-03-31',
+      '2026-04-30',
+      '2026-05-31',
+    ]);
   });
 });
 
 describe('amounts', () => {
   it('accepts amounts within 10% of each other', () => {
-    expect(summarizeSeries(createMonthlyRows(['-100.00', '-110.00', '-105.00']))).toEqual(['monthly 105.00 x3']);
+    expect(summarizeSeries(createMonthlyRows(['-100.00', '-110.00', '-105.00']))).toEqual([
+      'monthly 105.00 x3',
+    ]);
   });
 
   it('rejects amounts more than 10% apart', () => {
@@ -63,7 +84,12 @@ describe('amounts', () => {
       createStatementRow('SPOTIFY P9Z8', '2026-04-15', '-149.00'),
     ];
     expect(detectSeries(rows, BOOKS)).toMatchObject([
-      { cadence: 'monthly', amount: '149.00', yearlyCost: '1788.00', rise: { from: '129.00', to: '149.00' } },
+      {
+        cadence: 'monthly',
+        amount: '149.00',
+        yearlyCost: '1788.00',
+        rise: { from: '129.00', to: '149.00' },
+      },
     ]);
   });
 
@@ -102,7 +128,10 @@ describe('exclusions', () => {
   });
 
   it('ignores a daily fare', () => {
-    const rows = createCharges('2026-01-01', Array(90).fill(1), { amount: '-6.00', categoryId: 'transport' });
+    const rows = createCharges('2026-01-01', Array(90).fill(1), {
+      amount: '-6.00',
+      categoryId: 'transport',
+    });
     expect(summarizeSeries(rows)).toEqual([]);
   });
 

@@ -3,10 +3,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 
-export type TabRoutes = Record<
-  'Home' | 'Transactions' | 'Budgets' | 'Accounts' | 'More',
-  undefined
->;
+export type TabRoutes = Record<'Home' | 'Transactions' | 'Accounts' | 'More', undefined> & {
+  Budgets: { month?: string } | undefined;
+};
 
 export type StackRoutes = {
   Welcome: undefined;

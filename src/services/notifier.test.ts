@@ -18,7 +18,12 @@ beforeEach(() => {
   scheduledTitles = [];
 });
 
-const createNotification = (title, delayMs = 3_600_000) => ({ title, body: '', link: 'calendar', at: Date.now() + delayMs });
+const createNotification = (title, delayMs = 3_600_000) => ({
+  title,
+  body: '',
+  link: 'calendar',
+  at: Date.now() + delayMs,
+});
 
 it.each([
   ['undetermined', { status: 'denied', granted: false, canAskAgain: true }],
@@ -31,7 +36,10 @@ it.each([
 
 it('keeps only the later of two overlapping schedules', async () => {
   const notifier = phoneNotifier();
-  await Promise.all([notifier.schedule([createNotification('first')]), notifier.schedule([createNotification('second')])]);
+  await Promise.all([
+    notifier.schedule([createNotification('first')]),
+    notifier.schedule([createNotification('second')]),
+  ]);
   expect(scheduledTitles).toEqual(['second']);
 });
 

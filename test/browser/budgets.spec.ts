@@ -2,7 +2,16 @@ import { newBudget } from '@alcorte/domain/budgets/planning';
 import { put } from '@alcorte/domain/changes';
 import { monthOf } from '@alcorte/domain/day';
 import { anAccount, aTransaction } from '../../dev/samples/records';
-import { button, input, notifications, openAsGuest, openTab, sheet, shown, today } from './support/app';
+import {
+  button,
+  input,
+  notifications,
+  openAsGuest,
+  openTab,
+  sheet,
+  shown,
+  today,
+} from './support/app';
 import { openAsMember, signIn, waitForSync } from './support/member';
 import { denyNotifications } from './support/notificationPermission';
 import { expect, test } from './support/test';
@@ -11,7 +20,8 @@ const NOW = '2026-03-20T12:00:00-06:00';
 const ALERT_AT_80 = 'Comida llegó al 80% de su presupuesto';
 const ALERT_AT_100 = 'Comida llegó al 100% de su presupuesto';
 
-const putFoodExpense = (date, amount) => put('transactions', aTransaction({ date, amount, categoryId: 'food' }));
+const putFoodExpense = (date, amount) =>
+  put('transactions', aTransaction({ date, amount, categoryId: 'food' }));
 
 /** A Food budget of 1,000 with 790 spent. */
 const createBudgetChanges = (month = '2026-03') => [
@@ -20,7 +30,8 @@ const createBudgetChanges = (month = '2026-03') => [
   putFoodExpense(`${month}-01`, '-790.00'),
 ];
 
-const getAlertTitles = async (page) => (await notifications(page, 'shown')).map(({ title }) => title);
+const getAlertTitles = async (page) =>
+  (await notifications(page, 'shown')).map(({ title }) => title);
 
 async function chooseFoodCategory(page) {
   await button(sheet(page), /^Categoría: /).click();
@@ -55,7 +66,9 @@ test.describe('as a guest', () => {
     expect(await getAlertTitles(page)).toEqual([ALERT_AT_80, ALERT_AT_100]);
   });
 
-  test('a lowered limit alerts in the app, offline and with notifications denied', async ({ page }) => {
+  test('a lowered limit alerts in the app, offline and with notifications denied', async ({
+    page,
+  }) => {
     await denyNotifications(page);
     await openAsGuest(page, createBudgetChanges(), '/budgets');
     await button(page, /^Comida, 79%/).click();

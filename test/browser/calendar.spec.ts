@@ -17,27 +17,35 @@ test('a reminder counts back from the printed due date and names no amount', asy
   await openAsGuest(page, CARD_CHANGES, '/calendar');
   await getDueSwitch(page).click();
   await page.getByRole('radio', { name: '5 días antes' }).click();
-  await expect.poll(() => getNextReminder(page)).toEqual({
-    at: getReminderTime('2026-03-28'),
-    title: 'BBVA Crédito: tu pago vence en 5 días',
-    body: 'Fecha límite: jueves 2 de abril.',
-    link: 'calendar',
-  });
+  await expect
+    .poll(() => getNextReminder(page))
+    .toEqual({
+      at: getReminderTime('2026-03-28'),
+      title: 'BBVA Crédito: tu pago vence en 5 días',
+      body: 'Fecha límite: jueves 2 de abril.',
+      link: 'calendar',
+    });
 });
 
 test('marking a bill as paid cancels its reminders', async ({ page }) => {
   await openAsGuest(page, CARD_CHANGES, '/calendar');
   await getDueSwitch(page).click();
-  await expect.poll(() => getNextReminder(page)).toMatchObject({ at: getReminderTime('2026-03-30') });
+  await expect
+    .poll(() => getNextReminder(page))
+    .toMatchObject({ at: getReminderTime('2026-03-30') });
 
   await button(page, 'Mes siguiente').click();
   await button(page, '2 de abril de 2026, Fecha límite').click();
   await button(page, /Puedes pagar hasta el 6 abr/).click();
   await button(page, 'Ya pagué').click();
-  await expect.poll(() => getNextReminder(page)).toMatchObject({ at: getReminderTime('2026-04-30') });
+  await expect
+    .poll(() => getNextReminder(page))
+    .toMatchObject({ at: getReminderTime('2026-04-30') });
 });
 
-test('reminders are disabled, with a link to settings, when permission is denied', async ({ page }) => {
+test('reminders are disabled, with a link to settings, when permission is denied', async ({
+  page,
+}) => {
   await denyNotifications(page);
   await openAsGuest(page, CARD_CHANGES, '/calendar');
   await expect(getDueSwitch(page)).toBeDisabled();
@@ -50,7 +58,11 @@ test('confirming and dismissing recurring charges persists across a restart', as
     ...createCharges('2026-01-07', [31, 28], { accountId: 'card' }),
     ...createCharges('2026-01-12', [31, 28], { accountId: 'card', description: 'Spotify' }),
   ];
-  await openAsGuest(page, [...CARD_CHANGES, ...rows.map((row) => put('transactions', row))], '/recurring');
+  await openAsGuest(
+    page,
+    [...CARD_CHANGES, ...rows.map((row) => put('transactions', row))],
+    '/recurring',
+  );
   await button(getGroup('Netflix'), 'Confirmar').click();
   await button(getGroup('Spotify'), 'Descartar').click();
   await expect(getGroup('Descartados')).toBeVisible();

@@ -38,15 +38,19 @@ export function useShowBudgetAlerts(): (alerts: BudgetAlert[]) => Promise<void> 
 
   const summarizeAlerts = (alerts: BudgetAlert[]) => ({
     title: t('alert.several', { total: alerts.length }),
-    body: alerts.map(({ categoryId, threshold }) => `${getCategory(categoryId).name} ${threshold}%`).join(' · '),
+    body: alerts
+      .map(({ categoryId, threshold }) => `${getCategory(categoryId).name} ${threshold}%`)
+      .join(' · '),
   });
 
   return async (alerts) => {
     const [firstAlert] = alerts;
     if (!firstAlert || !notifyBudgets) return;
-    const { title, body } = alerts.length === 1 ? describeAlert(firstAlert) : summarizeAlerts(alerts);
+    const { title, body } =
+      alerts.length === 1 ? describeAlert(firstAlert) : summarizeAlerts(alerts);
     const link = `budgets?month=${firstAlert.month}`;
-    const showToast = () => toast(title, { label: t('alert.see'), onPress: () => linkTo(`/${link}`) });
+    const showToast = () =>
+      toast(title, { label: t('alert.see'), onPress: () => linkTo(`/${link}`) });
     if (await ask()) await notifier.show({ title, body, link }).catch(showToast);
     else showToast();
   };
