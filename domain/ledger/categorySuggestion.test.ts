@@ -20,6 +20,10 @@ test('a rule takes precedence over previous rows', () => {
   expect(suggestCategoryId('Oxxo', true, { ...sources, categoryRules })).toBe('food');
 });
 
+test('a known brand gives the category when there is no previous row', () => {
+  expect(suggestCategoryId('netflix', true, sources)).toBe('subscriptions');
+});
+
 test('a deposit does not inherit the category of charges', () => {
   expect(suggestCategoryId('Oxxo', false, { ...sources, categoryRules })).toBeUndefined();
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { aTransaction } from '../../dev/samples/records';
-import { rowsMovedBy } from './merchantRows';
+import { findRowsToRecategorize } from './merchantRows';
 
 const date = '2026-03-01';
 const rows = [
@@ -11,7 +11,7 @@ const rows = [
   aTransaction({ id: 'other-merchant', date, amount: '-10.00', description: 'Uber' }),
 ];
 const getMovedIds = (categoryId) =>
-  rowsMovedBy({ merchantKey: 'oxxo', categoryId }, rows, []).map(({ id }) => id);
+  findRowsToRecategorize({ merchantKey: 'oxxo', categoryId }, rows, []).map(({ id }) => id);
 
 test('an expense rule recategorizes only the merchant’s charges and refunds', () => {
   expect(getMovedIds('food')).toEqual(['charge', 'refund']);

@@ -3,20 +3,29 @@ import type { Category, CategoryRule } from '../entities/category';
 import type { Transaction } from '../entities/transaction';
 import { isNegative } from '../money';
 
-/**
- * The merchant's rows that a rule would move. Transfers to a known account stay, a charge never
- * becomes income, and income never becomes a refund.
- */
-export function rowsMovedBy(
+/** False when moving `row` to `categoryId` would turn a charge into income, or income into a refund. */
+export function canRecategorize(
+  row: Pick<Transaction, 'amount' | 'categoryId'>,
+  categoryId: string,
+  customCategories: readonly Category[],
+): boolean {
+  const targetKind = kindOfCategory(categoryId, customCategories);
+  if (isNegative(row.amount)) return targetKind !== 'income';
+  return targetKind !== 'expense' || kindOfCategory(row.categoryId, customCategories) === 'expense';
+}
+
+/** Returns the rows that the rule recategorizes. Transfers to a known account are excluded. */
+export function findRowsToRecategorize(
   { merchantKey, categoryId }: Pick<CategoryRule, 'merchantKey' | 'categoryId'>,
   rows: readonly Transaction[],
-  own: readonly Category[],
+  customCategories: readonly Category[],
 ): Transaction[] {
-  const kind = kindOfCategory(categoryId, own);
-  return rows.filter((row) => {
-    if (row.merchantKey !== merchantKey || row.categoryId === categoryId) return false;
-    if (row.pairId || row.counterAccountId) return false;
-    if (isNegative(row.amount)) return kind !== 'income';
-    return kind !== 'expense' || kindOfCategory(row.categoryId, own) === 'expense';
-  });
+  return rows.filter(
+    (row) =>
+      row.merchantKey === merchantKey &&
+      row.categoryId !== categoryId &&
+      !row.pairId &&
+      !row.counterAccountId &&
+      canRecategorize(row, categoryId, customCategories),
+  );
 }

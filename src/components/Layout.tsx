@@ -8,7 +8,9 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap, fill, style, ...props }: LayoutProps) {
-  return <View {...props} style={[gap && { gap: space[gap] }, fill && styles.fill, style]} />;
+  // Longhand properties, so that `style` can override one axis.
+  const gapStyle = gap && { rowGap: space[gap], columnGap: space[gap] };
+  return <View {...props} style={[gapStyle, fill && styles.fill, style]} />;
 }
 
 export function Row({

@@ -34,7 +34,7 @@ export const dashboard = strings(
   {
     balance: 'Total balance',
     balanceAsOf: 'Total balance as of {{day}}',
-    balanceIn: 'Balance apart in {{currency}}',
+    balanceIn: 'Separate {{currency}} balance',
     balanceMeaning:
       'It is what you have less what you owe, from each account’s latest figure. It does not change with the month you are viewing.',
     income: 'Income',

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space } from '../../theme';
+import { radius, space, themedStyles } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
 import { Text } from '../Text';
@@ -22,9 +22,10 @@ export interface SheetProps {
 export function Sheet({ title, onClose, hasEdits, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
 
-  async function close() {
+  async function requestClose() {
     if (!hasEdits?.() || (await confirmDiscard())) onClose();
   }
 
@@ -32,14 +33,14 @@ export function Sheet({ title, onClose, hasEdits, footer, children }: SheetProps
     <Overlay
       label={title}
       place="flex-end"
-      onDismiss={() => void close()}
+      onDismiss={() => void requestClose()}
       style={[styles.sheet, { paddingBottom: insets.bottom }]}
     >
       <Row style={styles.header}>
         <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
-        <IconButton icon="close" label={t('close')} onPress={close} />
+        <IconButton icon="close" label={t('close')} onPress={requestClose} />
       </Row>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
@@ -53,10 +54,15 @@ export function Sheet({ title, onClose, hasEdits, footer, children }: SheetProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   sheet: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
   header: { padding: space.sm, paddingLeft: space.lg },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.lg, paddingTop: 0 },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
-});
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -37,4 +37,5 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ aboveBars: { bottom: 72 } });
+// The offset clears the tab bar and the floating button.
+const styles = StyleSheet.create({ aboveBars: { bottom: 132 } });

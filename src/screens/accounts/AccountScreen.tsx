@@ -3,13 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { HeadlineCard } from '../../components/Card';
-import { HeroMoney } from '../../components/HeroMoney';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
 import { ACCOUNT_LOOKS } from '../../constants/looks';
 import { useRecords } from '../../hooks/useLedger';
@@ -46,13 +45,7 @@ function AccountDetail({ account }: { account: Account }) {
         <IconButton icon="pencil-outline" label={t('edit')} onPress={() => setIsEditing(true)} />
       }
     >
-      <HeadlineCard>
-        <Column accessible>
-          <Text variant="caption" color="onDarkMuted">
-            {summary.caption}
-          </Text>
-          <HeroMoney amount={summary.shown} currency={account.currency} />
-        </Column>
+      <SummaryCard label={summary.caption} amount={summary.shown} currency={account.currency}>
         <Row>
           <Icon name={ACCOUNT_LOOKS[account.type].icon} size={18} color="onDarkBrand" />
           <Column fill>
@@ -61,7 +54,7 @@ function AccountDetail({ account }: { account: Account }) {
             </Text>
           </Column>
         </Row>
-      </HeadlineCard>
+      </SummaryCard>
       {account.archived ? (
         <>
           <Notice icon="archive-outline">{t('archivedNotice')}</Notice>

@@ -10,6 +10,7 @@ import { typedAnchor } from '@alcorte/domain/entities/anchor';
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FieldRow } from '../../components/fields/FieldRow';
 import { useForm } from '../../components/fields/useForm';
 import { FormSheet } from '../../components/overlays/FormSheet';
 import { useFormat } from '../../hooks/useFormat';
@@ -33,27 +34,36 @@ export function AccountSheet({ account, initial, onSaved, onClose }: AccountShee
   const format = useFormat();
   const today = useToday();
   const save = useSave();
-  const [opened] = useState(
+  const [snapshot] = useState(
     () => account ?? { ...starterAccount({ ...newStamp(), name: '' }), ...initial },
   );
-  const known = useBalances().get(opened.id)?.amount;
+  const currentBalance = useBalances().get(snapshot.id)?.amount;
 
-  const form = useForm(accountForm(opened), typedAccount(opened), async ({ edited, balance }) => {
-    const saved = { ...opened, ...edited };
-    const changes = account ? patchChanged('accounts', opened, edited) : [put('accounts', saved)];
-    if (balance !== null) {
-      changes.push(
-        put('anchors', typedAnchor({ ...newStamp(), accountId: saved.id, day: today, balance })),
-      );
-    }
-    if (!(await save(changes))) return;
-    onSaved?.(saved);
-    onClose();
-  });
+  const form = useForm(
+    accountForm(snapshot),
+    typedAccount(snapshot),
+    async ({ edited, balance }) => {
+      const savedAccount = { ...snapshot, ...edited };
+      const changes = account
+        ? patchChanged('accounts', snapshot, edited)
+        : [put('accounts', savedAccount)];
+      if (balance !== null) {
+        changes.push(
+          put(
+            'anchors',
+            typedAnchor({ ...newStamp(), accountId: savedAccount.id, day: today, balance }),
+          ),
+        );
+      }
+      if (!(await save(changes))) return;
+      onSaved?.(savedAccount);
+      onClose();
+    },
+  );
   const type = useStore(form.store, ({ values }) => values.type);
   const hasBalance = useStore(form.store, ({ values }) => values.balance !== '');
-  const owes = holdsDebt({ type });
-  const optional = { placeholder: t('optional') };
+  const isDebtAccount = holdsDebt({ type });
+  const optionalProps = { placeholder: t('optional') };
 
   return (
     <FormSheet form={form} title={t(account ? 'edit' : 'add')} onClose={onClose}>
@@ -75,51 +85,55 @@ export function AccountSheet({ account, initial, onSaved, onClose }: AccountShee
       <form.AppField name="balance">
         {(field) => (
           <field.Money
-            {...optional}
-            label={t(owes ? 'debtToday' : 'balanceToday')}
+            {...optionalProps}
+            label={t(isDebtAccount ? 'debtToday' : 'balanceToday')}
             hint={
-              known &&
-              t('balanceHint', { amount: format.money(known, { currency: opened.currency }) })
+              currentBalance &&
+              t('balanceHint', {
+                amount: format.money(currentBalance, { currency: snapshot.currency }),
+              })
             }
           />
         )}
       </form.AppField>
       {hasBalance && (
         <form.AppField name="belowZero">
-          {(field) => <field.Switch label={t(owes ? 'inFavour' : 'overdrawn')} />}
+          {(field) => <field.Switch label={t(isDebtAccount ? 'inFavour' : 'overdrawn')} />}
         </form.AppField>
       )}
       {type === 'credit' && (
-        <>
+        <FieldRow>
           <form.AppField name="creditLimit">
-            {(field) => <field.Money {...optional} label={t('creditLimit')} />}
+            {(field) => <field.Money {...optionalProps} label={t('creditLimit')} />}
           </form.AppField>
           <form.AppField name="statementDay">
-            {(field) => <field.Text {...optional} label={t('statementDay')} inputMode="numeric" />}
+            {(field) => (
+              <field.Text {...optionalProps} label={t('statementDay')} inputMode="numeric" />
+            )}
           </form.AppField>
-        </>
+        </FieldRow>
       )}
-      {owes && (
+      {isDebtAccount && (
         <form.AppField name="dueDay">
-          {(field) => <field.Text {...optional} label={t('dueDay')} inputMode="numeric" />}
+          {(field) => <field.Text {...optionalProps} label={t('dueDay')} inputMode="numeric" />}
         </form.AppField>
       )}
       {type !== 'cash' && (
-        <>
+        <FieldRow>
           <form.AppField name="institution">
-            {(field) => <field.Text {...optional} label={t('institution')} />}
+            {(field) => <field.Text {...optionalProps} label={t('institution')} />}
           </form.AppField>
           <form.AppField name="last4">
-            {(field) => <field.Text {...optional} label={t('last4')} inputMode="numeric" />}
+            {(field) => <field.Text {...optionalProps} label={t('last4')} inputMode="numeric" />}
           </form.AppField>
-        </>
+        </FieldRow>
       )}
       <form.AppField name="currency">
         {(field) => (
           <field.Chips
             label={t('currency')}
             hint={account && t('currencyHint')}
-            options={[...new Set([...CURRENCIES, opened.currency])].map((value) => ({
+            options={[...new Set([...CURRENCIES, snapshot.currency])].map((value) => ({
               value,
               label: value,
             }))}

@@ -2,7 +2,7 @@ import type { Account } from '@alcorte/domain/entities/account';
 import { max, subtract, ZERO, type Money } from '@alcorte/domain/money';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
+import { LabeledValue } from '../../components/LabeledValue';
 import { useFormat } from '../../hooks/useFormat';
 import { UtilizationBar } from './UtilizationBar';
 
@@ -18,16 +18,16 @@ export function CreditTermsCard({ account, debt }: { account: Account; debt: Mon
     <Card title={isCreditCard ? t('utilization') : undefined}>
       {isCreditCard && <UtilizationBar account={account} debt={debt} />}
       {creditLimit !== null && (
-        <DetailRow
+        <LabeledValue
           label={t('available')}
           value={format.money(max(ZERO, subtract(creditLimit, debt)), { currency })}
         />
       )}
       {statementDay !== null && (
-        <DetailRow label={t('statementDay')} value={t('dayOfMonth', { day: statementDay })} />
+        <LabeledValue label={t('statementDay')} value={t('dayOfMonth', { day: statementDay })} />
       )}
       {dueDay !== null && (
-        <DetailRow label={t('dueDay')} value={t('dayOfMonth', { day: dueDay })} />
+        <LabeledValue label={t('dueDay')} value={t('dayOfMonth', { day: dueDay })} />
       )}
     </Card>
   );

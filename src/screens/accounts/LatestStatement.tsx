@@ -1,32 +1,33 @@
-import { billsDue, type Bill } from '@alcorte/domain/calendar/bills';
+import { billsDue } from '@alcorte/domain/calendar/bills';
 import type { Day } from '@alcorte/domain/day';
 import type { Account } from '@alcorte/domain/entities/account';
 import type { InstalmentPlan } from '@alcorte/domain/entities/anchor';
 import { newestAnchors } from '@alcorte/domain/ledger/balances';
 import { normalizeMerchant } from '@alcorte/domain/merchant';
 import { isPositive, type Money } from '@alcorte/domain/money';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { useAllRows, useRecords } from '../../hooks/useLedger';
+import { useRecords } from '../../hooks/useLedger';
 import { useShortDay } from '../../hooks/useShortDay';
+import { useBillSources } from '../calendar/useBillSources';
 
 /** The payment due and the instalment plans on the account's newest statement. */
 export function LatestStatement({ account }: { account: Account }) {
   const anchors = useRecords('anchors');
   const statementAnchors = anchors.filter(({ importId, dueDate }) => importId || dueDate);
   const statement = newestAnchors(statementAnchors).get(account.id);
-  const bill = useBill(account, statement?.dueDate ?? null);
   if (!statement) return null;
   return (
     <>
-      {bill && <BillCard bill={bill} closingDate={statement.day} />}
+      {statement.dueDate && (
+        <BillCard account={account} dueDate={statement.dueDate} closingDate={statement.day} />
+      )}
       {statement.plans.length > 0 && (
         <InstalmentPlansCard plans={statement.plans} currency={account.currency} />
       )}
@@ -34,24 +35,21 @@ export function LatestStatement({ account }: { account: Account }) {
   );
 }
 
-function useBill(account: Account, dueDate: Day | null): Bill | undefined {
-  const anchors = useRecords('anchors');
-  const reminders = useRecords('reminders');
-  const rows = useAllRows();
-  return useMemo(() => {
-    if (!dueDate) return undefined;
-    return billsDue(
-      { from: dueDate, to: dueDate },
-      { accounts: [account], anchors, reminders, rows },
-    )[0];
-  }, [account, dueDate, anchors, reminders, rows]);
+interface BillCardProps {
+  account: Account;
+  dueDate: Day;
+  closingDate: Day;
 }
 
-function BillCard({ bill, closingDate }: { bill: Bill; closingDate: Day }) {
+function BillCard({ account, dueDate, closingDate }: BillCardProps) {
   const { t } = useTranslation('accounts');
   const format = useFormat();
   const formatShortDay = useShortDay();
-  const formatAmount = (amount: Money) => format.money(amount, { currency: bill.account.currency });
+  const range = { from: dueDate, to: dueDate };
+  const [bill] = billsDue(range, { ...useBillSources(range), accounts: [account] });
+  if (!bill) return null;
+
+  const formatAmount = (amount: Money) => format.money(amount, { currency: account.currency });
   return (
     <Card>
       <Row>
@@ -66,14 +64,14 @@ function BillCard({ bill, closingDate }: { bill: Bill; closingDate: Day }) {
         {bill.status !== 'open' && <Badge tone="positive" label={t('paid')} />}
       </Row>
       {bill.amount !== null && (
-        <DetailRow label={t('noInterestPayment')} value={formatAmount(bill.amount)} />
+        <LabeledValue label={t('noInterestPayment')} value={formatAmount(bill.amount)} />
       )}
       {bill.minimum !== null && (
-        <DetailRow label={t('minimumPayment')} value={formatAmount(bill.minimum)} />
+        <LabeledValue label={t('minimumPayment')} value={formatAmount(bill.minimum)} />
       )}
-      <DetailRow label={t('dueDate')} value={formatShortDay(bill.dueDate)} />
+      <LabeledValue label={t('dueDate')} value={formatShortDay(bill.dueDate)} />
       {isPositive(bill.paid) && (
-        <DetailRow label={t('paidSoFar')} value={formatAmount(bill.paid)} />
+        <LabeledValue label={t('paidSoFar')} value={formatAmount(bill.paid)} />
       )}
     </Card>
   );

@@ -1,6 +1,6 @@
 import { patch, put } from '@alcorte/domain/changes';
 import { categoryRule, type CategoryRule } from '@alcorte/domain/entities/category';
-import { rowsMovedBy } from '@alcorte/domain/ledger/merchantRows';
+import { findRowsToRecategorize } from '@alcorte/domain/ledger/merchantRows';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/overlays/ConfirmProvider';
 import { useCategoryLookup } from '../../hooks/useCategories';
@@ -27,9 +27,11 @@ export function useOfferRule(): (offer: Offer) => Promise<boolean> {
     if (!merchantKey) return false;
     const state = await loadedState();
     const rule = categoryRule({ merchantKey, merchant, categoryId });
-    const others = rowsMovedBy(rule, selectAllRows(state), state.records.categories).filter(
-      ({ id }) => id !== exceptId,
-    );
+    const others = findRowsToRecategorize(
+      rule,
+      selectAllRows(state),
+      state.records.categories,
+    ).filter(({ id }) => id !== exceptId);
     const count = others.length + unsavedCount;
     const known = state.records.categoryRules.find(({ id }) => id === rule.id);
     if (count === 0 && known?.categoryId === categoryId) return false;

@@ -4,9 +4,11 @@ import { useState } from 'react';
 import { MonthStepper } from '../../components/MonthStepper';
 import { SignUpPrompt } from '../../components/plans/SignUpPrompt';
 import { Screen } from '../../components/Screen';
+import { APP_NAME } from '../../constants/brand';
 import { useRecords } from '../../hooks/useLedger';
 import { useShownMonth } from '../../hooks/useShownMonth';
 import { BudgetWarnings } from '../budgets/BudgetWarnings';
+import { UpcomingPayments } from '../calendar/UpcomingPayments';
 import { UnfinishedReviews } from '../imports/UnfinishedReviews';
 import { AddMenu } from '../transactions/AddMenu';
 import { TransactionSheet } from '../transactions/TransactionSheet';
@@ -18,30 +20,34 @@ import { UntrackedCard } from './UntrackedCard';
 
 export function DashboardScreen() {
   const [month, setMonth] = useShownMonth();
-  const [adding, setAdding] = useState(false);
+  const [isAdding, setIsAdding] = useState(false);
   const accounts = useRecords('accounts');
+  const hasAccounts = accounts.length > 0;
   const otherCurrencies = currenciesOf(
     accounts.filter(({ archived, currency }) => !archived && currency !== HOME_CURRENCY),
   );
 
   return (
-    <Screen title={<MonthStepper month={month} onChange={setMonth} />} floating={<AddMenu />}>
+    <Screen
+      title={hasAccounts ? <MonthStepper month={month} onChange={setMonth} /> : APP_NAME}
+      floating={<AddMenu />}
+    >
       <UnfinishedReviews />
-      {accounts.length === 0 ? (
-        <FirstSteps onAddByHand={() => setAdding(true)} />
-      ) : (
+      {!hasAccounts && <FirstSteps onAddByHand={() => setIsAdding(true)} />}
+      {hasAccounts && (
         <>
           <BalanceCard month={month} />
           <TopCategories month={month} />
           <BudgetWarnings month={month} />
           <UntrackedCard month={month} />
+          <UpcomingPayments />
           {otherCurrencies.map((currency) => (
             <CurrencyCard key={currency} month={month} currency={currency} />
           ))}
           <SignUpPrompt />
         </>
       )}
-      {adding && <TransactionSheet onClose={() => setAdding(false)} />}
+      {isAdding && <TransactionSheet onClose={() => setIsAdding(false)} />}
     </Screen>
   );
 }

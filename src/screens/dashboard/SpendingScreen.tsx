@@ -2,15 +2,13 @@ import { currenciesOf } from '@alcorte/domain/ledger/listing';
 import { HOME_CURRENCY, isPositive } from '@alcorte/domain/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, HeadlineCard } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { ChipChoice } from '../../components/Chip';
-import { HeroMoney } from '../../components/HeroMoney';
-import { Column } from '../../components/Layout';
 import { MonthStepper } from '../../components/MonthStepper';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
-import { Text } from '../../components/Text';
+import { SummaryCard } from '../../components/SummaryCard';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords, useTotals } from '../../hooks/useLedger';
 import { useShownMonth } from '../../hooks/useShownMonth';
@@ -49,14 +47,11 @@ export function SpendingScreen({ navigation }: ScreenProps<'Spending'>) {
         />
       ) : (
         <>
-          <HeadlineCard>
-            <Column accessible>
-              <Text variant="caption" color="onDarkMuted">
-                {t('ofMonth', { figure: t('spending'), month: monthName })}
-              </Text>
-              <HeroMoney amount={totals.spending} currency={currency} />
-            </Column>
-          </HeadlineCard>
+          <SummaryCard
+            label={t('ofMonth', { figure: t('spending'), month: monthName })}
+            amount={totals.spending}
+            currency={currency}
+          />
           <Card list>
             {totals.categories.map((categoryTotal) => (
               <CategorySpendingRow

@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecords } from '../../hooks/useLedger';
 import { radius, space, themedStyles } from '../../theme';
 
-/** What the bank printed for a row, whatever the user has edited since. */
-export function PrintedText({ transaction: { printed, accountId } }: { transaction: Transaction }) {
+interface PrintedTextProps {
+  printed: Transaction['printed'];
+  currency: string | undefined;
+}
+
+/** The statement's original text, date and amount. Renders nothing when `printed` is null. */
+export function PrintedText({ printed, currency }: PrintedTextProps) {
   const { t } = useTranslation('transactions');
   const styles = useStyles();
   const format = useFormat();
-  const currency = useRecords('accounts').find(({ id }) => id === accountId)?.currency;
   if (!printed) return null;
   return (
     <Column style={styles.box}>

@@ -5,6 +5,7 @@ import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipChoice } from '../../components/Chip';
+import { FieldRow } from '../../components/fields/FieldRow';
 import { useForm } from '../../components/fields/useForm';
 import { Notice } from '../../components/Notice';
 import { FormSheet } from '../../components/overlays/FormSheet';
@@ -61,6 +62,7 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
   const today = useToday();
   const usualAccountId = useAppSelector(selectUsualAccountId);
   const current = useAppSelector((state) => transaction && selectCurrentRow(state, transaction));
+  const currency = books.accounts.find(({ id }) => id === current?.accountId)?.currency;
   const { add, edit } = useSaveTransaction(onClose);
   const deleteTransaction = useDeleteTransaction(onClose);
   const suggestCategoryId = useCategorySuggester();
@@ -110,7 +112,7 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
         current && { label: t('common:delete'), onPress: () => deleteTransaction(current) }
       }
     >
-      {current && <PrintedText transaction={current} />}
+      {current && <PrintedText printed={current.printed} currency={currency} />}
       {current && <PairingSection transaction={current} />}
       <ChipChoice
         label={t('direction')}
@@ -118,9 +120,14 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
         value={direction}
         onChange={changeDirection}
       />
-      <form.AppField name="amount">
-        {(field) => <field.Money label={t('common:fields.amount')} autoFocus={!current} />}
-      </form.AppField>
+      <FieldRow>
+        <form.AppField name="amount">
+          {(field) => <field.Money label={t('common:fields.amount')} autoFocus={!current} />}
+        </form.AppField>
+        <form.AppField name="date">
+          {(field) => <field.Date label={t('common:fields.date')} max={today} />}
+        </form.AppField>
+      </FieldRow>
       <form.AppField name="description" listeners={{ onChange: applySuggestedCategory }}>
         {(field) => <field.Text label={t('common:fields.description')} />}
       </form.AppField>
@@ -133,9 +140,6 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
             onCreate={() => setIsCreatingCategory(true)}
           />
         )}
-      </form.AppField>
-      <form.AppField name="date">
-        {(field) => <field.Date label={t('common:fields.date')} max={today} />}
       </form.AppField>
       {initialValues.accountId === null ? (
         <Notice tone="muted">{t('starterNotice')}</Notice>

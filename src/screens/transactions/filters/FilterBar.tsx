@@ -68,7 +68,6 @@ export function FilterBar({ scope, filter, onChange }: FilterBarProps) {
           <Chip
             key={name}
             label={labels[name] ?? t(`filters.${name}`)}
-            icon="chevron-down"
             selected={hasFilter(filter, name)}
             onPress={() => openSheet(name)}
           />
@@ -94,4 +93,4 @@ export function FilterBar({ scope, filter, onChange }: FilterBarProps) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { gap: space.sm, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({ chips: { gap: space.xs, paddingHorizontal: space.md } });

@@ -1,3 +1,4 @@
+import { firstDayOf, lastDayOf, monthOf, type DayRange } from '@alcorte/domain/day';
 import type { RowFilter } from '@alcorte/domain/ledger/filter';
 import { useTranslation } from 'react-i18next';
 import { useCategoryLookup } from '../../../hooks/useCategories';
@@ -17,6 +18,12 @@ export function useFilterLabels(filter: RowFilter): Record<FilterName, string | 
   const getCategory = useCategoryLookup();
   const { from, to, accountIds = [], categoryIds = [], flow, minAmount, maxAmount } = filter;
 
+  function formatDateRange(range: DayRange) {
+    const month = monthOf(range.from);
+    const isWholeMonth = range.from === firstDayOf(month) && range.to === lastDayOf(month);
+    return isWholeMonth ? format.month(month) : format.range(range);
+  }
+
   function formatBounds(lowerBound?: string, upperBound?: string) {
     if (lowerBound && upperBound) return `${lowerBound} – ${upperBound}`;
     if (lowerBound) return t('filters.since', { value: lowerBound });
@@ -26,7 +33,7 @@ export function useFilterLabels(filter: RowFilter): Record<FilterName, string | 
   return {
     dates:
       from && to
-        ? format.range({ from, to })
+        ? formatDateRange({ from, to })
         : formatBounds(from && format.day(from, 'medium'), to && format.day(to, 'medium')),
     accounts: formatNames(
       accounts.filter(({ id }) => accountIds.includes(id)).map(({ name }) => name),
