@@ -6,8 +6,9 @@ import { FloatingButton } from '../../components/FloatingButton';
 import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { EmptyState } from '../../components/States';
+import { EmptyState, LoadingState } from '../../components/States';
 import { useRecords } from '../../hooks/useLedger';
+import { useInitialSyncComplete } from '../../hooks/useSyncStatus';
 import { AccountCard } from './AccountCard';
 import { AccountGroups } from './AccountGroups';
 import { AccountSheet } from './AccountSheet';
@@ -16,17 +17,19 @@ export function AccountsScreen() {
   const { t } = useTranslation(['accounts', 'common']);
   const navigation = useNavigation();
   const accounts = useRecords('accounts');
-  const [adding, setAdding] = useState(false);
-  const archived = accounts.filter((account) => account.archived);
-  const add = { label: t('add'), onPress: () => setAdding(true) };
-  const open = (accountId: string) => navigation.navigate('Account', { accountId });
+  const isSynced = useInitialSyncComplete();
+  const [isAdding, setIsAdding] = useState(false);
+  const archivedAccounts = accounts.filter((account) => account.archived);
+  const addAction = { label: t('add'), onPress: () => setIsAdding(true) };
+  const openAccount = (accountId: string) => navigation.navigate('Account', { accountId });
 
   return (
     <Screen
       title={t('common:tabs.Accounts')}
-      floating={accounts.length > 0 && <FloatingButton {...add} />}
+      floating={accounts.length > 0 && <FloatingButton {...addAction} />}
     >
-      {accounts.length === 0 && (
+      {accounts.length === 0 && !isSynced && <LoadingState />}
+      {accounts.length === 0 && isSynced && (
         <EmptyState
           icon="credit-card-outline"
           hue="blue"
@@ -36,21 +39,21 @@ export function AccountsScreen() {
             label: t('common:uploadStatement'),
             onPress: () => navigation.navigate('Upload'),
           }}
-          otherAction={add}
+          otherAction={addAction}
         />
       )}
       {currenciesOf(accounts).map((currency) => (
-        <AccountGroups key={currency} currency={currency} onOpen={open} />
+        <AccountGroups key={currency} currency={currency} onOpen={openAccount} />
       ))}
-      {archived.length > 0 && (
+      {archivedAccounts.length > 0 && (
         <Column gap="sm">
           <SectionTitle>{t('archived')}</SectionTitle>
-          {archived.map((account) => (
-            <AccountCard key={account.id} account={account} onOpen={open} />
+          {archivedAccounts.map((account) => (
+            <AccountCard key={account.id} account={account} onOpen={openAccount} />
           ))}
         </Column>
       )}
-      {adding && <AccountSheet onClose={() => setAdding(false)} />}
+      {isAdding && <AccountSheet onClose={() => setIsAdding(false)} />}
     </Screen>
   );
 }

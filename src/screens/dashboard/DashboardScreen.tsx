@@ -4,9 +4,12 @@ import { useState } from 'react';
 import { MonthStepper } from '../../components/MonthStepper';
 import { SignUpPrompt } from '../../components/plans/SignUpPrompt';
 import { Screen } from '../../components/Screen';
+import { LoadingState } from '../../components/States';
+import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { APP_NAME } from '../../constants/brand';
 import { useRecords } from '../../hooks/useLedger';
 import { useShownMonth } from '../../hooks/useShownMonth';
+import { useInitialSyncComplete } from '../../hooks/useSyncStatus';
 import { BudgetWarnings } from '../budgets/BudgetWarnings';
 import { UpcomingPayments } from '../calendar/UpcomingPayments';
 import { UnfinishedReviews } from '../imports/UnfinishedReviews';
@@ -22,6 +25,7 @@ export function DashboardScreen() {
   const [month, setMonth] = useShownMonth();
   const [isAdding, setIsAdding] = useState(false);
   const accounts = useRecords('accounts');
+  const isSynced = useInitialSyncComplete();
   const hasAccounts = accounts.length > 0;
   const otherCurrencies = currenciesOf(
     accounts.filter(({ archived, currency }) => !archived && currency !== HOME_CURRENCY),
@@ -32,8 +36,10 @@ export function DashboardScreen() {
       title={hasAccounts ? <MonthStepper month={month} onChange={setMonth} /> : APP_NAME}
       floating={<AddMenu />}
     >
+      <SyncIndicator />
       <UnfinishedReviews />
-      {!hasAccounts && <FirstSteps onAddByHand={() => setIsAdding(true)} />}
+      {!hasAccounts && !isSynced && <LoadingState />}
+      {!hasAccounts && isSynced && <FirstSteps onAddByHand={() => setIsAdding(true)} />}
       {hasAccounts && (
         <>
           <BalanceCard month={month} />

@@ -7,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { SearchField } from '../../components/fields/SearchField';
 import { EmptyState, LoadingState } from '../../components/States';
+import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { useLedgerComplete } from '../../hooks/useLedger';
+import { useInitialSyncComplete } from '../../hooks/useSyncStatus';
 import { space, themedStyles } from '../../theme';
 import { DayList } from './DayList';
 import { FilterBar } from './filters/FilterBar';
@@ -23,6 +25,7 @@ export function TransactionList({ scope = EMPTY_FILTER }: { scope?: RowFilter })
   const styles = useStyles();
   const navigation = useNavigation();
   const isLoaded = useLedgerComplete();
+  const isSynced = useInitialSyncComplete();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [editing, setEditing] = useState<Transaction | 'new' | null>(null);
@@ -65,6 +68,7 @@ export function TransactionList({ scope = EMPTY_FILTER }: { scope?: RowFilter })
       {(hasRows || isFiltering) && (
         <View style={styles.toolbar}>
           <View style={styles.search}>
+            <SyncIndicator />
             <SearchField
               label={t('search')}
               value={searchText}
@@ -84,7 +88,7 @@ export function TransactionList({ scope = EMPTY_FILTER }: { scope?: RowFilter })
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
-          {isLoaded ? emptyState : <LoadingState />}
+          {isLoaded && isSynced ? emptyState : <LoadingState />}
         </ScrollView>
       )}
       {editing && (
@@ -100,6 +104,6 @@ export function TransactionList({ scope = EMPTY_FILTER }: { scope?: RowFilter })
 
 const useStyles = themedStyles((colors) => ({
   toolbar: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
-  search: { padding: space.md, paddingBottom: 2 },
+  search: { gap: space.sm, padding: space.md, paddingBottom: 2 },
   empty: { flexGrow: 1 },
 }));
