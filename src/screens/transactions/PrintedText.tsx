@@ -11,7 +11,9 @@ interface PrintedTextProps {
 }
 
 /** The statement's original text, date and amount. Renders nothing when `printed` is null. */
-export function PrintedText({ printed, currency }: PrintedTextProps) {
+export function PrintedText(props: PrintedTextProps | { transaction: Transaction }) {
+  const { printed, currency } =
+    'transaction' in props ? { ...props.transaction, currency: undefined } : props;
   const { t } = useTranslation('transactions');
   const styles = useStyles();
   const format = useFormat();
