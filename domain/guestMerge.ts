@@ -1,8 +1,9 @@
-import { put, type Change } from './changes';
+import { patchChanged, put, type Change } from './changes';
 import { COLLECTION_NAMES, type CollectionName, type RecordOf } from './collections';
 import type { Account } from './entities/account';
 import type { StatementImport } from './entities/statementImport';
 import type { Transaction } from './entities/transaction';
+import { groupBy } from './lists';
 
 export type RecordSet = { [Name in CollectionName]: readonly RecordOf<Name>[] };
 
@@ -27,7 +28,7 @@ function isSameStatement(a: StatementImport, b: StatementImport): boolean {
 }
 
 /** Maps a guest account's id to the id of the member's account that is the same one. */
-function matchAccounts(guest: RecordSet, member: Omit<RecordSet, 'transactions'>) {
+function matchAccounts(guest: RecordSet, member: RecordSet) {
   const matches = new Map<string, string>();
   for (const account of guest.accounts) {
     const ownImports = guest.imports.filter(({ accountId }) => accountId === account.id);
@@ -68,37 +69,64 @@ function reassignAccounts(guest: RecordSet, matches: Map<string, string>): Recor
   };
 }
 
-function dropDuplicateStatements(guest: RecordSet, saved: readonly StatementImport[]): RecordSet {
-  const duplicates = guest.imports.filter((own) =>
-    saved.some((other) => isSameStatement(own, other)),
-  );
-  const duplicateIds = new Set<string | null>(duplicates.map(({ id }) => id));
-  const rows = guest.transactions.filter(({ importId }) => !duplicateIds.has(importId));
-  const rowIds = new Set(rows.map(({ id }) => id));
-  const clearDanglingPair = (row: Transaction) =>
-    row.pairId && !rowIds.has(row.pairId) ? { ...row, pairId: null, counterAccountId: null } : row;
+const getPrintedKey = ({ accountId, printed }: Transaction) =>
+  printed && JSON.stringify([accountId, printed.date, printed.amount, printed.text]);
+
+/** Maps each guest row to the member's row from the same statement line, one to one. */
+function matchRows(guest: RecordSet, member: RecordSet): Map<Transaction, Transaction> {
+  const candidates = groupBy(member.transactions, getPrintedKey);
+  const matches = new Map<Transaction, Transaction>();
+  for (const row of guest.transactions) {
+    const match = row.printed && candidates.get(getPrintedKey(row))?.shift();
+    if (match) matches.set(row, match);
+  }
+  return matches;
+}
+
+/** Keeps what the guest added to a duplicate row, wherever the member's row has nothing. */
+function copyAnnotations(guestRow: Transaction, memberRow: Transaction): Change[] {
+  return patchChanged('transactions', memberRow, {
+    note: memberRow.note || guestRow.note,
+    receiptPath: memberRow.receiptPath ?? guestRow.receiptPath,
+    deductible: memberRow.deductible || guestRow.deductible,
+  });
+}
+
+function dropDuplicateRows(guest: RecordSet, matches: Map<Transaction, Transaction>): RecordSet {
+  const droppedIds = new Set<string | null>([...matches.keys()].map(({ id }) => id));
+  const transactions = guest.transactions
+    .filter(({ id }) => !droppedIds.has(id))
+    .map((row) => (droppedIds.has(row.pairId) ? { ...row, pairId: null, counterAccountId: null } : row));
+  return { ...guest, transactions };
+}
+
+function dropDuplicateStatements(guest: RecordSet, member: RecordSet): RecordSet {
+  const duplicates = guest.imports.filter((own) => member.imports.some((saved) => isSameStatement(own, saved)));
+  const droppedIds = new Set<string | null>(duplicates.map(({ id }) => id));
+  // A statement line that the member lacks is one that they excluded. A typed row or receipt stays.
+  const transactions = guest.transactions
+    .filter(({ importId, source }) => !droppedIds.has(importId) || source !== 'statement')
+    .map((row) => (droppedIds.has(row.importId) ? { ...row, importId: null, printed: null } : row));
   return {
     ...guest,
-    imports: guest.imports.filter(({ id }) => !duplicateIds.has(id)),
-    anchors: guest.anchors.filter(({ importId }) => !duplicateIds.has(importId)),
-    transactions: rows.map(clearDanglingPair),
+    imports: guest.imports.filter(({ id }) => !droppedIds.has(id)),
+    anchors: guest.anchors.filter(({ importId }) => !droppedIds.has(importId)),
+    transactions,
   };
 }
 
 /**
  * Returns the changes that add a guest's records to a member's. Where both have the same bank
- * account, statement or record id, the member's copy is kept.
+ * account, statement, statement line or record id, the member's copy is kept.
  */
-export function mergeGuestRecords(
-  guest: RecordSet,
-  member: Omit<RecordSet, 'transactions'>,
-): Change[] {
+export function mergeGuestRecords(guest: RecordSet, member: RecordSet): Change[] {
   const reassigned = reassignAccounts(guest, matchAccounts(guest, member));
-  const additions = dropDuplicateStatements(reassigned, member.imports);
-  return COLLECTION_NAMES.flatMap((name) => {
-    const existingIds = new Set(name === 'transactions' ? [] : member[name].map(({ id }) => id));
-    return additions[name].flatMap((record) =>
-      existingIds.has(record.id) ? [] : put(name, record),
-    );
+  const rowMatches = matchRows(reassigned, member);
+  const additions = dropDuplicateStatements(dropDuplicateRows(reassigned, rowMatches), member);
+  const puts = COLLECTION_NAMES.flatMap((name) => {
+    const existingIds = new Set(member[name].map(({ id }) => id));
+    return additions[name].flatMap((record) => (existingIds.has(record.id) ? [] : put(name, record)));
   });
+  const patches = [...rowMatches].flatMap(([guestRow, memberRow]) => copyAnnotations(guestRow, memberRow));
+  return [...puts, ...patches];
 }

@@ -6,8 +6,10 @@ const createIdToken = (email: string, name?: string) =>
   JSON.stringify({ sub: email, email, email_verified: true, name });
 
 export const testIdentity: Identity = {
-  google: async () =>
-    GoogleAuthProvider.credential(createIdToken('google@alcorte.example', 'Gabriela')),
-  apple: async () =>
-    new OAuthProvider('apple.com').credential({ idToken: createIdToken('apple@alcorte.example') }),
+  google: {
+    requestCredential: async () => GoogleAuthProvider.credential(createIdToken('google@alcorte.example', 'Gabriela')),
+  },
+  apple: {
+    requestCredential: async () => new OAuthProvider('apple.com').credential({ idToken: createIdToken('apple@alcorte.example') }),
+  },
 };

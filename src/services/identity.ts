@@ -1,7 +1,9 @@
 import {
   exchangeSignInCode,
   getRelayUrl,
+  revokeAppleAccess,
   SIGN_IN_RETURN_URL,
+  type AuthorizationGrant,
   type IdentityProvider,
 } from '@alcorte/domain/calls/signIn';
 import { AuthRequest } from 'expo-auth-session';
@@ -13,8 +15,15 @@ import { callServer } from '../api/callServer';
 import type { Firebase } from '../api/firebase';
 import { asErrand } from './errands';
 
-/** The providers that this build offers. Each resolves to null when the user cancels. */
-export type Identity = Partial<Record<IdentityProvider, () => Promise<AuthCredential | null>>>;
+export interface IdentityService {
+  /** Resolves to null when the user cancels. */
+  requestCredential: () => Promise<AuthCredential | null>;
+  /** Present if the provider requires it on account deletion. Resolves to false if cancelled. */
+  revokeAccess?: () => Promise<boolean>;
+}
+
+/** The providers that this build offers. */
+export type Identity = Partial<Record<IdentityProvider, IdentityService>>;
 
 interface ProviderConfig {
   authorizationEndpoint: string;
@@ -41,12 +50,13 @@ const PROVIDERS: Record<IdentityProvider, ProviderConfig> = {
 
 const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
 
-async function requestCredential(
+/** Opens the provider's authorization page. Resolves to null when the user cancels. */
+async function requestGrant(
   firebase: Firebase,
   provider: IdentityProvider,
   clientId: string,
-): Promise<AuthCredential | null> {
-  const { authorizationEndpoint, scopes, extraParams, createCredential } = PROVIDERS[provider];
+): Promise<AuthorizationGrant | null> {
+  const { authorizationEndpoint, scopes, extraParams } = PROVIDERS[provider];
   const rawNonce = randomUUID();
   const nonce = await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce);
   const request = new AuthRequest({
@@ -68,13 +78,20 @@ async function requestCredential(
     throw new Error(`Authorization with ${provider} failed: ${errorCode}.`);
   }
 
-  const { idToken } = await callServer(firebase, exchangeSignInCode, {
-    provider,
-    code: response.params.code ?? '',
-    codeVerifier: request.codeVerifier ?? '',
-    rawNonce,
-  });
-  return createCredential(idToken, rawNonce);
+  return { code: response.params.code ?? '', codeVerifier: request.codeVerifier ?? '', rawNonce };
+}
+
+async function requestCredential(firebase: Firebase, provider: IdentityProvider, clientId: string) {
+  const grant = await requestGrant(firebase, provider, clientId);
+  if (!grant) return null;
+  const { idToken } = await callServer(firebase, exchangeSignInCode, { provider, ...grant });
+  return PROVIDERS[provider].createCredential(idToken, grant.rawNonce);
+}
+
+async function requestAppleRevocation(firebase: Firebase, clientId: string) {
+  const grant = await requestGrant(firebase, 'apple', clientId);
+  if (grant) await callServer(firebase, revokeAppleAccess, grant);
+  return grant !== null;
 }
 
 /** Offers each provider that has a client id in `clientIds`, and Apple only on iOS. */
@@ -87,9 +104,13 @@ export function phoneIdentity(
 ): Identity {
   const { google, apple } = clientIds;
   const identity: Identity = {};
-  if (google) identity.google = () => requestCredential(firebase, 'google', google);
+  if (google) {
+identity.google = { requestCredential: () => requestCredential(firebase, 'google', google) };
+}
   if (apple && Platform.OS === 'ios') {
-    identity.apple = () => requestCredential(firebase, 'apple', apple);
+    identity.apple = {
+requestCredential: () => requestCredential(firebase, 'apple', apple),
+revokeAccess: () => requestAppleRevocation(firebase, apple) };
   }
   return identity;
 }

@@ -9,7 +9,7 @@ import { readOwner, writeOwner } from './savedOwner';
  * once the closure is stored, and only if `owner` was still the active one.
  */
 export async function endSession(
-  { database, firebase, media, notifier }: Services,
+  { database, files, firebase, media, notifier }: Services,
   owner: string,
   { erase, onClosed }: { erase: boolean; onClosed: () => void },
 ): Promise<void> {
@@ -24,13 +24,15 @@ export async function endSession(
     if (isActive) await writeOwner(sql, null);
     return isActive;
   });
-  if (wasActive) onClosed();
+  if (!wasActive) return;
+  onClosed();
+
+  const cleanupSteps = [
+    () => firebase.auth.currentUser?.uid === owner && signOut(firebase.auth),
+    () => notifier.schedule([]),
+    () => files.discardShared(),
+    () => media && purgeErasedMedia(database, media),
+  ];
   // The steps are independent, and the session is already closed if one of them fails.
-  await Promise.allSettled(
-    [
-      wasActive ? notifier.schedule([]) : null,
-      firebase.auth.currentUser?.uid === owner ? signOut(firebase.auth) : null,
-      media ? purgeErasedMedia(database, media) : null,
-    ].filter((step) => step !== null),
-  );
+  await Promise.allSettled(cleanupSteps.map(async (runStep) => runStep()));
 }

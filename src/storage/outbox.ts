@@ -67,7 +67,7 @@ export async function readDirtyFields(
 ): Promise<Map<string, DirtyFields>> {
   const rows = await sql.query<{ id: string; fields: string | null }>(
     `SELECT id, fields FROM outbox WHERE owner = ? AND collection = ?
-     AND id IN (SELECT value FROM json_each(?)) AND status != 'discarded'`,
+     AND id IN (SELECT value FROM json_each(?)) AND status != 'refetch'`,
     [owner, collection, JSON.stringify(ids)],
   );
   const dirtyFields = new Map<string, DirtyFields>();
@@ -80,13 +80,18 @@ export async function readDirtyFields(
   return dirtyFields;
 }
 
-/** Deletes the pending entries up to and including `batchId`. An unknown `batchId` deletes none. */
+// Matches no entry if the batch is unknown.
+const PENDING_THROUGH_BATCH = `owner = ? AND status = 'pending'
+  AND sequence <= (SELECT max(sequence) FROM outbox WHERE batch = ?)`;
+
+/** Deletes the pending entries up to and including `batchId`. */
 export async function acknowledgeBatches(sql: Sql, owner: string, batchId: string): Promise<void> {
-  await sql.query(
-    `DELETE FROM outbox WHERE owner = ? AND status = 'pending'
-     AND sequence <= (SELECT max(sequence) FROM outbox WHERE batch = ?)`,
-    [owner, batchId],
-  );
+  await sql.query(`DELETE FROM outbox WHERE ${PENDING_THROUGH_BATCH}`, [owner, batchId]);
+}
+
+/** Marks the pending entries up to and including `batchId` for a refetch instead of a send. */
+export async function markBatchesForRefetch(sql: Sql, owner: string, batchId: string): Promise<void> {
+  await sql.query(`UPDATE outbox SET status = 'refetch' WHERE ${PENDING_THROUGH_BATCH}`, [owner, batchId]);
 }
 
 export async function markBatchRefused(sql: Sql, batchId: string): Promise<void> {
@@ -108,14 +113,14 @@ export async function requeueRefused(sql: Sql, owner: string): Promise<void> {
 
 /** Marks the refused entries so that the next sync restores the server's copy of their records. */
 export async function discardRefused(sql: Sql, owner: string): Promise<void> {
-  await sql.query(`UPDATE outbox SET status = 'discarded' WHERE owner = ? AND status = 'refused'`, [
+  await sql.query(`UPDATE outbox SET status = 'refetch' WHERE owner = ? AND status = 'refused'`, [
     owner,
   ]);
 }
 
-export function readDiscardedEntries(sql: Sql, owner: string) {
+export function readRefetchEntries(sql: Sql, owner: string) {
   return sql.query<RecordKey & { sequence: number }>(
-    `SELECT sequence, collection, id FROM outbox WHERE owner = ? AND status = 'discarded'`,
+    `SELECT sequence, collection, id FROM outbox WHERE owner = ? AND status = 'refetch'`,
     [owner],
   );
 }

@@ -1,14 +1,15 @@
-import { checkAccount, exchangeSignInCode } from '@alcorte/domain/calls/signIn';
+import { checkAccount, exchangeSignInCode, revokeAppleAccess } from '@alcorte/domain/calls/signIn';
 import { USER_ID } from '@alcorte/domain/entities/user';
 import { onRequest } from 'firebase-functions/https';
-import { publicCallable } from '../callable';
+import { callable, publicCallable } from '../callable';
 import type { Dependencies } from '../dependencies';
 import { recordRef } from '../records';
-import { exchangeCode } from './exchangeCode';
 import { readOAuthClient } from './oauthClients';
 import { buildReturnUrl } from './relay';
+import { exchangeCode, revokeAppleGrant } from './tokens';
 
-export function signInFunctions({ db, now }: Dependencies) {
+export function signInFunctions(dependencies: Dependencies) {
+  const { db, now } = dependencies;
   return {
     // Apple posts its authorization response as a form. Google sends it in the query string.
     signInRelay: onRequest((request, response) => {
@@ -17,7 +18,12 @@ export function signInFunctions({ db, now }: Dependencies) {
     }),
     ...publicCallable(exchangeSignInCode, async (input) => {
       const client = await readOAuthClient(input.provider, process.env, now());
-      return { idToken: await exchangeCode(client, input) };
+      const { idToken } = await exchangeCode(client, input);
+      return { idToken };
+    }),
+    ...callable(dependencies, revokeAppleAccess, async (grant) => {
+      await revokeAppleGrant(await readOAuthClient('apple', process.env, now()), grant);
+      return {};
     }),
     ...publicCallable(checkAccount, async ({ uid }) => {
       const { exists } = await recordRef(db, 'users', uid, USER_ID).get();

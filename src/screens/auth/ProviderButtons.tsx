@@ -42,7 +42,7 @@ export function ProviderButtons({ pendingMethod, onSignIn }: ProviderButtonsProp
             onSignIn({
               method: provider,
               async authenticate() {
-                const credential = await identity[provider]?.();
+                const credential = await identity[provider]?.requestCredential();
                 return credential ? signInWithCredential(firebase.auth, credential) : null;
               },
             })

@@ -1,6 +1,6 @@
 import { CLOUD_COLLECTIONS, type CollectionName } from '@alcorte/domain/collections';
 import type { LocalStore } from '../localStore';
-import { deleteEntries, readDiscardedEntries } from '../outbox';
+import { deleteEntries, readRefetchEntries } from '../outbox';
 import { writeReplica, type Cursor, type Replica } from '../replica';
 import { advanceCursor, advanceRescan } from './cursors';
 import { applyRemoteRecords } from './reconcile';
@@ -50,10 +50,10 @@ export class Puller {
     }
   }
 
-  /** Restores the server's copy of the records whose refused edits the user discarded. */
-  async restoreDiscarded(): Promise<void> {
+  /** Restores the server's copy of the records whose outbox entries are marked for a refetch. */
+  async refetchMarkedRecords(): Promise<void> {
     const { owner } = this.store;
-    const entries = await this.store.read((sql) => readDiscardedEntries(sql, owner));
+    const entries = await this.store.read((sql) => readRefetchEntries(sql, owner));
     if (entries.length === 0) return;
     const records = await this.remote.readRecords(entries);
     const sequences = entries.map(({ sequence }) => sequence);

@@ -46,7 +46,8 @@ export class Pusher {
     // If the request rejects, the commit may or may not have been applied.
     this.lastBatchId = undefined;
     if ((await this.remote.commit(commit)) === 'committed') {
-      await this.acknowledge(commit.batchId);
+      await store.write((sql) => acknowledgeBatches(sql, store.owner, commit.batchId));
+      this.lastBatchId = commit.batchId;
     } else if (!(await this.resolveConflict(commit))) {
       if (batches.length > 1) this.isolatedThroughSequence = lastBatch.lastSequence;
       else await store.write((sql) => markBatchRefused(sql, lastBatch.id));
@@ -67,16 +68,15 @@ export class Pusher {
     return selected;
   }
 
-  private async acknowledge(batchId: string | null): Promise<void> {
-    const { store } = this;
-    if (batchId) await store.write((sql) => acknowledgeBatches(sql, store.owner, batchId));
-    this.lastBatchId = batchId;
-  }
-
-  /** Resending a commit whose response was lost would overwrite other devices' later edits. */
+  /**
+   * Detects a commit whose response was lost. Resending it would overwrite other devices' later
+   * edits. Its records are refetched, since a pull may have masked such edits meanwhile.
+   */
   private async recoverAcknowledgement(): Promise<void> {
-    const replica = await this.store.readReplica();
-    await this.acknowledge(await this.remote.readLastBatchId(replica.id));
+    const { store } = this;
+    const batchId = await this.remote.readLastBatchId((await store.readReplica()).id);
+    if (batchId) await store.write((sql) => markBatchesForRefetch(sql, store.owner, batchId));
+    this.lastBatchId = batchId;
   }
 
   /** Returns true if `commit` was denied because of stale local state, which is now refreshed. */

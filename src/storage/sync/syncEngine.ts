@@ -1,6 +1,6 @@
 import { CLOUD_COLLECTIONS, type CollectionName } from '@alcorte/domain/collections';
 import type { LocalStore } from '../localStore';
-import { writeReplica, type Replica } from '../replica';
+import type { Replica } from '../replica';
 import { Puller } from './puller';
 import { Pusher } from './pusher';
 import {
@@ -100,7 +100,7 @@ export class SyncEngine {
       const isCaughtUp = this.puller.staleCollections.size === 0;
       const replica = await this.store.readReplica();
       if (isCaughtUp) this.attachListeners(replica);
-      await this.puller.restoreDiscarded();
+      await this.puller.refetchMarkedRecords();
       const hasPushed = await this.pusher.pushNextBatches();
       if (isCaughtUp && !hasPushed && !this.isRunRequested) return replica;
     }

@@ -1,0 +1,120 @@
+import { CLOUD_COLLECTIONS, documentId, listOwnerFields, specOf } from '@alcorte/domain/collections';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore/lite';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { createMember } from '../../dev/samples/members';
+import { envelope } from '../../functions/src/records';
+import { SERVER_COLLECTIONS } from '../../functions/src/serverCollections';
+import { connectAs, isAllowed, loadRules } from '../support/rulesEnvironment';
+import { buildSampleFields } from '../support/sampleFields';
+import { aGuest, openServer } from '../support/server';
+
+const server = openServer();
+const guest = aGuest();
+let owner;
+let clients;
+
+beforeAll(async () => {
+  await loadRules(server);
+  owner = await createMember(server, { familyId: 'family' });
+  clients = {
+    owner: connectAs(server, owner),
+    stranger: connectAs(server, await createMember(server)),
+    'family member': connectAs(server, await createMember(server, { familyId: 'family' })),
+    guest: connectAs(server, guest),
+    'signed-out client': connectAs(server, null),
+  };
+});
+
+/** Tries every operation on a record of `userId`, and returns the names of the allowed ones. */
+async function listAllowedOperations(client, name, userId) {
+  const fields = buildSampleFields(name);
+  const ownerFields = Object.fromEntries(listOwnerFields(name).map((key) => [key, fields[key]]));
+  const clientEnvelope = { ...envelope(userId), updatedAt: serverTimestamp() };
+  const existing = doc(client, name, documentId(name, userId, 'existing'));
+  const absent = doc(client, name, `${userId}_absent`);
+  if (name !== 'users') await server.db.doc(existing.path).set({ ...fields, ...envelope(userId) });
+  await server.db.doc(absent.path).delete();
+
+  const operations = {
+    get: () => getDoc(existing),
+    list: () => getDocs(query(collection(client, name), where('userId', '==', userId))),
+    listUnfiltered: () => getDocs(collection(client, name)),
+    create: () => setDoc(absent, { ...ownerFields, ...clientEnvelope }),
+    update: () => updateDoc(existing, { ...ownerFields, updatedAt: serverTimestamp() }),
+    tombstone: () => setDoc(existing, { ...clientEnvelope, deleted: true }),
+    delete: () => deleteDoc(existing),
+  };
+  const allowed = [];
+  for (const [operation, run] of Object.entries(operations)) {
+    if (await isAllowed(run())) allowed.push(operation);
+  }
+  return allowed;
+}
+
+function listOwnerOperations(name) {
+  if (specOf(name).writer === 'server') return ['get', 'list'];
+  if (name === 'users') return ['get', 'list', 'update'];
+  return ['get', 'list', 'create', 'update', 'tombstone'];
+}
+
+describe.each(CLOUD_COLLECTIONS)('%s', (name) => {
+  const expected = listOwnerOperations(name);
+
+  test(`the owner can only ${expected.join(', ')}`, async () => {
+    expect(await listAllowedOperations(clients.owner, name, owner.uid)).toEqual(expected);
+  });
+
+  test.each(['stranger', 'family member', 'guest', 'signed-out client'])(
+    'a %s can do nothing',
+    async (role) => {
+      expect(await listAllowedOperations(clients[role], name, owner.uid)).toEqual([]);
+    },
+  );
+});
+
+test.each(['chatMessages', 'insights', 'adviceLog'])('only the server writes %s', (name) => {
+  expect(listOwnerOperations(name)).toEqual(['get', 'list']);
+});
+
+test.each(['users', 'transactions'])('a guest has no %s under their own uid', async (name) => {
+  expect(await listAllowedOperations(clients.guest, name, guest.uid)).toEqual([]);
+});
+
+test('a login without a user document cannot write', async () => {
+  const client = connectAs(server, { uid: 'deleted' });
+  expect(await listAllowedOperations(client, 'transactions', 'deleted')).toEqual(['get', 'list']);
+});
+
+test.each([...SERVER_COLLECTIONS, 'deletions'])('%s is closed to its subject', async (name) => {
+  const reference = doc(clients.owner, name, `${owner.uid}_statements`);
+  await server.db.doc(reference.path).set({ userId: owner.uid });
+  expect(await isAllowed(getDoc(reference))).toBe(false);
+  expect(await isAllowed(setDoc(reference, { userId: owner.uid }))).toBe(false);
+  expect(await isAllowed(deleteDoc(reference))).toBe(false);
+});
+
+describe('replicas', () => {
+  const firstCommit = { batchId: '1'.repeat(32), previousBatchId: null };
+  const getReference = (client, digit) => doc(client, 'users', owner.uid, 'replicas', digit.repeat(32));
+
+  test('a repeated commit is refused', async () => {
+    await setDoc(getReference(clients.owner, 'a'), firstCommit);
+    expect(await isAllowed(setDoc(getReference(clients.owner, 'a'), firstCommit))).toBe(false);
+  });
+
+  test('a stranger can neither read nor write one', async () => {
+    expect(await isAllowed(getDoc(getReference(clients.stranger, 'b')))).toBe(false);
+    expect(await isAllowed(setDoc(getReference(clients.stranger, 'b'), firstCommit))).toBe(false);
+  });
+});

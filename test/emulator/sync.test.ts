@@ -1,0 +1,162 @@
+import { patch, put, remove } from '@alcorte/domain/changes';
+import { MAX_STATEMENT_ROWS } from '@alcorte/domain/entities/statement';
+import { newImport } from '@alcorte/domain/entities/statementImport';
+import { Timestamp } from 'firebase-admin/firestore';
+import { expect, test, vi } from 'vitest';
+import { createMember, writeToCloud } from '../../dev/samples/members';
+import { aTransaction } from '../../dev/samples/records';
+import { readRecords, recordRef, toDocument } from '../../functions/src/records';
+import { COMMIT_WINDOW_MS } from '../../src/storage/sync/cursors';
+import { advanceClock, createDevice, POLL_OPTIONS } from '../support/device';
+import { buildSampleFields } from '../support/sampleFields';
+import { openServer } from '../support/server';
+
+const server = openServer();
+const ROW = aTransaction({ id: 'a', date: '2026-03-10', amount: '-80.00' });
+const OTHER_ROW = { ...ROW, id: 'b' };
+
+/** Returns two offline devices that have both pulled ROW and OTHER_ROW. */
+async function createSyncedDevices() {
+  const login = await createMember(server, {}, [put('transactions', ROW), put('transactions', OTHER_ROW)]);
+  const [a, b] = await Promise.all([createDevice(server, login), createDevice(server, login)]);
+  await Promise.all([a.syncOnce(), b.syncOnce()]);
+  return { uid: login.uid, a, b };
+}
+
+test('an edit reaches a device that is listening', async () => {
+  const { a, b } = await createSyncedDevices();
+  for (const device of [a, b]) {
+    device.start();
+    await device.waitForState('idle');
+  }
+  await a.local.save([patch('transactions', ROW.id, { note: 'Tacos' })]);
+  await expect
+    .poll(() => b.readRecords('transactions'), POLL_OPTIONS)
+    .toEqual([{ ...ROW, note: 'Tacos' }, OTHER_ROW]);
+});
+
+test('edits to different fields of one row both survive', async () => {
+  const { a, b } = await createSyncedDevices();
+  await a.local.save([patch('transactions', ROW.id, { categoryId: 'restaurants' })]);
+  await b.local.save([put('transactions', { ...ROW, note: 'Tacos' })]);
+  for (const device of [b, a, b]) await device.syncOnce();
+
+  const expected = [{ ...ROW, categoryId: 'restaurants', note: 'Tacos' }, OTHER_ROW];
+  expect(await a.readRecords('transactions')).toEqual(expected);
+  expect(await b.readRecords('transactions')).toEqual(expected);
+});
+
+test('a row deleted elsewhere stays deleted, and the rest of the batch syncs', async () => {
+  const { a, b } = await createSyncedDevices();
+  await a.local.save([ROW, OTHER_ROW].map(({ id }) => patch('transactions', id, { note: 'Tacos' })));
+  await b.local.save([remove('transactions', ROW.id)]);
+  for (const device of [b, a, b]) await device.syncOnce();
+
+  expect(await a.readRecords('transactions')).toEqual([{ ...OTHER_ROW, note: 'Tacos' }]);
+  expect(await b.readRecords('transactions')).toEqual([{ ...OTHER_ROW, note: 'Tacos' }]);
+});
+
+test('a deletion between the pull and the commit is not reported as a refusal', async () => {
+  const { uid, a } = await createSyncedDevices();
+  const { commit } = a.remote;
+  vi.spyOn(a.remote, 'commit').mockImplementationOnce(async (request) => {
+    await writeToCloud(server.db, uid, [remove('transactions', ROW.id)]);
+    return commit(request);
+  });
+  await a.local.save([ROW, OTHER_ROW].map(({ id }) => patch('transactions', id, { note: 'Tacos' })));
+  await a.syncOnce();
+
+  expect(await readRecords(server.db, 'transactions', uid)).toEqual([{ ...OTHER_ROW, note: 'Tacos' }]);
+  expect(await a.readProgress()).toMatchObject({ pendingCount: 0, refusedCount: 0 });
+});
+
+test('a tombstone holds no content', async () => {
+  const { uid, a } = await createSyncedDevices();
+  await a.local.save([remove('transactions', ROW.id)]);
+  await a.syncOnce();
+  const tombstone = await recordRef(server.db, 'transactions', uid, ROW.id).get();
+  expect(Object.keys(tombstone.data()).sort()).toEqual(['deleted', 'updatedAt', 'userId', 'version']);
+});
+
+test('a commit whose response was lost is not sent again', async () => {
+  const { uid, a } = await createSyncedDevices();
+  const { commit } = a.remote;
+  vi.spyOn(a.remote, 'commit').mockImplementationOnce(async (request) => {
+    await commit(request);
+    await writeToCloud(server.db, uid, [patch('transactions', ROW.id, { note: 'Later' })]);
+    throw new Error('Connection reset.');
+  });
+  await a.local.save([patch('transactions', ROW.id, { note: 'Earlier' })]);
+  await a.syncOnce();
+  expect((await readRecords(server.db, 'transactions', uid))[0].note).toBe('Later');
+  expect((await a.readRecords('transactions'))[0].note).toBe('Later');
+});
+
+test('a record that was never pulled can be deleted', async () => {
+  const { uid, a } = await createSyncedDevices();
+  const record = newImport({ id: 'file', status: 'extracting', fileName: 'a.pdf', createdAt: 0 });
+  await writeToCloud(server.db, uid, [put('imports', record)]);
+  await a.local.save([remove('imports', record.id)]);
+  await a.syncOnce();
+  expect(await readRecords(server.db, 'imports', uid)).toEqual([]);
+});
+
+const BUDGET = { ...buildSampleFields('budgets'), id: '2026-03-groceries', familyId: null };
+
+test('a deleted budget can be created again under its derived id', async () => {
+  const { uid, a } = await createSyncedDevices();
+  await writeToCloud(server.db, uid, [remove('budgets', BUDGET.id)]);
+  await a.local.save([put('budgets', BUDGET)]);
+  await a.syncOnce();
+  expect(await readRecords(server.db, 'budgets', uid)).toMatchObject([{ id: BUDGET.id, limit: BUDGET.limit }]);
+});
+
+test('creating a record that already exists keeps the server’s fields', async () => {
+  const { uid, a } = await createSyncedDevices();
+  await writeToCloud(server.db, uid, [put('budgets', { ...BUDGET, familyId: 'family' })]);
+  await a.local.save([put('budgets', { ...BUDGET, limit: '900.00' })]);
+  await a.syncOnce();
+  expect(await readRecords(server.db, 'budgets', uid)).toMatchObject([{ limit: '900.00', familyId: 'family' }]);
+});
+
+test('the largest statement is sent in one commit and pulled across pages', async () => {
+  const { a, b } = await createSyncedDevices();
+  const commit = vi.spyOn(a.remote, 'commit');
+  const fields = buildSampleFields('transactions');
+  await a.local.save(
+    Array.from({ length: MAX_STATEMENT_ROWS }, (_, index) => put('transactions', { ...fields, id: `row-${index}` })),
+  );
+  await a.syncOnce();
+  await b.syncOnce();
+  expect(commit).toHaveBeenCalledTimes(1);
+  expect(await b.readRecords('transactions')).toHaveLength(MAX_STATEMENT_ROWS + 2);
+});
+
+test('a restart with nothing changed downloads no record', async () => {
+  const { a } = await createSyncedDevices();
+  // Keeps the rescan from falling due on a slow machine.
+  advanceClock(-COMMIT_WINDOW_MS * 10);
+  const readPage = vi.spyOn(a.remote, 'readPage');
+  await a.syncOnce();
+  expect(readPage.mock.settledResults.flatMap(({ value }) => value.records)).toEqual([]);
+});
+
+test('the rescan finds a commit that became visible behind the cursor', async () => {
+  const { uid, a } = await createSyncedDevices();
+  const pulled = await recordRef(server.db, 'transactions', uid, ROW.id).get();
+  const lateRow = { ...ROW, id: 'late' };
+  await recordRef(server.db, 'transactions', uid, lateRow.id).set({
+    ...toDocument(uid, lateRow),
+    updatedAt: Timestamp.fromMillis(pulled.get('updatedAt').toMillis() - 2000),
+  });
+  advanceClock(COMMIT_WINDOW_MS);
+  a.start();
+  await expect.poll(() => a.readRecords('transactions'), POLL_OPTIONS).toContainEqual(lateRow);
+});
+
+test('a document from a later app version stops the sync', async () => {
+  const { uid, a } = await createSyncedDevices();
+  await recordRef(server.db, 'transactions', uid, ROW.id).set({ ...toDocument(uid, ROW), version: 99 });
+  a.start();
+  await expect.poll(() => a.state, POLL_OPTIONS).toBe('outdated');
+});

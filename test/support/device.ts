@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { compareText } from '@alcorte/domain/lists';
+import { deleteApp, initializeApp } from 'firebase/app';
+import * as full from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
+import { onTestFinished, vi } from 'vitest';
+import { LocalStore } from '../../src/storage/localStore';
+import { ensureReplica } from '../../src/storage/replica';
+import { createFirestoreRemote } from '../../src/storage/sync/firestoreRemote';
+import { SyncEngine } from '../../src/storage/sync/syncEngine';
+import { readSyncProgress } from '../../src/storage/syncProgress';
+import { memoryDatabase } from './memoryDatabase';
+
+export const POLL_OPTIONS = { timeout: 90_000, interval: 20 };
+
+export const sortById = (records) => [...records].sort((a, b) => compareText(a.id, b.id));
+
+function connectRemote(app, uid) {
+  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
+  const mockUserToken = { sub: uid, firebase: { sign_in_provider: 'password' } };
+  const [firestore, firestoreLite] = [full, lite].map((sdk) => {
+    const client = sdk.getFirestore(app);
+    sdk.connectFirestoreEmulator(client, host, Number(port), { mockUserToken });
+    return client;
+  });
+  return createFirestoreRemote({ firestore, firestoreLite }, uid);
+}
+
+/** A member's device: the real store and sync engine on in-memory SQLite. It starts offline. */
+export async function createDevice({ projectId }, { uid }, { signedIn = true } = {}) {
+  const app = initializeApp({ projectId }, randomUUID());
+  const remote = connectRemote(app, uid);
+  const database = await memoryDatabase();
+  if (signedIn) await database.transaction((sql) => ensureReplica(sql, uid, false));
+  const local = new LocalStore(database, uid);
+  let engine;
+
+  const device = {
+    database,
+    local,
+    remote,
+    state: 'stopped',
+    /** Drops all in-memory state, as a killed process does. Requests in flight still arrive. */
+    stop: () => engine?.stop(),
+    start() {
+      device.stop();
+      engine = new SyncEngine(local, remote, (state) => (device.state = state));
+      engine.start();
+    },
+    waitForState: (expected) => vi.waitUntil(() => device.state === expected, POLL_OPTIONS),
+    /** Goes online, syncs until idle, and goes offline again. */
+    async syncOnce() {
+      device.start();
+      await device.waitForState('idle');
+      device.stop();
+    },
+    readProgress: () => database.transaction((sql) => readSyncProgress(sql, uid)),
+    async readRecords(collection, owner = uid) {
+      const rows = await database.transaction((sql) =>
+        sql.query('SELECT data FROM records WHERE owner = ? AND collection = ?', [owner, collection]),
+      );
+      return sortById(rows.map(({ data }) => JSON.parse(data)));
+    },
+  };
+  onTestFinished(async () => {
+    device.stop();
+    await deleteApp(app);
+  });
+  return device;
+}
+
+/** Moves `Date.now()` forward by `offsetMs` for the rest of the test. */
+export function advanceClock(offsetMs) {
+  const originalNow = Date.now;
+  Date.now = () => originalNow() + offsetMs;
+  onTestFinished(() => {
+    Date.now = originalNow;
+  });
+}
