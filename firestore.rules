@@ -184,7 +184,7 @@ service cloud.firestore {
       function isValidRecord(data) {
         return data.deleted == false
           && changesOnly(['status', 'accountId', 'fileName', 'filePath', 'digest', 'periodStart', 'periodEnd', 'rowCount', 'sharedRowIds', 'mergedReceipts', 'createdAt'])
-          && data.status in ['uploaded', 'extracting', 'ready', 'failed', 'confirmed']
+          && data.status in ['extracting', 'ready', 'failed', 'confirmed']
           && (data.accountId == null || data.accountId is string && data.accountId.matches('^[^/]{1,160}$'))
           && data.fileName is string && data.fileName.size() <= 80
           && (data.filePath == null || data.filePath is string && data.filePath.size() <= 300)

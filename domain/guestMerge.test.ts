@@ -15,10 +15,28 @@ function buildStatement(id, { month = '2026-03', account = {}, row = {} } = {}) 
   return {
     accounts: [anAccount({ id, bank: 'bbva', last4s: ['7310'], ...account })],
     imports: [
-      newImport({ id, accountId: id, status: 'confirmed', fileName: 'a.pdf', digest: month, periodStart: `${month}-01`, periodEnd: `${month}-28`, createdAt: 0 }),
+      newImport({
+        id,
+        accountId: id,
+        status: 'confirmed',
+        fileName: 'a.pdf',
+        digest: month,
+        periodStart: `${month}-01`,
+        periodEnd: `${month}-28`,
+        createdAt: 0,
+      }),
     ],
     anchors: [anAnchor({ ...links, day: `${month}-28`, balance: '100.00' })],
-    transactions: [aTransaction({ ...links, date: printed.date, amount: printed.amount, source: 'statement', printed, ...row })],
+    transactions: [
+      aTransaction({
+        ...links,
+        date: printed.date,
+        amount: printed.amount,
+        source: 'statement',
+        printed,
+        ...row,
+      }),
+    ],
   };
 }
 
@@ -59,7 +77,9 @@ test('an account with other last digits stays separate', () => {
 });
 
 test('a row that the member excluded from the same statement stays out', () => {
-  expect(merge(buildStatement('guest'), { ...buildStatement('member'), transactions: [] })).toEqual([]);
+  expect(merge(buildStatement('guest'), { ...buildStatement('member'), transactions: [] })).toEqual(
+    [],
+  );
 });
 
 test('a row paired with a dropped duplicate is kept, unpaired', () => {

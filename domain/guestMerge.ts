@@ -96,12 +96,16 @@ function dropDuplicateRows(guest: RecordSet, matches: Map<Transaction, Transacti
   const droppedIds = new Set<string | null>([...matches.keys()].map(({ id }) => id));
   const transactions = guest.transactions
     .filter(({ id }) => !droppedIds.has(id))
-    .map((row) => (droppedIds.has(row.pairId) ? { ...row, pairId: null, counterAccountId: null } : row));
+    .map((row) =>
+      droppedIds.has(row.pairId) ? { ...row, pairId: null, counterAccountId: null } : row,
+    );
   return { ...guest, transactions };
 }
 
 function dropDuplicateStatements(guest: RecordSet, member: RecordSet): RecordSet {
-  const duplicates = guest.imports.filter((own) => member.imports.some((saved) => isSameStatement(own, saved)));
+  const duplicates = guest.imports.filter((own) =>
+    member.imports.some((saved) => isSameStatement(own, saved)),
+  );
   const droppedIds = new Set<string | null>(duplicates.map(({ id }) => id));
   // A statement line that the member lacks is one that they excluded. A typed row or receipt stays.
   const transactions = guest.transactions
@@ -125,8 +129,12 @@ export function mergeGuestRecords(guest: RecordSet, member: RecordSet): Change[]
   const additions = dropDuplicateStatements(dropDuplicateRows(reassigned, rowMatches), member);
   const puts = COLLECTION_NAMES.flatMap((name) => {
     const existingIds = new Set(member[name].map(({ id }) => id));
-    return additions[name].flatMap((record) => (existingIds.has(record.id) ? [] : put(name, record)));
+    return additions[name].flatMap((record) =>
+      existingIds.has(record.id) ? [] : put(name, record),
+    );
   });
-  const patches = [...rowMatches].flatMap(([guestRow, memberRow]) => copyAnnotations(guestRow, memberRow));
+  const patches = [...rowMatches].flatMap(([guestRow, memberRow]) =>
+    copyAnnotations(guestRow, memberRow),
+  );
   return [...puts, ...patches];
 }

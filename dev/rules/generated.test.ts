@@ -21,7 +21,10 @@ function listSourceClauses() {
   return files.flatMap((file) =>
     [...readFileSync(file, 'utf8').matchAll(CLAUSE_PATTERN)]
       .filter(([, , field]) => !field.includes('documentId'))
-      .map(([, clause, field, argument]) => `${file}: ${field.replaceAll("'", '')} ${getIndexMode(clause, argument)}`),
+      .map(
+        ([, clause, field, argument]) =>
+          `${file}: ${field.replaceAll("'", '')} ${getIndexMode(clause, argument)}`,
+      ),
   );
 }
 
@@ -53,12 +56,18 @@ test('a query on two fields gets a composite index', () => {
   const order = { fieldPath: 'date', order: 'DESCENDING' };
   const { indexes } = buildIndexes([{ collections: ['goals'], equalityFields: ['userId'], order }]);
   expect(indexes).toEqual([
-    { collectionGroup: 'goals', queryScope: 'COLLECTION', fields: [{ fieldPath: 'userId', order: 'ASCENDING' }, order] },
+    {
+      collectionGroup: 'goals',
+      queryScope: 'COLLECTION',
+      fields: [{ fieldPath: 'userId', order: 'ASCENDING' }, order],
+    },
   ]);
 });
 
 test('an import’s large fields are exempt from indexing, and its owner is not', () => {
-  const overrides = buildIndexes().fieldOverrides.filter(({ collectionGroup }) => collectionGroup === 'imports');
+  const overrides = buildIndexes().fieldOverrides.filter(
+    ({ collectionGroup }) => collectionGroup === 'imports',
+  );
   expect(overrides).toMatchObject([
     { fieldPath: '*', indexes: [] },
     { fieldPath: 'userId', indexes: [{ order: 'ASCENDING' }] },
@@ -66,9 +75,11 @@ test('an import’s large fields are exempt from indexing, and its owner is not'
 });
 
 test('each server field of a record that a phone creates has a default', () => {
-  const fieldsWithoutDefault = CLOUD_COLLECTIONS.filter((name) => name !== 'users').flatMap((name) => {
-    const { schema, serverFields = [] } = specOf(name);
-    return serverFields.filter((field) => !schema.shape[field].safeParse(undefined).success);
-  });
+  const fieldsWithoutDefault = CLOUD_COLLECTIONS.filter((name) => name !== 'users').flatMap(
+    (name) => {
+      const { schema, serverFields = [] } = specOf(name);
+      return serverFields.filter((field) => !schema.shape[field].safeParse(undefined).success);
+    },
+  );
   expect(fieldsWithoutDefault).toEqual([]);
 });

@@ -7,9 +7,13 @@ const createIdToken = (email: string, name?: string) =>
 
 export const testIdentity: Identity = {
   google: {
-    requestCredential: async () => GoogleAuthProvider.credential(createIdToken('google@alcorte.example', 'Gabriela')),
+    requestCredential: async () =>
+      GoogleAuthProvider.credential(createIdToken('google@alcorte.example', 'Gabriela')),
   },
   apple: {
-    requestCredential: async () => new OAuthProvider('apple.com').credential({ idToken: createIdToken('apple@alcorte.example') }),
+    requestCredential: async () =>
+      new OAuthProvider('apple.com').credential({
+        idToken: createIdToken('apple@alcorte.example'),
+      }),
   },
 };

@@ -17,10 +17,11 @@ import type { StackRoutes } from './types';
 const Stack = createStackNavigator<StackRoutes>();
 
 export function RootNavigator() {
-  const first = useSession().status === 'new' ? 'Welcome' : 'Tabs';
+  const { status, isLaunchSession } = useSession();
+  const rootRoute = status === 'new' ? 'Welcome' : 'Tabs';
   const { ground } = useColors();
   const [ready, setReady] = useState(false);
-  const linking = useMemo(() => linkingFrom(first), [first]);
+  const linking = useMemo(() => linkingFrom(rootRoute), [rootRoute]);
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
     [ground],
@@ -30,6 +31,8 @@ export function RootNavigator() {
     <NavigationContainer
       theme={theme}
       linking={linking}
+      // The link that launched the app must not open again for the next user.
+      initialState={isLaunchSession ? undefined : { routes: [{ name: rootRoute }] }}
       documentTitle={{ formatter: () => APP_NAME }}
       onReady={() => setReady(true)}
     >
@@ -38,7 +41,7 @@ export function RootNavigator() {
           <Portal.Host>
             {/* Without `flex`, a card grows with its list and the list mounts every row. */}
             <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
-              {first === 'Welcome' ? (
+              {rootRoute === 'Welcome' ? (
                 <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
               ) : (
                 <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -39,7 +39,10 @@ beforeEach(() => jest.clearAllMocks());
 
 test.each(['google', 'apple'])('%s yields a Firebase credential', async (provider) => {
   stubBrowser({ code: 'code' });
-  expect(await identity[provider].requestCredential()).toMatchObject({ providerId: `${provider}.com`, idToken: 'token' });
+  expect(await identity[provider].requestCredential()).toMatchObject({
+    providerId: `${provider}.com`,
+    idToken: 'token',
+  });
 });
 
 test('the browser sees only hashes of the secrets that the exchange needs', async () => {

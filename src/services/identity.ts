@@ -105,12 +105,13 @@ export function phoneIdentity(
   const { google, apple } = clientIds;
   const identity: Identity = {};
   if (google) {
-identity.google = { requestCredential: () => requestCredential(firebase, 'google', google) };
-}
+    identity.google = { requestCredential: () => requestCredential(firebase, 'google', google) };
+  }
   if (apple && Platform.OS === 'ios') {
     identity.apple = {
-requestCredential: () => requestCredential(firebase, 'apple', apple),
-revokeAccess: () => requestAppleRevocation(firebase, apple) };
+      requestCredential: () => requestCredential(firebase, 'apple', apple),
+      revokeAccess: () => requestAppleRevocation(firebase, apple),
+    };
   }
   return identity;
 }

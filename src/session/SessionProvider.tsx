@@ -31,7 +31,7 @@ function OpenSession({ savedOwner, children }: { savedOwner: string | null; chil
   const { database, firebase, media } = services;
   const [owner, setOwner] = useState(savedOwner);
   const [endReason, setEndReason] = useState<EndReason | null>(null);
-  // Incremented to reload the store, since an erased guest keeps the same owner.
+  // Counts session changes. It reloads the store even for an erased guest, whose owner is the same.
   const [generation, setGeneration] = useState(0);
   const uid = owner === GUEST ? null : owner;
 
@@ -62,6 +62,7 @@ function OpenSession({ savedOwner, children }: { savedOwner: string | null; chil
       status: getStatus(owner),
       uid,
       endReason,
+      isLaunchSession: generation === 0,
       async explore() {
         await database.transaction((sql) => writeOwner(sql, GUEST));
         setOwner(GUEST);
@@ -70,6 +71,7 @@ function OpenSession({ savedOwner, children }: { savedOwner: string | null; chil
         const remote = createFirestoreRemote(firebase, account.uid);
         await activateMember(database, remote, account, options);
         setOwner(account.uid);
+        setGeneration((current) => current + 1);
       },
       async signOut() {
         if (!uid) return;
@@ -79,7 +81,7 @@ function OpenSession({ savedOwner, children }: { savedOwner: string | null; chil
       eraseLocalData: () =>
         closeSession(owner ?? GUEST, { erase: true, reason: uid ? 'deleted' : null }),
     }),
-    [closeSession, database, endReason, firebase, owner, uid],
+    [closeSession, database, endReason, firebase, generation, owner, uid],
   );
 
   return (

@@ -31,7 +31,10 @@ async function createGuestDevice() {
     files: { discardShared: vi.fn() },
     notifier: { schedule: vi.fn() },
   };
-  await new LocalStore(database, GUEST).save([put('accounts', anAccount()), put('flags', { id: 'seen' })]);
+  await new LocalStore(database, GUEST).save([
+    put('accounts', anAccount()),
+    put('flags', { id: 'seen' }),
+  ]);
   await ownedMedia(database, media, GUEST).put('receipt', PHOTO);
   return {
     ...services,
@@ -50,7 +53,10 @@ async function createGuestDevice() {
 test('the guest’s records and files move into the account', async () => {
   const device = await createGuestDevice();
   await device.signIn('ana');
-  expect(await device.readRecords('ana')).toMatchObject({ accounts: [anAccount()], flags: [{ id: 'seen' }] });
+  expect(await device.readRecords('ana')).toMatchObject({
+    accounts: [anAccount()],
+    flags: [{ id: 'seen' }],
+  });
   expect(await device.readPhoto('ana')).toEqual(PHOTO);
   expect(await device.database.transaction(hasGuestData)).toBe(false);
 });
@@ -92,7 +98,9 @@ test('sign-out cancels reminders and deletes exported files', async () => {
 test('unsent edits survive sign-out and the next sign-in', async () => {
   const device = await createGuestDevice();
   await device.signIn('ana');
-  await new LocalStore(device.database, 'ana').save([patch('users', 'me', { displayName: 'Anita' })]);
+  await new LocalStore(device.database, 'ana').save([
+    patch('users', 'me', { displayName: 'Anita' }),
+  ]);
   await device.signOut('ana');
   await device.signIn('ana');
   expect((await device.readRecords('ana')).users[0].displayName).toBe('Anita');

@@ -11,6 +11,8 @@ export interface Session {
   /** A member's Firebase uid. */
   uid: string | null;
   endReason: EndReason | null;
+  /** False once a sign-in, sign-out or erasure has replaced the session that opened at launch. */
+  isLaunchSession: boolean;
   explore: () => Promise<void>;
   enterAccount: (account: OpenedAccount, options: { migrateGuest: boolean }) => Promise<void>;
   /** Returns to Welcome. The member's files and unsent edits stay, hidden, for their next sign-in. */

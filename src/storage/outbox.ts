@@ -90,8 +90,15 @@ export async function acknowledgeBatches(sql: Sql, owner: string, batchId: strin
 }
 
 /** Marks the pending entries up to and including `batchId` for a refetch instead of a send. */
-export async function markBatchesForRefetch(sql: Sql, owner: string, batchId: string): Promise<void> {
-  await sql.query(`UPDATE outbox SET status = 'refetch' WHERE ${PENDING_THROUGH_BATCH}`, [owner, batchId]);
+export async function markBatchesForRefetch(
+  sql: Sql,
+  owner: string,
+  batchId: string,
+): Promise<void> {
+  await sql.query(`UPDATE outbox SET status = 'refetch' WHERE ${PENDING_THROUGH_BATCH}`, [
+    owner,
+    batchId,
+  ]);
 }
 
 export async function markBatchRefused(sql: Sql, batchId: string): Promise<void> {

@@ -10,12 +10,16 @@ import { writeChanges } from './records';
 const ROW = aTransaction({ id: 'a', date: '2026-03-10', amount: '-80.00' });
 
 const buildRows = (count, fields = {}) =>
-  Array.from({ length: count }, (_, index) => put('transactions', { ...ROW, ...fields, id: `row-${index}` }));
+  Array.from({ length: count }, (_, index) =>
+    put('transactions', { ...ROW, ...fields, id: `row-${index}` }),
+  );
 
 /** Saves `changes` over a synced user and ROW, and returns the size of each outbox batch. */
 async function listBatchSizes(changes, owner = 'ana') {
   const database = await memoryDatabase();
-  await database.transaction((sql) => writeChanges(sql, owner, [put('users', NEW_USER), put('transactions', ROW)]));
+  await database.transaction((sql) =>
+    writeChanges(sql, owner, [put('users', NEW_USER), put('transactions', ROW)]),
+  );
   await new LocalStore(database, owner).save(changes);
   const batches = await database.transaction((sql) => readPendingBatches(sql, owner));
   return batches.map(({ entryCount }) => entryCount);

@@ -36,7 +36,11 @@ async function runRandomSteps(actors, random) {
     const expected = expectedRows.get(row?.id) ?? { fields: {}, amounts: {} };
     const actions = {
       async create() {
-        const { amount, ...fields } = aTransaction({ id: `row-${step}`, date: '2026-03-10', amount: '-0.01' });
+        const { amount, ...fields } = aTransaction({
+          id: `row-${step}`,
+          date: '2026-03-10',
+          amount: '-0.01',
+        });
         await device.local.save([put('transactions', { ...fields, amount })]);
         expectedRows.set(fields.id, { fields, amounts: { [ownField]: amount } });
       },
@@ -47,7 +51,9 @@ async function runRandomSteps(actors, random) {
       async editAmount() {
         await device.local.save([patch('transactions', row.id, { amount: `-${step}.00` })]);
         // The value that this edit overwrote can no longer win.
-        const concurrent = Object.entries(expected.amounts).filter(([, amount]) => amount !== row.amount);
+        const concurrent = Object.entries(expected.amounts).filter(
+          ([, amount]) => amount !== row.amount,
+        );
         expected.amounts = { ...Object.fromEntries(concurrent), [ownField]: `-${step}.00` };
       },
       async delete() {
@@ -70,7 +76,9 @@ async function runRandomSteps(actors, random) {
 test.each(SEEDS)('two devices converge and lose no edit (seed %i)', async (seed) => {
   const login = await createMember(server);
   const devices = await Promise.all([createDevice(server, login), createDevice(server, login)]);
-  const faults = devices.map((device, index) => injectCommitFaults(device, seededRandom(1000 + 2 * seed + index)));
+  const faults = devices.map((device, index) =>
+    injectCommitFaults(device, seededRandom(1000 + 2 * seed + index)),
+  );
   const actors = [
     { device: devices[0], ownField: 'note' },
     { device: devices[1], ownField: 'description' },

@@ -19,14 +19,21 @@ const LEDGER = sampleLedger({ today: '2026-03-20', rows: 40, months: 2 });
 async function signInAsGuestWithData(login) {
   const device = await createDevice(server, login, { signedIn: false });
   await seedGuest(device.database, changesOf(LEDGER));
-  const account = { uid: login.uid, ...(await server.call(login, openAccount, { profile: NEW_USER })) };
-  const migrate = () => activateMember(device.database, device.remote, account, { migrateGuest: true });
-  const readServerRows = async () => sortById(await readRecords(server.db, 'transactions', login.uid));
+  const account = {
+    uid: login.uid,
+    ...(await server.call(login, openAccount, { profile: NEW_USER })),
+  };
+  const migrate = () =>
+    activateMember(device.database, device.remote, account, { migrateGuest: true });
+  const readServerRows = async () =>
+    sortById(await readRecords(server.db, 'transactions', login.uid));
   return { device, migrate, readServerRows };
 }
 
 test('a first sign-up sends the guest’s data in one commit', async () => {
-  const { device, migrate, readServerRows } = await signInAsGuestWithData(await server.auth.createUser({}));
+  const { device, migrate, readServerRows } = await signInAsGuestWithData(
+    await server.auth.createUser({}),
+  );
   const commit = vi.spyOn(device.remote, 'commit');
   await migrate();
   await device.syncOnce();
@@ -35,7 +42,9 @@ test('a first sign-up sends the guest’s data in one commit', async () => {
 });
 
 test('a migration that is killed and repeated loses and doubles nothing', async () => {
-  const { device, migrate, readServerRows } = await signInAsGuestWithData(await server.auth.createUser({}));
+  const { device, migrate, readServerRows } = await signInAsGuestWithData(
+    await server.auth.createUser({}),
+  );
   const { commit } = device.remote;
   vi.spyOn(device.remote, 'commit').mockImplementationOnce((request) => {
     device.stop();
@@ -51,8 +60,15 @@ test('a migration that is killed and repeated loses and doubles nothing', async 
 });
 
 test('a merge reuses the bank accounts that the member already has', async () => {
-  const savedAccounts = LEDGER.accounts.map((account) => ({ ...account, id: `saved-${account.id}` }));
-  const login = await createMember(server, {}, savedAccounts.map((account) => put('accounts', account)));
+  const savedAccounts = LEDGER.accounts.map((account) => ({
+    ...account,
+    id: `saved-${account.id}`,
+  }));
+  const login = await createMember(
+    server,
+    {},
+    savedAccounts.map((account) => put('accounts', account)),
+  );
   const { device, migrate } = await signInAsGuestWithData(login);
   await migrate();
   await device.syncOnce();

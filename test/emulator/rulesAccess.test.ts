@@ -1,4 +1,9 @@
-import { CLOUD_COLLECTIONS, documentId, listOwnerFields, specOf } from '@alcorte/domain/collections';
+import {
+  CLOUD_COLLECTIONS,
+  documentId,
+  listOwnerFields,
+  specOf,
+} from '@alcorte/domain/collections';
 import {
   collection,
   deleteDoc,
@@ -106,7 +111,8 @@ test.each([...SERVER_COLLECTIONS, 'deletions'])('%s is closed to its subject', a
 
 describe('replicas', () => {
   const firstCommit = { batchId: '1'.repeat(32), previousBatchId: null };
-  const getReference = (client, digit) => doc(client, 'users', owner.uid, 'replicas', digit.repeat(32));
+  const getReference = (client, digit) =>
+    doc(client, 'users', owner.uid, 'replicas', digit.repeat(32));
 
   test('a repeated commit is refused', async () => {
     await setDoc(getReference(clients.owner, 'a'), firstCommit);

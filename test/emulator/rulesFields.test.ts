@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { CLOUD_COLLECTIONS, documentId, listOwnerFields, specOf } from '@alcorte/domain/collections';
+import {
+  CLOUD_COLLECTIONS,
+  documentId,
+  listOwnerFields,
+  specOf,
+} from '@alcorte/domain/collections';
 import { NOTE_LENGTH } from '@alcorte/domain/entities/fields';
 import { transactionSchema } from '@alcorte/domain/entities/transaction';
 import { NEW_USER, profileSchema } from '@alcorte/domain/entities/user';
@@ -83,6 +88,10 @@ test.each(['x', 'ñ', '\n', '🌮'])('the longest valid note of %j is accepted',
 
 test('a login cannot create its own user document', async () => {
   const reference = doc(connectAs(server, { uid: 'unopened' }), 'users', 'unopened');
-  const data = { ...profileSchema.parse(NEW_USER), ...envelope('unopened'), updatedAt: serverTimestamp() };
+  const data = {
+    ...profileSchema.parse(NEW_USER),
+    ...envelope('unopened'),
+    updatedAt: serverTimestamp(),
+  };
   expect(await isAllowed(setDoc(reference, data))).toBe(false);
 });

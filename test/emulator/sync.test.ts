@@ -17,7 +17,10 @@ const OTHER_ROW = { ...ROW, id: 'b' };
 
 /** Returns two offline devices that have both pulled ROW and OTHER_ROW. */
 async function createSyncedDevices() {
-  const login = await createMember(server, {}, [put('transactions', ROW), put('transactions', OTHER_ROW)]);
+  const login = await createMember(server, {}, [
+    put('transactions', ROW),
+    put('transactions', OTHER_ROW),
+  ]);
   const [a, b] = await Promise.all([createDevice(server, login), createDevice(server, login)]);
   await Promise.all([a.syncOnce(), b.syncOnce()]);
   return { uid: login.uid, a, b };
@@ -48,7 +51,9 @@ test('edits to different fields of one row both survive', async () => {
 
 test('a row deleted elsewhere stays deleted, and the rest of the batch syncs', async () => {
   const { a, b } = await createSyncedDevices();
-  await a.local.save([ROW, OTHER_ROW].map(({ id }) => patch('transactions', id, { note: 'Tacos' })));
+  await a.local.save(
+    [ROW, OTHER_ROW].map(({ id }) => patch('transactions', id, { note: 'Tacos' })),
+  );
   await b.local.save([remove('transactions', ROW.id)]);
   for (const device of [b, a, b]) await device.syncOnce();
 
@@ -63,10 +68,14 @@ test('a deletion between the pull and the commit is not reported as a refusal', 
     await writeToCloud(server.db, uid, [remove('transactions', ROW.id)]);
     return commit(request);
   });
-  await a.local.save([ROW, OTHER_ROW].map(({ id }) => patch('transactions', id, { note: 'Tacos' })));
+  await a.local.save(
+    [ROW, OTHER_ROW].map(({ id }) => patch('transactions', id, { note: 'Tacos' })),
+  );
   await a.syncOnce();
 
-  expect(await readRecords(server.db, 'transactions', uid)).toEqual([{ ...OTHER_ROW, note: 'Tacos' }]);
+  expect(await readRecords(server.db, 'transactions', uid)).toEqual([
+    { ...OTHER_ROW, note: 'Tacos' },
+  ]);
   expect(await a.readProgress()).toMatchObject({ pendingCount: 0, refusedCount: 0 });
 });
 
@@ -75,7 +84,12 @@ test('a tombstone holds no content', async () => {
   await a.local.save([remove('transactions', ROW.id)]);
   await a.syncOnce();
   const tombstone = await recordRef(server.db, 'transactions', uid, ROW.id).get();
-  expect(Object.keys(tombstone.data()).sort()).toEqual(['deleted', 'updatedAt', 'userId', 'version']);
+  expect(Object.keys(tombstone.data()).sort()).toEqual([
+    'deleted',
+    'updatedAt',
+    'userId',
+    'version',
+  ]);
 });
 
 test('a commit whose response was lost is not sent again', async () => {
@@ -108,7 +122,9 @@ test('a deleted budget can be created again under its derived id', async () => {
   await writeToCloud(server.db, uid, [remove('budgets', BUDGET.id)]);
   await a.local.save([put('budgets', BUDGET)]);
   await a.syncOnce();
-  expect(await readRecords(server.db, 'budgets', uid)).toMatchObject([{ id: BUDGET.id, limit: BUDGET.limit }]);
+  expect(await readRecords(server.db, 'budgets', uid)).toMatchObject([
+    { id: BUDGET.id, limit: BUDGET.limit },
+  ]);
 });
 
 test('creating a record that already exists keeps the server’s fields', async () => {
@@ -116,7 +132,9 @@ test('creating a record that already exists keeps the server’s fields', async 
   await writeToCloud(server.db, uid, [put('budgets', { ...BUDGET, familyId: 'family' })]);
   await a.local.save([put('budgets', { ...BUDGET, limit: '900.00' })]);
   await a.syncOnce();
-  expect(await readRecords(server.db, 'budgets', uid)).toMatchObject([{ limit: '900.00', familyId: 'family' }]);
+  expect(await readRecords(server.db, 'budgets', uid)).toMatchObject([
+    { limit: '900.00', familyId: 'family' },
+  ]);
 });
 
 test('the largest statement is sent in one commit and pulled across pages', async () => {
@@ -124,7 +142,9 @@ test('the largest statement is sent in one commit and pulled across pages', asyn
   const commit = vi.spyOn(a.remote, 'commit');
   const fields = buildSampleFields('transactions');
   await a.local.save(
-    Array.from({ length: MAX_STATEMENT_ROWS }, (_, index) => put('transactions', { ...fields, id: `row-${index}` })),
+    Array.from({ length: MAX_STATEMENT_ROWS }, (_, index) =>
+      put('transactions', { ...fields, id: `row-${index}` }),
+    ),
   );
   await a.syncOnce();
   await b.syncOnce();
@@ -156,7 +176,10 @@ test('the rescan finds a commit that became visible behind the cursor', async ()
 
 test('a document from a later app version stops the sync', async () => {
   const { uid, a } = await createSyncedDevices();
-  await recordRef(server.db, 'transactions', uid, ROW.id).set({ ...toDocument(uid, ROW), version: 99 });
+  await recordRef(server.db, 'transactions', uid, ROW.id).set({
+    ...toDocument(uid, ROW),
+    version: 99,
+  });
   a.start();
   await expect.poll(() => a.state, POLL_OPTIONS).toBe('outdated');
 });

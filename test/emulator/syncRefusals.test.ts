@@ -9,11 +9,17 @@ import { loadRules, RULES } from '../support/rulesEnvironment';
 import { openServer } from '../support/server';
 
 const server = openServer();
-const ROWS = ['a', 'b', 'c'].map((id) => aTransaction({ id, date: '2026-03-10', amount: '-80.00' }));
+const ROWS = ['a', 'b', 'c'].map((id) =>
+  aTransaction({ id, date: '2026-03-10', amount: '-80.00' }),
+);
 const getNotes = (rows) => rows.map(({ note }) => note);
 
 async function createSyncedDevice() {
-  const login = await createMember(server, {}, ROWS.map((row) => put('transactions', row)));
+  const login = await createMember(
+    server,
+    {},
+    ROWS.map((row) => put('transactions', row)),
+  );
   const device = await createDevice(server, login);
   await device.syncOnce();
   return { login, device };
@@ -27,7 +33,8 @@ async function createDeviceWithRefusal() {
   await device.local.save([patch('transactions', 'b', { note: 'refused' })]);
   await device.local.save([patch('transactions', 'c', { note: 'third' })]);
   await device.syncOnce();
-  const readServerNotes = async () => getNotes(await readRecords(server.db, 'transactions', login.uid));
+  const readServerNotes = async () =>
+    getNotes(await readRecords(server.db, 'transactions', login.uid));
   return { device, readServerNotes };
 }
 

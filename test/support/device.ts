@@ -57,7 +57,10 @@ export async function createDevice({ projectId }, { uid }, { signedIn = true } =
     readProgress: () => database.transaction((sql) => readSyncProgress(sql, uid)),
     async readRecords(collection, owner = uid) {
       const rows = await database.transaction((sql) =>
-        sql.query('SELECT data FROM records WHERE owner = ? AND collection = ?', [owner, collection]),
+        sql.query('SELECT data FROM records WHERE owner = ? AND collection = ?', [
+          owner,
+          collection,
+        ]),
       );
       return sortById(rows.map(({ data }) => JSON.parse(data)));
     },

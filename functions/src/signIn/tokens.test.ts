@@ -49,14 +49,23 @@ test('Google’s code is exchanged with the PKCE verifier', async () => {
 });
 
 test('Apple’s client secret is signed with the operator’s key', async () => {
-  const { payload, protectedHeader } = await jwtVerify((await getClient('apple')).clientSecret, publicKey);
+  const { payload, protectedHeader } = await jwtVerify(
+    (await getClient('apple')).clientSecret,
+    publicKey,
+  );
   expect(protectedHeader).toEqual({ alg: 'ES256', kid: 'KEY' });
-  expect(payload).toMatchObject({ iss: 'TEAM', sub: 'mx.alcorte.signin', aud: 'https://appleid.apple.com' });
+  expect(payload).toMatchObject({
+    iss: 'TEAM',
+    sub: 'mx.alcorte.signin',
+    aud: 'https://appleid.apple.com',
+  });
 });
 
 test('a code is useless to a caller who knows only the hashed nonce', async () => {
   stubProvider();
-  await expect(exchangeCode(await getClient('apple'), { ...GRANT, rawNonce: NONCE })).rejects.toThrow('not-allowed');
+  await expect(
+    exchangeCode(await getClient('apple'), { ...GRANT, rawNonce: NONCE }),
+  ).rejects.toThrow('not-allowed');
 });
 
 test.each([
@@ -68,11 +77,16 @@ test.each([
 });
 
 test('a provider without settings is unavailable', async () => {
-  await expect(readOAuthClient('google', { GCLOUD_PROJECT: 'demo' }, 0)).rejects.toThrow('unavailable');
+  await expect(readOAuthClient('google', { GCLOUD_PROJECT: 'demo' }, 0)).rejects.toThrow(
+    'unavailable',
+  );
 });
 
 test('revocation posts the new access token to Apple', async () => {
   const requests = stubProvider();
   await revokeAppleGrant(await getClient('apple'), GRANT);
-  expect(requests[1]).toMatchObject({ url: 'https://appleid.apple.com/auth/revoke', token: 'access' });
+  expect(requests[1]).toMatchObject({
+    url: 'https://appleid.apple.com/auth/revoke',
+    token: 'access',
+  });
 });

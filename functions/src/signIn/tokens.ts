@@ -15,7 +15,11 @@ async function postAsClient(client: OAuthClient, url: string, parameters: Record
   const response = await fetch(url, {
     method: 'POST',
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-    body: new URLSearchParams({ client_id: client.clientId, client_secret: client.clientSecret, ...parameters }),
+    body: new URLSearchParams({
+      client_id: client.clientId,
+      client_secret: client.clientSecret,
+      ...parameters,
+    }),
   });
   if (!response.ok) throw new Refusal(response.status < 500 ? 'not-allowed' : 'unavailable');
   return response;
@@ -39,7 +43,13 @@ export async function exchangeCode(
   return { idToken: tokens.id_token, accessToken: tokens.access_token };
 }
 
-export async function revokeAppleGrant(client: OAuthClient, grant: AuthorizationGrant): Promise<void> {
+export async function revokeAppleGrant(
+  client: OAuthClient,
+  grant: AuthorizationGrant,
+): Promise<void> {
   const { accessToken } = await exchangeCode(client, grant);
-  await postAsClient(client, APPLE_REVOCATION_ENDPOINT, { token: accessToken, token_type_hint: 'access_token' });
+  await postAsClient(client, APPLE_REVOCATION_ENDPOINT, {
+    token: accessToken,
+    token_type_hint: 'access_token',
+  });
 }
