@@ -1,5 +1,5 @@
 import { AsyncStorage } from 'expo-sqlite/kv-store';
-import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeApp, setLogLevel, type FirebaseOptions } from 'firebase/app';
 import {
   getReactNativePersistence,
   initializeAuth,
@@ -26,6 +26,8 @@ export const phonePersistence = (): Persistence => getReactNativePersistence(Asy
 
 /** Opens no connection by itself. */
 export function connectFirebase(options: FirebaseOptions, persistence: Persistence): Firebase {
+  // At `warn`, Firestore logs the body of a failed request, which holds financial content.
+  setLogLevel('error');
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { compareText } from '@alcorte/domain/lists';
-import { deleteApp, initializeApp } from 'firebase/app';
+import { deleteApp, initializeApp, setLogLevel } from 'firebase/app';
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { onTestFinished, vi } from 'vitest';
@@ -10,6 +10,8 @@ import { createFirestoreRemote } from '../../src/storage/sync/firestoreRemote';
 import { SyncEngine } from '../../src/storage/sync/syncEngine';
 import { readSyncProgress } from '../../src/storage/syncProgress';
 import { memoryDatabase } from './memoryDatabase';
+
+setLogLevel('error');
 
 export const POLL_OPTIONS = { timeout: 90_000, interval: 20 };
 

@@ -1,5 +1,6 @@
 import {
   acknowledgeBatches,
+  markBatchesForRefetch,
   markBatchRefused,
   readPendingBatches,
   readPendingKeys,
