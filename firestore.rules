@@ -62,10 +62,10 @@ service cloud.firestore {
       function isValidRecord(data) {
         return data.deleted == false
           && changesOnly(['displayName', 'language', 'languageFollowsPhone', 'timeZone', 'displayCurrency', 'notifyBudgets', 'notifyReminders', 'notifyAdvice', 'notifyWithDetails', 'mutedAdvice'])
-          && data.displayName is string && data.displayName.size() <= 80
+          && data.displayName is string && data.displayName.size() <= 160
           && data.language in ['es', 'en']
           && data.languageFollowsPhone is bool
-          && data.timeZone is string && data.timeZone.size() <= 80
+          && data.timeZone is string && data.timeZone.size() <= 160
           && data.displayCurrency is string && data.displayCurrency.matches('^[A-Z]{3}$')
           && data.notifyBudgets is bool
           && data.notifyReminders is bool
@@ -83,10 +83,10 @@ service cloud.firestore {
       function isValidRecord(data) {
         return data.deleted == false
           && changesOnly(['name', 'type', 'institution', 'bank', 'last4s', 'currency', 'creditLimit', 'statementDay', 'dueDay', 'archived', 'cashTrackedUntil', 'createdAt'])
-          && data.name is string && data.name.size() <= 80
+          && data.name is string && data.name.size() <= 160
           && data.type in ['debit', 'credit', 'cash', 'savings', 'investment', 'loan']
-          && data.institution is string && data.institution.size() <= 80
-          && (data.bank == null || data.bank is string && data.bank.size() <= 80)
+          && data.institution is string && data.institution.size() <= 160
+          && (data.bank == null || data.bank is string && data.bank.size() <= 160)
           && data.last4s is list && data.last4s.size() <= 10
           && data.currency is string && data.currency.matches('^[A-Z]{3}$')
           && (data.creditLimit == null || data.creditLimit is string && data.creditLimit.matches('^-?\\d{1,12}\\.\\d{2}$'))
@@ -128,21 +128,21 @@ service cloud.firestore {
           && changesOnly(['accountId', 'date', 'description', 'merchantKey', 'amount', 'categoryId', 'source', 'importId', 'printed', 'instalment', 'pairId', 'unpairedCategoryId', 'counterAccountId', 'keepUnpaired', 'receiptPath', 'deductible', 'note', 'recurringId', 'createdAt'])
           && data.accountId is string && data.accountId.matches('^[^/]{1,160}$')
           && data.date is string && data.date.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$')
-          && data.description is string && data.description.size() <= 300
-          && data.merchantKey is string && data.merchantKey.size() <= 80
+          && data.description is string && data.description.size() <= 600
+          && data.merchantKey is string && data.merchantKey.size() <= 160
           && data.amount is string && data.amount.matches('^-?\\d{1,12}\\.\\d{2}$')
           && data.categoryId is string && data.categoryId.matches('^[^/]{1,160}$')
           && data.source in ['statement', 'receipt', 'manual']
           && (data.importId == null || data.importId is string && data.importId.matches('^[^/]{1,160}$'))
-          && (data.printed == null || data.printed.keys().hasOnly(['date', 'amount', 'text']) && data.printed.date is string && data.printed.date.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$') && data.printed.amount is string && data.printed.amount.matches('^-?\\d{1,12}\\.\\d{2}$') && data.printed.text is string && data.printed.text.size() <= 300)
+          && (data.printed == null || data.printed.keys().hasOnly(['date', 'amount', 'text']) && data.printed.date is string && data.printed.date.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$') && data.printed.amount is string && data.printed.amount.matches('^-?\\d{1,12}\\.\\d{2}$') && data.printed.text is string && data.printed.text.size() <= 600)
           && (data.instalment == null || data.instalment.keys().hasOnly(['number', 'total']) && data.instalment.number is int && data.instalment.number >= 0 && data.instalment.number <= 9007199254740991 && data.instalment.total is int && data.instalment.total >= 1 && data.instalment.total <= 9007199254740991)
           && (data.pairId == null || data.pairId is string && data.pairId.matches('^[^/]{1,160}$'))
           && (data.unpairedCategoryId == null || data.unpairedCategoryId is string && data.unpairedCategoryId.matches('^[^/]{1,160}$'))
           && (data.counterAccountId == null || data.counterAccountId is string && data.counterAccountId.matches('^[^/]{1,160}$'))
           && data.keepUnpaired is bool
-          && (data.receiptPath == null || data.receiptPath is string && data.receiptPath.size() <= 300)
+          && (data.receiptPath == null || data.receiptPath is string && data.receiptPath.size() <= 600)
           && data.deductible is bool
-          && data.note is string && data.note.size() <= 1000
+          && data.note is string && data.note.size() <= 2000
           && (data.recurringId == null || data.recurringId is string && data.recurringId.matches('^[^/]{1,160}$'))
           && data.createdAt is int && data.createdAt >= 0 && data.createdAt <= 9007199254740991;
       }
@@ -156,9 +156,9 @@ service cloud.firestore {
       function isValidRecord(data) {
         return data.deleted == false
           && changesOnly(['name', 'kind', 'icon'])
-          && data.name is string && data.name.size() <= 80
+          && data.name is string && data.name.size() <= 160
           && data.kind in ['expense', 'income', 'transfer']
-          && data.icon is string && data.icon.size() <= 80;
+          && data.icon is string && data.icon.size() <= 160;
       }
     }
 
@@ -170,8 +170,8 @@ service cloud.firestore {
       function isValidRecord(data) {
         return data.deleted == false
           && changesOnly(['merchantKey', 'merchant', 'categoryId'])
-          && data.merchantKey is string && data.merchantKey.size() <= 80
-          && data.merchant is string && data.merchant.size() <= 300
+          && data.merchantKey is string && data.merchantKey.size() <= 160
+          && data.merchant is string && data.merchant.size() <= 600
           && data.categoryId is string && data.categoryId.matches('^[^/]{1,160}$');
       }
     }
@@ -186,9 +186,9 @@ service cloud.firestore {
           && changesOnly(['status', 'accountId', 'fileName', 'filePath', 'digest', 'periodStart', 'periodEnd', 'rowCount', 'sharedRowIds', 'mergedReceipts', 'createdAt'])
           && data.status in ['extracting', 'ready', 'failed', 'confirmed']
           && (data.accountId == null || data.accountId is string && data.accountId.matches('^[^/]{1,160}$'))
-          && data.fileName is string && data.fileName.size() <= 80
-          && (data.filePath == null || data.filePath is string && data.filePath.size() <= 300)
-          && (data.digest == null || data.digest is string && data.digest.size() <= 80)
+          && data.fileName is string && data.fileName.size() <= 160
+          && (data.filePath == null || data.filePath is string && data.filePath.size() <= 600)
+          && (data.digest == null || data.digest is string && data.digest.size() <= 160)
           && (data.periodStart == null || data.periodStart is string && data.periodStart.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$'))
           && (data.periodEnd == null || data.periodEnd is string && data.periodEnd.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$'))
           && data.rowCount is int && data.rowCount >= 0 && data.rowCount <= 9007199254740991
@@ -222,7 +222,7 @@ service cloud.firestore {
       function isValidRecord(data) {
         return data.deleted == false
           && changesOnly(['merchantKey', 'amount', 'cadence', 'nextDate', 'status'])
-          && data.merchantKey is string && data.merchantKey.size() <= 80
+          && data.merchantKey is string && data.merchantKey.size() <= 160
           && data.amount is string && data.amount.matches('^-?\\d{1,12}\\.\\d{2}$')
           && data.cadence in ['weekly', 'monthly', 'yearly']
           && data.nextDate is string && data.nextDate.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$')
@@ -254,7 +254,7 @@ service cloud.firestore {
       function isValidRecord(data) {
         return data.deleted == false
           && changesOnly(['name', 'target', 'saved', 'deadline', 'createdAt'])
-          && data.name is string && data.name.size() <= 80
+          && data.name is string && data.name.size() <= 160
           && data.target is string && data.target.matches('^-?\\d{1,12}\\.\\d{2}$')
           && data.saved is string && data.saved.matches('^-?\\d{1,12}\\.\\d{2}$')
           && (data.deadline == null || data.deadline is string && data.deadline.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$'))

@@ -6,6 +6,9 @@ type SchemaOrBoolean = JsonSchema | boolean;
 /** The limit for a string, list or map whose schema sets none. */
 const DEFAULT_MAX_SIZE = 2500;
 
+/** zod counts a string's code points, and `size()` counts its UTF-16 units. */
+const MAX_UNITS_PER_CODE_POINT = 2;
+
 const RULE_TYPES: Record<string, string> = { boolean: 'bool', integer: 'int', number: 'number' };
 
 export function formatLiteral(value: unknown): string {
@@ -19,7 +22,7 @@ function listStringConditions(path: string, { pattern, minLength, maxLength }: J
     pattern !== undefined && `${path}.matches(${formatLiteral(pattern)})`,
     minLength !== undefined && `${path}.size() >= ${minLength}`,
     (pattern === undefined || maxLength !== undefined) &&
-      `${path}.size() <= ${maxLength ?? DEFAULT_MAX_SIZE}`,
+      `${path}.size() <= ${(maxLength ?? DEFAULT_MAX_SIZE) * MAX_UNITS_PER_CODE_POINT}`,
   ];
 }
 

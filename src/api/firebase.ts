@@ -1,5 +1,5 @@
 import { AsyncStorage } from 'expo-sqlite/kv-store';
-import { initializeApp, setLogLevel, type FirebaseOptions } from 'firebase/app';
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import {
   getReactNativePersistence,
   initializeAuth,
@@ -9,6 +9,7 @@ import {
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import {
   getFirestore as getFirestoreLite,
+  setLogLevel as setLiteLogLevel,
   type Firestore as FirestoreLite,
 } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
@@ -26,8 +27,8 @@ export const phonePersistence = (): Persistence => getReactNativePersistence(Asy
 
 /** Opens no connection by itself. */
 export function connectFirebase(options: FirebaseOptions, persistence: Persistence): Firebase {
-  // At `warn`, Firestore logs the body of a failed request, which holds financial content.
-  setLogLevel('error');
+  // By default the Lite client logs the body of a failed request, which holds financial content.
+  setLiteLogLevel('error');
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),

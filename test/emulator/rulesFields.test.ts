@@ -64,7 +64,7 @@ test.each([
   ['an amount without centavos', { amount: '12' }],
   ['a month that does not exist', { date: '2026-13-01' }],
   ['an unknown source', { source: 'bank' }],
-  ['a note past its limit', { note: 'x'.repeat(NOTE_LENGTH + 1) }],
+  ['a note past its limit', { note: '🌮'.repeat(NOTE_LENGTH + 1) }],
   ['an unknown nested field', { 'printed.extra': 1 }],
   ['a nested number out of range', { 'instalment.total': 0 }],
   ['another owner', { userId: 'other' }],
@@ -80,10 +80,8 @@ test('a list past its limit is refused', async () => {
 });
 
 test.each(['x', 'ñ', '\n', '🌮'])('the longest valid note of %j is accepted', async (character) => {
-  const note = [NOTE_LENGTH, NOTE_LENGTH / 2]
-    .map((count) => character.repeat(count))
-    .find((text) => transactionSchema.shape.note.safeParse(text).success);
-  expect(await canUpdate('transactions', { note })).toBe(true);
+  const note = transactionSchema.shape.note.parse(character.repeat(NOTE_LENGTH));
+expect(await canUpdate('transactions', { note })).toBe(true);
 });
 
 test('a login cannot create its own user document', async () => {
