@@ -26,7 +26,7 @@ service cloud.firestore {
     }
 
     function canWriteRecord(documentId) {
-      return ownsDocumentId(documentId) && documentId.matches('[^_]+_.{1,160}')
+      return ownsDocumentId(documentId) && documentId.matches('[^_]+_.+')
         && hasValidEnvelope(request.resource.data) && isMember();
     }
 
@@ -106,10 +106,10 @@ service cloud.firestore {
       function isValidRecord(data) {
         return data.deleted == false
           && changesOnly(['accountId', 'day', 'balance', 'importId', 'dueDate', 'noInterestPayment', 'minimumPayment', 'plans', 'createdAt'])
-          && data.accountId is string && data.accountId.matches('^[^/]{1,160}$')
+          && data.accountId is string && data.accountId.matches('^[^/]+$') && data.accountId.size() <= 320
           && data.day is string && data.day.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$')
           && data.balance is string && data.balance.matches('^-?\\d{1,12}\\.\\d{2}$')
-          && (data.importId == null || data.importId is string && data.importId.matches('^[^/]{1,160}$'))
+          && (data.importId == null || data.importId is string && data.importId.matches('^[^/]+$') && data.importId.size() <= 320)
           && (data.dueDate == null || data.dueDate is string && data.dueDate.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$'))
           && (data.noInterestPayment == null || data.noInterestPayment is string && data.noInterestPayment.matches('^-?\\d{1,12}\\.\\d{2}$'))
           && (data.minimumPayment == null || data.minimumPayment is string && data.minimumPayment.matches('^-?\\d{1,12}\\.\\d{2}$'))
@@ -126,24 +126,24 @@ service cloud.firestore {
       function isValidRecord(data) {
         return data.deleted == false
           && changesOnly(['accountId', 'date', 'description', 'merchantKey', 'amount', 'categoryId', 'source', 'importId', 'printed', 'instalment', 'pairId', 'unpairedCategoryId', 'counterAccountId', 'keepUnpaired', 'receiptPath', 'deductible', 'note', 'recurringId', 'createdAt'])
-          && data.accountId is string && data.accountId.matches('^[^/]{1,160}$')
+          && data.accountId is string && data.accountId.matches('^[^/]+$') && data.accountId.size() <= 320
           && data.date is string && data.date.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$')
           && data.description is string && data.description.size() <= 600
           && data.merchantKey is string && data.merchantKey.size() <= 160
           && data.amount is string && data.amount.matches('^-?\\d{1,12}\\.\\d{2}$')
-          && data.categoryId is string && data.categoryId.matches('^[^/]{1,160}$')
+          && data.categoryId is string && data.categoryId.matches('^[^/]+$') && data.categoryId.size() <= 320
           && data.source in ['statement', 'receipt', 'manual']
-          && (data.importId == null || data.importId is string && data.importId.matches('^[^/]{1,160}$'))
+          && (data.importId == null || data.importId is string && data.importId.matches('^[^/]+$') && data.importId.size() <= 320)
           && (data.printed == null || data.printed.keys().hasOnly(['date', 'amount', 'text']) && data.printed.date is string && data.printed.date.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$') && data.printed.amount is string && data.printed.amount.matches('^-?\\d{1,12}\\.\\d{2}$') && data.printed.text is string && data.printed.text.size() <= 600)
           && (data.instalment == null || data.instalment.keys().hasOnly(['number', 'total']) && data.instalment.number is int && data.instalment.number >= 0 && data.instalment.number <= 9007199254740991 && data.instalment.total is int && data.instalment.total >= 1 && data.instalment.total <= 9007199254740991)
-          && (data.pairId == null || data.pairId is string && data.pairId.matches('^[^/]{1,160}$'))
-          && (data.unpairedCategoryId == null || data.unpairedCategoryId is string && data.unpairedCategoryId.matches('^[^/]{1,160}$'))
-          && (data.counterAccountId == null || data.counterAccountId is string && data.counterAccountId.matches('^[^/]{1,160}$'))
+          && (data.pairId == null || data.pairId is string && data.pairId.matches('^[^/]+$') && data.pairId.size() <= 320)
+          && (data.unpairedCategoryId == null || data.unpairedCategoryId is string && data.unpairedCategoryId.matches('^[^/]+$') && data.unpairedCategoryId.size() <= 320)
+          && (data.counterAccountId == null || data.counterAccountId is string && data.counterAccountId.matches('^[^/]+$') && data.counterAccountId.size() <= 320)
           && data.keepUnpaired is bool
           && (data.receiptPath == null || data.receiptPath is string && data.receiptPath.size() <= 600)
           && data.deductible is bool
           && data.note is string && data.note.size() <= 2000
-          && (data.recurringId == null || data.recurringId is string && data.recurringId.matches('^[^/]{1,160}$'))
+          && (data.recurringId == null || data.recurringId is string && data.recurringId.matches('^[^/]+$') && data.recurringId.size() <= 320)
           && data.createdAt is int && data.createdAt >= 0 && data.createdAt <= 9007199254740991;
       }
     }
@@ -172,7 +172,7 @@ service cloud.firestore {
           && changesOnly(['merchantKey', 'merchant', 'categoryId'])
           && data.merchantKey is string && data.merchantKey.size() <= 160
           && data.merchant is string && data.merchant.size() <= 600
-          && data.categoryId is string && data.categoryId.matches('^[^/]{1,160}$');
+          && data.categoryId is string && data.categoryId.matches('^[^/]+$') && data.categoryId.size() <= 320;
       }
     }
 
@@ -185,7 +185,7 @@ service cloud.firestore {
         return data.deleted == false
           && changesOnly(['status', 'accountId', 'fileName', 'filePath', 'digest', 'periodStart', 'periodEnd', 'rowCount', 'sharedRowIds', 'mergedReceipts', 'createdAt'])
           && data.status in ['extracting', 'ready', 'failed', 'confirmed']
-          && (data.accountId == null || data.accountId is string && data.accountId.matches('^[^/]{1,160}$'))
+          && (data.accountId == null || data.accountId is string && data.accountId.matches('^[^/]+$') && data.accountId.size() <= 320)
           && data.fileName is string && data.fileName.size() <= 160
           && (data.filePath == null || data.filePath is string && data.filePath.size() <= 600)
           && (data.digest == null || data.digest is string && data.digest.size() <= 160)
@@ -207,7 +207,7 @@ service cloud.firestore {
         return data.deleted == false
           && changesOnly(['month', 'categoryId', 'limit', 'alerted80', 'alerted100'])
           && data.month is string && data.month.matches('^\\d{4}-(0[1-9]|1[0-2])$')
-          && data.categoryId is string && data.categoryId.matches('^[^/]{1,160}$')
+          && data.categoryId is string && data.categoryId.matches('^[^/]+$') && data.categoryId.size() <= 320
           && data.limit is string && data.limit.matches('^-?\\d{1,12}\\.\\d{2}$')
           && data.alerted80 is bool
           && data.alerted100 is bool;
@@ -238,7 +238,7 @@ service cloud.firestore {
       function isValidRecord(data) {
         return data.deleted == false
           && changesOnly(['accountId', 'kind', 'daysBefore', 'enabled', 'markedPaid'])
-          && data.accountId is string && data.accountId.matches('^[^/]{1,160}$')
+          && data.accountId is string && data.accountId.matches('^[^/]+$') && data.accountId.size() <= 320
           && data.kind in ['statement', 'due']
           && data.daysBefore is int && data.daysBefore >= 0 && data.daysBefore <= 15
           && data.enabled is bool

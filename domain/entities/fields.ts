@@ -7,7 +7,10 @@ export const DESCRIPTION_LENGTH = 300;
 export const NOTE_LENGTH = 1000;
 
 /** Ids become part of a Firestore document's name, which can't hold a slash. */
-export const id = z.string().regex(/^[^/]{1,160}$/);
+export const id = z
+  .string()
+  .max(160)
+  .regex(/^[^/]+$/);
 export const money = z.string().regex(MONEY_PATTERN);
 export const day = z.string().regex(DAY_PATTERN);
 export const month = z.string().regex(MONTH_PATTERN);

@@ -1,4 +1,5 @@
 import { patch, put } from '@alcorte/domain/changes';
+import { MAX_STATEMENT_ROWS } from '@alcorte/domain/entities/statement';
 import { NEW_USER } from '@alcorte/domain/entities/user';
 import { expect, test } from 'vitest';
 import { aTransaction } from '../../dev/samples/records';
@@ -35,6 +36,13 @@ test.each([
   ['an unchanged record', put('transactions', ROW)],
 ])('%s is not queued', async (_title, change) => {
   expect(await listBatchSizes([change])).toEqual([]);
+});
+
+test('the largest statement is one batch', async () => {
+  const printed = { date: ROW.date, amount: ROW.amount, text: 'x'.repeat(300) };
+  expect(await listBatchSizes(buildRows(MAX_STATEMENT_ROWS, { printed }))).toEqual([
+    MAX_STATEMENT_ROWS,
+  ]);
 });
 
 test('a save is split past 3,000 records', async () => {

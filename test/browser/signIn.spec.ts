@@ -11,7 +11,9 @@ import { expect, test } from './support/test';
 
 const GUEST_DATA = [
   put('accounts', anAccount()),
-  ...Array.from({ length: 10 }, () => put('transactions', aTransaction({ date: '2026-03-10', amount: '-25.00' }))),
+  ...Array.from({ length: 10 }, () =>
+    put('transactions', aTransaction({ date: '2026-03-10', amount: '-25.00' })),
+  ),
 ];
 
 /** The e-mails that the Auth emulator would have sent to `email`. */
@@ -21,7 +23,10 @@ async function listEmails(request, email) {
   return oobCodes.filter((code) => code.email === email);
 }
 
-test('check 2: a guest signs up, keeps 10 transactions and starts the trial', async ({ page, newPhone }) => {
+test('check 2: a guest signs up, keeps 10 transactions and starts the trial', async ({
+  page,
+  newPhone,
+}) => {
   const login = { email: `${randomUUID()}@alcorte.example`, password: 'contraseña larga' };
   await openAsGuest(page, GUEST_DATA);
   await button(page, 'Crear cuenta gratis').click();
@@ -78,7 +83,9 @@ test('an unverified member can ask for the link again', async ({ page, request }
   await cloud.auth.updateUser(login.uid, { emailVerified: false });
   await signIn(page, login, '/settings');
   await button(page, 'Reenviar enlace').click();
-  await expect.poll(() => listEmails(request, login.email)).toMatchObject([{ requestType: 'VERIFY_EMAIL' }]);
+  await expect
+    .poll(() => listEmails(request, login.email))
+    .toMatchObject([{ requestType: 'VERIFY_EMAIL' }]);
 });
 
 test('changing the password needs the current one', async ({ page }) => {

@@ -81,7 +81,7 @@ test('a list past its limit is refused', async () => {
 
 test.each(['x', 'ñ', '\n', '🌮'])('the longest valid note of %j is accepted', async (character) => {
   const note = transactionSchema.shape.note.parse(character.repeat(NOTE_LENGTH));
-expect(await canUpdate('transactions', { note })).toBe(true);
+  expect(await canUpdate('transactions', { note })).toBe(true);
 });
 
 test('a login cannot create its own user document', async () => {

@@ -1,8 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import { compareText } from '@alcorte/domain/lists';
-import { deleteApp, initializeApp, setLogLevel } from 'firebase/app';
-import * as full from 'firebase/firestore';
-import * as lite from 'firebase/firestore/lite';
 import { onTestFinished, vi } from 'vitest';
 import { LocalStore } from '../../src/storage/localStore';
 import { ensureReplica } from '../../src/storage/replica';
@@ -10,28 +6,28 @@ import { createFirestoreRemote } from '../../src/storage/sync/firestoreRemote';
 import { SyncEngine } from '../../src/storage/sync/syncEngine';
 import { readSyncProgress } from '../../src/storage/syncProgress';
 import { memoryDatabase } from './memoryDatabase';
-
-setLogLevel('error');
+import { connectAs } from './rulesEnvironment';
 
 export const POLL_OPTIONS = { timeout: 90_000, interval: 20 };
 
 export const sortById = (records) => [...records].sort((a, b) => compareText(a.id, b.id));
 
-function connectRemote(app, uid) {
-  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
-  const mockUserToken = { sub: uid, firebase: { sign_in_provider: 'password' } };
-  const [firestore, firestoreLite] = [full, lite].map((sdk) => {
-    const client = sdk.getFirestore(app);
-    sdk.connectFirestoreEmulator(client, host, Number(port), { mockUserToken });
-    return client;
-  });
-  return createFirestoreRemote({ firestore, firestoreLite }, uid);
+/**
+ * The listeners are inert: the emulator corrupts a gRPC listen stream under concurrent writes.
+ * The browser tests cover them over WebChannel, which is also what a phone uses.
+ */
+function connectRemote(server, uid) {
+  const ignoreChanges = () => () => {};
+  return {
+    ...createFirestoreRemote({ firestoreLite: connectAs(server, { uid }) }, uid),
+    watchChanges: ignoreChanges,
+    watchAccountDeletion: ignoreChanges,
+  };
 }
 
 /** A member's device: the real store and sync engine on in-memory SQLite. It starts offline. */
-export async function createDevice({ projectId }, { uid }, { signedIn = true } = {}) {
-  const app = initializeApp({ projectId }, randomUUID());
-  const remote = connectRemote(app, uid);
+export async function createDevice(server, { uid }, { signedIn = true } = {}) {
+  const remote = connectRemote(server, uid);
   const database = await memoryDatabase();
   if (signedIn) await database.transaction((sql) => ensureReplica(sql, uid, false));
   const local = new LocalStore(database, uid);
@@ -67,10 +63,7 @@ export async function createDevice({ projectId }, { uid }, { signedIn = true } =
       return sortById(rows.map(({ data }) => JSON.parse(data)));
     },
   };
-  onTestFinished(async () => {
-    device.stop();
-    await deleteApp(app);
-  });
+  onTestFinished(device.stop);
   return device;
 }
 

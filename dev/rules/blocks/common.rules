@@ -18,7 +18,7 @@ function ownsDocumentId(documentId) {
 }
 
 function canWriteRecord(documentId) {
-  return ownsDocumentId(documentId) && documentId.matches('[^_]+_.{1,160}')
+  return ownsDocumentId(documentId) && documentId.matches('[^_]+_.+')
     && hasValidEnvelope(request.resource.data) && isMember();
 }
 

@@ -1,4 +1,5 @@
-import { put } from '@alcorte/domain/changes';
+import { patch, put } from '@alcorte/domain/changes';
+import { writeToCloud } from '../../dev/samples/members';
 import { anAccount, aTransaction } from '../../dev/samples/records';
 import { readRecords } from '../../functions/src/records';
 import { button, input, openTab, sheet, shown } from './support/app';
@@ -7,7 +8,10 @@ import { openAsMember, signIn, submitSignIn, waitForSync } from './support/membe
 import { expect, test } from './support/test';
 
 const MEMBER = {
-  changes: [put('accounts', anAccount()), put('transactions', aTransaction({ date: '2026-03-10', amount: '-25.00' }))],
+  changes: [
+    put('accounts', anAccount()),
+    put('transactions', aTransaction({ id: 'row', date: '2026-03-10', amount: '-25.00' })),
+  ],
 };
 
 /** Cuts the network. The app's own files still load, as they do on a phone. */
@@ -32,7 +36,11 @@ async function saveNote(page, note) {
   await expect(sheet(page)).toBeHidden();
 }
 
-test('check 11: offline, Upload needs a connection, and an edit survives a restart and syncs later', async ({ page, newPhone, baseURL }) => {
+test('check 11: offline, Upload needs a connection, and an edit survives a restart and syncs later', async ({
+  page,
+  newPhone,
+  baseURL,
+}) => {
   const login = await openAsMember(page, MEMBER);
   await enableAirplaneMode(page, baseURL);
   await page.goto('/upload');
@@ -53,7 +61,10 @@ test('check 11: offline, Upload needs a connection, and an edit survives a resta
   await expect(input(sheet(otherPhone), 'Nota')).toHaveValue('Sin señal');
 });
 
-test('sign-out warns of an unsent edit, hides it, and sends it at the next sign-in', async ({ page, baseURL }) => {
+test('sign-out warns of an unsent edit, hides it, and sends it at the next sign-in', async ({
+  page,
+  baseURL,
+}) => {
   const login = await openAsMember(page, MEMBER);
   await enableAirplaneMode(page, baseURL);
   await saveNote(page, 'Sin señal');
@@ -71,10 +82,15 @@ test('sign-out warns of an unsent edit, hides it, and sends it at the next sign-
   await openTab(page, 'Más');
   await button(page, /Crear cuenta/).click();
   await submitSignIn(page, login);
-  await expect.poll(() => readRecords(cloud.db, 'transactions', login.uid)).toMatchObject([{ note: 'Sin señal' }]);
+  await expect
+    .poll(() => readRecords(cloud.db, 'transactions', login.uid))
+    .toMatchObject([{ note: 'Sin señal' }]);
 });
 
-test('a device that was offline erases an account that was deleted meanwhile', async ({ page, baseURL }) => {
+test('a device that was offline erases an account that was deleted meanwhile', async ({
+  page,
+  baseURL,
+}) => {
   const { uid } = await openAsMember(page, MEMBER);
   await enableAirplaneMode(page, baseURL);
   await saveNote(page, 'Sin señal');
@@ -85,4 +101,19 @@ test('a device that was offline erases an account that was deleted meanwhile', a
   await page.goto('/');
   await expect(shown(page, /Tu cuenta se eliminó/)).toBeVisible();
   expect(await page.evaluate('countUnsentEdits()')).toBe(0);
+});
+
+test('an open app shows each edit from another device', async ({ page }) => {
+  const { uid } = await openAsMember(page, { ...MEMBER, path: '/transactions' });
+  for (const description of ['Soriana', 'Chedraui', 'La Comer']) {
+    await writeToCloud(cloud.db, uid, [patch('transactions', 'row', { description })]);
+    await expect(shown(page, description)).toBeVisible();
+  }
+});
+
+test('an open app signs out when its account is deleted elsewhere', async ({ page }) => {
+  const { uid } = await openAsMember(page, { ...MEMBER, path: '/transactions' });
+  await expect(shown(page, 'Oxxo')).toBeVisible();
+  await cloud.db.doc(`users/${uid}`).delete();
+  await expect(shown(page, /Tu cuenta se eliminó/)).toBeVisible();
 });
