@@ -6,6 +6,7 @@ import {
   selectAllRows,
   selectBalances,
   selectBooks,
+  selectLedgerComplete,
   selectMonthRows,
   selectTotals,
 } from '../store/selectors';
@@ -22,7 +23,7 @@ export const useMonthRows = (month: Month) =>
 
 /** Newest first. Older months join a moment after launch: see `useLedgerComplete`. */
 export const useAllRows = () => useAppSelector(selectAllRows);
-export const useLedgerComplete = () => useAppSelector((state) => state.ledger.complete);
+export const useLedgerComplete = () => useAppSelector(selectLedgerComplete);
 
 export const useTotals = (month: Month, currency = HOME_CURRENCY) =>
   useAppSelector((state) => selectTotals(state, month, currency));

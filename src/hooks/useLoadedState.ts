@@ -1,16 +1,17 @@
 import { useAppStore, type AppState } from '../store';
+import { selectLedgerComplete } from '../store/selectors';
 
-/** Gives the state once the older months are in it, for an edit that must reach every row. */
+/** Returns a function that resolves to the state once it holds every transaction. */
 export function useLoadedState(): () => Promise<AppState> {
   const store = useAppStore();
   return () =>
     new Promise((resolve) => {
-      const unsubscribe = store.subscribe(check);
-      function check() {
-        if (!store.getState().ledger.complete) return;
+      const unsubscribe = store.subscribe(resolveIfComplete);
+      function resolveIfComplete() {
+        if (!selectLedgerComplete(store.getState())) return;
         unsubscribe();
         resolve(store.getState());
       }
-      check();
+      resolveIfComplete();
     });
 }

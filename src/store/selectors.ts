@@ -14,6 +14,10 @@ const selectAccounts = (state: AppState) => state.records.accounts;
 
 export const selectUser = (state: AppState) => state.records.users[0] ?? NEW_USER;
 
+/** False while older months are still loading from SQLite, or downloading to a new device. */
+export const selectLedgerComplete = (state: AppState) =>
+  state.ledger.complete && state.sync.initialSyncComplete;
+
 export const selectToday = createSelector(
   [(state: AppState) => state.clock.now, (state: AppState) => selectUser(state).timeZone],
   dayAt,
