@@ -1,0 +1,62 @@
+import { fold } from '@alcorte/domain/text';
+import type { StatementDocument } from '../analyzeDocument';
+import { listConversions } from '../rows/instalments';
+import { sumIncluded, type Row } from '../rows/row';
+import { listSummaryRows } from '../rows/summaryRows';
+import { checkRows, type Verdict } from './checkRows';
+import type { Evidence } from './evidence';
+
+export interface CheckedRows {
+  rows: Row[];
+  verdict: Verdict;
+}
+
+/** The sets of printed rows that may not count, most likely first. */
+function listExclusions(rows: Row[], { accountType, plans, layout }: StatementDocument) {
+  const pattern = layout?.internalMoves;
+  const internal = pattern ? rows.filter(({ cells }) => pattern.test(fold(cells.join(' ')))) : [];
+  const conversions = [
+    ...(accountType === 'credit' ? listConversions(rows, plans) : []),
+    new Set<Row>(),
+  ];
+  if (internal.length === 0) return conversions;
+  return [...conversions.map((rowSet) => new Set([...rowSet, ...internal])), ...conversions];
+}
+
+/** The rows with each of `additions` that makes them reach a closing balance. */
+function* generateCompletions(
+  tableRows: Row[],
+  additions: Row[][],
+  evidence: Evidence,
+): Generator<CheckedRows> {
+  const { openings, closings, factor } = evidence;
+  const hasBalances = openings.length > 0 && closings.length > 0;
+  const net = sumIncluded(tableRows);
+  for (const summaryRows of additions) {
+    const change = (net + sumIncluded(summaryRows)) * factor;
+    if (hasBalances && !openings.some((cents) => closings.includes(cents + change))) continue;
+    const rows = [...tableRows, ...summaryRows];
+    const verdict = checkRows(rows, evidence);
+    if (verdict.proof && verdict.proof !== 'totals') yield { rows, verdict };
+  }
+}
+
+/** The printed rows with each choice of exclusions and summary rows, most likely first. */
+export function* generateAdjustments(
+  printedRows: Row[],
+  document: StatementDocument,
+  evidence: Evidence,
+): Generator<CheckedRows> {
+  for (const excluded of listExclusions(printedRows, document)) {
+    const rows = printedRows.map((row) => (excluded.has(row) ? { ...row, included: false } : row));
+    const verdict = checkRows(rows, evidence);
+    // A card also prints balances that leave instalments or interest out, so its fuller readings lead.
+    const isComplete = document.accountType === 'debit' && verdict.proof === 'labelled-balances';
+    const additions = isComplete ? [] : listSummaryRows(rows, document);
+    yield* generateCompletions(rows, additions, evidence);
+    // Totals can't tell whether a figure that only the summary prints should be a row.
+    const isOpen =
+      verdict.proof === 'totals' && verdict.check === 'matches' && additions.length > 0;
+    yield { rows, verdict: isOpen ? { ...verdict, check: 'unchecked' } : verdict };
+  }
+}

@@ -1,0 +1,101 @@
+import type { AccountReading } from '@alcorte/domain/entities/statement';
+import type { Cents } from '../numbers';
+import { sumIncluded, type Row } from '../rows/row';
+import type { Evidence } from './evidence';
+import { traceRunningBalance, type RunningBalance } from './runningBalance';
+import { checkTotals, type TotalsCheck } from './totals';
+
+export interface Verdict {
+  check: AccountReading['check'];
+  /** What the rows add up to, strongest first. Null when they add up to nothing printed. */
+  proof: 'labelled-balances' | 'unlabelled-balances' | 'totals' | null;
+  opening: Cents | null;
+  closing: Cents | null;
+  gap: { cents: Cents; nearRow: Row | null } | null;
+}
+
+type Proof = Pick<Verdict, 'proof' | 'opening' | 'closing'>;
+
+/** Balances under labels that the reader doesn't know, found by arithmetic. */
+function findUnlabelledOpening(
+  change: Cents,
+  { openings, closings, printed }: Evidence,
+  running: RunningBalance | null,
+  totals: TotalsCheck,
+): Cents | undefined {
+  if (running?.breaks.length === 0 && running.opening + change === running.closing) {
+    const fits = (labelled: Cents[], cents: Cents) =>
+      (labelled.length > 0 && totals.confirmedCount < 2 ? labelled : printed).includes(cents);
+    if (fits(openings, running.opening) && fits(closings, running.closing)) return running.opening;
+  }
+  if (running || (openings.length > 0 && closings.length > 0)) return undefined;
+  const others = printed.filter(
+    (cents) => ![totals.inflow, totals.outflow].includes(Math.abs(cents)),
+  );
+  if (change === 0 || totals.confirmedCount === 0) return undefined;
+  if (openings.length > 0) return openings.find((cents) => others.includes(cents + change));
+  if (closings.length > 0) return printed.find((cents) => closings.includes(cents + change));
+  return others.find((cents, index) => others.includes(cents + change, index + 1));
+}
+
+function findProof(
+  change: Cents,
+  evidence: Evidence,
+  running: RunningBalance | null,
+  totals: TotalsCheck,
+): Proof {
+  const { openings, closings } = evidence;
+  // Later balances belong to other accounts or pages, unless the totals vouch for them.
+  const labelled = openings.find(
+    (cents, index) =>
+      closings.includes(cents + change) && (index === 0 || totals.confirmedCount > 0),
+  );
+  const opening = labelled ?? findUnlabelledOpening(change, evidence, running, totals);
+  if (opening !== undefined) {
+    const proof = labelled === undefined ? 'unlabelled-balances' : 'labelled-balances';
+    return { proof, opening, closing: opening + change };
+  }
+  const hasBalances = openings.length > 0 && closings.length > 0;
+  return {
+    proof: !hasBalances && totals.confirmedCount === 2 ? 'totals' : null,
+    opening: openings.find((cents) => cents === running?.opening) ?? openings[0] ?? null,
+    closing: closings.find((cents) => cents === running?.closing) ?? closings[0] ?? null,
+  };
+}
+
+/** The signed amount that rows with no proof lack. Null when nothing printed says. */
+function measureGap(net: Cents, { opening, closing }: Proof, evidence: Evidence): Cents | null {
+  const { factor, inflowTotals, outflowTotals, openings } = evidence;
+  if (opening !== null && closing !== null) {
+    return (closing - opening) * factor - net || (opening - (openings[0] ?? opening)) * factor;
+  }
+  const [inflow, outflow] = [inflowTotals[0], outflowTotals[0]];
+  return inflow === undefined || outflow === undefined ? null : inflow - outflow - net;
+}
+
+/** Checks rows against the balances, the running balance, the totals and the row count. */
+export function checkRows(rows: readonly Row[], evidence: Evidence): Verdict {
+  const net = sumIncluded(rows);
+  const running = traceRunningBalance(rows, evidence.factor);
+  const totals = checkTotals(rows, evidence);
+  const proof = findProof(net * evidence.factor, evidence, running, totals);
+  const [firstBreak] = running?.breaks ?? [];
+  const reportGap = (cents: Cents, nearRow = firstBreak?.row): Verdict => ({
+    ...proof,
+    check: 'differs',
+    gap: { cents, nearRow: nearRow ?? null },
+  });
+
+  if (!proof.proof) {
+    const missing = measureGap(net, proof, evidence) || firstBreak?.missing;
+    if (!missing) return { ...proof, check: 'unchecked', gap: null };
+    if (!running || firstBreak) return reportGap(missing);
+    const byDate = [...rows].sort((a, b) => a.date.localeCompare(b.date));
+    return reportGap(missing, byDate.at(running.opening === proof.opening ? -1 : 0));
+  }
+  if (totals.cancelled !== 0) return reportGap(totals.cancelled);
+  if (firstBreak && totals.confirmedCount < 2) return reportGap(firstBreak.missing);
+  if (evidence.rowCount !== null && evidence.rowCount > rows.length) return reportGap(0);
+  const hasGuess = rows.some(({ isGuess, cents }) => isGuess && cents !== 0);
+  return { ...proof, check: hasGuess ? 'unchecked' : 'matches', gap: null };
+}

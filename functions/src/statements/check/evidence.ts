@@ -1,0 +1,76 @@
+import type { StatementDocument } from '../analyzeDocument';
+import { sumBy, type Cents } from '../numbers';
+import { getBalanceFactor } from '../rows/signs';
+import { listValues, type Figure, type FigureName } from '../summary/figures';
+import type { Table } from '../tables/table';
+import { isAfter } from '../text/line';
+
+/** What the statement prints that its rows can be checked against. Lists are most likely first. */
+export interface Evidence {
+  /** See `getBalanceFactor`. */
+  factor: number;
+  openings: Cents[];
+  closings: Cents[];
+  inflowTotals: Cents[];
+  outflowTotals: Cents[];
+  rowCount: number | null;
+  /** Every amount before the first row or after the last, whatever its label, in printed order. */
+  printed: Cents[];
+}
+
+const ROW_COUNT = /total (?:de )?movimientos (?:cargos|abonos)\s(\d+)$/;
+const UNIVERSAL_CHARGES: FigureName[] = [
+  'regularCharges',
+  'instalmentCapital',
+  'interest',
+  'fees',
+  'tax',
+];
+
+/** The universal summary's own sum. It prints 0 as the result when the card is overpaid. */
+function computeUniversalClosing(figures: readonly Figure[]): Cents[] {
+  const getValue = (name: FigureName) => listValues(figures, name)[0] ?? NaN;
+  const closing =
+    getValue('opening') + sumBy(UNIVERSAL_CHARGES, getValue) - Math.abs(getValue('payments'));
+  return Number.isNaN(closing) ? [] : [closing];
+}
+
+/** Only each label's first value: simulations and reward programmes reuse the labels. */
+function listCardClosings(figures: readonly Figure[]): Cents[] {
+  const computed = computeUniversalClosing(figures);
+  if (figures.some(({ cents }) => cents === computed[0])) return computed;
+  const names: FigureName[] = ['closing', 'noInterestPayment', 'amountDue'];
+  return [...names.flatMap((name) => listValues(figures, name).slice(0, 1)), ...computed];
+}
+
+/** `tables` are the account's. Figures between its rows are subtotals, which prove nothing. */
+export function collectEvidence(document: StatementDocument, tables: readonly Table[]): Evidence {
+  const { figures, accountType, summaryLines } = document;
+  const [firstRow, lastRow] = [tables[0]?.body[0]?.line, tables.at(-1)?.body.at(-1)?.line];
+  const before = figures.filter(({ line }) => !firstRow || !isAfter(line, firstRow));
+  const after = figures.filter(({ line }) => lastRow && isAfter(line, lastRow));
+  const preferCover = (list: (section: Figure[]) => Cents[]) => {
+    const values = list(before);
+    return [...new Set(values.length > 0 ? values : list(after))];
+  };
+
+  const openings = preferCover((section) => listValues(section, 'opening'));
+  const closings = preferCover((section) =>
+    accountType === 'credit' ? listCardClosings(section) : listValues(section, 'closing'),
+  );
+  // "Saldo al <date>" can name either balance: the opening one is printed first.
+  const datedBalances = listValues([...before, ...after], 'datedBalance');
+  if (openings.length === 0 && datedBalances.length + closings.length > 1) {
+    openings.push(...datedBalances.splice(0, 1));
+  }
+  const rowCounts = summaryLines.flatMap(({ folded }) => ROW_COUNT.exec(folded)?.[1] ?? []);
+  return {
+    factor: getBalanceFactor(accountType),
+    openings,
+    closings: [...closings, ...datedBalances],
+    inflowTotals: preferCover((section) => listValues(section, 'inflowTotal')).map(Math.abs),
+    outflowTotals: preferCover((section) => listValues(section, 'outflowTotal')).map(Math.abs),
+    rowCount: rowCounts.length >= 2 ? sumBy(rowCounts.slice(0, 2), Number) : null,
+    printed: [...before, ...after].map(({ cents }) => cents),
+  };
+}

@@ -1,0 +1,71 @@
+import { analyzeDocument, type StatementDocument } from './analyzeDocument';
+import { collectEvidence } from './check/evidence';
+import { reconcile, type Reconciliation } from './check/reconcile';
+import type { Layout } from './layouts/layout';
+import { groupAccounts, listSelections } from './tables/accounts';
+import type { Line } from './text/line';
+
+export interface Interpretation {
+  document: StatementDocument;
+  /** Null when the file has no movements. */
+  main: Reconciliation | null;
+}
+
+const BANKING_TERMS =
+  /clabe|movimientos|transacciones|operaciones|transactions|condusef|banca multiple/;
+
+export const isMatch = ({ main }: Interpretation): boolean => main?.verdict.check === 'matches';
+
+/** Bills and invoices also have dated amounts, and even a previous balance. */
+export function isBankDocument({ layout, summaryLines }: StatementDocument): boolean {
+  return summaryLines.some(
+    ({ folded }) => BANKING_TERMS.test(folded) || (layout && folded.includes('estado de cuenta')),
+  );
+}
+
+function reconcileMainAccount(document: StatementDocument): Interpretation {
+  const selections = listSelections(document.tables);
+  const evidence = collectEvidence(document, selections[0] ?? []);
+  return { document, main: reconcile(selections, document, evidence) };
+}
+
+export function interpretLines(lines: Line[], layouts: readonly Layout[]): Interpretation {
+  const document = analyzeDocument(lines, layouts);
+  const interpretation = reconcileMainAccount(document);
+  const { main } = interpretation;
+  if (!main || main.verdict.proof) return interpretation;
+
+  // An account's statement can advertise a card. Named columns fix the signs, so sums can decide.
+  if (main.tables.every(({ header }) => /flow.*flow/.test(header?.signature ?? ''))) {
+    const accountType = document.accountType === 'debit' ? 'credit' : 'debit';
+    const alternative = reconcileMainAccount({ ...document, accountType });
+    if (isMatch(alternative)) return alternative;
+  }
+  return isBankDocument(document) ? interpretation : { document, main: null };
+}
+
+/** The accounts whose tables the main one left over, each known by a balance of its own. */
+export function reconcileOtherAccounts(
+  document: StatementDocument,
+  main: Reconciliation,
+): Reconciliation[] {
+  const leftover = document.tables.filter((table) => !main.tables.includes(table));
+  const accountDocument: StatementDocument = {
+    ...document,
+    accountType: 'debit',
+    plans: [],
+    figures: [],
+  };
+  return groupAccounts(leftover).flatMap((tables) => {
+    const [first] = tables;
+    if (!first?.header?.signature.includes('balance')) return [];
+    const evidence = {
+      ...collectEvidence(accountDocument, tables),
+      openings: first.opening === null ? [] : [first.opening],
+      printed: document.figures.map(({ cents }) => cents),
+      rowCount: null,
+    };
+    const account = reconcile([tables], accountDocument, evidence);
+    return account?.rows.some(({ balance }) => balance !== null) ? account : [];
+  });
+}

@@ -1,0 +1,89 @@
+import type { Day } from '@alcorte/domain/day';
+import type { StatementDocument } from '../analyzeDocument';
+import { countBy } from '../numbers';
+import type { Entry } from '../tables/entries';
+import type { Plan } from '../tables/plans';
+import { findInstalment, findPlan } from './instalments';
+import { createPlausibilityTest, resolveEntryDates, type EntryDates } from './resolveDates';
+import { createRow, type Row } from './row';
+import { isRefund, type Signing } from './signs';
+
+/** An instalment takes its charge date, or the period's end where only the purchase is dated. */
+function getInstalmentDate(
+  entry: Entry,
+  { operation, posting }: EntryDates,
+  plan: Plan | undefined,
+  { dates: { periodStart, periodEnd }, layout }: StatementDocument,
+): Day | null {
+  if (posting) return operation === periodEnd ? operation : posting;
+  const isPurchaseDate =
+    layout?.instalmentsKeepPurchaseDate ||
+    (plan?.purchaseDate?.day === entry.date.day && plan.purchaseDate.month === entry.date.month) ||
+    (operation && periodStart && operation < periodStart);
+  return isPurchaseDate ? (periodEnd ?? operation) : operation;
+}
+
+function markDateGuess(row: Row): void {
+  row.doubt = 'date';
+  row.isGuess = true;
+}
+
+/** No sum checks a date, so one that was illegible or that OCR read out of order is a guess. */
+function flagUnreadDates(rows: Row[], entries: readonly Entry[]): void {
+  const precedesPrevious = rows.map(({ date }, index) => date < (rows[index - 1]?.date ?? ''));
+  const isChronological = countBy(precedesPrevious, Boolean) <= rows.length / 10;
+  rows.forEach((row, index) => {
+    const [entry, previous, next] = [entries[index], rows[index - 1], rows[index + 1]];
+    const isBetweenEqualDates =
+      previous?.date === next?.date && !entries[index + 1]?.isDateIllegible;
+    if (entry?.isDateIllegible && !isBetweenEqualDates) markDateGuess(row);
+    const isOrdered = isChronological && row.balance !== null && entry?.line.isRecognized;
+    if (isOrdered && previous && precedesPrevious[index]) [previous, row].forEach(markDateGuess);
+  });
+}
+
+/** Sums can't tell which of two equal amounts is the money in when only wording signs them. */
+export function flagInterchangeableSigns(rows: Row[]): void {
+  const amounts = new Set(rows.map(({ cents }) => cents));
+  for (const row of rows) {
+    if (row.cents <= 0 || !amounts.has(-row.cents) || isRefund(row)) continue;
+    row.doubt = 'amount';
+    row.isGuess = true;
+  }
+}
+
+/** One row for each entry; an entry with no amount gives 0 cents. Empty when nothing dates them. */
+export function buildRows(
+  entries: readonly Entry[],
+  signing: Signing,
+  document: StatementDocument,
+): Row[] {
+  const { dates, layout, plans, accountType } = document;
+  const entryDates = resolveEntryDates(entries, dates, layout?.isMonthFirst);
+  const isPlausible = createPlausibilityTest(dates, 'widest');
+  const isUsual = createPlausibilityTest(dates, 'usual');
+  const fallbackDate = dates.periodEnd ?? entryDates.find(({ operation }) => operation)?.operation;
+  if (!fallbackDate) return [];
+
+  const rows = entries.map((entry, index) => {
+    const { cells, balance, line } = entry;
+    const cents = (entry.magnitude ?? 0) * (signing.directions[index] ?? 0);
+    const resolved = entryDates[index] ?? { operation: null, posting: null };
+    const isCardCharge = accountType === 'credit' && cents < 0;
+    const plan = isCardCharge ? findPlan(-cents, cells, plans) : undefined;
+    const instalment = isCardCharge ? findInstalment(cells, plan) : null;
+    const date = instalment
+      ? getInstalmentDate(entry, resolved, plan, document)
+      : resolved.operation;
+
+    const row = createRow({ date: date ?? fallbackDate, cents, cells, balance, instalment });
+    if (!isPlausible(date)) row.doubt = 'date';
+    if (!date || (line.isRecognized && !isUsual(date))) markDateGuess(row);
+    // With no period, the year comes from whichever full date the file prints first.
+    if (!dates.periodEnd && entry.date.year === null) row.isGuess = true;
+    return row;
+  });
+  flagUnreadDates(rows, entries);
+  if (signing.isFromWording) flagInterchangeableSigns(rows);
+  return rows;
+}

@@ -1,0 +1,89 @@
+import type { Day } from '@alcorte/domain/day';
+import { fold } from '@alcorte/domain/text';
+import type { StatementDocument } from '../analyzeDocument';
+import type { AccountType } from '../summary/account';
+import { filterFigures, getLabelText, type FigureName } from '../summary/figures';
+import type { Plan } from '../tables/plans';
+import { findPlan } from './instalments';
+import { createRow, sumIncluded, type Row } from './row';
+
+interface SummaryItem {
+  name: FigureName;
+  direction: 1 | -1;
+  /** Matches the rows that already account for the figure. */
+  wording: RegExp;
+}
+
+const FEES: SummaryItem = {
+  name: 'fees',
+  direction: -1,
+  wording: /^(?!iva).*(comision|anualidad|penalizacion)/,
+};
+const TAX: SummaryItem = { name: 'tax', direction: -1, wording: /^i\.?v\.?a\b/ };
+
+const SUMMARY_ITEMS: Record<AccountType, SummaryItem[]> = {
+  credit: [{ name: 'interest', direction: -1, wording: /^interes/ }, FEES, TAX],
+  debit: [
+    { name: 'yield', direction: 1, wording: /interes|rendimiento|ganancia/ },
+    { name: 'withholding', direction: -1, wording: /\bi\.?s\.?r\b/ },
+    FEES,
+    TAX,
+  ],
+};
+
+/** The instalments that no row bills: as printed, or without the interest that the summary holds. */
+function listPlanRows(rows: readonly Row[], plans: readonly Plan[], date: Day): Row[][] {
+  const unbilled = new Set(plans.filter(({ payment }) => payment));
+  for (const { cents, cells } of rows) {
+    const plan = findPlan(-cents, cells, [...unbilled]);
+    if (plan) unbilled.delete(plan);
+  }
+  const createRows = (getCents: (plan: Plan) => number) =>
+    [...unbilled].map((plan) =>
+      createRow({
+        date,
+        cents: -getCents(plan),
+        cells: plan.cells,
+        instalment: plan.counter,
+        fromSummary: true,
+      }),
+    );
+  if (unbilled.size === 0) return [];
+  return [
+    createRows(({ payment }) => payment ?? 0),
+    createRows(({ payment, financeCharge }) => (payment ?? 0) - financeCharge),
+  ];
+}
+
+/**
+ * Every combination of the charges and yield that only a summary or a plan table prints, largest
+ * first. Each row is a labelled, printed figure: none is made up to close a gap.
+ */
+export function listSummaryRows(rows: readonly Row[], document: StatementDocument): Row[][] {
+  const { figures, plans, accountType, dates } = document;
+  const date = dates.periodEnd;
+  if (!date) return [];
+  const texts = rows.map(({ cells }) => fold(cells.slice(0, 2).join(' ')));
+
+  const itemOptions = SUMMARY_ITEMS[accountType].map(({ name, direction, wording }) => {
+    const figure = filterFigures(figures, name).find(({ cents }) => cents !== 0);
+    if (!figure) return [];
+    const cents = Math.abs(figure.cents) * direction;
+    const listed = rows.filter(
+      (row, index) => row.cents * direction > 0 && wording.test(texts[index] ?? ''),
+    );
+    const isListed = sumIncluded(listed) === cents || listed.some((row) => row.cents === cents);
+    const cells = [getLabelText(figure, name)];
+    return isListed ? [] : [[createRow({ date, cents, cells, fromSummary: true })]];
+  });
+
+  let combinations: Row[][] = [[]];
+  for (const options of [listPlanRows(rows, plans, date), ...itemOptions]) {
+    combinations = combinations.flatMap((base) => [
+      base,
+      ...options.map((option) => [...base, ...option]),
+    ]);
+  }
+  const getSize = (combination: Row[]) => Math.abs(sumIncluded(combination));
+  return combinations.slice(1).sort((a, b) => getSize(b) - getSize(a) || a.length - b.length);
+}

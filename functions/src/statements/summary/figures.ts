@@ -1,0 +1,84 @@
+import type { Cents } from '../numbers';
+import { INFLOW, OUTFLOW } from '../tables/columnRoles';
+import { CLOSING_BALANCE, OPENING_BALANCE } from '../tables/titles';
+import { toSignedCents } from '../text/amounts';
+import { MONTH } from '../text/dates';
+import { toLabel, type Line } from '../text/line';
+import { filterByLabel, findLabels, type Labelled } from './labels';
+
+/** An amount printed outside the rows. */
+export interface Figure extends Labelled {
+  /** Signed as printed. */
+  cents: Cents;
+  /** Its labels as printed. */
+  labelTexts: string[];
+}
+
+const IN_PERIOD = '((del|enel|este|deeste)(periodo|mes))?';
+
+/** Patterns over a figure's label. */
+const FIGURE_LABELS = {
+  opening: OPENING_BALANCE,
+  closing: CLOSING_BALANCE,
+  datedBalance: new RegExp(`^saldoal(dia)?(de)?(${MONTH}(del?)?)?$`),
+  totalDebt: /^saldodeudortotal/,
+  regularBalance: /^saldo(de)?cargosregulares/,
+  amountDue: /^((total|saldo)apagar|pagototal|totaldue)/,
+  creditLimit:
+    /^((tu)?(limite|linea)decredito(total|autorizad[oa])?(monedanacional)?|creditlimit)$/,
+  noInterestPayment:
+    /^((pago|monto|paga)?(total|requerido|minimo)?parano(generar|pagar)interes|pagosininteres|paymenttoavoidinterest)/,
+  minimumPayment:
+    /^((tu)?pagominimo(requerido|mensual|apagar|delperiodo)?|(monto)?minimoapagar|minimumpayment(due)?)$/,
+  inflowTotal: new RegExp(
+    `^(mas)?(total|suma)?(importe|de)?(${INFLOW}|pagosyabonos)+${IN_PERIOD}$`,
+  ),
+  outflowTotal: new RegExp(`^(menos)?(total|suma)?(importe|de)?(${OUTFLOW})+${IN_PERIOD}$`),
+  regularCharges: /^cargosregularesnoameses/,
+  instalmentCapital: /^cargos.*ameses.*capital/,
+  payments: /^pagosyabonos$/,
+  interest: new RegExp(
+    `^((mas|montode|totalde)?interes(es)?(ordinarios|financiero|cobrados|generados|cargados|eiva)?${IN_PERIOD}(siniva)?|interest(charged)?)$`,
+  ),
+  fees: new RegExp(`^((mas|menos|montode|totalde)?comisiones(cobradas.{0,10})?${IN_PERIOD}|fees)$`),
+  tax: /^(mas|menos)?(iva((de|sobre|por|s|del)(l[ao]s)?(interes|comision|periodo).*|cobrado)?|impuestoalvaloragregado)$/,
+  yield: new RegExp(
+    `^(mas|tus)?((dinero|rendimientos?|intereses|ganancias?)(netos?|brutos?)?(generad[oa]s?|ganados?|pagados?|recibidos|abonados|obtenidos|afavor)?${IN_PERIOD}|interest(earned|paid))$`,
+  ),
+  withholding:
+    /^(menos)?(isr(retenido)?|retencion(de)?isr|impuestos?retenidos?(isr)?)(del(periodo|mes))?$/,
+};
+
+export type FigureName = keyof typeof FIGURE_LABELS;
+
+/** Summaries hold a few hundred amounts at most; more than this is a table that wasn't found. */
+const MAX_FIGURES = 2000;
+
+export function findFigures(summaryLines: readonly Line[]): Figure[] {
+  const figures: Figure[] = [];
+  summaryLines.forEach((line, index) => {
+    for (const amount of line.amounts) {
+      if (figures.length === MAX_FIGURES) return;
+      const labelTexts = findLabels(summaryLines, index, amount);
+      figures.push({
+        line,
+        cents: toSignedCents(amount),
+        labelTexts,
+        labels: labelTexts.map(toLabel),
+      });
+    }
+  });
+  return figures;
+}
+
+export const filterFigures = (figures: readonly Figure[], name: FigureName): Figure[] =>
+  filterByLabel(figures, FIGURE_LABELS[name]);
+
+export const listValues = (figures: readonly Figure[], ...names: FigureName[]): Cents[] =>
+  names.flatMap((name) => filterFigures(figures, name).map(({ cents }) => cents));
+
+/** The printed text by which `figure` is a `name`, without footnote digits or operators. */
+export function getLabelText({ labels, labelTexts }: Figure, name: FigureName): string {
+  const text = labelTexts[labels.findIndex((label) => FIGURE_LABELS[name].test(label))] ?? '';
+  return text.replace(/^[^\p{L}]+|[\s\d:+=-]+$/gu, '');
+}

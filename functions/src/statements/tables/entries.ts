@@ -1,0 +1,145 @@
+import { countBy, type Cents } from '../numbers';
+import { omitWords, toSignedCents, type Amount, type SignMark } from '../text/amounts';
+import type { PrintedDate } from '../text/dates';
+import { groupCells, toLabel, type Line } from '../text/line';
+import { INFLOW, OUTFLOW } from './columnRoles';
+import { groupRows, type RowGroup } from './groupRows';
+import { assignRolesByHeader, inferRoles, type AmountRoles } from './moneyColumns';
+import type { RowDates } from './rowDates';
+import type { BodyLine, Direction, Table } from './table';
+
+/** A printed row, before its sign and its year are settled. */
+export interface Entry {
+  date: PrintedDate;
+  postingDate: PrintedDate | null;
+  /** Its date column holds something that isn't a date, so `date` is the previous row's. */
+  isDateIllegible: boolean;
+  /** Unsigned. Null for a dated row with no amount. */
+  magnitude: Cents | null;
+  mark: SignMark | null;
+  columnDirection: Direction | null;
+  titleDirection: Direction | null;
+  /** No heading says which column is which, so `columnDirection` may be reversed. */
+  hasInferredColumns: boolean;
+  balance: Cents | null;
+  /** The text cells in reading order. */
+  cells: string[];
+  line: Line;
+}
+
+/** The choices that a table's geometry leaves open. */
+export interface TableReading {
+  columns: 'header' | 'inferred';
+  /** Which amount is the movement when a row has several that could be. */
+  amount: 'first' | 'last';
+  /** Whether an amount with no date of its own is a row. */
+  allowsUndatedRows: boolean;
+}
+
+const CREDIT_CELL = new RegExp(`^(${INFLOW}|a|ab|cr)$`);
+const DEBIT_CELL = new RegExp(`^(${OUTFLOW}|d|db|dr)$`);
+const MOVEMENT_ROLE = /outflow|inflow|amount/;
+
+export function listTextCells(
+  { lines }: RowGroup,
+  isColumn: (amount: Amount) => boolean,
+): string[] {
+  const cells: string[] = [];
+  for (const { line, dates } of lines) {
+    const taken = [...line.amounts.filter(isColumn), ...(dates ? [dates] : [])];
+    const words = taken.length > 0 ? omitWords(line.words, taken) : line.words;
+    for (const { text } of groupCells(words, line.size)) cells.push(text);
+  }
+  return cells;
+}
+
+/** Where most rows have a cell such as "Cargo" or "Abono", that cell is the row's sign. */
+function applyTypeColumn(entries: Entry[]): void {
+  if (entries.some(({ mark, columnDirection }) => mark ?? columnDirection)) return;
+  const types = entries.map(({ cells }) =>
+    cells
+      .filter((cell) => !/\d/.test(cell))
+      .map(toLabel)
+      .findLast((label) => label === 'c' || CREDIT_CELL.test(label) || DEBIT_CELL.test(label)),
+  );
+  if (countBy(types, Boolean) < entries.length * 0.9) return;
+  entries.forEach((entry, index) => {
+    // "C" is "cargo" beside "A" and "crédito" beside "D", so it stays unmarked.
+    if (CREDIT_CELL.test(types[index] ?? '')) entry.mark = 'credit';
+    if (DEBIT_CELL.test(types[index] ?? '')) entry.mark = 'debit';
+  });
+}
+
+/** A minus reverses a row, unless its column prints one on most rows. */
+function applyReversals(entries: Entry[]): void {
+  const reversals = [1, -1].flatMap((direction) => {
+    const column = entries.filter((entry) => entry.columnDirection === direction);
+    const negatives = column.filter(({ mark }) => mark === 'minus');
+    return negatives.length * 2 <= column.length ? negatives : [];
+  });
+  for (const entry of reversals) entry.columnDirection = entry.columnDirection === 1 ? -1 : 1;
+}
+
+function hasCreditMarkBelow({ lines }: RowGroup, amount: Amount): boolean {
+  return lines.some(({ line }) => line.right > amount.left && /(^|\t)cr$/.test(line.folded));
+}
+
+function readTable(table: Table, roles: AmountRoles, reading: TableReading): Entry[] {
+  function findMovement({ line, dates }: BodyLine): Amount | undefined {
+    const amounts = line.amounts.filter(
+      (amount) =>
+        MOVEMENT_ROLE.test(roles.get(amount) ?? '') &&
+        (dates || amount.isDetached || line.amounts.some((a) => roles.get(a) === 'balance')),
+    );
+    const nonZero = amounts.filter(({ cents }) => cents > 0);
+    return nonZero.at(reading.amount === 'first' ? 0 : -1) ?? amounts[0];
+  }
+
+  const entries: Entry[] = [];
+  let dates: RowDates | null = null;
+  for (const group of groupRows(table.body, (bodyLine) => !!findMovement(bodyLine))) {
+    dates = group.dates ?? dates;
+    const line = (group.amountLine ?? group.lines[0])?.line;
+    if (!dates || !line || (!group.dates && !reading.allowsUndatedRows)) continue;
+    const amount = group.amountLine && findMovement(group.amountLine);
+    const role = amount && roles.get(amount);
+    const balance = group.lines
+      .flatMap((bodyLine) => bodyLine.line.amounts)
+      .find((candidate) => roles.get(candidate) === 'balance');
+    const startsInDateColumn = line.left < (dates.left + dates.right) / 2;
+    entries.push({
+      date: dates.operation,
+      postingDate: dates.posting,
+      isDateIllegible:
+        !group.dates &&
+        (line.isRecognized ||
+          (startsInDateColumn && /^\S*\d\S*[-/]|^\S*[-/]\S*\d/.test(line.folded))),
+      magnitude: amount?.cents ?? null,
+      mark: amount && hasCreditMarkBelow(group, amount) ? 'credit' : (amount?.mark ?? null),
+      columnDirection: role === 'inflow' ? 1 : role === 'outflow' ? -1 : null,
+      titleDirection: table.direction,
+      hasInferredColumns: reading.columns === 'inferred',
+      balance: balance ? toSignedCents(balance) : null,
+      cells: listTextCells(group, (candidate) => roles.has(candidate)),
+      line,
+    });
+  }
+  return entries;
+}
+
+/** The rows of the tables that make up one account, in printed order. */
+export function readEntries(tables: readonly Table[], reading: TableReading): Entry[] {
+  const usesHeader = ({ header }: Table) =>
+    reading.columns === 'header' && MOVEMENT_ROLE.test(header?.signature ?? '');
+  const inferredRoles = inferRoles(
+    tables.flatMap((table) => (usesHeader(table) ? [] : table.body)),
+  );
+  const entries = tables.flatMap((table) =>
+    usesHeader(table)
+      ? readTable(table, assignRolesByHeader(table.body), reading)
+      : readTable(table, inferredRoles, { ...reading, columns: 'inferred' }),
+  );
+  applyTypeColumn(entries);
+  applyReversals(entries);
+  return entries;
+}

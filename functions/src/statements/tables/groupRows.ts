@@ -1,0 +1,95 @@
+import { countBy } from '../numbers';
+import type { RowDates } from './rowDates';
+import type { BodyLine } from './table';
+
+/** The lines of one printed row. */
+export interface RowGroup {
+  /** Null where the date is printed only on the day's first row. */
+  dates: RowDates | null;
+  amountLine: BodyLine | null;
+  lines: BodyLine[];
+}
+
+/** A row's date and amount lines, by index in the table's body. */
+interface Anchor extends Omit<RowGroup, 'lines'> {
+  first: number;
+  last: number;
+}
+
+const GAP_TOLERANCE_POINTS = 1.5;
+const MIN_CENTRED_SHARE = 0.35;
+
+/** In points. NaN across a page break. */
+function measureGap(body: readonly BodyLine[], from: number, to: number): number {
+  const [above, below] = [body[from]?.line, body[to]?.line];
+  return above && above.page === below?.page ? below.y - above.y : NaN;
+}
+
+function findAnchors(body: readonly BodyLine[], hasAmount: boolean[]): Anchor[] {
+  const anchors: Anchor[] = [];
+  body.forEach((bodyLine, index) => {
+    const { dates, line } = bodyLine;
+    const amountLine = hasAmount[index] ? bodyLine : null;
+    if (!dates && !amountLine) return;
+    const anchor = anchors.at(-1);
+    if (anchor && !dates && !anchor.amountLine) {
+      Object.assign(anchor, { amountLine, last: index });
+      return;
+    }
+    if (anchor && !amountLine && !anchor.dates) {
+      // A date under its amount is nearer to it than a day's heading is to the row above.
+      const gapAbove = measureGap(body, anchor.last, index);
+      const gapBelow = measureGap(body, index, hasAmount.indexOf(true, index)) || line.size * 2;
+      if (gapAbove < Math.min(gapBelow, line.size * 2) - GAP_TOLERANCE_POINTS) {
+        Object.assign(anchor, { dates, last: index });
+        return;
+      }
+    }
+    anchors.push({ dates, amountLine, first: index, last: index });
+  });
+  return anchors;
+}
+
+/**
+ * The index of each row's first line. Text belongs to the row above it, unless the table centres
+ * its rows vertically: then the widest gap between two anchors separates their rows.
+ */
+function findRowStarts(body: readonly BodyLine[], anchors: Anchor[]): number[] {
+  const intervals = anchors.map(({ first }, index) => {
+    const from = anchors[index - 1]?.last ?? first;
+    const gaps: number[] = [];
+    for (let above = from; above < first; above++) gaps.push(measureGap(body, above, above + 1));
+    return { from, first, gaps };
+  });
+  const measured = intervals.filter(({ gaps }) => gaps.length > 1 && !gaps.includes(NaN));
+  const centredCount = countBy(
+    measured,
+    ({ gaps }) => (gaps.at(-1) ?? 0) < Math.max(...gaps) - GAP_TOLERANCE_POINTS,
+  );
+  if (centredCount <= measured.length * MIN_CENTRED_SHARE) return anchors.map(({ first }) => first);
+
+  // A page break separates rows only when no gap beside it is as wide as those between rows.
+  const pageBreakGap = Math.min(...measured.map(({ gaps }) => Math.max(...gaps))) - 0.5;
+  return intervals.map(({ from, first, gaps }, index) => {
+    if (index === 0) {
+      let start = first;
+      while (start > 0 && !(measureGap(body, start - 1, start) > pageBreakGap)) start--;
+      return start;
+    }
+    const widths = gaps.map((gap) => gap || pageBreakGap);
+    return from + 1 + widths.lastIndexOf(Math.max(...widths));
+  });
+}
+
+export function groupRows(
+  body: readonly BodyLine[],
+  hasAmount: (bodyLine: BodyLine) => boolean,
+): RowGroup[] {
+  const anchors = findAnchors(body, body.map(hasAmount));
+  const starts = findRowStarts(body, anchors);
+  return anchors.map(({ dates, amountLine }, index) => ({
+    dates,
+    amountLine,
+    lines: body.slice(starts[index], starts[index + 1]),
+  }));
+}

@@ -1,0 +1,57 @@
+import type { Layout } from '../layouts/layout';
+import { toLabel, type Line } from '../text/line';
+import { INFLOW, OUTFLOW } from './columnRoles';
+import type { Direction, TableKind } from './table';
+
+// Every pattern here is matched against a label: lower-case letters only.
+const MAX_TITLE_LENGTH = 75;
+
+const IGNORED_TITLE = new RegExp(
+  [
+    '^(detallede|relacionde)?(cargos|abonos|movimientos|operaciones|transacciones|compras)' +
+      '(noreconocid|objetad|en(procesode)?aclaracion|endisputa|pendientes|enproceso|entransito|poraplicar|programad|retenid)',
+    '^(detalle|resumen|programas?|movimientos).*(beneficios|puntos|recompensas)',
+    '^(aclaraciones|proximos(pagos|cargos)|promociones|glosario|notasaclaratorias|cuadroresumen)',
+    '^(comprobantefiscal|informacionfiscal|pendingtransactions|disputed)',
+  ].join('|'),
+);
+const PLAN_TITLE =
+  /^(?!.*noameses)(compras|saldos?|resumen|detalle|mensualidades|planes|tus|meses|consolidado).*(meses|sinintereses|plazos|planes|diferid)/;
+const MOVEMENT_TITLE =
+  /^(detalles?(de)?(tus|sus|los|la)?(movimientos|operaciones|transacciones|cuenta)|desglosedemovimientos|(tus)?movimientos|transacci?ones|transactions|cargos.*regulares)/;
+
+const createDirectionTitle = (words: string) =>
+  new RegExp(`^(total|detalle|tus)?(de)?(otros)?(${words})`);
+const INFLOW_TITLE = createDirectionTitle(
+  `${INFLOW}|dineroqueentro|pagosy(abonos|cred|devol|bonif)|pagosrecibidos|paymentsand`,
+);
+const OUTFLOW_TITLE = createDirectionTitle(`${OUTFLOW}|dineroquesalio|comisiones`);
+
+export const OPENING_BALANCE =
+  /^((tu)?(saldo|balance|adeudo|deuda)(deudor|total|final|alcorte)*(del?|al)?(periodo|mes|corte|estadodecuenta)?(anterior|inicial|previo)|saldode(operacion|liquidacion)inicial|saldo(al|de)(inicio|iniciar|apertura)|(previous|opening|beginning|starting)balance)/;
+export const CLOSING_BALANCE =
+  /^(?!.*(anterior|inversiones))((tu)?(saldo|balance|adeudo|deuda)(deudor)?(deoperacion|deliquidacion)?(final|actual|total|nuevo|al?(la)?(fechade)?(corte|cierre|final|generar)|decierre)|nuevosaldo|(new|closing|ending)balance)/;
+export const TOTAL_LINE =
+  /^((sub|gran)?total(?!play|gas|pass|energ)|sumas?(de|total|y|$)|saldo(al|del|promedio|minimo|disponible|global|que|$)|(pasa|viene)(a|de)la)/;
+
+export const getTitleLabel = ({ folded }: Line): string =>
+  toLabel(folded.split('\t')[0] ?? '').replace(/continuacion$/, '');
+
+export function classifyTitle(label: string, layout: Layout | null): TableKind | null {
+  if (layout?.ignoredTitles?.test(label)) return 'ignored';
+  if (label.length > MAX_TITLE_LENGTH) return null;
+  if (IGNORED_TITLE.test(label)) return 'ignored';
+  if (PLAN_TITLE.test(label)) return 'plans';
+  return MOVEMENT_TITLE.test(label) ? 'movements' : null;
+}
+
+function getTitleDirection(label: string): Direction | null {
+  if (INFLOW_TITLE.test(label)) return new RegExp(OUTFLOW).test(label) ? null : 1;
+  return OUTFLOW_TITLE.test(label) && !/abonos|depositos/.test(label) ? -1 : null;
+}
+
+/** The direction that the last title among `lines` gives its table. */
+export function findTitleDirection(lines: readonly Line[]): Direction | null {
+  const titles = lines.filter(({ folded }) => !/^fecha|\t.*\t/.test(folded));
+  return titles.map(({ folded }) => getTitleDirection(toLabel(folded))).findLast(Boolean) ?? null;
+}

@@ -1,0 +1,31 @@
+import { groupBy } from '@alcorte/domain/lists';
+import type { Line } from './line';
+
+const MAX_MARGIN_LINES = 10;
+
+/** Page numbers differ from page to page; nothing else in a running header does. */
+const getRepeatKey = (line: Line) =>
+  `${Math.round(line.y / 4)} ${line.folded.replace(/\b\d{1,3}\b/g, '#')}`;
+
+/** Running headers and footers: lines at a page's edge that repeat in place on other pages. */
+export function findMarginLines(lines: readonly Line[]): Set<Line> {
+  const pages = [...groupBy(lines, (line) => line.page).values()];
+  const edges = pages.flatMap((page) => [
+    page.slice(0, MAX_MARGIN_LINES),
+    page.slice(-MAX_MARGIN_LINES).reverse(),
+  ]);
+  const minPageCount = Math.max(2, Math.ceil(pages.length * 0.4));
+  const repeated = new Set(
+    [...groupBy(new Set(edges.flat()), getRepeatKey).values()]
+      .filter((group) => group.length >= minPageCount)
+      .flat(),
+  );
+  const marginLines = new Set<Line>();
+  for (const edge of edges) {
+    for (const line of edge) {
+      if (line.amounts.length > 0 || line.folded === 'cr' || !repeated.has(line)) break;
+      marginLines.add(line);
+    }
+  }
+  return marginLines;
+}
