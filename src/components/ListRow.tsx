@@ -4,7 +4,7 @@ import type { Look } from '../constants/looks';
 import { space } from '../theme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,26 +12,31 @@ interface ListRowProps {
   title: string;
   detail?: string;
   look?: Look;
+  /** Ends the title's line in place of the chevron, so `detail` keeps the row's full width. */
+  value?: ReactNode;
   /** Replaces the chevron of a row that can be pressed. */
   trailing?: ReactNode;
   onPress?: () => unknown;
 }
 
-export function ListRow({ title, detail, look, trailing, onPress }: ListRowProps) {
+export function ListRow({ title, detail, look, value, trailing, onPress }: ListRowProps) {
   const content = (
     <>
       {look && <IconTile icon={look.icon} hue={look.hue} />}
       <Column fill>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
+        <Row>
+          <Text variant="strong" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {value}
+        </Row>
         {!!detail && (
           <Text variant="caption" color="muted">
             {detail}
           </Text>
         )}
       </Column>
-      {trailing ?? (onPress && <Icon name="chevron-right" color="muted" />)}
+      {trailing ?? (onPress && !value && <Icon name="chevron-right" color="muted" />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -43,6 +48,7 @@ export function ListRow({ title, detail, look, trailing, onPress }: ListRowProps
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
   row: {
     minHeight: 48,
     flexDirection: 'row',

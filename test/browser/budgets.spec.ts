@@ -79,6 +79,19 @@ test.describe('as a guest', () => {
     expect(await getAlertTitles(page)).toEqual([]);
   });
 
+  test('tapping an alert opens the month of its budget', async ({ page }) => {
+    await openAsGuest(page, [...createBudgetChanges(), putFoodExpense('2026-03-02', '-20.00')]);
+    await button(page, 'Mes anterior').click();
+    await expect.poll(() => getAlertTitles(page)).toEqual([ALERT_AT_80]);
+
+    const [{ link }] = await notifications(page, 'shown');
+    await page.evaluate(
+      (detail) => dispatchEvent(new CustomEvent('notification-tap', { detail })),
+      link,
+    );
+    await expect(shown(page, '$810.00 de $1,000.00')).toBeVisible();
+  });
+
   test('a new budget can be copied to the next month', async ({ page }) => {
     await openAsGuest(page, [], '/budgets');
     await button(page, 'Agregar presupuesto').click();

@@ -17,8 +17,10 @@ interface EventGridProps {
   onDayPress: (day: Day) => void;
 }
 
+const KIND_ORDER: EventKind[] = ['due', 'statement', 'charge', 'instalment'];
+
 const listKinds = (events: readonly CalendarEvent[]) =>
-  [...new Set(events.map(({ kind }) => kind))].sort();
+  KIND_ORDER.filter((kind) => events.some((event) => event.kind === kind));
 
 /** The month's grid, with one dot for each kind of event on a day, and the legend. */
 export function EventGrid({ month, events, selectedDay, onDayPress }: EventGridProps) {

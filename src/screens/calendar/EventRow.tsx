@@ -32,7 +32,7 @@ export function EventRow({ event, onPress }: { event: CalendarEvent; onPress: ()
           look={look}
           title={event.charge.name}
           detail={dayLabel}
-          trailing={<MoneyText amount={event.charge.amount} currency={event.charge.currency} />}
+          value={<MoneyText amount={event.charge.amount} currency={event.charge.currency} />}
           onPress={onPress}
         />
       );
@@ -42,7 +42,7 @@ export function EventRow({ event, onPress }: { event: CalendarEvent; onPress: ()
           look={look}
           title={normalizeMerchant(event.plan.description).name}
           detail={`${dayLabel} · ${t('event.instalment', { number: event.number, total: event.plan.total })}`}
-          trailing={<MoneyText amount={event.amount} currency={event.account.currency} />}
+          value={<MoneyText amount={event.amount} currency={event.account.currency} />}
         />
       );
   }
@@ -66,7 +66,7 @@ function BillRow({ bill, onPress }: { bill: Bill; onPress: () => void }) {
       look={ACCOUNT_LOOKS[account.type]}
       title={account.name}
       detail={detailLines.join('\n')}
-      trailing={
+      value={
         isOpen ? (
           remaining && <MoneyText amount={remaining} currency={account.currency} />
         ) : (

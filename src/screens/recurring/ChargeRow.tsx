@@ -1,8 +1,6 @@
 import { isActiveCharge, type RecurringCharge } from '@alcorte/domain/recurring/charges';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { MoneyText } from '../../components/MoneyText';
 import { useCategoryLookup } from '../../hooks/useCategories';
@@ -33,14 +31,12 @@ export function ChargeRow({ charge, onPress }: { charge: RecurringCharge; onPres
       detail={detailLines.join('\n')}
       look={getCategory(last.categoryId)}
       onPress={onPress}
-      trailing={
-        <Column gap="xs" style={styles.trailing}>
-          <MoneyText amount={charge.amount} currency={currency} />
+      value={
+        <>
           {hasRecentRise && <Badge tone="danger" label={t('priceRose')} />}
-        </Column>
+          <MoneyText amount={charge.amount} currency={currency} />
+        </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end' } });

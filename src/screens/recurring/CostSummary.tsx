@@ -1,9 +1,7 @@
 import { HOME_CURRENCY } from '@alcorte/domain/money';
 import { sumRecurringCosts, type RecurringCharge } from '@alcorte/domain/recurring/charges';
 import { useTranslation } from 'react-i18next';
-import { HeadlineCard } from '../../components/Card';
-import { HeroMoney } from '../../components/HeroMoney';
-import { Column } from '../../components/Layout';
+import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -15,18 +13,16 @@ export function CostSummary({ charges }: { charges: readonly RecurringCharge[] }
   if (!primaryCost) return null;
 
   return (
-    <HeadlineCard>
-      <Column>
-        <Text variant="caption" color="onDarkMuted">
-          {t('monthlyTotal')}
-        </Text>
-        <HeroMoney amount={primaryCost.monthly} currency={primaryCost.currency} />
-        <Text variant="strong" color="onDarkBrand">
-          {t('perYear', {
-            amount: format.money(primaryCost.yearly, { currency: primaryCost.currency }),
-          })}
-        </Text>
-      </Column>
+    <SummaryCard
+      label={t('monthlyTotal')}
+      amount={primaryCost.monthly}
+      currency={primaryCost.currency}
+    >
+      <Text variant="strong" color="onDarkBrand">
+        {t('perYear', {
+          amount: format.money(primaryCost.yearly, { currency: primaryCost.currency }),
+        })}
+      </Text>
       {costs
         .filter((cost) => cost !== primaryCost)
         .map(({ currency, monthly, yearly }) => (
@@ -37,6 +33,6 @@ export function CostSummary({ charges }: { charges: readonly RecurringCharge[] }
             })}
           </Text>
         ))}
-    </HeadlineCard>
+    </SummaryCard>
   );
 }
