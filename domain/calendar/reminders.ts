@@ -1,7 +1,6 @@
 import { patch, put, type Change } from '../changes';
 import { addDays, fromDate, toDate, type Day, type DayRange, type Instant } from '../day';
 import { MAX_MARKED_PAID, reminderOf, type Reminder } from '../entities/reminder';
-import { compareText } from '../lists';
 import type { Bill, BillSources } from './bills';
 import { isSameCycle } from './cycle';
 import { closingEvents, dueEvents, type EventOf } from './events';

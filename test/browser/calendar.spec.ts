@@ -1,7 +1,7 @@
 import { put } from '@alcorte/domain/changes';
 import { SAMPLE_CARD, SAMPLE_CARD_ANCHOR } from '../../dev/samples/bills';
 import { createCharges } from '../../dev/samples/charges';
-import { button, notifications, openAsGuest, shown } from './support/app';
+import { button, notifications, openAsGuest } from './support/app';
 import { denyNotifications } from './support/notificationPermission';
 import { expect, test } from './support/test';
 

@@ -4,7 +4,7 @@ import { isPositive, type Money } from '@alcorte/domain/money';
 import { capitalize } from '@alcorte/domain/text';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { DetailRow } from '../../components/DetailRow';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useToast } from '../../components/overlays/ToastProvider';
@@ -32,7 +32,7 @@ export function BillSheet({ bill, onClose }: { bill: Bill; onClose: () => void }
 
   const renderAmount = (label: string, amount: Money | null) =>
     amount && (
-      <DetailRow label={label} value={format.money(amount, { currency: account.currency })} />
+      <LabeledValue label={label} value={format.money(amount, { currency: account.currency })} />
     );
 
   const footerByStatus = {
@@ -58,7 +58,7 @@ export function BillSheet({ bill, onClose }: { bill: Bill; onClose: () => void }
           {status === 'open' && renderAmount(t('bill.remaining'), bill.remaining)}
         </>
       )}
-      <DetailRow label={t('bill.dueDate')} value={capitalize(format.day(dueDate, 'weekday'))} />
+      <LabeledValue label={t('bill.dueDate')} value={capitalize(format.day(dueDate, 'weekday'))} />
       {estimated && <Notice tone="muted">{t('bill.estimated')}</Notice>}
       {!estimated && payableUntil !== dueDate && (
         <Notice tone="info">

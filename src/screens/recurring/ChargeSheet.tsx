@@ -2,7 +2,7 @@ import type { RecurringCharge } from '@alcorte/domain/recurring/charges';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { DetailRow } from '../../components/DetailRow';
+import { LabeledValue } from '../../components/LabeledValue';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useFormat } from '../../hooks/useFormat';
@@ -55,16 +55,16 @@ export function ChargeSheet({ charge, onClose }: { charge: RecurringCharge; onCl
           })}
         </Notice>
       )}
-      <DetailRow
+      <LabeledValue
         label={t(`cadences.${charge.cadence}`)}
         value={format.money(charge.amount, { currency })}
       />
-      <DetailRow label={t('yearlyCost')} value={format.money(charge.yearlyCost, { currency })} />
-      <DetailRow label={t('lastCharge')} value={format.day(last.date, 'medium')} />
+      <LabeledValue label={t('yearlyCost')} value={format.money(charge.yearlyCost, { currency })} />
+      <LabeledValue label={t('lastCharge')} value={format.day(last.date, 'medium')} />
       {!charge.lapsed && (
-        <DetailRow label={t('nextCharge')} value={format.day(charge.nextDate, 'medium')} />
+        <LabeledValue label={t('nextCharge')} value={format.day(charge.nextDate, 'medium')} />
       )}
-      {account && <DetailRow label={t('common:fields.account')} value={account.name} />}
+      {account && <LabeledValue label={t('common:fields.account')} value={account.name} />}
       <Button kind="link" label={t('seeCharges', { total: rows.length })} onPress={openRows} />
     </Sheet>
   );
