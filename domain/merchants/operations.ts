@@ -7,7 +7,7 @@ const CARD_PAYMENT = anyOf(
   /\b(?:pago|pag|pgo|abono|liquidacion)(?: (?:a|de|en|la|tu|su|mi|minimo|total|automatico|domiciliado|interbancario|spei))* ?(?:tarjetas?|tarj|tdc|t d c|t ?c|t credito)\b/,
   /\bgracias por (?:su|tu) (?:pago|abono)|^(?:su|tu) (?:pago|abono)\b(?! en efectivo)|\brecibimos (?:su|tu) pago/,
   /^(?:pago|abono)(?: (?:recibido|en|por|linea|banca|digital|movil|sucursal|efectivo|internet|electronico|spei|app|muchas))* gracias$/,
-  /^pago del? (?:resumen|estado de cuenta)|^pago para no generar|\bpayment (?:received|thank)/,
+  /^pago del? (?:resumen|estado de cuenta)|^pago para no generar|^pago de servicio.* a tb$|\bpayment (?:received|thank)/,
   /\b(?:domiciliacion|traspaso|transferencia|cargo automatico)(?: (?:a|de|tu|su|mi))* (?:tdc|tarjeta (?:de )?credito)/,
 );
 

@@ -36,7 +36,8 @@ const BREAK = new RegExp(
 
 const BANKS = `bbva bancomer banamex citibanamex santander banorte ixe hsbc scotiabank scotia azteca
   bancoppel inbursa banregio hey bajio banbajio afirme stp nu nubank klar mifel multiva invex banco
-  bancrea banjercito bansi intercam monex openbank mercadopago mexico mex`;
+  bancrea banjercito bansi intercam monex openbank mercadopago mexico mex spin albo uala cuenca
+  fondeadora compartamos bancomext bankaool sabadell revolut`;
 const ENDINGS = wordSet(
   `${BANKS} a al de del la en por con para cuenta cta clave cve deposito via`,
 );
@@ -56,10 +57,11 @@ function trim(words: string[], openings = OPENINGS): string[] {
 }
 
 /** The text between the bank's boilerplate, by the label that stood before it. */
-function fieldsOf(folded: string) {
+function splitFields(folded: string) {
   const pieces = folded
     .replace(FUSED, '$1 ')
     .replace(/mercado pago(?: w\b)?/, 'mercadopago')
+    .replace('spin by oxxo', 'spin')
     .split(BREAK);
   const fields = { party: [] as string[], concept: [] as string[], loose: [] as string[][] };
   // split() puts the two captured labels between each piece and the next.
@@ -76,7 +78,7 @@ function fieldsOf(folded: string) {
 
 export function readTransfer(folded: string, wording: string): Transfer | null {
   if (!TRANSFER.test(wording) || folded.includes('a meses')) return null;
-  const fields = fieldsOf(folded);
+  const fields = splitFields(folded);
   const { party, rest } =
     fields.party.length > 0 ? { party: fields.party, rest: fields.loose } : findParty(fields.loose);
   const fullName = party.join(' ');

@@ -13,9 +13,10 @@ export const EATING_BRANDS = {
     Waldo's, Su Bodega, SuKarne, Bachoco, The Green Corner = green corner`,
   food: `
     Uber Eats = ubr eats | uber uber eats | uber eat, DiDi Food = didi foods | didi comida, Rappi = rappi*, Sin Delantal
-    Starbucks = sbux | cafe sirena, McDonald's = mcdonald | arcos dorados, Burger King = bk, Wendy's
-    KFC = kentucky fried, Domino's = dominos pizza, Pizza Hut, Little Caesars = little caesar
-    Papa John's, Subway, Carl's Jr, Vips, Toks, El Portón, Wings Army, Wingstop, Chili's
+    Starbucks = sbux* | cafe sirena, McDonald's = mcdonald | arcos dorados, Burger King = bk, Wendy's
+    KFC = kfc* | kentucky fried, Domino's = dominos*, Pizza Hut, Little Caesars = little caesar
+    Papa John's, Subway = subway*, Carl's Jr = carls jr*, Vips = vips*, Toks = toks*
+    El Portón, Wings Army, Wingstop, Chili's
     Italianni's, Applebee's, P.F. Chang's, The Cheesecake Factory = cheesecake factory, IHOP, Denny's
     Olive Garden, Red Lobster, Outback, Hooters, Buffalo Wild Wings, Shake Shack, Popeyes
     Church's = churchs chicken, Panda Express, Sushi Itto, Sushi Roll, Mr. Sushi, Sirloin Stockade

@@ -13,11 +13,11 @@ export const SHOP_BRANDS = {
     Apple Store = apple com mx, MacStore, iShop = ishop mixup, Mixup, Steren, RadioShack, Best Buy
     Samsung, Xiaomi, Huawei, Cyberpuerta, Office Depot, OfficeMax, Lumen, Miniso, Mumuso, Sephora
     Juguetron, Juguetibici, Lego, Pandora, Swarovski, Bizzarro, Sunglass Hut, Parisina = telas parisina, Modatelas
-    Fantasías Miguel, Bath & Body Works = bath and body works, Ulta Beauty, Sally Beauty`,
+    Fantasías Miguel, Bath & Body Works = bath and body works, Ulta Beauty, Sally Beauty, Disney Store`,
   housing: `
     The Home Depot = home depot, Sodimac, IKEA, Lowe's, Comex, Sherwin-Williams, Berel, Construrama
     Interceramic, Truper, Fix Ferreterías, Muebles Dico, Muebles Troncoso, Zara Home, H&M Home
-    Dormimundo, Luuna, Vianney, Crate & Barrel, Pottery Barn, West Elm, Bed Bath & Beyond, Betterware`,
+    Dormimundo, Luuna, Vianney, Crate & Barrel, Pottery Barn, West Elm, Bed Bath & Beyond = bed bath, Betterware`,
   health: `
     Farmacias del Ahorro = farmacia del ahorro | farm del ahorro | f ahorro | farm ahorro | fcia del ahorro
     Farmacias Guadalajara = farmacia guadalajara | farm guadalajara | far guad | farm guad | fragua

@@ -7,7 +7,7 @@ export const FEE = anyOf(
   /\b(?:comision(?:es)? (?:por|x|anual|mensual|cobrada)|intereses? (?:ordinario|moratorio|financiero|gravable|exento|del periodo|sujeto|no sujeto))/,
   /^(?:\w+ )?(?:de )?(?:anualidad|cuota anual|penalizacion|sobregiro|moratorios?|impuesto al valor)/,
   /\b(?:(?:gastos?|gtos?) (?:de )?cobranza|pago tardio|falta de pago|(?:manejo|admon|administracion|mantenimiento) (?:de )?(?:la )?(?:cuenta|cta|tarj\w*)|saldo (?:promedio )?minimo|(?:reposicion|repos) (?:de )?(?:tarjeta|plastico|tdc|tdd)|cheque (?:devuelto|sin fondos)|consulta (?:de )?saldo|uso (?:de )?(?:cajero|atm|red)|(?:annual|late|atm|transaction) fee|inactividad)\b/,
-  /^(?:(?:cobro|cargo|cuota)(?: de| por)? )?membresia(?: mensual| anual| cuenta.*)?$|^(?:serv|servicio|renta)(?: de)? (?:banca|bca|tpv|terminal)|^administracion renta|^cuota (?:de|por) (?:manejo|administracion)|^tasa de descuento/,
+  /^(?:(?:cobro|cargo|cuota)(?: de| por)? )?membresia(?: mensual| anual| cuenta.*)?$|^(?:serv|servicio|renta)(?: de)? (?:banca|bca|tpv|terminal)|^administracion renta|^cuota (?:de|por) (?:manejo|administracion)|^tasa de descuento|^cuota mensual$/,
 );
 
 export const TAX_WITHHOLDING =
@@ -30,7 +30,7 @@ export const LOAN_PAYMENT = anyOf(
 );
 
 export const SALARY =
-  /\b(?:nominas?|nom(?! (?:origi|benef|orden))|sueldos?|salarios?|aguinaldo|payroll|prima vacacional|ptu|reparto de utilidades|pension (?:imss|issste)|pago (?:de )?pension(?! alim)|jubilacion|asimilados?)\b/;
+  /\b(?:(?<!(?:cuenta|cta) (?:de )?)nominas?|nom(?! (?:origi|benef|orden))|sueldos?|salarios?|aguinaldo|payroll|prima vacacional|ptu|reparto de utilidades|pension (?:imss|issste)|pago (?:de )?pension(?! alim)|jubilacion|asimilados?)\b/;
 
 /** Pay when an employer sends it, but not when a relative does. */
 export const EMPLOYER_PAYMENT =
@@ -45,6 +45,11 @@ export const BONUS = /^(?:bonificacion|bonif|bono|beneficio|premio)\b/;
 
 export const DEPOSIT =
   /\b(?:depositos?|dep|abono|pagos?|pgo|ingreso|efectivo|cheque|remesa|cobro|ventas?|liberacion|payment|domiciliacion)\b/;
+
+export const UTILITY_BILL =
+  /^(?:pago|cargo|recibo|domiciliacion)(?: del?)?(?: servicios?(?: de)?)? (?:luz|agua|gas)\b/;
+
+export const UNNAMED_BILL = /^pago (?:de )?servicios?\b/;
 
 export const CHEQUE = /^(?:(?:pago|cobro|cargo)(?: de)? )?(?:cheque|chq|cheq)\b/;
 

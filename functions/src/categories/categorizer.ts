@@ -58,16 +58,15 @@ function applyHistory(
 ): LearnedMatch {
   const isSpecific =
     ruleMatch.confidence >= CONFIDENCE.reliable && !isFallbackCategory(ruleMatch.categoryId);
-  // One payee is paid for many purposes, so a transfer's stated concept outranks its history.
-  if (row.isTransfer && isSpecific) return ruleMatch;
-  const isRefund =
-    isPositive(row.amount) && SYSTEM_CATEGORIES[ruleMatch.categoryId].kind === 'expense';
+  if (row.isTransfer) {
+    // One payee is paid for many purposes, so history is weak evidence and a stated concept wins.
+    const payeeMatch = isSpecific ? null : history.matchMerchant(row.merchantKey, row.amount);
+    return payeeMatch ? { ...payeeMatch, confidence: CONFIDENCE.medium } : ruleMatch;
+  }
+  const isRefund = isPositive(row.amount) && SYSTEM_CATEGORIES[ruleMatch.categoryId].kind === 'expense';
   const amount = isRefund ? negate(row.amount) : row.amount;
-  return (
-    history.matchMerchant(row.merchantKey, amount) ??
-    (isSpecific || row.isTransfer ? null : history.matchSimilarMerchant(row.merchantKey, amount)) ??
-    ruleMatch
-  );
+  const similarMatch = isSpecific ? null : history.matchSimilarMerchant(row.merchantKey, amount);
+  return history.matchMerchant(row.merchantKey, amount) ?? similarMatch ?? ruleMatch;
 }
 
 export async function createCategorizer({

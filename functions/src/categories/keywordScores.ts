@@ -1,14 +1,14 @@
 import type { SystemCategoryId } from '@alcorte/domain/categories';
 import { groupBy } from '@alcorte/domain/lists';
-import { GIVEN_NAMES, isSurname } from '@alcorte/domain/merchants/personalNames';
 import { wordSet } from '@alcorte/domain/merchants/words';
 import { listConceptKeywords, listMerchantKeywords } from './keywords';
 import { createKeywordSearch, type KeywordHit, type KeywordSearch } from './keywordSearch';
+import { isPersonalName, splitDoctorTitle } from './soleTraders';
 import type { CategoryMatch } from './types';
 
 const WEIGHTS = { qualifier: 12, trade: 8, hint: 3.6 };
 /** A long name is distinctive. A short one may be an ordinary word, so a trade outweighs it. */
-const LEADING_WEIGHTS = { long: 9, short: 6.2, displaced: 3.4 };
+const LEADING_WEIGHTS = { long: 9, short: 5.7, displaced: 3.4 };
 const LONG_NAME_LENGTH = 9;
 const MIN_DISPLACED_LENGTH = 6;
 /** Spanish puts the trade first and the branch's location last, so later words weigh less. */
@@ -47,10 +47,18 @@ function estimateConfidence(score: number, runnerUpScore: number): number {
   return strength - 0.25 * (runnerUpScore / score) ** 3;
 }
 
+/** A lone zero beside a letter is OCR's reading of the letter O. */
+const MISREAD_LETTER_O = /(?<=[a-z])0(?!\d)|(?<!\d)0(?=[a-z])/g;
+
+function tokenizeWord(word: string): string[] {
+  return (word.replace(MISREAD_LETTER_O, 'o').match(/\d+|\D+/g) ?? []).flatMap(splitDoctorTitle);
+}
+
 function matchKeywords(search: KeywordSearch, words: readonly string[]): CategoryMatch | null {
-  const tokens = words.flatMap((word) => word.match(/\d+|\D+/g) ?? []);
+  const tokens = words.flatMap(tokenizeWord);
   const nameIndex = tokens.findIndex((token) => !FILLER_WORDS.has(token) && !/^\d/.test(token));
   const hitsByCategory = groupBy(search(tokens), (hit): SystemCategoryId => hit.keyword.categoryId);
+  hitsByCategory.delete('other');
   const [best, runnerUp] = [...hitsByCategory]
     .map(([categoryId, hits]) => ({ categoryId, score: scoreHits(hits, Math.max(0, nameIndex)) }))
     .sort((a, b) => b.score - a.score);
@@ -59,16 +67,6 @@ function matchKeywords(search: KeywordSearch, words: readonly string[]): Categor
     categoryId: best.categoryId,
     confidence: estimateConfidence(best.score, runnerUp?.score ?? 0),
   };
-}
-
-/** `ANDREA RAMOS` is a sole trader, not the chain Andrea. */
-export function isPersonalName([
-  firstWord = '',
-  secondWord = '',
-  ...otherWords
-]: readonly string[]): boolean {
-  const isNamePart = (word: string) => GIVEN_NAMES.has(word) || isSurname(word);
-  return GIVEN_NAMES.has(firstWord) && [secondWord, ...otherWords].every(isNamePart);
 }
 
 // Built on first use, so that functions that never categorise start faster.

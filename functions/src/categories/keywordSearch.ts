@@ -33,7 +33,8 @@ const COMPLETE_WORDS = wordSet(`
   super mini auto multi punto linea libre campo porta puerta puerto villa monte costa valle norte
   parque torre real gran grande nueva nuevo buena bella blanca blanco verde azul negra primer prima
   corte cuota cuenta banco carta tarjeta pago compra venta mensual mensualidad semana fondo para
-  contra entre sobre gasto gastos material sistema control registro comision deposito opera trans`);
+  contra entre sobre gasto gastos material sistema control registro comision deposito opera trans
+  acceso balance cancel perfil periodo service tabla vale`);
 
 const isCompleteWord = (word: string) =>
   COMPLETE_WORDS.has(word) || GIVEN_NAMES.has(word) || SURNAMES.has(word);

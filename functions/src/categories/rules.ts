@@ -33,8 +33,14 @@ function matchParty({ party, isPerson }: Transfer): CategoryMatch | null {
   return match && match.confidence > CONFIDENCE.medium ? match : null;
 }
 
+function matchConcept({ concept }: Transfer): CategoryMatch | null {
+  const match = matchConceptKeywords(concept);
+  // `ahorro` does not prove that the other account is the user's, and a wrong guess hides spending.
+  return match?.categoryId === 'own-transfer' ? createMatch('own-transfer', CONFIDENCE.medium) : match;
+}
+
 function categorizeSentTransfer(transfer: Transfer): CategoryMatch {
-  const [best] = [matchConceptKeywords(transfer.concept), matchParty(transfer)]
+  const [best] = [matchConcept(transfer), matchParty(transfer)]
     .filter((match) => match !== null)
     .sort((a, b) => b.confidence - a.confidence);
   const isCompany = transfer.party.length > 0 && !transfer.isPerson;
@@ -54,7 +60,9 @@ export function categorizeCharge(
   if (transfer) return categorizeSentTransfer(transfer);
   if (wordings.CHEQUE.test(wording)) return createMatch('sent', CONFIDENCE.medium);
   if (wordings.PLAN_CONVERSION.test(wording)) return UNKNOWN_MATCH;
-  return matchSeller(seller, matchBusiness) ?? UNKNOWN_MATCH;
+  if (wordings.UTILITY_BILL.test(wording)) return createMatch('utilities', CONFIDENCE.reliable);
+  const fallback = wordings.UNNAMED_BILL.test(wording) ? createMatch('utilities', CONFIDENCE.medium) : UNKNOWN_MATCH;
+  return matchSeller(seller, matchBusiness) ?? fallback;
 }
 
 /** Categorises a positive row on a credit card: a payment, cashback or a refund. */
@@ -87,8 +95,8 @@ function isSalary({ wording, transfer }: Descriptor): boolean {
 function categorizeReceivedTransfer(transfer: Transfer, wording: string): CategoryMatch {
   const sender = transfer.isPerson ? null : matchParty(transfer);
   if (sender?.categoryId === 'own-transfer') return sender;
-  if (matchConceptKeywords(transfer.concept)?.categoryId === 'own-transfer')
-    return createMatch('own-transfer', CONFIDENCE.medium);
+  const concept = matchConcept(transfer);
+  if (concept?.categoryId === 'own-transfer') return concept;
   const isRefund = sender && sender.categoryId !== 'government' && wordings.REFUND.test(wording);
   return isRefund ? sender : createMatch('received', CONFIDENCE.high);
 }

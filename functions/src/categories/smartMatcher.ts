@@ -1,7 +1,8 @@
 import type { SystemCategoryId } from '@alcorte/domain/categories';
 import { loadClassifier } from '../classifier/classifier';
 import model from './categories.model.json';
-import { isPersonalName, matchMerchantKeywords } from './keywordScores';
+import { matchMerchantKeywords } from './keywordScores';
+import { isPersonalName } from './soleTraders';
 import { CONFIDENCE, type CategoryMatch } from './types';
 
 const MIN_PROBABILITY = 0.3;
@@ -9,8 +10,8 @@ const MIN_PROBABILITY = 0.3;
 const MAX_MODEL_CONFIDENCE = 0.75;
 /** The probability at which the model confirms an uncertain keyword match. */
 const CONFIRMING_PROBABILITY = 0.8;
-/** The share of a keyword match's confidence that the model must overcome to replace it. */
-const KEYWORD_WEIGHT = 0.8;
+/** Scales a keyword match's confidence into the margin that the model needs to replace it. */
+const KEYWORD_WEIGHT = 1.2;
 
 const classify = loadClassifier(model);
 

@@ -13,9 +13,9 @@ export const FOOD_KEYWORDS: KeywordTable = {
       daikoku, mikado, sumo, el japonez, hong king, asian bay, pei wei, qin, wok to walk
       50 friends, cancino, la posta, il fornaio, vapiano, california pizza, mamma mia, sbarro
       pizza amore, perro negro, chuck e cheese, el huequito, orinoco, los parados, el borrego viudo
-      el vilsito, los gueros, el pata, la lupita, taco palenque, taco naco, los arcos
-      la cevicheria, el cabanna, cabanna, panama, los generales, el gran pastor, el rey del cabrito
-      la nacional, el papalote, los cabritos, las aliadas, karne garibaldi, la chata, santo coyote
+      el vilsito, los gueros, el pata, taco palenque, taco naco, los arcos, la cevicheria
+      el cabanna, cabanna, panama, los generales, el gran pastor, el rey del cabrito, la nacional
+      el papalote, los cabritos, las aliadas, karne garibaldi, la chata, santo coyote
       la casa de los abuelos, los almendros, la chaya maya, los trompos, eladios, wayane, messinas
       bostons, 100 natural, cien por ciento natural, giornale, green grass, day light salads
       freshii, ojo de agua, mora mora, jugos acapulco, boca juniors, la buena barra, texas ribs
@@ -38,36 +38,68 @@ export const FOOD_KEYWORDS: KeywordTable = {
       la casa del waffle, la crepe, crepes & waffles, kleins, los canarios, azul historico
       el mayor, los danzantes, la gruta, arroyo, el hidalguense, la polar, el pescadito
       mi gusto es, los delfines, cabo grill, el negro, la cabana, la casona, sodexo comedor
-      aramark, eurest, areas mexico, mera aeropuertos, tst`,
+      aramark, eurest, areas mexico, mera aeropuertos, tst, resto, operadora de franquicias
+      restaurantes admx, tradicion en pastelerias, junior foods, grupo hunan, hunan
+      grupo anderson*, grupo costeno, grupo carolo, carolo, eno, niddo, fonda fina, el pialadero
+      la i latina, los 3 garcia, la matera, la estancia argentina, la cabrera, la rural, el almacen
+      el asador, la bocha, la mansion, la vicenta, la crianza, la 20, la numero 20, la chismosa
+      la chapultepec, la bipo, la destileria, el lago, el mexicano, los panchos, los cocuyos
+      los chupas, el kalifa, el caminero, el faraon, el naranjito, el charco, los tarascos
+      don eraki, el gallito, la onda, el paisa, la panga, la trainera, los jarochos, don capitan
+      el sinaloense, la lorena, la tecla, toscano, lucca, prosecco, bice, ilios, mythos, zibu
+      taboo, funky geisha, tora, negroni, parole, sylvestre, aitana, chambao, ryoshi, zeru
+      blanco castelar, ling ling, sakura, nikkori, yamato, yamasan, yamamoto, sr tanaka
+      senor tanaka, kampai, tai pak, okuma, genki, obento, rock n wok, mr chow, sirloin, shakeys
+      charly pizza, pizzas plaza, deliciosa pizza, capricciosas, mr brown, muncher, wingman
+      vancouver wings, hot wings, rockin wings, bariloche, los gigantes, el torito, super pollo
+      bocatto, panio, bread, breadco, paris croissant, la artesa, pasteko, la era, tentaciones
+      caramelo, alkazar, dulce vida, la postreria, crepisima, crepe corner, cluny, hielato, yogoup
+      nutry yogurt, frutal yogurt, picard, turin, jugo juice, lynis, martins, el mirador, la pagoda
+      los girasoles, los milagros, villa maria, saks polanco, san angel inn
+      hacienda de los morales`,
     qualifier: `
       restaurante bar, rest bar, uber eats, didi food, food court`,
     trade: `
-      rest, resta, restau*, restoran, restorant*, ristorante, resto, restobar, rappi, eats
-      taqueri*, taq, taco, takos, taquito, taquiza, taquero, fonda, fondita, loncheri*, lonche
-      cenaduria, merendero, comedor, cocina economica, cocina, comida, antojito, antojeria, antojo
-      garnacha*, torta, torteria, tamal, tamaleria, pozole*, menuderia, menudo, birria, birrieria
-      barbacoa, carnitas, cochinita, gordita, quesadilla, quekas, sope, huarache azteca, tlayuda
-      cemita, chilaquil*, enchilada, flauta, burrito, burros, tostada, mollete, pambazo, empanada
-      pastes, arepa, elote, esquite, caldo, pancita, mixiote, cabrito, arrachera, asadero, asador
-      asado, carne asada, asadas, parrilla, parrillada, brasa, al carbon, al pastor, grill, steak*
-      bbq, smokehouse, ribs, costillas, rosticeri*, rostizado, rosti, pollo asado, pollos, chicken
-      alita, wings, boneless, burger*, burguer*, hamburgues*, hot dog, dogos, jocho, pizza
-      pizzeri*, pizzas, trattoria, osteria, cucina, pasta, forno, marisco, marisqueri*, ostioneria
-      cevich*, aguachile, cocteleria, coctel, camaron*, seafood, oyster, sushi, ramen, teriyaki
-      teppan*, izakaya, wok, poke, noodle, dumpling, thai, kebab, shawarma, falafel, gyros, paella
-      tapas, bistro, bistrot, brasserie, buffet, diner, eatery, kitchen, food, gastro, gastronom*
-      gastrobar, culinari*, banquete, catering, desayuno, almuerzo, brunch, lunch, breakfast
-      sandwich*, baguet*, bagel, panini, deli, ensalada, salad, cafe, caffe, cafeteri*, cafecito
-      cafeina, coffee, coffe, kaffee, espresso, barista, roasters, tostador, capuccino, latte
-      tisana, casa de te, boba, matcha, bubble tea, jugo, jugueria, juice, licuado, smoothie
-      frappe, fuente de sodas, aguas frescas, helad*, neveri*, nieve, paleteri*, paleta, gelat*
-      ice cream, raspado, yogurt, frozen, creperi*, crepa, crepe, waffle*, hot cakes, churreri*
-      churro, donas, donut, marquesita, pasteleri*, pastel, reposteri*, postre, patisserie
-      boulangerie, bakery, cake, cupcake, cheesecake, brownie, cookie, galleteria, chocolateria
-      snack, botanero, botana, bar, cantina, cerveceri*, cerveza artesanal, pub, taberna, tavern
-      mezcaleri*, pulqueri*, chelas, cheleria, michelada, miches, beer, brewing, brewery, taproom
-      cocktail, drinks, wine bar, lounge, alimentos y bebidas, a y b, ayb, vending, sazon, guisado
-      chicharroneria, lechon, tlacoyo, takeri*, burgues*`,
+      rest, restau*, restoran, restorant*, ristorante, restobar, rappi, eats, taqueri*, taq, taco
+      takos, taquito, taquiza, taquero, fonda, fondita, loncheri*, lonche, cenaduria, merendero
+      comedor, cocina economica, cocina, comida, antojito, antojeria, antojo, garnacha*, torta
+      torteria, tamal, tamaleria, pozole*, menuderia, menudo, birria, birrieria, barbacoa, carnitas
+      cochinita, gordita, quesadilla, quekas, sope, tlayuda, cemita, enchilada, flauta, burrito
+      burros, tostada, mollete, pambazo, empanada, pastes, arepa, elote, esquite, caldo, pancita
+      mixiote, cabrito, arrachera, asadero, asador, asado, carne asada, asadas, parrilla
+      parrillada, brasa, al carbon, al pastor, grill, steak*, bbq, smokehouse, ribs, costillas
+      rosticeri*, rostizado, rosti, pollo asado, pollos, chicken, alita, wings, boneless, burger*
+      burguer*, hamburgues*, hot dog, dogos, jocho, pizza, pizzeri*, pizzas, trattoria, osteria
+      cucina, pasta, forno, marisco, marisqueri*, ostioneria, cevich*, aguachile, cocteleria
+      coctel, camaron*, seafood, oyster, sushi, ramen, teriyaki, teppan*, izakaya, wok, poke
+      noodle, dumpling, thai, kebab, shawarma, falafel, gyros, paella, tapas, bistro, bistrot
+      brasserie, buffet, diner, eatery, kitchen, food, gastro, gastronom*, gastrobar, culinari*
+      banquete, catering, desayuno, almuerzo, brunch, lunch, breakfast, sandwich*, baguet*, bagel
+      panini, deli, ensalada, salad, cafe, caffe, cafeteri*, cafecito, cafeina, coffee, coffe
+      kaffee, espresso, barista, roasters, tostador, capuccino, latte, tisana, casa de te, boba
+      matcha, bubble tea, jugo, jugueria, juice, licuado, smoothie, frappe, fuente de sodas
+      aguas frescas, helad*, neveri*, nieve, paleteri*, paleta, gelat*, ice cream, raspado, yogurt
+      frozen, creperi*, crepa, crepe, waffle*, hot cakes, churreri*, churro, donas, donut
+      marquesita, pasteleri*, pastel, reposteri*, postre, patisserie, boulangerie, bakery, cake
+      cupcake, cheesecake, brownie, cookie, galleteria, chocolateria, snack, botanero, botana, bar
+      cantina, cerveceri*, cerveza artesanal, pub, taberna, tavern, mezcaleri*, pulqueri*, chelas
+      cheleria, michelada, miches, beer, brewing, brewery, taproom, cocktail, drinks, wine bar
+      lounge, alimentos y bebidas, a y b, ayb, vending, sazon, guisado, chicharroneria, lechon
+      tlacoyo, takeri*, burgues*, carnes asadas, carnes en su jugo, choperia, serv de alimentos
+      servicio de alimentos, servicios alimenticios, operadora de alimentos, alimentos rapidos
+      alimentos preparados, pescados y mariscos, fast food, foodtruck, makis, yakimeshi, kimchi
+      korean bbq, dim sum, pho, curry, hummus, fondue, raclette, paninos, focaccia, pizzeta
+      lasagna, milanesa, choripan, churrasc*, rodizio, picanha, cortes finos, rib eye, brisket
+      suadero, cecina, machaca, discada, panucho, salbute, memela, chalupa, gringas, sincronizada
+      guajolota, atole, bunuelo, pretzel, croissant, macaron, muffin, pancake, pays, gelatina, flan
+      fresas con crema, chamoyada, tostiloco, papas fritas, french fries, nachos, hotdog
+      perros calientes, cafeto, cafetal, cafetin, kafe, koffee, coffeeshop, teahouse, tea house
+      cold brew, cervecera, cerveceros, birreria, biergarten, brew, cantarito, clamato, clamateria
+      mojito, mixolog*, speakeasy, sports bar, saloon, bodegon, tasca, comedero, desayunador
+      cocinita, sabores, piqueos, ceviche, ostion, ostras, almeja, jaiba, pescadito, taqueando
+      burro percheron, wing, pollo frito, pollos asados, pollo loco, rosticero, sopas
+      caldos de gallina, dining, bites, bowls, cuisine, cookhouse, creamery, sweets, dessert
+      pastry, yogur, froyo, maquinas expendedoras, chilaqu*, huarache`,
     hint: `
       sabor, sabroso, delicia, rico, fogon, comal, molcajete, metate, cazuela, olla, jarro, jarrito
       lena, carbon, humo, fuego, horno, maiz, nopal, chile, salsa, mole, aguacate, limon, canela
@@ -77,7 +109,18 @@ export const FOOD_KEYWORDS: KeywordTable = {
       pollo, pulpo, marlin, fish, pescador, muelle, cochi*, puerco, cerdo, borrego, vaca, toro
       gaucho, argentin*, italian*, japones*, china, chino, oriental, yucatec*, oaxaquen*
       sinaloense, norteno, jarocho, veggie, vegan*, bowl, roll, tea, bebida, alimento, crunch, bite
-      yummy, sweet, dulce, chef, mesa, ahogada, tasca`,
+      yummy, sweet, dulce, chef, mesa, ahogada, tasca, paisa, chilango, sabrosa, sabrosito, rica
+      delicioso, antojos, hambre, barriga, panza, provecho, comer, come, comelon, glotoneria
+      cuchara, tenedor, plato, sarten, caldero, anafre, brasero, tizon, ahumado, jacal, troje
+      choza, zaguan, callejon, rinconcito, fogata, lumbre, chamorro, chorizo, chicharron, tocino
+      frijol, totopo, guacamole, chipotle, chiltepin, picante, enchilado, tomate, ajo, cebolla
+      menta, mango, coco, fresa, durazno, azucar, chocolate, moka, taza, aroma, grano, sorbo, trago
+      tarro, barril, lupulo, malta, copa, chela, cheve, whisky, gin, catrina, adelita, mariachi
+      nonna, piazza, napoli, toscana, pomodoro, dolce, mamma, chez, maison, tokyo, tokio, osaka
+      umami, wasabi, miso, maki, bento, dragon, shanghai, hong kong, pekin, canton, asia, asian
+      korea*, pampa, sirena, atun, salmon, crab, shrimp, lobster, pirata, marinero, gallina, chivo
+      buey, becerro, pig, porky, beef, fries, toast, bacon, smash, hungry, tasty, spicy, crispy
+      eat, table, healthy, panda, cerv, culichi, sonorense, tapatia, poblana`,
   },
   groceries: {
     leading: `
@@ -100,7 +143,9 @@ export const FOOD_KEYWORDS: KeywordTable = {
       supermercados internacionales, tiendas tres b, tiendas super precio, super precio
       operadora futurama, central detallista, la casita, oxxo, despensa a tu casa, jumbo, ucomer
       smart, super smart, abarrey, la violeta, sahuayo, decasa, tuny, san roberto
-      pollos san antonio, mercasa, la mixteca, el super, fiesta mart, northgate, sprouts, walmart`,
+      pollos san antonio, mercasa, la mixteca, el super, fiesta mart, northgate, sprouts, walmart
+      comercial trevino, casa chapa, el duero, grupo ibarra, abarrotes mty, surtitienda, waldos
+      tiendas ara, tiendas 3 b, oxo, seven, la superior, carnisima`,
     qualifier: `
       minisuper, abarrotes`,
     trade: `
@@ -116,7 +161,11 @@ export const FOOD_KEYWORDS: KeywordTable = {
       a granel, materias primas, dulceri*, dulces, vinateri*, vinos, licor, licoreria, liquor
       vinos y licores, deposito de cerveza, cervecentro, agua purificada, purificadora, garrafon
       hielo, organico, tianguis, frutas y verduras, frutos, carniceria, mini super, vinos y lic*
-      vin y lic*, supermerc*, supercito, agua purif*`,
+      vin y lic*, supermerc*, supercito, agua purif*, abastecedora, abarrotera, carnes selectas
+      carnes finas, pollo y huevo, productos del campo, frutos secos, cereales, conservas
+      refresqueria, cervezas, bebidas y licores, vinoteca, pan dulce, panes, bolillo, masa
+      mercadito organico, convenience, food mart, food market, foodmart, supermarkt
+      tienda de conveniencia`,
     hint: `
       market, mart, mercadito, mercado, tienda, deposito, bodega, bodeguita, pan, granja, huerta
       huerto, surtidora, canasta, fresco, cosecha, vino, wine, cava, cerveza, miel, carne, leche

@@ -11,7 +11,9 @@ export const HOME_KEYWORDS: KeywordTable = {
       boxito, niplito, ace hardware, do it center, ferremax, calzada ferreteria, casa myers, prisa
       osel, doal, sayer, ipesa, fester, impac, tecnolite, illux, urrea, makita, homie, houm, nocnok
       neivor, comunidad feliz, vivook, residentia, aliada, homely, adt, verisure, u storage
-      guardabox, ferr, mat, mueb, tlap, pint, cond, fracc, priv, privada, coto, torre, renta, admon`,
+      guardabox, ferr, mat, mueb, tlap, pint, cond, fracc, priv, privada, coto, torre, renta, admon
+      residencial, fraccionamiento, ikano, cuprum, tiendas cuprum, idea interior, the home
+      home depot`,
     qualifier: `
       ferreteria, tlapaleria, muebleria, condominio, cocinas integrales`,
     trade: `
@@ -24,17 +26,22 @@ export const HOME_KEYWORDS: KeywordTable = {
       tapete, blancos, decoracion, interiorismo, vivero, jardiner*, fumiga*, control de plagas
       mudanza, minibodega, aire acondicionado, climas, minisplit, calentador, boiler, albercas
       inmobiliari*, bienes raices, arrendamiento, alquiler, condomin*, condominos, colonos
-      residencial, fraccionamiento, cuota de mantenimiento, mantenimiento, mtto, mantto, jarcieria
-      jarceria, productos de limpieza, albanil*, remodelacion, renta depa*, renta casa, renta depto`,
+      cuota de mantenimiento, mantenimiento, mtto, mantto, jarcieria, jarceria
+      productos de limpieza, albanil*, remodelacion, renta depa*, renta casa, renta depto
+      ferrelectrica, ferremateriales, tuberia, valvulas, conexiones, hidraulica, sanitarios
+      ceramicos, ladrill*, tabique, bloquera, yeso, laminas, mallas, puertas, ventanas, closets
+      sillas, sofas, edredon*, sabanas, almohada, enseres, articulos para el hogar, home center
+      homecenter, garden center, invernadero, macetas, refrigeracion, paneles solares, tinaco
+      cisterna, desazolve, alarmas, extintor*, barnices, solventes`,
     hint: `
       hogar, home, deco, limpieza, plasticos, plantas, vecinos, edificio, solar, electric*, bombas`,
   },
   utilities: {
     leading: `
-      att, at t, sky, vetv, blue telecomm, wizz telecom, star tv, cablecom, maxcom, alestra
-      iusacell, nextel, total play, enlace tpe, ultravision, gigacable, netwey, hughesnet, viasat
-      altan, pillofon, diri, oui, weex, flash mobile, freedompop, newww, oxxo cel, yobi, mega movil
-      wim, t mobile, verizon, amigo kit, cea, ceas, capa, capama, capach, caasim, caem, caev, cmas
+      att, at t, sky, vetv, blue telecomm, wizz telecom, star tv, cablecom, alestra, iusacell
+      nextel, total play, enlace tpe, ultravision, gigacable, netwey, hughesnet, viasat, altan
+      pillofon, diri, oui, weex, flash mobile, freedompop, newww, oxxo cel, yobi, mega movil, wim
+      t mobile, verizon, amigo kit, cea, ceas, capa, capama, capach, caasim, caem, caev, cmas
       cmapa*, comapa, cespm, cespe, cespte, jmas, jumapa*, japay, japac, japam*, jiapaz, sapal
       sapac, sapasa, sapam, simas, simapa*, smapa*, soapa*, seapal, sideapa, oomapas*, ooapas, opdm
       odapas, oapas, opdapas, interapas, aguakan, veolia, miaa, ccapama, aguah, agsal, ayd, amd
@@ -78,7 +85,9 @@ export const HOME_KEYWORDS: KeywordTable = {
       sat, sre, inm, ine, imss, issste, gob, gdf, gem, mpio, mun, h ayto, sria, sec, sec de, edo de
       estado de, shcp, sefin, sefiplan, sefina, safin, saf, sfa, satq, satej, semovi, ssc, icv
       icvnl, repuve, sct, sict, impi, indautor, conagua, profeco, cofepris, e5cinco, dpa, uscis
-      us visa, mrv, esta cbp, uscustoms, ircc, finanzas, isr, transito, aduana`,
+      us visa, mrv, esta cbp, uscustoms, ircc, finanzas, isr, transito, aduana, sua, cuotas imss
+      sipare, inst control vehicular, instituto de control vehicular, agencia fiscal
+      oficina recaudadora, poder judicial, fiscalia`,
     qualifier: `
       tesoreria, predial, tenencia, refrendo, gobierno, ayuntamiento, seguro social, tesofe`,
     trade: `
@@ -89,7 +98,7 @@ export const HOME_KEYWORDS: KeywordTable = {
       multa, infraccion, fotomulta, pasaporte, relaciones exteriores, migracion, consulado
       embajada, visa americana, registro civil, registro publico, acta de nacimiento, catastro
       derechos, linea de captura, declaracion anual, notaria, notario, cedula profesional, sat
-      sipare, servicio de administracion trib*`,
+      sipare, servicio de administracion trib*, imss, issste`,
     hint: `
       tramite, licencia, permiso, fiscal, gestoria`,
   },
@@ -127,7 +136,7 @@ export const HOME_KEYWORDS: KeywordTable = {
   },
   'card-payment': {
     leading: `
-      american express, amex, stori, plata card, tarjeta plata, vexi, novacard, bradescard, tdc`,
+      amex, stori, plata card, tarjeta plata, vexi, novacard, bradescard, tdc`,
   },
   'own-transfer': {
     leading: `

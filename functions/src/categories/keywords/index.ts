@@ -7,6 +7,7 @@ import { FOOD_KEYWORDS } from './food';
 import { HOME_KEYWORDS } from './home';
 import { LEISURE_KEYWORDS } from './leisure';
 import { MOBILITY_KEYWORDS } from './mobility';
+import { NEUTRAL_KEYWORDS } from './neutral';
 import { RETAIL_KEYWORDS } from './retail';
 import type { KeywordKind, KeywordLists, KeywordTable } from './types';
 
@@ -46,6 +47,7 @@ export function listMerchantKeywords(): Keyword[] {
     HOME_KEYWORDS,
     RETAIL_KEYWORDS,
     LEISURE_KEYWORDS,
+    NEUTRAL_KEYWORDS,
   ];
   return [...listBrandKeywords(), ...tables.flatMap(parseTable)];
 }

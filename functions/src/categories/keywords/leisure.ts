@@ -27,7 +27,8 @@ export const LEISURE_KEYWORDS: KeywordTable = {
       netflix, spotify, youtube, icloud, chatgpt, amazon prime, prime video`,
     trade: `
       suscripcion, subscription, subscr*, streaming, software, hosting, vpn, antivirus, saas, cloud
-      itunes, hbo, openai, microsoft, adobe, dominio`,
+      itunes, hbo, openai, microsoft, adobe, dominio, premium plan, pro plan, monthly plan
+      annual plan, plan anual, renewal`,
     hint: `
       premium, app, ai, io, pro, plus, monthly, membership, membresia, digital, tv, labs, inc
       google, goog`,
@@ -60,7 +61,11 @@ export const LEISURE_KEYWORDS: KeywordTable = {
       tirolesa, bowling, billar, karaoke, gotcha, paintball, go kart, karts, karting, escape room
       laser tag, trampolin, arcade, juegos, games, gaming, pista de hielo, patinaje, golf, padel
       futbol, cancha, escalada, antro, discoteca, night club, club nocturno, cabaret, comedy
-      loteria, sorteo, apuesta, bingo, poker, salon de fiestas`,
+      loteria, sorteo, apuesta, bingo, poker, salon de fiestas, bolerama, teatral, filarmonica
+      sinfonica, orquesta, stand up, parque de diversiones, theme park, waterpark, ecoparque
+      parque nacional, cenote, safari, buceo, realidad virtual, minigolf, brincolin*, inflables
+      ludoteca, maquinitas, beisbol, basquetbol, soccer, futbol rapido, tenis club, pickleball
+      squash, plaza de toros, lienzo charro, rodeo, cashless, nightclub, esports`,
     hint: `
       club, show, evento, fiesta, party, game, play, park, fun, bet, music, cultural, galeria, expo
       aventura, jump, disco, arena, estadio, auditorio, foro`,
@@ -73,20 +78,21 @@ export const LEISURE_KEYWORDS: KeywordTable = {
       egade, isdi, conalep, cbtis, cetis, cecyte, cobach, ceneval, cenlex, enallt, lottus, aliat
       laureate, quick learning, interlingua, the anglo, anglo, proulex, wall street english
       british council, alianza francesa, goethe, dante alighieri, ef, ets, toefl, ielts, cambridge
-      babbel, busuu, rosetta, cambly, preply, italki, edx, skillshare, masterclass, datacamp
-      codecademy, pluralsight, brilliant, coderhouse, bedu, codigofacilito, edteam, hotmart
-      teachable, chegg, quizlet, smartick, cometa, mattilda, kinedu, porrua, gonvill, el pendulo
-      fce, fondo de cultura, educal, casa del libro, buscalibre, santillana, pearson, trillas
-      mcgraw, barnes, col, inst, univ, esc, lib, uni`,
+      babbel, busuu, cambly, preply, italki, edx, skillshare, masterclass, datacamp, codecademy
+      pluralsight, brilliant, coderhouse, bedu, codigofacilito, edteam, hotmart, teachable, chegg
+      quizlet, smartick, cometa, mattilda, kinedu, porrua, gonvill, el pendulo, fce
+      fondo de cultura, educal, casa del libro, buscalibre, santillana, pearson, trillas, mcgraw
+      barnes, col, inst, univ, esc, lib, uni, universidad, centro universitario, centro escolar
+      ensenanza e investigacion, fundacion unam, patronato universitario, rosetta stone`,
     qualifier: `
       colegiatura, reinscripcion, libreria, escuela de, academia de, jardin de ninos`,
     trade: `
-      colegio, escuela, escolar, school, instituto, institute, universidad, university
-      universitari*, college, facultad, politecnico, preparatoria, prepa, bachiller*, secundaria
-      primaria, preescolar, kinder*, guarderia, estancia infantil, montessori, liceo, academia
-      academy, educa*, centro de estudios, ensenanza, inscripcion, tuition, curso, course
-      diplomado, maestria, posgrado, licenciatura, titulacion, capacitacion, certificacion, clases
-      tutoria, regularizacion, idiomas, ingles, english, learning, libro, librer*, book, bookstore
+      colegio, escuela, escolar, school, instituto, institute, university, universitari*, college
+      facultad, politecnico, preparatoria, prepa, bachiller*, secundaria, primaria, preescolar
+      kinder*, guarderia, estancia infantil, montessori, liceo, academia, academy, educa*
+      centro de estudios, ensenanza, inscripcion, tuition, curso, course, diplomado, maestria
+      posgrado, licenciatura, titulacion, capacitacion, certificacion, clases, tutoria
+      regularizacion, idiomas, ingles, english, learning, libro, librer*, book, bookstore
       editorial, ediciones, conservatorio, autoescuela, servicios educativos`,
     hint: `
       campus, estudios, aprende*, learn, examen, congreso, seminario, edu`,

@@ -18,43 +18,49 @@ export const MOBILITY_KEYWORDS: KeywordTable = {
       rolcar, sagaji, orma, midas, meineke, quick lane, bosch car, speedee, precision tune
       grupo morsa, ref, mec, verif, parco, parkapp, parkx, conc, conces, autop, oper de estac*
       stcm, sistema de transporte, bicigratis, tembici, uber*, didi*, cabify*, yaxi, nueva imagen
-      porto taxi, yellow cab, excelencia taxi, amozoc perote, pacsa, aunorte, ausur, cem, ecovia`,
+      porto taxi, yellow cab, excelencia taxi, amozoc perote, pacsa, aunorte, ausur, cem, ecovia
+      carretera, carreteras, tramo, pc, promotora de autopistas, operadora de autopistas`,
     qualifier: `
       estacionamiento, estac, estacionam*, parking, valet, automotriz, automotrices, autolavado
       car wash, auto lavado, lavado de auto, spa de autos, parquimetro, peaje, autopartes, llantas`,
     trade: `
       uber, didi, taxi, radiotaxi, cab, rides, transporte, transportacion, transit, metrobus
       trolebus, subte, movilidad, pasaje, estacio, estaciona*, parkimetro, parqueo
-      pension de autos, caseta, cuota carretera, autopista, autop, autovia, carretera
-      concesionaria, toll, refaccion*, refacc, refac, autoparte, auto parts, mecanic*, taller
-      servicio automotriz, hojalateria, laminado y pintura, vulcanizador*, vulka, vulca, talacha
-      llanter*, llanta, neumatico, tire, rines, mofle, freno, clutch, embrague, amortiguador
-      suspension, alineacion, balanceo, afinacion, radiador, transmisiones, acumulador, lubricante
-      lubricentro, cambio de aceite, autoelectric*, parabrisas, autocristal*, polarizado, grua
-      verificentro, verificacion, lavacar, lavacoches, lavauto*, autobano, detailing, automotor*
-      automovil*, motors, motocicleta, moto, motopartes, bicicleta, bici, scooter, autos
-      recarga tag, recarga pase, pase recarga, recarga metro, tarjeta mi, metro cdmx, tag, televia
-      iave, capufe, autozone, aparcamiento, pension y estac*, servicio mecanico, car service
-      car care, auto service, lavado automotriz`,
+      pension de autos, caseta, cuota carretera, autopista, autop, autovia, concesionaria, toll
+      refaccion*, refacc, refac, autoparte, auto parts, mecanic*, taller, servicio automotriz
+      hojalateria, laminado y pintura, vulcanizador*, vulka, vulca, talacha, llanter*, llanta
+      neumatico, tire, rines, mofle, freno, clutch, embrague, amortiguador, suspension, alineacion
+      balanceo, afinacion, radiador, transmisiones, acumulador, lubricante, lubricentro
+      cambio de aceite, autoelectric*, parabrisas, autocristal*, polarizado, grua, verificentro
+      verificacion, lavacar, lavacoches, lavauto*, autobano, detailing, automotor*, automovil*
+      motors, motocicleta, moto, motopartes, bicicleta, bici, scooter, autos, recarga tag
+      recarga pase, pase recarga, recarga metro, tarjeta mi, metro cdmx, tag, televia, iave, capufe
+      autozone, aparcamiento, pension y estac*, servicio mecanico, car service, car care
+      auto service, lavado automotriz, toyota, nissan, volkswagen, vw, chevrolet, honda, mazda, kia
+      hyundai, renault, peugeot, suzuki, ford, italika, central de est*, circuito ext*
+      agencia automotriz, automotive, autocentro, autoservicio llantero, multillantas, autoclimas
+      autoaccesorios, accesorios para auto, autoboutique, auto spa, carwash, encerado, balatas
+      muelles, escapes, bujia, deshuesadero, yonke, rectificadora, cambio aceite, park n, tolls
+      telepeaje, viaducto elevado, segundo piso, plaza de cobro, mototaxi, ciclismo, bike shop`,
     hint: `
       auto, car, motor, garage, lavado, wash, bike, baterias, aceites, flete, traslado, pension
       transp`,
   },
   fuel: {
     leading: `
-      gas, gaso, serv, servicio, es, e s, eess, est serv, arco, valero, exxon, total, marathon
+      gas, serv, servicio, es, e s, eess, est serv, arco, valero, exxon, total, marathon
       phillips 66, sunoco, petromax, petrol, petro, windstar, carroil, ruta gas, eco gasolineras
       megasur, gasored, gasomax, combu express, cargo gas, nexum, wascon blue, black gold, smartgas
       gogas, iconn gas, octanfuel, grupo eco, ferche, servifacil, appro, dagal, ener, enerser
       rendimax, gazpro, gasislo, masterfuel, petrodiesel, qualli, fuel flex, efectigas, energetic*
-      autoservicio gas, grupo gasolinero, el llano gas`,
+      autoservicio gas, grupo gasolinero, el llano gas, gaso*, estacion, gpo gas`,
     qualifier: `
       gasolinera, gasolineria, gasol, gasolina, gasolinero, combustible, pemex`,
     trade: `
       gasolin*, gasoli, estacion de servicio, estacion de serv, estacion serv*, est de serv*
       est serv*, estac de serv*, estac serv*, super servicio, super serv, servicentro, combu*
       carburante, carburacion, diesel, magna, petro*, hidrocarburo, octano, fuel, gas station
-      energeticos, gnv`,
+      energeticos, gnv, servigas, serv gas*, servicio gas*, multiservicio gas*`,
     hint: `
       gas, estacion, oil, energy`,
   },
@@ -79,7 +85,11 @@ export const MOBILITY_KEYWORDS: KeywordTable = {
       araiza, alamo, national car, budget, enterprise, dollar rent, thrifty, mex rent, localiza
       fox rent, turo, royal caribbean, carnival, norwegian, msc, priority pass, salon premier, aicm
       aifa, asur, oma, gap aeropuerto, aeropuerto, cbx, cross border xpress, airalo, holafly, htl
-      hot`,
+      hot, grand velas, hard rock hotel, xcaret hotel, hotel xcaret, sandos, oasis hotel, royalton
+      hyatt ziva, excellence, catalonia, bahia principe, grand palladium, occidental hotel, solaris
+      el cid, nizuc, banyan tree, rosewood, w hotel, jw marriott, ac hotel, four points
+      comfort inn, quality inn, sleep inn, microtel, hotsson, stanza, zar, casa andina, kali
+      extended suites, wifi onboard, inflight`,
     qualifier: `
       agencia de viajes, rent a car, car rental, renta de autos, viajes`,
     trade: `

@@ -28,7 +28,16 @@ export const RETAIL_KEYWORDS: KeywordTable = {
       dhgate, asos, farfetch, stockx, gotrendier, dafiti, ebay o, enviaflores, lolaflora
       mercadolibre, ml, mktplace, veerkamp, casa veerkamp, gonher music, top music, hermes music
       dhl, fedex, estafeta, ups, redpack, paquetexpress, 99 minutos, correos de mexico, zap, joy
-      pap, dptal, alipay, c a, c y a`,
+      pap, dptal, alipay, c a, c y a, operadora omx, itx, axo, grupo axo, multibrand, baseco
+      tennix, grupo marti, modatelas, almacenes garcia, shasa, sfera, tommy, aerie, bbw, cos, arket
+      springfield, cortefiel, scalpers, allsaints, diesel jeans, true religion, psycho bunny
+      express factory, rapsodia, maja, ferrioni, pirma, wilson, speedo, salomon, merrell
+      cat footwear, birkenstock, havaianas, ugg, camper, clarks, cuadra, quirelli, dione, coloso
+      bizarro, daniel espinosa, uno de 50, casio, citizen, garmin, gopro, dji, canon, nikon
+      logitech, anker, realme, oster, t fal, victorinox, kipling, jansport, yeti, stanley, sanrio
+      ulta, sally, the beauty box, blush bar, loreal, lancome, clinique, yuya, bissu, marykay
+      fuller, arabela, ali express, alibaba, jd sports, dicks, academy sports, hobby lobby
+      michaels, bestbuy, b&h, newegg`,
     qualifier: `
       zapateria, joyeria, papeleria, jugueteria, merceria`,
     trade: `
@@ -43,7 +52,15 @@ export const RETAIL_KEYWORDS: KeywordTable = {
       estambre, manualidades, floreri*, floristeria, florist, flowers, globos, pinata, articulos
       electronic*, electrodomestico, linea blanca, computo, computador*, computacion, celular
       gadget, fundas, deportes, articulos deportivos, instrumentos musicales, discos, tabaqueria
-      vape, sex shop, importaciones, importadora, paqueteria, mensajeria, bebes`,
+      vape, sex shop, importaciones, importadora, paqueteria, mensajeria, bebes, retail
+      tienda en linea, tienda online, ecommerce, concept store, showroom, couture, denim, outfit
+      swimwear, trajes de bano, ropa interior, calcetin*, pijama, blusa, pantalon*, sueter*
+      guayabera, disfraces, bordados, footwear, sandalia, zapatilla, cinturon*, carteras, maletas
+      aretes, anillos, lentes de sol, sunglass*, productos de belleza, beauty supply, peluche
+      didacticos, comics, hobby, hobbies, inciensos, cristaleria, antiguedades, fotografia
+      fotoestudio, ciber, copy, copiado, print, serigrafia, toner, cartuchos, consumibles, laptops
+      telefonos celulares, audio, bocinas, articulos de fiesta, desechables, arreglos florales
+      floral, sporting goods, plaza de la tecnologia`,
     hint: `
       shop, store, shopping, tda, mall, baby, kids, tech, compu*, cell, phone, foto*, piel, plata
       oro, collection, closet, style, design, diseno, mayoreo, ventas, detalles, flor, sport
@@ -74,7 +91,12 @@ export const RETAIL_KEYWORDS: KeywordTable = {
       ortoped*, endocrin*, alergolog*, geriatr*, anestesi*, psicolog*, psiquiatr*, psicoterap*
       terapia, terapeuta, fisio*, rehabilitacion, quiropract*, podolog*, nutriolog*, nutricion*
       homeopat*, acupuntura, naturista, herbolaria, suplemento, vitamina, auditivo, vacuna
-      enfermer*, fertilidad, maternidad, hemodialisis, salud, oxigeno, farmacia`,
+      enfermer*, fertilidad, maternidad, hemodialisis, salud, oxigeno, farmacia, ojos
+      otorrinolaring*, neumolog*, nefrolog*, reumatolog*, hematolog*, angiolog*, proctolog*
+      internista, obstetr*, audiolog*, implantes, brackets, protesis, aparatos auditivos
+      equipo medico, material de curacion, lab clinico, lab med*, gabinete, mastograf*, check up
+      unidad medica, centro medico, torre medica, kinesio*, osteopat*, tanatolog*, neuropsic*
+      dialisis, sanitas, genericos, apothecary, urgent care, healthcare`,
     hint: `
       health, medi*, vision, smile, sonrisa, lab, especialidades, bienestar, nutri*, dr, dra`,
   },
@@ -93,10 +115,14 @@ export const RETAIL_KEYWORDS: KeywordTable = {
       corte de pelo, peinado, alaciado, keratina, coiffure, unas, manicur*, pedicur*, lash, lashes
       pestanas, cejas, brow, microblading, makeup, depila*, wax, facial, cosmetolog*, cosmiatr*
       skincare, bronceado, spa, masaje, massage, temazcal, sauna, banos de vapor, tattoo, tatuaje
-      piercing, gym, fitness, fit, barre, spinning, cycling, zumba, boxeo, boxing, box, muay thai
+      piercing, fitness, fit, barre, spinning, cycling, zumba, boxeo, boxing, box, muay thai
       jiu jitsu, karate, taekwondo, calistenia, entrenamiento, entrenador, training, workout
       natacion, acuatica, club deportivo, deportivo, tintorer*, lavander*, laundry, planchaduria
-      dry clean`,
+      dry clean, unisex, hairstudio, haircut, coiffeur, blow dry, beauty salon, beauty bar
+      lash bar, brow bar, gelish, micropigment*, medspa, day spa, reformer, indoor cycling
+      pole dance, pole fitness, funcional, athletic*, gimnas*, mma, kickboxing, artes marciales
+      dojo, alberca olimpica, sport club, sports club, lavamatic*, lavaseco, reparadora de calzado
+      gym*, clinica de belleza, clinica estetica`,
     hint: `
       salon, studio, wellness, skin, glam*, look, body, imagen, barba, navaja, tijeras, rizos
       laser`,
