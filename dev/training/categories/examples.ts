@@ -1,6 +1,7 @@
 import { GIVEN_NAMES, SURNAMES } from '@alcorte/domain/merchants/personalNames';
 import { entriesOf } from '@alcorte/domain/merchants/words';
 import { listMerchantKeywords } from '../../../functions/src/categories/keywords';
+import { toPhoneticText } from '../../../functions/src/categories/phoneticText';
 import { seededRandom, type Random } from '../../samples/random';
 import type { Example } from '../trainClassifier';
 import { BUSINESS_NAMES, NEUTRAL_NAMES } from './businessNames';
@@ -11,12 +12,8 @@ const VARIANT_COUNTS = { leading: 2, hint: 4, trade: 6, qualifier: 6, businessNa
 const UNINFORMATIVE_EXAMPLE_COUNT = 3000;
 const MIN_LEADING_LENGTH = 5;
 
-/** Spellings that sound alike in Mexican Spanish, and digits that OCR confuses with letters. */
+/** OCR errors, dropped vowels and suffixes: the variations that `toPhoneticText` keeps apart. */
 const MISSPELLINGS: [RegExp, string][] = [
-  [/qu|c(?=[aou])/, 'k'],
-  [/z|c(?=[ei])/, 's'],
-  [/s/, 'z'],
-  [/v/, 'b'],
   [/ll/, 'y'],
   [/o/, '0'],
   [/(?<=\w{2})[aeiou](?=\w)/g, ''],
@@ -60,5 +57,5 @@ export function generateExamples(): Example[] {
     text: distortName(pickNeutralName(random), random),
     label: 'other',
   }));
-  return [...keywordExamples, ...nameExamples, ...uninformativeExamples];
+  return [...keywordExamples, ...nameExamples, ...uninformativeExamples].map(({ text, label }) => ({ text: toPhoneticText(text), label }));
 }

@@ -2,14 +2,13 @@ import type { SystemCategoryId } from '@alcorte/domain/categories';
 import { loadClassifier } from '../classifier/classifier';
 import model from './categories.model.json';
 import { matchMerchantKeywords } from './keywordScores';
+import { toPhoneticText } from './phoneticText';
 import { isPersonalName } from './soleTraders';
 import { CONFIDENCE, type CategoryMatch } from './types';
 
 const MIN_PROBABILITY = 0.3;
 /** The model alone stays below `CONFIDENCE.reliable`, so the user is asked to check its answers. */
 const MAX_MODEL_CONFIDENCE = 0.75;
-/** The probability at which the model confirms an uncertain keyword match. */
-const CONFIRMING_PROBABILITY = 0.8;
 /** Scales a keyword match's confidence into the margin that the model needs to replace it. */
 const KEYWORD_WEIGHT = 1.2;
 
@@ -21,7 +20,7 @@ export function matchWithModel(words: readonly string[]): CategoryMatch | null {
   const keywordMatch = matchMerchantKeywords(words);
   if (keywordMatch && keywordMatch.confidence >= CONFIDENCE.reliable) return keywordMatch;
 
-  const predictions = classify(words.join(' '));
+  const predictions = classify(toPhoneticText(words.join(' ')));
   const [{ label, probability }] = predictions;
   if (label === 'other' || probability < MIN_PROBABILITY) return keywordMatch;
   const modelMatch = {
@@ -29,8 +28,6 @@ export function matchWithModel(words: readonly string[]): CategoryMatch | null {
     confidence: Math.min(probability, MAX_MODEL_CONFIDENCE),
   };
   if (!keywordMatch) return modelMatch;
-  if (keywordMatch.categoryId === label && probability >= CONFIRMING_PROBABILITY)
-    return { ...keywordMatch, confidence: CONFIDENCE.reliable };
 
   const keywordPrediction = predictions.find(({ label }) => label === keywordMatch.categoryId);
   const keywordScore =
