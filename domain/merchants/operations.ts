@@ -5,7 +5,7 @@ export type Operation = 'card-payment' | 'cash';
 
 const CARD_PAYMENT = anyOf(
   /\b(?:pago|pag|pgo|abono|liquidacion)(?: (?:a|de|en|la|tu|su|mi|minimo|total|automatico|domiciliado|interbancario|spei))* ?(?:tarjetas?|tarj|tdc|t d c|t ?c|t credito)\b/,
-  /\bgracias por (?:su|tu) (?:pago|abono)|^(?:su|tu) (?:pago|abono)\b(?! en efectivo)|\brecibimos (?:su|tu) pago/,
+  /\bgracias por (?:su|tu) (?:pago|abono)|^(?:su|tu) ?(?:pago|abono)\b(?! en efectivo)|\brecibimos (?:su|tu) pago/,
   /^(?:pago|abono)(?: (?:recibido|en|por|linea|banca|digital|movil|sucursal|efectivo|internet|electronico|spei|app|muchas))* gracias$/,
   /^pago del? (?:resumen|estado de cuenta)|^pago para no generar|^pago de servicio.* a tb$|\bpayment (?:received|thank)/,
   /\b(?:domiciliacion|traspaso|transferencia|cargo automatico)(?: (?:a|de|tu|su|mi))* (?:tdc|tarjeta (?:de )?credito)/,
@@ -18,7 +18,7 @@ const CASH = anyOf(
 
 /** A charge for the operation, its reversal, or a card that is not a bank's. */
 const SOMETHING_ELSE =
-  /\b(?:comision\w*|comis|iva|interes\w*|seguro|anualidad|fee|cajita)\b|^com |\btarj\w* (?:de )?(?:regalo|circulacion|debito|metro\w*|mi movilidad|movilidad|iave|pase|tag|transporte|presentacion)\b/;
+  /\b(?:comision\w*|comis|iva|interes\w*|seguro|anualidad|fee|cajita|estac\w*|cfe\w*)\b|^com |\btarj\w* (?:de )?(?:regalo|circulacion|debito|metro\w*|mi movilidad|movilidad|iave|pase|tag|transporte|presentacion)\b/;
 
 export function operationOf(wording: string): Operation | null {
   const operation = CARD_PAYMENT.test(wording) ? 'card-payment' : CASH.test(wording) && 'cash';

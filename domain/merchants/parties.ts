@@ -60,8 +60,8 @@ function findNameSpan(words: readonly string[]): { start: number; end: number; s
     if (end - start > 1) return { start, end, score: start === 0 ? 4 : 2 };
   }
   // `luz` is the electricity bill, except where it starts a full name.
-  const startsWithLuz =
-    words[0] === 'luz' && words.length > 2 && words.slice(1, 3).some(isNamePart);
+  const [firstWord, secondWord = ''] = words;
+  const startsWithLuz = firstWord === 'luz' && isNamePart(secondWord) && !MONTHS.has(secondWord);
   const first = startsWithLuz ? 0 : words.findIndex(isNamePart);
   if (first >= 0) {
     // An unknown word before a surname is a given name that the list lacks.

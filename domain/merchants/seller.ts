@@ -25,7 +25,7 @@ const PROCESSOR = anyOf(
 const SHORT_PREFIX = /^[a-z0-9]{1,3} ?\*+ ?(?=[a-z])/;
 
 const BANK_SUFFIX =
-  / (?:compra(?: con tarjeta)?|devolucion|pago de servicios?|(?:cargo|pago) recurrente|domiciliacion|tarjeta)$/;
+  / (?:compra(?: con tarjeta)?|devolucion|pago de servicios?|(?:cargo|pago) recurrente|domiciliacion|tarjeta|comercio)$/;
 const LONG_PLACE =
   / (?:(?:ciudad|cd) de(?: m\w*)?|san luis poto\w*|nuevo leon|edo (?:de )?mex\w*|san pedro gar\w*)(?: .*)?$/;
 /** Left off the end of a name. Places that are also surnames are not here. */

@@ -25,6 +25,7 @@ const PARTY_LABEL =
 const CONCEPT_LABEL = /(?:por )?concepto(?: de pago)?|motivo/;
 const BOILERPLATE = anyOf(
   /(?:cta|cuenta)\W+(?:beneficiari[oa]|ordenante)/,
+  /(?:institucion|banco) (?:receptora?|emisora?)|bco/,
   /dato no verif\w*(?: por esta inst\w*)?/,
   /(?:clave|cve)\W+(?:de )?(?:rast|ref)\w*|rastreo|referencia|ref|folio|(?:con )?rfc|iva(?=:)/,
   /(?:de|a) la (?:cuenta|clabe)|clabe|mismo dia|fecha \w+: ?\d\d(?: [a-z]{3})?|(?:hr|hora)(?: liq)?/,

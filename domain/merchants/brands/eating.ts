@@ -10,7 +10,7 @@ export const EATING_BRANDS = {
     Super Kompras, Súper San Francisco = san francisco de asis, Smart & Final = smart and final | smart n final
     Zorro Abarrotero, Merco, Merza, Arteli, Súper del Norte, Super Willys = willys, Dunosusa, Go Mart
     Super Gutiérrez, Súper Q, Cornershop, Calii, Modelorama, La Europea, Bodegas Alianza, Vinoteca
-    Waldo's, Su Bodega, SuKarne, Bachoco, The Green Corner = green corner`,
+    Waldo's, Su Bodega, Tienda UNAM, SuKarne, Bachoco, The Green Corner = green corner`,
   food: `
     Uber Eats = ubr eats | uber uber eats | uber eat, DiDi Food = didi foods | didi comida, Rappi = rappi*, Sin Delantal
     Starbucks = sbux* | cafe sirena, McDonald's = mcdonald | arcos dorados, Burger King = bk, Wendy's

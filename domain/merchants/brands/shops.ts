@@ -1,6 +1,6 @@
 export const SHOP_BRANDS = {
   shopping: `
-    Amazon = amzn* | servicios comerciales amazon, Mercado Libre = meli | merc libre | mlibre
+    Amazon = amzn* | servicios comerciales amazon, Mercado Libre = merc libre | mlibre
     Shein, Temu, AliExpress, Alibaba, Shopee, eBay, Etsy, TikTok Shop, Claro Shop, Linio, Privalia
     Liverpool = distribuidora liverpool | el puerto de liverpool, Sears, Suburbia, Coppel, Elektra
     El Palacio de Hierro = palacio de hierro | palacio hierro | el palacio hierro, Sanborns = sanborn, Cimaco, Woolworth

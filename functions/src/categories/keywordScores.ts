@@ -8,7 +8,9 @@ import type { CategoryMatch } from './types';
 
 const WEIGHTS = { qualifier: 12, trade: 8, hint: 3.6 };
 /** A long name is distinctive. A short one may be an ordinary word, so a trade outweighs it. */
-const LEADING_WEIGHTS = { long: 9, short: 5.7, displaced: 3.4 };
+const LEADING_WEIGHTS = { long: 9, short: 5.7 };
+/** After the start, a name may be the location: a street or a shopping centre. */
+const DISPLACED_WEIGHTS = { long: 5.5, short: 3.4 };
 const LONG_NAME_LENGTH = 9;
 const MIN_DISPLACED_LENGTH = 6;
 /** Spanish puts the trade first and the branch's location last, so later words weigh less. */
@@ -17,20 +19,24 @@ const MIN_POSITION_FACTOR = 0.8;
 /** The share of its weight that a category's second word adds. */
 const SUPPORT_FACTOR = 0.15;
 const MIN_SCORE = 2.6;
+/** People type whole words, so a short fused or truncated match in a concept is accidental. */
+const MIN_CONCEPT_QUALITY = 0.9;
 const MAX_CONFIDENCE = 0.95;
 
 /** Words that may precede a name without displacing it from the start. */
 const FILLER_WORDS = wordSet(`
   el la los las the mi de del y grupo gpo operadora oper op comercializadora comercial distribuidora
-  dist corporativo corporacion corp cia compania tienda tiendas tda suc www app pago pagos google`);
+  dist corporativo corporacion corp cia compania tienda tiendas tda suc www app pago pagos google
+  taquilla boletos agencia`);
 
 function weighHit({ keyword, wordIndex, quality }: KeywordHit, nameIndex: number): number {
   const position = Math.max(0, wordIndex - nameIndex);
   const factor = quality * (POSITION_FACTORS[position] ?? MIN_POSITION_FACTOR);
   if (keyword.kind !== 'leading') return WEIGHTS[keyword.kind] * factor;
   const { length } = keyword.letters;
-  if (position > 0) return length >= MIN_DISPLACED_LENGTH ? LEADING_WEIGHTS.displaced * factor : 0;
-  return (length >= LONG_NAME_LENGTH ? LEADING_WEIGHTS.long : LEADING_WEIGHTS.short) * factor;
+  if (position > 0 && length < MIN_DISPLACED_LENGTH) return 0;
+  const weights = position > 0 ? DISPLACED_WEIGHTS : LEADING_WEIGHTS;
+  return (length >= LONG_NAME_LENGTH ? weights.long : weights.short) * factor;
 }
 
 function scoreHits(hits: readonly KeywordHit[], nameIndex: number): number {
@@ -80,6 +86,6 @@ export function matchMerchantKeywords(words: readonly string[]): CategoryMatch |
 }
 
 export function matchConceptKeywords(words: readonly string[]): CategoryMatch | null {
-  conceptSearch ??= createKeywordSearch(listConceptKeywords());
+  conceptSearch ??= createKeywordSearch(listConceptKeywords(), MIN_CONCEPT_QUALITY);
   return matchKeywords(conceptSearch, words);
 }

@@ -101,7 +101,7 @@ function isHiddenBy(hit: KeywordHit, other: KeywordHit): boolean {
   return isLonger ? other.quality >= Math.min(hit.quality, 0.8) : other.quality > hit.quality;
 }
 
-export function createKeywordSearch(keywords: readonly Keyword[]): KeywordSearch {
+export function createKeywordSearch(keywords: readonly Keyword[], minQuality = 0): KeywordSearch {
   const buckets = groupBy(keywords, ({ letters }) => letters.slice(0, BUCKET_KEY_LENGTH));
   return (words) => {
     const text: JoinedText = { letters: '', boundaries: new Set([0]) };
@@ -119,7 +119,7 @@ export function createKeywordSearch(keywords: readonly Keyword[]): KeywordSearch
           ? matchComplete
           : matchTruncated;
         const span = match(text, start, words[wordIndex] ?? '', keyword);
-        if (span) hits.push({ keyword, start, wordIndex, ...span });
+        if (span && span.quality >= minQuality) hits.push({ keyword, start, wordIndex, ...span });
       }
     }
     return hits.filter((hit) => !hits.some((other) => isHiddenBy(hit, other)));

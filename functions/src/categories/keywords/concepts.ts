@@ -36,7 +36,8 @@ export const CONCEPT_KEYWORDS: KeywordTable = {
   },
   travel: { trade: `avion, boletos avion, reservacion, cabana, viaticos, playa` },
   entertainment: {
-    trade: `entradas, partido, quiniela, arbitraje, fut, renta cancha, renta de cancha`,
+    trade: `
+      entradas, partido, quiniela, arbitraje, fut, renta cancha, renta de cancha, boleto`,
   },
   shopping: { trade: `zapatos, blusa, pantalon, chamarra, laptop, iphone, audifonos, catalogo` },
   subscriptions: { trade: `disney, prime, plan familiar` },

@@ -99,7 +99,8 @@ export const FOOD_KEYWORDS: KeywordTable = {
       cocinita, sabores, piqueos, ceviche, ostion, ostras, almeja, jaiba, pescadito, taqueando
       burro percheron, wing, pollo frito, pollos asados, pollo loco, rosticero, sopas
       caldos de gallina, dining, bites, bowls, cuisine, cookhouse, creamery, sweets, dessert
-      pastry, yogur, froyo, maquinas expendedoras, chilaqu*, huarache`,
+      pastry, yogur, froyo, maquinas expendedoras, chilaqu*, huarache, ostreria, panque*
+      jugoterapia`,
     hint: `
       sabor, sabroso, delicia, rico, fogon, comal, molcajete, metate, cazuela, olla, jarro, jarrito
       lena, carbon, humo, fuego, horno, maiz, nopal, chile, salsa, mole, aguacate, limon, canela
@@ -120,7 +121,7 @@ export const FOOD_KEYWORDS: KeywordTable = {
       umami, wasabi, miso, maki, bento, dragon, shanghai, hong kong, pekin, canton, asia, asian
       korea*, pampa, sirena, atun, salmon, crab, shrimp, lobster, pirata, marinero, gallina, chivo
       buey, becerro, pig, porky, beef, fries, toast, bacon, smash, hungry, tasty, spicy, crispy
-      eat, table, healthy, panda, cerv, culichi, sonorense, tapatia, poblana`,
+      eat, table, healthy, panda, cerv, culichi, sonorense, tapatia, poblana, maguey`,
   },
   groceries: {
     leading: `
@@ -145,7 +146,7 @@ export const FOOD_KEYWORDS: KeywordTable = {
       smart, super smart, abarrey, la violeta, sahuayo, decasa, tuny, san roberto
       pollos san antonio, mercasa, la mixteca, el super, fiesta mart, northgate, sprouts, walmart
       comercial trevino, casa chapa, el duero, grupo ibarra, abarrotes mty, surtitienda, waldos
-      tiendas ara, tiendas 3 b, oxo, seven, la superior, carnisima`,
+      tiendas ara, tiendas 3 b, oxo, seven, la superior, carnisima, agencia modelo`,
     qualifier: `
       minisuper, abarrotes`,
     trade: `
@@ -165,7 +166,7 @@ export const FOOD_KEYWORDS: KeywordTable = {
       carnes finas, pollo y huevo, productos del campo, frutos secos, cereales, conservas
       refresqueria, cervezas, bebidas y licores, vinoteca, pan dulce, panes, bolillo, masa
       mercadito organico, convenience, food mart, food market, foodmart, supermarkt
-      tienda de conveniencia`,
+      tienda de conveniencia, mandadito`,
     hint: `
       market, mart, mercadito, mercado, tienda, deposito, bodega, bodeguita, pan, granja, huerta
       huerto, surtidora, canasta, fresco, cosecha, vino, wine, cava, cerveza, miel, carne, leche

@@ -7,22 +7,22 @@ export const LEISURE_KEYWORDS: KeywordTable = {
       roku, apple tv, apple music, universal plus, lionsgate, mgm plus, fox sports, espn
       nfl game pass, nba league, mlb tv, ufc fight, viki, rakuten viki, soundcloud, qobuz, podimo
       beek, everand, bookmate, blinkist, kobo, nytimes, new york times, the economist, wsj
-      washington post, el pais, reforma, el norte, el universal, medium, substack, x corp, twitter
-      telegram, snapchat, snap, meta, facebk, facebook, instagram, tiktok, whatsapp, reddit, hinge
-      badoo, happn, inner circle, match com, calm, headspace, strava, fitbit, whoop, oura
-      garmin connect, myfitnesspal, flo, yazio, noom, life360, truecaller, picsart, vsco
-      lightricks, facetune, remini, goodnotes, todoist, trello, asana, monday, clickup, atlassian
-      miro, loom, calendly, airtable, zapier, docusign, mailchimp, hubspot, zoho, salesforce
-      shopify, squarespace, wordpress, automattic, webflow, framer, namecheap, hostgator, bluehost
-      ionos, akky, neubox, cloudflare, vercel, netlify, heroku, digitalocean, linode, hetzner, ovh
-      render, railway, supabase, mongodb, twilio, docker, gitlab, jetbrains, replit, cursor
-      lovable, copilot, gemini, deepl, elevenlabs, runway, suno, xai, grok, autodesk, sketchup
-      envato, freepik, shutterstock, epidemic sound, splice, distrokid, vimeo, flickr, lastpass
-      bitwarden, dashlane, proton, expressvpn, surfshark, avast, avg, kaspersky, eset, bitdefender
-      mega limited, backblaze, setapp, wondershare, ilovepdf, smallpdf, ynab, quickbooks, intuit
-      contpaqi, aspel, facturama, alegra, tradingview, ring, wyze, paddle, fastspring, 2checkout
-      digital river, gumroad, chess com, didi club, amazon digital, amzn digital, prime, ko fi
-      buymeacoffee`,
+      washington post, el pais, el universal, medium, substack, x corp, twitter, telegram, snapchat
+      snap, meta, facebk, facebook, instagram, tiktok, whatsapp, reddit, hinge, badoo, happn
+      inner circle, match com, calm, headspace, strava, fitbit, whoop, oura, garmin connect
+      myfitnesspal, flo, yazio, noom, life360, truecaller, picsart, vsco, lightricks, facetune
+      remini, goodnotes, todoist, trello, asana, monday, clickup, atlassian, miro, loom, calendly
+      airtable, zapier, docusign, mailchimp, hubspot, zoho, salesforce, shopify, squarespace
+      wordpress, automattic, webflow, framer, namecheap, hostgator, bluehost, ionos, akky, neubox
+      cloudflare, vercel, netlify, heroku, digitalocean, linode, hetzner, ovh, render, railway
+      supabase, mongodb, twilio, docker, gitlab, jetbrains, replit, cursor, lovable, copilot
+      gemini, deepl, elevenlabs, runway, suno, xai, grok, autodesk, sketchup, envato, freepik
+      shutterstock, epidemic sound, splice, distrokid, vimeo, flickr, lastpass, bitwarden, dashlane
+      proton, expressvpn, surfshark, avast, avg, kaspersky, eset, bitdefender, mega limited
+      backblaze, setapp, wondershare, ilovepdf, smallpdf, ynab, quickbooks, intuit, contpaqi, aspel
+      facturama, alegra, tradingview, ring, wyze, paddle, fastspring, 2checkout, digital river
+      gumroad, chess com, didi club, amazon digital, amzn digital, prime, ko fi, buymeacoffee
+      reforma com, grupo reforma, elnorte com`,
     qualifier: `
       netflix, spotify, youtube, icloud, chatgpt, amazon prime, prime video`,
     trade: `
@@ -55,20 +55,20 @@ export const LEISURE_KEYWORDS: KeywordTable = {
       cinepolis, cinemex, boliche, casino, videojuego, ticketmaster, candy crush, free fire, roblox`,
     trade: `
       cine, cinema, cineteca, autocinema, teatro, theater, theatre, concierto, concert, festival
-      fest, espectaculo, boleto, boletos, boletera, ticket*, taquilla, museo, museum, planetario
-      zoologico, zoo, zona arqueologica, inah, circo, feria, palenque, lucha libre, diversion*
-      entretenimiento, entertainment, recreativ*, balneario, parque acuatico, aquapark, grutas
-      tirolesa, bowling, billar, karaoke, gotcha, paintball, go kart, karts, karting, escape room
-      laser tag, trampolin, arcade, juegos, games, gaming, pista de hielo, patinaje, golf, padel
-      futbol, cancha, escalada, antro, discoteca, night club, club nocturno, cabaret, comedy
-      loteria, sorteo, apuesta, bingo, poker, salon de fiestas, bolerama, teatral, filarmonica
-      sinfonica, orquesta, stand up, parque de diversiones, theme park, waterpark, ecoparque
-      parque nacional, cenote, safari, buceo, realidad virtual, minigolf, brincolin*, inflables
-      ludoteca, maquinitas, beisbol, basquetbol, soccer, futbol rapido, tenis club, pickleball
-      squash, plaza de toros, lienzo charro, rodeo, cashless, nightclub, esports`,
+      fest, espectaculo, boletera, ticket*, museo, museum, planetario, zoologico, zoo
+      zona arqueologica, inah, circo, feria, palenque, lucha libre, diversion*, entretenimiento
+      entertainment, recreativ*, balneario, parque acuatico, aquapark, grutas, tirolesa, bowling
+      billar, karaoke, gotcha, paintball, go kart, karts, karting, escape room, laser tag
+      trampolin, arcade, juegos, games, gaming, pista de hielo, patinaje, golf, padel, futbol
+      cancha, escalada, antro, discoteca, night club, club nocturno, cabaret, comedy, loteria
+      sorteo, apuesta, bingo, poker, salon de fiestas, bolerama, teatral, filarmonica, sinfonica
+      orquesta, stand up, parque de diversiones, theme park, waterpark, ecoparque, parque nacional
+      cenote, safari, buceo, realidad virtual, minigolf, brincolin*, inflables, ludoteca
+      maquinitas, beisbol, basquetbol, soccer, futbol rapido, tenis club, pickleball, squash
+      plaza de toros, lienzo charro, rodeo, cashless, nightclub, esports`,
     hint: `
       club, show, evento, fiesta, party, game, play, park, fun, bet, music, cultural, galeria, expo
-      aventura, jump, disco, arena, estadio, auditorio, foro`,
+      aventura, jump, disco, arena, estadio, auditorio, foro, boleto, taquilla`,
   },
   education: {
     leading: `

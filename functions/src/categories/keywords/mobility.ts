@@ -19,7 +19,8 @@ export const MOBILITY_KEYWORDS: KeywordTable = {
       grupo morsa, ref, mec, verif, parco, parkapp, parkx, conc, conces, autop, oper de estac*
       stcm, sistema de transporte, bicigratis, tembici, uber*, didi*, cabify*, yaxi, nueva imagen
       porto taxi, yellow cab, excelencia taxi, amozoc perote, pacsa, aunorte, ausur, cem, ecovia
-      carretera, carreteras, tramo, pc, promotora de autopistas, operadora de autopistas`,
+      carretera, carreteras, tramo, pc, promotora de autopistas, operadora de autopistas
+      consorcio del mayab`,
     qualifier: `
       estacionamiento, estac, estacionam*, parking, valet, automotriz, automotrices, autolavado
       car wash, auto lavado, lavado de auto, spa de autos, parquimetro, peaje, autopartes, llantas`,
@@ -41,7 +42,8 @@ export const MOBILITY_KEYWORDS: KeywordTable = {
       agencia automotriz, automotive, autocentro, autoservicio llantero, multillantas, autoclimas
       autoaccesorios, accesorios para auto, autoboutique, auto spa, carwash, encerado, balatas
       muelles, escapes, bujia, deshuesadero, yonke, rectificadora, cambio aceite, park n, tolls
-      telepeaje, viaducto elevado, segundo piso, plaza de cobro, mototaxi, ciclismo, bike shop`,
+      telepeaje, viaducto elevado, segundo piso, plaza de cobro, mototaxi, ciclismo, bike shop
+      engrasado, serv mecanico, serv automotriz`,
     hint: `
       auto, car, motor, garage, lavado, wash, bike, baterias, aceites, flete, traslado, pension
       transp`,

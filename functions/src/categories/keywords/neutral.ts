@@ -12,6 +12,7 @@ export const NEUTRAL_KEYWORDS: KeywordTable = {
       tacuba, tacubaya, iztacalco, atlacomulco, metropoli*, occidental, president*, independen*
       forest, everest, pinterest, cresta, ernesto, modesto, comercial, commercial, comercio, empresa*
       internacional, international, supervis*, superior, administra*, consultor, consultoria, consulting
-      recursos, concurso, industrial, terminal, general, special, especial, nacional, mexicana de, santa fe`,
+      recursos, concurso, industrial, terminal, general, special, especial, nacional, mexicana de, santa fe
+      pasado, atrasado, restante`,
   },
 };

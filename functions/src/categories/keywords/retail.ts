@@ -37,7 +37,7 @@ export const RETAIL_KEYWORDS: KeywordTable = {
       logitech, anker, realme, oster, t fal, victorinox, kipling, jansport, yeti, stanley, sanrio
       ulta, sally, the beauty box, blush bar, loreal, lancome, clinique, yuya, bissu, marykay
       fuller, arabela, ali express, alibaba, jd sports, dicks, academy sports, hobby lobby
-      michaels, bestbuy, b&h, newegg`,
+      michaels, bestbuy, b&h, newegg, meli`,
     qualifier: `
       zapateria, joyeria, papeleria, jugueteria, merceria`,
     trade: `
@@ -60,7 +60,7 @@ export const RETAIL_KEYWORDS: KeywordTable = {
       didacticos, comics, hobby, hobbies, inciensos, cristaleria, antiguedades, fotografia
       fotoestudio, ciber, copy, copiado, print, serigrafia, toner, cartuchos, consumibles, laptops
       telefonos celulares, audio, bocinas, articulos de fiesta, desechables, arreglos florales
-      floral, sporting goods, plaza de la tecnologia`,
+      floral, sporting goods, plaza de la tecnologia, tienda deportiva`,
     hint: `
       shop, store, shopping, tda, mall, baby, kids, tech, compu*, cell, phone, foto*, piel, plata
       oro, collection, closet, style, design, diseno, mayoreo, ventas, detalles, flor, sport
@@ -79,7 +79,8 @@ export const RETAIL_KEYWORDS: KeywordTable = {
       iherb, birdman, vitamin shoppe, ortopedia mostkoff, dr, dra, doc, lab, labs, opt, cons, clin
       med, psic, cd, nut, hgo`,
     qualifier: `
-      dental, dentista, odontolog*, dermatolog*, pediatr*, ginecolog*, fisioterap*`,
+      dental, dentista, odontolog*, dermatolog*, pediatr*, ginecolog*, fisioterap*, cardiolog*
+      oftalmolog*, oncolog*, cancerolog*, neurolog*`,
     trade: `
       farm, farma*, fcia, pharma*, botica, drogueria, drugstore, medicamento, medicina, hospital
       hosp, hospitalari*, sanatorio, clinica, clinic, policlinica, consultorio, consulta, medico
@@ -107,7 +108,7 @@ export const RETAIL_KEYWORDS: KeywordTable = {
       refuse, beatness, mukha, ymca, club casablanca, depilite, wax revolution, neoskin
       dermo laser, clinicas dh, glitzi, supercuts, great clips, barberia capital, the barbers spa
       scappa, nailmania, pressto, dryclean usa, 5asec, mr jeff, tintorerias max, agendapro, fresha
-      booksy, mindbody, fitco, estet, tint, lav, gim, pelu, salon`,
+      booksy, mindbody, fitco, estet, tint, lav, gim, pelu`,
     qualifier: `
       barberia, barber, peluqueria, salon de belleza, nail, gimnasio, crossfit, pilates, yoga`,
     trade: `
@@ -115,17 +116,17 @@ export const RETAIL_KEYWORDS: KeywordTable = {
       corte de pelo, peinado, alaciado, keratina, coiffure, unas, manicur*, pedicur*, lash, lashes
       pestanas, cejas, brow, microblading, makeup, depila*, wax, facial, cosmetolog*, cosmiatr*
       skincare, bronceado, spa, masaje, massage, temazcal, sauna, banos de vapor, tattoo, tatuaje
-      piercing, fitness, fit, barre, spinning, cycling, zumba, boxeo, boxing, box, muay thai
-      jiu jitsu, karate, taekwondo, calistenia, entrenamiento, entrenador, training, workout
-      natacion, acuatica, club deportivo, deportivo, tintorer*, lavander*, laundry, planchaduria
-      dry clean, unisex, hairstudio, haircut, coiffeur, blow dry, beauty salon, beauty bar
-      lash bar, brow bar, gelish, micropigment*, medspa, day spa, reformer, indoor cycling
-      pole dance, pole fitness, funcional, athletic*, gimnas*, mma, kickboxing, artes marciales
-      dojo, alberca olimpica, sport club, sports club, lavamatic*, lavaseco, reparadora de calzado
-      gym*, clinica de belleza, clinica estetica`,
+      piercing, fitness, fit, barre, spinning, cycling, zumba, boxeo, boxing, muay thai, jiu jitsu
+      karate, taekwondo, calistenia, entrenamiento, entrenador, training, workout, natacion
+      acuatica, club deportivo, deportivo, tintorer*, lavander*, laundry, planchaduria, dry clean
+      unisex, hairstudio, haircut, coiffeur, blow dry, beauty salon, beauty bar, lash bar, brow bar
+      gelish, micropigment*, medspa, day spa, reformer, indoor cycling, pole dance, pole fitness
+      funcional, athletic*, gimnas*, mma, kickboxing, artes marciales, dojo, alberca olimpica
+      sport club, sports club, lavamatic*, lavaseco, reparadora de calzado, gym*
+      clinica de belleza, clinica estetica`,
     hint: `
       salon, studio, wellness, skin, glam*, look, body, imagen, barba, navaja, tijeras, rizos
-      laser`,
+      laser, box`,
   },
   pets: {
     leading: `
