@@ -39,7 +39,9 @@ describe('name', () => {
   });
 
   test('a long descriptor fits the stored field', () => {
-    expect(normalizeMerchant('tienda grande '.repeat(500)).name.length).toBeLessThanOrEqual(NAME_LENGTH);
+    expect(normalizeMerchant('tienda grande '.repeat(500)).name.length).toBeLessThanOrEqual(
+      NAME_LENGTH,
+    );
   });
 
   test('every brand name normalises to itself', () => {

@@ -57,5 +57,8 @@ export function generateExamples(): Example[] {
     text: distortName(pickNeutralName(random), random),
     label: 'other',
   }));
-  return [...keywordExamples, ...nameExamples, ...uninformativeExamples].map(({ text, label }) => ({ text: toPhoneticText(text), label }));
+  return [...keywordExamples, ...nameExamples, ...uninformativeExamples].map(({ text, label }) => ({
+    text: toPhoneticText(text),
+    label,
+  }));
 }

@@ -1,7 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { createCategorizer } from './categorizer';
 
-const createMovement = (description, amount = '-100.00', accountType = 'credit') => ({ description, amount, accountType });
+const createMovement = (description, amount = '-100.00', accountType = 'credit') => ({
+  description,
+  amount,
+  accountType,
+});
 const formatTransfer = (concept, party = 'ANA SOTO RUIZ') =>
   `SPEI BANORTE 0012345${concept} 00072180001234567890 ${party}`;
 
@@ -47,12 +51,19 @@ describe.each([{ smart: false }, { smart: true }])('smart: $smart', async (optio
     expect(categorize(createMovement(description, amount, accountType)).categoryId).toBe(expected);
   });
 
-  test.each(['', '884213', 'CLIP MX*ANDREA RAMOS', 'MERPAGO*BARBARAGOMEZ', 'MERCADO PAGO', 'COMERCIALIZADORA RGT'])(
-    '"%s" is other with low confidence',
-    (description) => {
-      expect(categorize(createMovement(description))).toMatchObject({ categoryId: 'other', confidence: 0.2 });
-    },
-  );
+  test.each([
+    '',
+    '884213',
+    'CLIP MX*ANDREA RAMOS',
+    'MERPAGO*BARBARAGOMEZ',
+    'MERCADO PAGO',
+    'COMERCIALIZADORA RGT',
+  ])('"%s" is other with low confidence', (description) => {
+    expect(categorize(createMovement(description))).toMatchObject({
+      categoryId: 'other',
+      confidence: 0.2,
+    });
+  });
 
   test('a weak keyword is not confident', () => {
     expect(categorize(createMovement('KRT ONLINE')).confidence).toBeLessThan(0.8);
@@ -82,7 +93,10 @@ describe('history', () => {
 
   test('inconsistent confirmations give the majority with less confidence', async () => {
     const history = ['food', 'food', 'fuel'].map((categoryId) => createRow('oxxo', categoryId));
-    expect(await categorizeWith(history, 'OXXO ROMA')).toMatchObject({ categoryId: 'food', confidence: 0.65 });
+    expect(await categorizeWith(history, 'OXXO ROMA')).toMatchObject({
+      categoryId: 'food',
+      confidence: 0.65,
+    });
   });
 
   test('a confirmed fallback category is ignored', async () => {
@@ -91,7 +105,10 @@ describe('history', () => {
   });
 
   test('another branch inherits the category', async () => {
-    const suggestion = await categorizeWith([createRow('grupo kortex roma', 'pets')], 'GRUPO KORTEX NORTE');
+    const suggestion = await categorizeWith(
+      [createRow('grupo kortex roma', 'pets')],
+      'GRUPO KORTEX NORTE',
+    );
     expect(suggestion.categoryId).toBe('pets');
   });
 

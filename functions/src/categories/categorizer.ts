@@ -63,7 +63,8 @@ function applyHistory(
     const payeeMatch = isSpecific ? null : history.matchMerchant(row.merchantKey, row.amount);
     return payeeMatch ? { ...payeeMatch, confidence: CONFIDENCE.medium } : ruleMatch;
   }
-  const isRefund = isPositive(row.amount) && SYSTEM_CATEGORIES[ruleMatch.categoryId].kind === 'expense';
+  const isRefund =
+    isPositive(row.amount) && SYSTEM_CATEGORIES[ruleMatch.categoryId].kind === 'expense';
   const amount = isRefund ? negate(row.amount) : row.amount;
   const similarMatch = isSpecific ? null : history.matchSimilarMerchant(row.merchantKey, amount);
   return history.matchMerchant(row.merchantKey, amount) ?? similarMatch ?? ruleMatch;

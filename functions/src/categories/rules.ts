@@ -36,7 +36,9 @@ function matchParty({ party, isPerson }: Transfer): CategoryMatch | null {
 function matchConcept({ concept }: Transfer): CategoryMatch | null {
   const match = matchConceptKeywords(concept);
   // `ahorro` does not prove that the other account is the user's, and a wrong guess hides spending.
-  return match?.categoryId === 'own-transfer' ? createMatch('own-transfer', CONFIDENCE.medium) : match;
+  return match?.categoryId === 'own-transfer'
+    ? createMatch('own-transfer', CONFIDENCE.medium)
+    : match;
 }
 
 function categorizeSentTransfer(transfer: Transfer): CategoryMatch {
@@ -61,7 +63,9 @@ export function categorizeCharge(
   if (wordings.CHEQUE.test(wording)) return createMatch('sent', CONFIDENCE.medium);
   if (wordings.PLAN_CONVERSION.test(wording)) return UNKNOWN_MATCH;
   if (wordings.UTILITY_BILL.test(wording)) return createMatch('utilities', CONFIDENCE.reliable);
-  const fallback = wordings.UNNAMED_BILL.test(wording) ? createMatch('utilities', CONFIDENCE.medium) : UNKNOWN_MATCH;
+  const fallback = wordings.UNNAMED_BILL.test(wording)
+    ? createMatch('utilities', CONFIDENCE.medium)
+    : UNKNOWN_MATCH;
   return matchSeller(seller, matchBusiness) ?? fallback;
 }
 

@@ -9,7 +9,11 @@ const isNamePart = (word: string) => GIVEN_NAMES.has(word) || isSurname(word);
 /** The remainder of `letters` after each given name that it starts with. */
 function stripGivenName(letters: string): string[] {
   const remainders: string[] = [];
-  for (let length = MIN_NAME_LENGTH; length <= Math.min(letters.length, MAX_FUSED_NAME_LENGTH); length++) {
+  for (
+    let length = MIN_NAME_LENGTH;
+    length <= Math.min(letters.length, MAX_FUSED_NAME_LENGTH);
+    length++
+  ) {
     if (GIVEN_NAMES.has(letters.slice(0, length))) remainders.push(letters.slice(length));
   }
   return remainders;
