@@ -37,6 +37,8 @@ export function FilterBar({ scope, filter, onChange }: FilterBarProps) {
   const labels = useFilterLabels(filter);
   const [openSheetName, setOpenSheetName] = useState<FilterName | null>(null);
   const FilterSheet = openSheetName && SHEETS[openSheetName];
+  const activeNames = FILTER_NAMES.filter((name) => hasFilter(filter, name));
+  const inactiveNames = FILTER_NAMES.filter((name) => !hasFilter(filter, name) && !hasFilter(scope, name));
 
   function openSheet(name: FilterName) {
     Keyboard.dismiss();
@@ -59,12 +61,14 @@ export function FilterBar({ scope, filter, onChange }: FilterBarProps) {
   return (
     <Row gap="xs">
       <ScrollView
+        // Remounting resets the scroll offset, which keeps the active chips in view.
+        key={activeNames.join()}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        {FILTER_NAMES.filter((name) => !hasFilter(scope, name)).map((name) => (
+        {[...activeNames, ...inactiveNames].map((name) => (
           <Chip
             key={name}
             label={labels[name] ?? t(`filters.${name}`)}
