@@ -1,7 +1,6 @@
 import type { Month } from '@alcorte/domain/day';
 import type { CategoryTotal, Flow, Totals } from '@alcorte/domain/ledger/totals';
 import { isPositive, ratio, ZERO } from '@alcorte/domain/money';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HorizontalBar } from '../../components/charts/HorizontalBar';
 import { IconTile } from '../../components/IconTile';
@@ -29,7 +28,6 @@ export function CategorySpendingRow({
   month,
   currency,
 }: CategorySpendingRowProps) {
-  const { t } = useTranslation('dashboard');
   const { name, icon, hue } = useCategoryLookup()(categoryId);
   const openRows = useOpenRows(month, currency);
   const openCategoryRows = (flow: Flow) => openRows(name, { categoryIds: [categoryId], flow });

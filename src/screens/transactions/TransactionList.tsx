@@ -9,7 +9,6 @@ import { SearchField } from '../../components/fields/SearchField';
 import { EmptyState, LoadingState } from '../../components/States';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
 import { useLedgerComplete } from '../../hooks/useLedger';
-import { useInitialSyncComplete } from '../../hooks/useSyncStatus';
 import { space, themedStyles } from '../../theme';
 import { DayList } from './DayList';
 import { FilterBar } from './filters/FilterBar';
@@ -25,7 +24,6 @@ export function TransactionList({ scope = EMPTY_FILTER }: { scope?: RowFilter })
   const styles = useStyles();
   const navigation = useNavigation();
   const isLoaded = useLedgerComplete();
-  const isSynced = useInitialSyncComplete();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [editing, setEditing] = useState<Transaction | 'new' | null>(null);
@@ -88,7 +86,7 @@ export function TransactionList({ scope = EMPTY_FILTER }: { scope?: RowFilter })
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
-          {isLoaded && isSynced ? emptyState : <LoadingState />}
+          {isLoaded ? emptyState : <LoadingState />}
         </ScrollView>
       )}
       {editing && (

@@ -38,7 +38,9 @@ export function FilterBar({ scope, filter, onChange }: FilterBarProps) {
   const [openSheetName, setOpenSheetName] = useState<FilterName | null>(null);
   const FilterSheet = openSheetName && SHEETS[openSheetName];
   const activeNames = FILTER_NAMES.filter((name) => hasFilter(filter, name));
-  const inactiveNames = FILTER_NAMES.filter((name) => !hasFilter(filter, name) && !hasFilter(scope, name));
+  const inactiveNames = FILTER_NAMES.filter(
+    (name) => !hasFilter(filter, name) && !hasFilter(scope, name),
+  );
 
   function openSheet(name: FilterName) {
     Keyboard.dismiss();
