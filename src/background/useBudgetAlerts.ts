@@ -4,7 +4,6 @@ import { monthOf } from '@alcorte/domain/day';
 import { useEffect, useEffectEvent } from 'react';
 import { useLedgerComplete } from '../hooks/useLedger';
 import { useSave } from '../hooks/useSave';
-import { useInitialSyncComplete } from '../hooks/useSyncStatus';
 import { selectPlan } from '../screens/budgets/usePlan';
 import { useShowBudgetAlerts, type BudgetAlert } from '../screens/budgets/useShowBudgetAlerts';
 import { useAppStore } from '../store';
@@ -21,7 +20,6 @@ export function useBudgetAlerts(): void {
   const save = useSave();
   const showAlerts = useShowBudgetAlerts();
   const isLedgerComplete = useLedgerComplete();
-  const isInitialSyncComplete = useInitialSyncComplete();
 
   const checkBudgets = useEffectEvent(async () => {
     const state = store.getState();
@@ -37,11 +35,11 @@ export function useBudgetAlerts(): void {
   });
 
   useEffect(() => {
-    if (!isLedgerComplete || !isInitialSyncComplete) return;
+    if (!isLedgerComplete) return;
     // Checks are serialized, so each one reads the flags that the previous one saved.
     let queue = checkBudgets();
     return localStore.onEdit(() => {
       queue = queue.then(() => checkBudgets());
     });
-  }, [isLedgerComplete, isInitialSyncComplete, localStore]);
+  }, [isLedgerComplete, localStore]);
 }
