@@ -1,8 +1,10 @@
 import { deleteAccount, forgetGuest, openAccount } from '@alcorte/domain/calls/membership';
 import { Refusal } from '@alcorte/domain/calls/refusal';
+import { USER_ID } from '@alcorte/domain/entities/user';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { callable } from '../callable';
 import type { Dependencies } from '../dependencies';
+import { recordRef } from '../records';
 import { eraseAccount, finishDeletions } from './deletion';
 import { openOnce } from './opening';
 
@@ -15,8 +17,10 @@ export function membershipFunctions(dependencies: Dependencies) {
       await eraseAccount(dependencies, uid);
       return {};
     }),
-    ...callable(dependencies, forgetGuest, async (_input, { uid, tier }) => {
-      if (tier !== 'guest') throw new Refusal('not-allowed');
+    ...callable(dependencies, forgetGuest, async (_input, { uid }) => {
+      // An anonymous token stays valid after its uid is linked to an account, so check the record.
+      const userDocument = await recordRef(dependencies.db, 'users', uid, USER_ID).get();
+      if (userDocument.exists) throw new Refusal('not-allowed');
       await eraseAccount(dependencies, uid);
       return {};
     }),
