@@ -1,47 +1,47 @@
 import { t } from 'i18next';
 import { createContext, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { Ground } from '../../components/Ground';
 import { useProvided } from '../../hooks/useProvided';
+import { isOnErrand } from '../../services/errands';
 import { useServices } from '../../services/ServicesProvider';
-import { createLockGuard, type LockGuard } from './lockGuard';
+import { createLockController, type LockController } from './lockController';
 import { LockScreen } from './LockScreen';
 
-const GuardContext = createContext<LockGuard | null>(null);
+const LockContext = createContext<LockController | null>(null);
 
 export function useLockSetting() {
-  const { subscribe, state, setEnabled } = useProvided(GuardContext);
-  return { enabled: useSyncExternalStore(subscribe, state).enabled === true, setEnabled };
+  const { subscribe, getState, setEnabled } = useProvided(LockContext);
+  return { enabled: useSyncExternalStore(subscribe, getState).enabled === true, setEnabled };
 }
 
-/** Covers the app while it is locked. The screens stay mounted, so nothing typed is lost. */
+/** Hides `children` while the app is locked. They stay mounted, so form state is preserved. */
 export function AppLock({ children }: { children: ReactNode }) {
   const { lock } = useServices();
-  const [guard] = useState(() => createLockGuard(lock, () => t('settings:lock.prompt')));
-  const { enabled, locked } = useSyncExternalStore(guard.subscribe, guard.state);
+  const [controller] = useState(() => createLockController(lock, () => t('settings:lock.prompt')));
+  const { enabled, locked } = useSyncExternalStore(controller.subscribe, controller.getState);
 
   useEffect(() => {
-    void guard.start();
-    const listener = AppState.addEventListener('change', (status) => {
-      if (status === 'background') guard.leave();
-      if (status === 'active') void guard.comeBack();
+    void controller.handleLaunch();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void controller.handleForeground();
+      if (appState === 'background') {
+        // iOS shows system UI in the foreground, so there `background` always means the user left.
+        controller.handleBackground({ causedBySystemUi: Platform.OS === 'android' && isOnErrand() });
+      }
     });
-    return () => listener.remove();
-  }, [guard]);
+    return () => subscription.remove();
+  }, [controller]);
 
   return (
-    <GuardContext value={guard}>
+    <LockContext value={controller}>
       <Ground>
-        <View
-          collapsable={false}
-          aria-hidden={locked}
-          style={[styles.app, locked && styles.hidden]}
-        >
+        <View collapsable={false} aria-hidden={locked} style={[styles.app, locked && styles.hidden]}>
           {children}
         </View>
-        {locked && enabled && <LockScreen onUnlock={guard.unlock} />}
+        {locked && enabled && <LockScreen onUnlock={controller.requestUnlock} />}
       </Ground>
-    </GuardContext>
+    </LockContext>
   );
 }
 

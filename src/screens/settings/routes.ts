@@ -1,3 +1,6 @@
 import type { RouteTable } from '../../navigation/types';
+import { SettingsScreen } from './SettingsScreen';
 
-export const settingsRoutes = {} satisfies RouteTable;
+export const settingsRoutes = {
+  Settings: { screen: () => SettingsScreen, path: 'settings' },
+} satisfies RouteTable;

@@ -1,0 +1,54 @@
+import { put } from '@alcorte/domain/changes';
+import { DAY_MS } from '@alcorte/domain/day';
+import { NEW_USER } from '@alcorte/domain/entities/user';
+import { recordGuestRead } from '@alcorte/domain/guestUsage';
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderInApp } from '../../../test/components/renderInApp';
+import { SessionContext } from '../../session/useSession';
+import { PlansScreen } from './PlansScreen';
+
+const daysFromNow = (dayCount) => Date.now() + dayCount * DAY_MS;
+
+const createBilling = (overrides) => ({ getPlan: async () => 'free', onChange: () => () => {}, ...overrides });
+
+const renderAsMember = (membership, billing = null) =>
+  renderInApp(
+    <SessionContext value={{ status: 'member', uid: 'uid' }}>
+      <PlansScreen />
+    </SessionContext>,
+    { changes: [put('users', { ...NEW_USER, ...membership })], services: { billing } },
+  );
+
+test('a build without billing says so and offers no purchase', async () => {
+  await renderAsMember({});
+  expect(screen.getByText('Las compras aún no están disponibles.')).toBeOnTheScreen();
+  expect(screen.queryByText('Elegir Pro')).toBeNull();
+});
+
+test('an expired trial shows the Free plan', async () => {
+  await renderAsMember({ trialEndsAt: daysFromNow(-1) });
+  expect(screen.getByText('Sin costo y sin fecha de vencimiento.')).toBeOnTheScreen();
+});
+
+test('a trial names the purchased plan that follows it', async () => {
+  await renderAsMember({ trialEndsAt: daysFromNow(5), plan: 'plus', planEndsAt: daysFromNow(30) });
+  expect(screen.getByText(/pasas a Plus con todos tus datos/)).toBeOnTheScreen();
+});
+
+test('a purchase that the server has not granted is shown as pending', async () => {
+  await renderAsMember({}, createBilling({ getPlan: async () => 'pro' }));
+  expect(await screen.findByText(/esperamos su confirmación/)).toBeOnTheScreen();
+  expect(screen.getByText('Sin costo y sin fecha de vencimiento.')).toBeOnTheScreen();
+});
+
+test('a failed purchase shows an error', async () => {
+  await renderAsMember({}, createBilling({ purchase: () => Promise.reject(new Error('declined')) }));
+  await userEvent.press(screen.getByText('Elegir Pro'));
+  expect(await screen.findByText(/La tienda no pudo completar/)).toBeOnTheScreen();
+});
+
+test('guest usage counts each file once', async () => {
+  const changes = ['first', 'first', 'second'].map((fileId) => recordGuestRead('receipts', fileId));
+  await renderInApp(<PlansScreen />, { changes });
+  expect(screen.getByText('2 de 5')).toBeOnTheScreen();
+});

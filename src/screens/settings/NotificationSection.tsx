@@ -1,0 +1,50 @@
+import { includesPro } from '@alcorte/domain/plans';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { useUpgradePrompt } from '../../components/plans/useUpgradePrompt';
+import { SectionTitle } from '../../components/SectionTitle';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useSaveProfile, useTier, useUser } from '../../hooks/useUser';
+
+const PREFERENCES = ['notifyBudgets', 'notifyReminders', 'notifyAdvice', 'notifyWithDetails'] as const;
+
+export function NotificationSection() {
+  const { t } = useTranslation(['settings', 'common']);
+  const user = useUser();
+  const hasPro = includesPro(useTier());
+  const saveProfile = useSaveProfile();
+  const promptUpgrade = useUpgradePrompt();
+  const { permission, ask: requestPermission, openSettings } = useNotificationPermission();
+  return (
+    <>
+      <SectionTitle>{t('notifications.title')}</SectionTitle>
+      {permission === 'denied' && (
+        <Notice icon="bell-off-outline" action={{ label: t('common:openSettings'), onPress: openSettings }}>
+          {t('notifications.denied')}
+        </Notice>
+      )}
+      {permission === 'undetermined' && (
+        <Notice icon="bell-outline" action={{ label: t('notifications.allow'), onPress: requestPermission }}>
+          {t('notifications.undetermined')}
+        </Notice>
+      )}
+      <Card list>
+        {PREFERENCES.map((preference) => {
+          const needsUpgrade = preference === 'notifyAdvice' && !hasPro;
+          return (
+            <SwitchRow
+              key={preference}
+              label={t(`notifications.${preference}.label`)}
+              detail={t(`notifications.${preference}.detail`)}
+              value={user[preference] && !needsUpgrade && permission !== 'denied'}
+              disabled={permission === 'denied'}
+              onChange={(value) => (needsUpgrade ? promptUpgrade('needs-pro') : saveProfile({ [preference]: value }))}
+            />
+          );
+        })}
+      </Card>
+    </>
+  );
+}
