@@ -2,11 +2,20 @@ import { forgetGuest } from '@alcorte/domain/calls/membership';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { callServer } from '../../api/callServer';
+import type { Firebase } from '../../api/firebase';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/overlays/ConfirmProvider';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { useServices } from '../../services/ServicesProvider';
 import { useSession } from '../../session/useSession';
+
+/** Makes no request for a guest who never uploaded a file, since they have no login. */
+async function deleteAnonymousLogin(firebase: Firebase): Promise<void> {
+  await firebase.auth.authStateReady();
+  if (!firebase.auth.currentUser?.isAnonymous) return;
+  await callServer(firebase, forgetGuest, {});
+  await firebase.auth.signOut();
+}
 
 export function EraseGuestButton() {
   const { t } = useTranslation('settings');
@@ -17,12 +26,8 @@ export function EraseGuestButton() {
 
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      await firebase.auth.authStateReady();
-      // Only a guest who has uploaded a file has a login. The server stores none of their content,
-      // so a failed call must not block the local erase.
-      if (firebase.auth.currentUser?.isAnonymous) {
-        await callServer(firebase, forgetGuest, {}).catch(() => undefined);
-      }
+      // The server stores none of a guest's content, so a failed call must not block the erase.
+      await deleteAnonymousLogin(firebase).catch(() => undefined);
       await eraseLocalData();
     },
     onError: () => showToast(t('erase.failed')),

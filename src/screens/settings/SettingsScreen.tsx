@@ -14,10 +14,10 @@ export function SettingsScreen() {
   return (
     <Screen title={t('title')}>
       <ProfileSection />
+      <LoginSection />
       <DisplaySection />
       <NotificationSection />
       <LockSection />
-      <LoginSection />
       <DataSection />
       <Text variant="small" color="muted" centered>
         {t('version', { version: Constants.expoConfig?.version })}
