@@ -11,7 +11,11 @@ test.each([
   ['an expired trial', { trialEndsAt: NOW }, 'free'],
   ['Plus during the trial', { plan: 'plus', planEndsAt: NOW + 1, trialEndsAt: NOW + 1 }, 'pro'],
   ['Plus after the trial', { plan: 'plus', planEndsAt: NOW + 1, trialEndsAt: NOW }, 'plus'],
-  ['Family during the trial', { plan: 'family', planEndsAt: NOW + 1, trialEndsAt: NOW + 1 }, 'family'],
+  [
+    'Family during the trial',
+    { plan: 'family', planEndsAt: NOW + 1, trialEndsAt: NOW + 1 },
+    'family',
+  ],
   ['an expired Pro plan', { plan: 'pro', planEndsAt: NOW }, 'free'],
   ['an active family membership', { familyPlanEndsAt: NOW + 1 }, 'pro'],
   ['an expired family membership', { familyPlanEndsAt: NOW }, 'free'],
@@ -29,5 +33,9 @@ test.each([
 
 test('usage from an earlier month counts as zero', () => {
   const usage = { month: '2026-02', statements: 20, receipts: 3 };
-  expect(usageIn({ ...NEW_USER, usage }, '2026-03')).toEqual({ month: '2026-03', statements: 0, receipts: 0 });
+  expect(usageIn({ ...NEW_USER, usage }, '2026-03')).toEqual({
+    month: '2026-03',
+    statements: 0,
+    receipts: 0,
+  });
 });

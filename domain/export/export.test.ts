@@ -43,7 +43,9 @@ describe('CSV', () => {
   });
 
   test('headers and system categories follow the language', () => {
-    expect(parseCsv(exportTransaction({}, 'en'))).toMatchObject([{ Date: '2026-03-01', Category: 'Groceries' }]);
+    expect(parseCsv(exportTransaction({}, 'en'))).toMatchObject([
+      { Date: '2026-03-01', Category: 'Groceries' },
+    ]);
   });
 
   test('other collections format timestamps as ISO 8601 and arrays as JSON', () => {

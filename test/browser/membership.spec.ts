@@ -14,7 +14,10 @@ const changes = [
 ];
 
 async function deleteAccountFromSettings(page) {
-  const response = page.waitForResponse((candidate) => candidate.url().endsWith('/deleteAccount') && candidate.request().method() === 'POST');
+  const response = page.waitForResponse(
+    (candidate) =>
+      candidate.url().endsWith('/deleteAccount') && candidate.request().method() === 'POST',
+  );
   await button(page, 'Eliminar mi cuenta').click();
   await input(page, 'Escribe DELETE para confirmar').fill('DELETE');
   await button(page, 'Eliminar para siempre').click();
@@ -29,7 +32,9 @@ async function findDocumentPaths(uid) {
   return snapshots.flatMap(({ docs }) => docs.map(({ ref }) => ref.path));
 }
 
-test('check 12: deleting the account signs out, and signing in again finds no data', async ({ page }) => {
+test('check 12: deleting the account signs out, and signing in again finds no data', async ({
+  page,
+}) => {
   const login = await openAsMember(page, { changes, path: '/settings' });
   await deleteAccountFromSettings(page);
   expect(await findDocumentPaths(login.uid)).toEqual([]);
@@ -46,7 +51,10 @@ test('check 12: deleting the account signs out, and signing in again finds no da
   await expect(button(page, /^Movimientos \(CSV\)/)).toContainText('0 registros');
 });
 
-test('an unsent edit on another device cannot restore a deleted account', async ({ page, newPhone }) => {
+test('an unsent edit on another device cannot restore a deleted account', async ({
+  page,
+  newPhone,
+}) => {
   const login = await openAsMember(page, { changes, path: '/settings' });
   const otherDevice = await newPhone();
   await signIn(otherDevice, login, '/settings');

@@ -38,9 +38,19 @@ test('a guest exports JSON and CSV offline', async ({ page, context }) => {
   ]);
 });
 
-test('1 March in Mexico City stays 1 March in the list, the budget and the CSV', async ({ page }) => {
+test('1 March in Mexico City stays 1 March in the list, the budget and the CSV', async ({
+  page,
+}) => {
   await page.clock.setSystemTime('2026-03-15T12:00:00-06:00');
-  const budget = { id: '2026-03-groceries', month: '2026-03', categoryId: 'groceries', limit: '5000.00', alerted80: false, alerted100: false, familyId: null };
+  const budget = {
+    id: '2026-03-groceries',
+    month: '2026-03',
+    categoryId: 'groceries',
+    limit: '5000.00',
+    alerted80: false,
+    alerted100: false,
+    familyId: null,
+  };
   await openAsGuest(page, [...changes, put('budgets', budget)]);
 
   await openTab(page, 'Movimientos');

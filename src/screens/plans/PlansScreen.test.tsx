@@ -9,7 +9,11 @@ import { PlansScreen } from './PlansScreen';
 
 const daysFromNow = (dayCount) => Date.now() + dayCount * DAY_MS;
 
-const createBilling = (overrides) => ({ getPlan: async () => 'free', onChange: () => () => {}, ...overrides });
+const createBilling = (overrides) => ({
+  getPlan: async () => 'free',
+  onChange: () => () => {},
+  ...overrides,
+});
 
 const renderAsMember = (membership, billing = null) =>
   renderInApp(
@@ -42,7 +46,10 @@ test('a purchase that the server has not granted is shown as pending', async () 
 });
 
 test('a failed purchase shows an error', async () => {
-  await renderAsMember({}, createBilling({ purchase: () => Promise.reject(new Error('declined')) }));
+  await renderAsMember(
+    {},
+    createBilling({ purchase: () => Promise.reject(new Error('declined')) }),
+  );
   await userEvent.press(screen.getByText('Elegir Pro'));
   expect(await screen.findByText(/La tienda no pudo completar/)).toBeOnTheScreen();
 });

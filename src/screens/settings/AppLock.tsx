@@ -27,7 +27,9 @@ export function AppLock({ children }: { children: ReactNode }) {
       if (appState === 'active') void controller.handleForeground();
       if (appState === 'background') {
         // iOS shows system UI in the foreground, so there `background` always means the user left.
-        controller.handleBackground({ causedBySystemUi: Platform.OS === 'android' && isOnErrand() });
+        controller.handleBackground({
+          causedBySystemUi: Platform.OS === 'android' && isOnErrand(),
+        });
       }
     });
     return () => subscription.remove();
@@ -36,7 +38,11 @@ export function AppLock({ children }: { children: ReactNode }) {
   return (
     <LockContext value={controller}>
       <Ground>
-        <View collapsable={false} aria-hidden={locked} style={[styles.app, locked && styles.hidden]}>
+        <View
+          collapsable={false}
+          aria-hidden={locked}
+          style={[styles.app, locked && styles.hidden]}
+        >
           {children}
         </View>
         {locked && enabled && <LockScreen onUnlock={controller.requestUnlock} />}

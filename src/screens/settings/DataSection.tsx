@@ -28,12 +28,19 @@ export function DataSection() {
         <LegalRows />
       </Card>
       {isMember ? (
-        <Button kind="danger" icon="trash-can-outline" label={t('deletion.title')} onPress={() => setOpenSheet('delete')} />
+        <Button
+          kind="danger"
+          icon="trash-can-outline"
+          label={t('deletion.title')}
+          onPress={() => setOpenSheet('delete')}
+        />
       ) : (
         <EraseGuestButton />
       )}
       {openSheet === 'export' && <ExportSheet onClose={closeSheet} />}
-      {openSheet === 'delete' && <DeleteAccountSheet onExport={() => setOpenSheet('export')} onClose={closeSheet} />}
+      {openSheet === 'delete' && (
+        <DeleteAccountSheet onExport={() => setOpenSheet('export')} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -18,7 +18,11 @@ const confirmationSchema = z.object({
   confirmation: z
     .string()
     .trim()
-    .pipe(z.literal(DELETION_WORD, { error: () => translate('settings:deletion.mismatch', { word: DELETION_WORD }) })),
+    .pipe(
+      z.literal(DELETION_WORD, {
+        error: () => translate('settings:deletion.mismatch', { word: DELETION_WORD }),
+      }),
+    ),
 });
 
 interface DeleteAccountSheetProps {
@@ -50,20 +54,38 @@ export function DeleteAccountSheet({ onExport, onClose }: DeleteAccountSheetProp
         if (!isPending) onClose();
       }}
       footer={
-        <Button fill kind="danger" label={t('deletion.confirm')} busy={isPending} disabled={!isOnline} onPress={() => form.handleSubmit()} />
+        <Button
+          fill
+          kind="danger"
+          label={t('deletion.confirm')}
+          busy={isPending}
+          disabled={!isOnline}
+          onPress={() => form.handleSubmit()}
+        />
       }
     >
       <Text color="muted">{t('deletion.message')}</Text>
       {familyId !== null && <Notice icon="account-group-outline">{t('deletion.family')}</Notice>}
       {plan !== 'free' && <Notice icon="credit-card-outline">{t('deletion.billing')}</Notice>}
-      <Button kind="secondary" icon="tray-arrow-up" label={t('deletion.exportFirst')} disabled={isPending} onPress={onExport} />
-      <form.AppField name="confirmation">
-        {(field) => (
-          <field.Text label={t('deletion.field', { word: DELETION_WORD })} autoCapitalize="characters" autoComplete="off" autoCorrect={false} />
-        )}
-      </form.AppField>
+      <Button
+        kind="secondary"
+        icon="tray-arrow-up"
+        label={t('deletion.exportFirst')}
+        disabled={isPending}
+        onPress={onExport}
+      />
       {!isOnline && <Notice icon="wifi-off">{t('common:refusals.offline')}</Notice>}
       {isError && <Notice tone="danger">{t('deletion.unfinished')}</Notice>}
+      <form.AppField name="confirmation">
+        {(field) => (
+          <field.Text
+            label={t('deletion.field', { word: DELETION_WORD })}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+          />
+        )}
+      </form.AppField>
     </Sheet>
   );
 }

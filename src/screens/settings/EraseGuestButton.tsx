@@ -44,5 +44,13 @@ export function EraseGuestButton() {
     if (isConfirmed) mutate();
   }
 
-  return <Button kind="danger" icon="trash-can-outline" label={t('erase.label')} busy={isPending} onPress={confirmErase} />;
+  return (
+    <Button
+      kind="danger"
+      icon="trash-can-outline"
+      label={t('erase.label')}
+      busy={isPending}
+      onPress={confirmErase}
+    />
+  );
 }

@@ -2,7 +2,11 @@ import type { CollectionName } from '@alcorte/domain/collections';
 import { CSV_TYPE } from '@alcorte/domain/csv';
 import { exportCsv } from '@alcorte/domain/export/csv';
 import { exportJson } from '@alcorte/domain/export/json';
-import { EXPORTED_COLLECTIONS, formatFileName, type UserData } from '@alcorte/domain/export/userData';
+import {
+  EXPORTED_COLLECTIONS,
+  formatFileName,
+  type UserData,
+} from '@alcorte/domain/export/userData';
 import { createSelector } from '@reduxjs/toolkit';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +31,10 @@ type ExportTarget = 'json' | CollectionName;
 
 const selectUserData = createSelector(
   [(state: AppState) => state.records, selectAllRows, selectBalances],
-  (records, transactions, balances): UserData => ({ records: { ...records, transactions }, balances }),
+  (records, transactions, balances): UserData => ({
+    records: { ...records, transactions },
+    balances,
+  }),
 );
 
 export function ExportSheet({ onClose }: { onClose: () => void }) {
@@ -37,7 +44,13 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   const isInitialSyncComplete = useInitialSyncComplete();
   return (
     <Sheet title={t('export.title')} onClose={onClose}>
-      {isLedgerComplete && isInitialSyncComplete ? <ExportOptions /> : <Notice tone="info" icon="clock-outline">{t('export.waiting')}</Notice>}
+      {isLedgerComplete && isInitialSyncComplete ? (
+        <ExportOptions />
+      ) : (
+        <Notice tone="info" icon="clock-outline">
+          {t('export.waiting')}
+        </Notice>
+      )}
     </Sheet>
   );
 }
@@ -49,7 +62,9 @@ function ExportOptions() {
   const colors = useColors();
   const today = useToday();
   const userData = useAppSelector(selectUserData);
-  const collectionLabels: Partial<Record<CollectionName, string>> = t('export.tables', { returnObjects: true });
+  const collectionLabels: Partial<Record<CollectionName, string>> = t('export.tables', {
+    returnObjects: true,
+  });
 
   function buildFile(target: ExportTarget): TextFile {
     if (target === 'json') {
@@ -70,7 +85,8 @@ function ExportOptions() {
   });
 
   const getRowProps = (target: ExportTarget) => ({
-    trailing: isPending && variables === target ? <ActivityIndicator color={colors.brand} /> : undefined,
+    trailing:
+      isPending && variables === target ? <ActivityIndicator color={colors.brand} /> : undefined,
     onPress: () => {
       if (!isPending) mutate(target);
     },
@@ -82,7 +98,11 @@ function ExportOptions() {
 
   return (
     <>
-      {isError ? <Notice tone="danger">{t('export.failed')}</Notice> : <Notice icon="lock-open-variant-outline">{t('export.caution')}</Notice>}
+      {isError ? (
+        <Notice tone="danger">{t('export.failed')}</Notice>
+      ) : (
+        <Notice icon="lock-open-variant-outline">{t('export.caution')}</Notice>
+      )}
       <Column>
         <SectionTitle>{t('export.json')}</SectionTitle>
         <ListRow

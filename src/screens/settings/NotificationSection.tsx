@@ -8,7 +8,12 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useSaveProfile, useTier, useUser } from '../../hooks/useUser';
 
-const PREFERENCES = ['notifyBudgets', 'notifyReminders', 'notifyAdvice', 'notifyWithDetails'] as const;
+const PREFERENCES = [
+  'notifyBudgets',
+  'notifyReminders',
+  'notifyAdvice',
+  'notifyWithDetails',
+] as const;
 
 export function NotificationSection() {
   const { t } = useTranslation(['settings', 'common']);
@@ -21,12 +26,18 @@ export function NotificationSection() {
     <>
       <SectionTitle>{t('notifications.title')}</SectionTitle>
       {permission === 'denied' && (
-        <Notice icon="bell-off-outline" action={{ label: t('common:openSettings'), onPress: openSettings }}>
+        <Notice
+          icon="bell-off-outline"
+          action={{ label: t('common:openSettings'), onPress: openSettings }}
+        >
           {t('notifications.denied')}
         </Notice>
       )}
       {permission === 'undetermined' && (
-        <Notice icon="bell-outline" action={{ label: t('notifications.allow'), onPress: requestPermission }}>
+        <Notice
+          icon="bell-outline"
+          action={{ label: t('notifications.allow'), onPress: requestPermission }}
+        >
           {t('notifications.undetermined')}
         </Notice>
       )}
@@ -40,7 +51,9 @@ export function NotificationSection() {
               detail={t(`notifications.${preference}.detail`)}
               value={user[preference] && !needsUpgrade && permission !== 'denied'}
               disabled={permission === 'denied'}
-              onChange={(value) => (needsUpgrade ? promptUpgrade('needs-pro') : saveProfile({ [preference]: value }))}
+              onChange={(value) =>
+                needsUpgrade ? promptUpgrade('needs-pro') : saveProfile({ [preference]: value })
+              }
             />
           );
         })}

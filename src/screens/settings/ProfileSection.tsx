@@ -31,7 +31,11 @@ export function ProfileSection() {
         <ListRow
           look={{ icon: 'star-four-points-outline', hue: 'amber' }}
           title={t('plans:current')}
-          detail={source === 'trial' ? `${label} · ${t('plans:daysLeft', { count: trialDaysRemaining })}` : label}
+          detail={
+            source === 'trial'
+              ? `${label} · ${t('plans:daysLeft', { count: trialDaysRemaining })}`
+              : label
+          }
           onPress={() => navigation.navigate('Plans')}
         />
       </Card>

@@ -43,7 +43,10 @@ test('locks when the setting cannot be read', async () => {
 });
 
 test('unlocks when the device no longer has a passcode', async () => {
-  const { controller } = await launchApp({ isAvailable: async () => false, unlock: async () => false });
+  const { controller } = await launchApp({
+    isAvailable: async () => false,
+    unlock: async () => false,
+  });
   expect(controller.getState().locked).toBe(false);
 });
 
@@ -64,14 +67,17 @@ test('locks on entering the background', async () => {
 test.each([
   { elapsedMs: SYSTEM_UI_TIMEOUT_MS, expectedLocked: false },
   { elapsedMs: SYSTEM_UI_TIMEOUT_MS + 1, expectedLocked: true },
-])('after $elapsedMs ms in a picker, locked is $expectedLocked', async ({ elapsedMs, expectedLocked }) => {
-  const { controller, device } = await launchApp();
-  device.unlock.mockResolvedValue(false);
-  controller.handleBackground({ causedBySystemUi: true });
-  vi.advanceTimersByTime(elapsedMs);
-  await controller.handleForeground();
-  expect(controller.getState().locked).toBe(expectedLocked);
-});
+])(
+  'after $elapsedMs ms in a picker, locked is $expectedLocked',
+  async ({ elapsedMs, expectedLocked }) => {
+    const { controller, device } = await launchApp();
+    device.unlock.mockResolvedValue(false);
+    controller.handleBackground({ causedBySystemUi: true });
+    vi.advanceTimersByTime(elapsedMs);
+    await controller.handleForeground();
+    expect(controller.getState().locked).toBe(expectedLocked);
+  },
+);
 
 test('disabling requires authentication', async () => {
   const { controller, device } = await launchApp();
@@ -81,6 +87,9 @@ test('disabling requires authentication', async () => {
 });
 
 test('enabling requires an enrolled passcode or biometric', async () => {
-  const { controller } = await launchApp({ isEnabled: async () => false, isAvailable: async () => false });
+  const { controller } = await launchApp({
+    isEnabled: async () => false,
+    isAvailable: async () => false,
+  });
   expect(await controller.setEnabled(true)).toBe('unavailable');
 });

@@ -78,7 +78,15 @@ export function createLockController(device: DeviceLock, getPrompt: () => string
     return () => void listeners.delete(listener);
   }
 
-  return { getState: () => state, subscribe, handleLaunch, handleBackground, handleForeground, requestUnlock, setEnabled };
+  return {
+    getState: () => state,
+    subscribe,
+    handleLaunch,
+    handleBackground,
+    handleForeground,
+    requestUnlock,
+    setEnabled,
+  };
 }
 
 export type LockController = ReturnType<typeof createLockController>;

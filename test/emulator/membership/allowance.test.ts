@@ -4,7 +4,13 @@ import { NEW_USER } from '@alcorte/domain/entities/user';
 import { ALLOWANCES, READS_PER_CHARGE } from '@alcorte/domain/plans';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createMember } from '../../../dev/samples/members';
-import { ALL_GUESTS, FAILED_READS, GUEST_READS, RESERVATION_MS, withAllowance } from '../../../functions/src/membership/allowance';
+import {
+  ALL_GUESTS,
+  FAILED_READS,
+  GUEST_READS,
+  RESERVATION_MS,
+  withAllowance,
+} from '../../../functions/src/membership/allowance';
 import { openServer } from '../../support/server';
 
 const READY = { status: 'ready' };
@@ -55,7 +61,9 @@ describe('a guest', () => {
   });
 
   test('is not charged when the reader throws', async () => {
-    await expect(readFile(guest, 'first', () => Promise.reject(new Error('crash')))).rejects.toThrow('crash');
+    await expect(
+      readFile(guest, 'first', () => Promise.reject(new Error('crash'))),
+    ).rejects.toThrow('crash');
     await expect(readFile(guest, 'second')).resolves.toEqual(READY);
   });
 
@@ -79,7 +87,9 @@ describe('a guest', () => {
   });
 
   test('gets one success from ten parallel reads of different files', async () => {
-    const results = await Promise.allSettled(Array.from({ length: 10 }, (_, index) => readFile(guest, `file-${index}`)));
+    const results = await Promise.allSettled(
+      Array.from({ length: 10 }, (_, index) => readFile(guest, `file-${index}`)),
+    );
     const outcomes = results.map((result) => result.value?.status ?? result.reason.reason).sort();
     expect(outcomes).toEqual([...Array(9).fill('guest-allowance-used'), 'ready']);
   });
@@ -98,7 +108,9 @@ describe('the daily cap on all guests', () => {
   });
 
   test('refuses a new install', async () => {
-    await expect(readFile(createGuestCaller(), 'file')).rejects.toMatchObject({ reason: 'guests-paused' });
+    await expect(readFile(createGuestCaller(), 'file')).rejects.toMatchObject({
+      reason: 'guests-paused',
+    });
   });
 
   test('resets after a day', async () => {
@@ -145,7 +157,9 @@ describe('a Free member', () => {
     await exhaustAllowance();
     server.clock.now = Date.parse('2026-03-31T19:30:00-06:00');
     const memberInTokyo = { ...member, user: { ...NEW_USER, timeZone: 'Asia/Tokyo' } };
-    await expect(readFile(memberInTokyo, 'next')).rejects.toMatchObject({ reason: 'allowance-used' });
+    await expect(readFile(memberInTokyo, 'next')).rejects.toMatchObject({
+      reason: 'allowance-used',
+    });
   });
 
   test('can read again after upgrading to Plus', async () => {

@@ -43,7 +43,8 @@ async function expectDeleted({ uid }) {
   await expect(server.auth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
 }
 
-const callDeleteAccount = (confirmation = 'DELETE') => server.call(member, deleteAccount, { confirmation });
+const callDeleteAccount = (confirmation = 'DELETE') =>
+  server.call(member, deleteAccount, { confirmation });
 const callOpenAccount = () => server.call(member, openAccount, { profile: NEW_USER });
 
 test('removes the login and the documents of every collection', async () => {
@@ -52,7 +53,11 @@ test('removes the login and the documents of every collection', async () => {
 });
 
 test('removes more transactions than one page holds', async () => {
-  await writeToCloud(server.db, member.uid, changesOf(sampleLedger({ today: '2026-03-31', rows: 520 })));
+  await writeToCloud(
+    server.db,
+    member.uid,
+    changesOf(sampleLedger({ today: '2026-03-31', rows: 520 })),
+  );
   await callDeleteAccount();
   await expectDeleted(member);
 });
@@ -80,10 +85,15 @@ test('an unexpired ID token cannot reopen the account', async () => {
 });
 
 test('a read that completes after the deletion writes no usage', async () => {
-  await withAllowance(server, { uid: member.uid, tier: 'free', user: NEW_USER }, STATEMENT, async () => {
-    await callDeleteAccount();
-    return { status: 'ready' };
-  });
+  await withAllowance(
+    server,
+    { uid: member.uid, tier: 'free', user: NEW_USER },
+    STATEMENT,
+    async () => {
+      await callDeleteAccount();
+      return { status: 'ready' };
+    },
+  );
   await expectDeleted(member);
 });
 
@@ -113,7 +123,12 @@ describe('forgetGuest', () => {
   test('removes the anonymous login and its usage', async () => {
     const guest = aGuest();
     await server.auth.createUser({ uid: guest.uid });
-    await withAllowance(server, { uid: guest.uid, tier: 'guest', user: null }, STATEMENT, async () => ({ status: 'ready' }));
+    await withAllowance(
+      server,
+      { uid: guest.uid, tier: 'guest', user: null },
+      STATEMENT,
+      async () => ({ status: 'ready' }),
+    );
     await server.call(guest, forgetGuest);
     await expectDeleted(guest);
   });
@@ -124,6 +139,8 @@ describe('forgetGuest', () => {
 
   test('refuses an anonymous token whose login has since been linked to an account', async () => {
     const staleCaller = { uid: member.uid, provider: 'anonymous' };
-    await expect(server.call(staleCaller, forgetGuest)).rejects.toMatchObject({ reason: 'not-allowed' });
+    await expect(server.call(staleCaller, forgetGuest)).rejects.toMatchObject({
+      reason: 'not-allowed',
+    });
   });
 });

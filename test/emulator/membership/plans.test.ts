@@ -55,7 +55,9 @@ test('a granted plan leaves the trial unchanged', async () => {
 
 test('a plan cannot be granted to a missing account', async () => {
   const grant = { plan: 'pro', planEndsAt: server.clock.now + DAY_MS };
-  await expect(grantPlan(server, login.uid, grant)).rejects.toMatchObject({ reason: 'needs-account' });
+  await expect(grantPlan(server, login.uid, grant)).rejects.toMatchObject({
+    reason: 'needs-account',
+  });
 });
 
 test('the production functions accept no purchase report from a client', () => {
