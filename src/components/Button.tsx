@@ -16,6 +16,7 @@ import { Touchable } from './Touchable';
 const INKS = {
   primary: 'onDark',
   secondary: 'brandText',
+  neutral: 'text',
   danger: 'danger',
   link: 'brandText',
 } satisfies Record<string, ColorName>;
@@ -89,6 +90,7 @@ const useStyles = themedStyles((colors) => ({
   },
   primary: { backgroundColor: gradients.brand[0] },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+  neutral: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
   danger: { backgroundColor: colors.dangerTint },
   link: { minHeight: TARGET, paddingHorizontal: space.sm },
   fill: { flexGrow: 1, flexShrink: 1 },

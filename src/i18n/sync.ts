@@ -12,8 +12,11 @@ export const sync = strings(
     refused_other: '{{count}} cambios no se pudieron guardar en tu cuenta',
     refusedTitle: 'Cambios sin guardar',
     refusedDetail:
-      'El servidor no los aceptó, así que solo están en este teléfono. Todo lo demás se sigue respaldando. Si los descartas, vuelve lo que hay en tu cuenta.',
+      'El servidor no los aceptó, así que solo están en este teléfono. Todo lo demás se sigue respaldando.',
     discard: 'Descartar',
+    discardTitle_one: '¿Descartar 1 cambio?',
+    discardTitle_other: '¿Descartar {{count}} cambios?',
+    discardMessage: 'Este teléfono vuelve a lo que hay en tu cuenta. No se puede deshacer.',
     outdated: 'Actualiza Alcorte para seguir sincronizando. Tus cambios siguen en este teléfono.',
   },
   {
@@ -28,8 +31,11 @@ export const sync = strings(
     refused_other: '{{count}} changes could not be saved to your account',
     refusedTitle: 'Unsaved changes',
     refusedDetail:
-      'The server didn’t accept them, so they are only on this phone. Everything else is still backed up. If you discard them, what your account has comes back.',
+      'The server didn’t accept them, so they are only on this phone. Everything else is still backed up.',
     discard: 'Discard',
+    discardTitle_one: 'Discard 1 change?',
+    discardTitle_other: 'Discard {{count}} changes?',
+    discardMessage: 'This phone goes back to what your account has. This can’t be undone.',
     outdated: 'Update Alcorte to keep syncing. Your changes are still on this phone.',
   },
 );

@@ -4,11 +4,11 @@ export const MIGRATIONS = [
      owner TEXT NOT NULL,
      collection TEXT NOT NULL,
      id TEXT NOT NULL,
-     month TEXT,
+     month TEXT NOT NULL,
      data TEXT NOT NULL,
-     PRIMARY KEY (owner, collection, id)
-   );
-   CREATE INDEX records_by_month ON records (owner, month);
+     PRIMARY KEY (owner, month, collection, id)
+   ) WITHOUT ROWID;
+   CREATE UNIQUE INDEX records_by_id ON records (owner, collection, id);
    CREATE TABLE media (path TEXT PRIMARY KEY, owner TEXT NOT NULL);
    CREATE TABLE device (key TEXT PRIMARY KEY, value TEXT NOT NULL);
    CREATE TABLE replicas (owner TEXT PRIMARY KEY, state TEXT NOT NULL);

@@ -32,8 +32,8 @@ const AS_JSON_LIST = `'[' || group_concat(data) || ']' AS list`;
 
 export async function readSmallRecords(sql: Sql, owner: string): Promise<SmallRecords> {
   const groups = await sql.query<{ collection: string; list: string }>(
-    `SELECT collection, ${AS_JSON_LIST} FROM records INDEXED BY records_by_month
-     WHERE owner = ? AND month IS NULL GROUP BY collection`,
+    `SELECT collection, ${AS_JSON_LIST} FROM records
+     WHERE owner = ? AND month = '' GROUP BY collection`,
     [owner],
   );
   const entries = SMALL_COLLECTIONS.map((name) => {
@@ -45,8 +45,15 @@ export async function readSmallRecords(sql: Sql, owner: string): Promise<SmallRe
 
 /** The months that hold transactions, newest first. */
 export async function readMonths(sql: Sql, owner: string): Promise<Month[]> {
+  // One index seek for each month. SELECT DISTINCT would scan every record.
   const rows = await sql.query<{ month: Month }>(
-    'SELECT DISTINCT month FROM records WHERE owner = ? AND month IS NOT NULL ORDER BY month DESC',
+    `WITH RECURSIVE months (month) AS (
+       SELECT max(month) FROM records WHERE owner = ?1
+       UNION ALL
+       SELECT (SELECT max(month) FROM records WHERE owner = ?1 AND month < months.month)
+       FROM months WHERE month != ''
+     )
+     SELECT month FROM months WHERE month != '' ORDER BY month DESC`,
     [owner],
   );
   return rows.map(({ month }) => month);
@@ -79,7 +86,8 @@ export async function writeChanges(
   return written.flat();
 }
 
-const BY_IDS = 'owner = ? AND collection = ? AND id IN (SELECT value FROM json_each(?))';
+const RECORDS_BY_IDS = `records INDEXED BY records_by_id
+  WHERE owner = ? AND collection = ? AND id IN (SELECT value FROM json_each(?))`;
 
 /** The stored records among `ids`. */
 export async function readRecordsById(
@@ -89,7 +97,7 @@ export async function readRecordsById(
   ids: readonly string[],
 ): Promise<AnyRecord[]> {
   const [stored] = await sql.query<{ list: string | null }>(
-    `SELECT ${AS_JSON_LIST} FROM records WHERE ${BY_IDS}`,
+    `SELECT ${AS_JSON_LIST} FROM ${RECORDS_BY_IDS}`,
     [owner, collection, JSON.stringify(ids)],
   );
   return JSON.parse(stored?.list ?? '[]') as AnyRecord[];
@@ -130,26 +138,26 @@ async function writeUpdates(
   collection: CollectionName,
   updates: Update[],
 ) {
-  const removed = updates.filter(({ after }) => !after).map(({ id }) => id);
-  const kept = updates
+  const deletedIds = updates.filter(({ after }) => !after).map(({ id }) => id);
+  const upserts = updates
     .filter(({ after }) => after)
     .map(({ id, after }) => [
       id,
-      collection === 'transactions' ? monthOf((after as Transaction).date) : null,
+      collection === 'transactions' ? monthOf((after as Transaction).date) : '',
       after,
     ]);
-  if (removed.length > 0) {
-    await sql.query(`DELETE FROM records WHERE ${BY_IDS}`, [
+  if (deletedIds.length > 0) {
+    await sql.query(`DELETE FROM ${RECORDS_BY_IDS}`, [
       owner,
       collection,
-      JSON.stringify(removed),
+      JSON.stringify(deletedIds),
     ]);
   }
-  if (kept.length > 0) {
+  if (upserts.length > 0) {
     await sql.query(
       `INSERT OR REPLACE INTO records (owner, collection, id, month, data)
        SELECT ?, ?, value ->> 0, value ->> 1, value -> 2 FROM json_each(?)`,
-      [owner, collection, JSON.stringify(kept)],
+      [owner, collection, JSON.stringify(upserts)],
     );
   }
 }

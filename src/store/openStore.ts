@@ -9,7 +9,7 @@ import { monthsLoaded } from './slices/ledgerSlice';
 import { recordsLoaded, recordsUpdated } from './slices/recordsSlice';
 import { syncProgressChanged } from './slices/syncSlice';
 
-const MONTHS_PER_READ = 6;
+const MONTHS_PER_READ = 3;
 
 /** The first month that the dashboard needs: the latest two, and any that moves a balance. */
 function firstNeededMonth({ accounts, anchors }: SmallRecords, latest: Month): Month {

@@ -14,13 +14,32 @@ const MEMBER = {
   ],
 };
 
-/** Cuts the network. The app's own files still load, as they do on a phone. */
-async function enableAirplaneMode(page, baseURL) {
-  await page.context().route(`${baseURL}/**`, async (route) => {
-    const response = await fetch(route.request().url());
-    const body = Buffer.from(await response.arrayBuffer());
-    await route.fulfill({ body, contentType: response.headers.get('content-type') });
-  });
+/**
+ * Restarts the app with no route to any server, and returns a function that reconnects it.
+ * `setOffline` would also block the app's own files, which a phone has installed.
+ */
+async function restartOffline(page, baseURL) {
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.route(
+    (url) => url.origin !== baseURL,
+    (route) => route.abort('internetdisconnected'),
+  );
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'onLine', { value: false, configurable: true }),
+  );
+  await page.goto('/');
+  return async () => {
+    await page.unrouteAll();
+    await page.evaluate(() => {
+      delete navigator.onLine;
+      navigator.connection.dispatchEvent(new Event('change'));
+    });
+  };
+}
+
+async function disconnect(page) {
+  await page.getByRole('button').first().waitFor();
   await page.context().setOffline(true);
 }
 
@@ -41,19 +60,18 @@ test('check 11: offline, Upload needs a connection, and an edit survives a resta
   newPhone,
   baseURL,
 }) => {
-  const login = await openAsMember(page, MEMBER);
-  await enableAirplaneMode(page, baseURL);
-  await page.goto('/upload');
+  const login = await openAsMember(page, { ...MEMBER, path: '/upload' });
+  await disconnect(page);
   await expect(shown(page, 'Necesita conexión')).toBeVisible();
   await button(page, 'Regresar').click();
   await saveNote(page, 'Sin señal');
 
-  await page.goto('/');
+  const reconnect = await restartOffline(page, baseURL);
   await expect(shown(page, '1 cambio se enviará cuando haya conexión')).toBeVisible();
   await openTransaction(page);
   await expect(input(sheet(page), 'Nota')).toHaveValue('Sin señal');
 
-  await page.context().setOffline(false);
+  await reconnect();
   await waitForSync(page);
   const otherPhone = await newPhone();
   await signIn(otherPhone, login);
@@ -63,10 +81,9 @@ test('check 11: offline, Upload needs a connection, and an edit survives a resta
 
 test('sign-out warns of an unsent edit, hides it, and sends it at the next sign-in', async ({
   page,
-  baseURL,
 }) => {
   const login = await openAsMember(page, MEMBER);
-  await enableAirplaneMode(page, baseURL);
+  await disconnect(page);
   await saveNote(page, 'Sin señal');
   await openTab(page, 'Más');
   await button(page, /^Ajustes/).click();
@@ -87,12 +104,9 @@ test('sign-out warns of an unsent edit, hides it, and sends it at the next sign-
     .toMatchObject([{ note: 'Sin señal' }]);
 });
 
-test('a device that was offline erases an account that was deleted meanwhile', async ({
-  page,
-  baseURL,
-}) => {
+test('a device that was offline erases an account that was deleted meanwhile', async ({ page }) => {
   const { uid } = await openAsMember(page, MEMBER);
-  await enableAirplaneMode(page, baseURL);
+  await disconnect(page);
   await saveNote(page, 'Sin señal');
   await page.goto('about:blank');
   await Promise.all([cloud.db.doc(`users/${uid}`).delete(), cloud.auth.deleteUser(uid)]);

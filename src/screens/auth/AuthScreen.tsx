@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { typed } from '../../components/fields/typed';
 import { useForm } from '../../components/fields/useForm';
+import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -68,6 +69,7 @@ export function AuthScreen({ navigation }: ScreenProps<'Auth'>) {
                 label={t('common:fields.name')}
                 autoComplete="name"
                 autoCapitalize="words"
+                leading={<Icon name="account-outline" size={20} color="muted" />}
               />
             )}
           </form.AppField>

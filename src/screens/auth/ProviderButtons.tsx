@@ -33,7 +33,7 @@ export function ProviderButtons({ pendingMethod, onSignIn }: ProviderButtonsProp
       {providers.map((provider) => (
         <Button
           key={provider}
-          kind="secondary"
+          kind="neutral"
           icon={provider}
           label={t(`continueWith.${provider}`)}
           busy={pendingMethod === provider}
