@@ -2,6 +2,7 @@ import type { Day } from '@alcorte/domain/day';
 import type { Statement, StatementRow } from '@alcorte/domain/entities/statement';
 import { newImport, type StatementImport } from '@alcorte/domain/entities/statementImport';
 import type { Money } from '@alcorte/domain/money';
+import { sampleStatement } from './statements/spec';
 
 let uploadCount = 0;
 
@@ -65,5 +66,15 @@ export function buildReadyUpload(
     createdAt: uploadCount,
     statement: buildStatement(statement),
     ...fields,
+  });
+}
+
+/** A reader result of `rowCount` rows in May 2026, each with a distinct description. */
+export function buildSampleStatement(rowCount: number): Statement {
+  const { rows } = sampleStatement({ month: '2026-05', count: rowCount });
+  return buildStatement({
+    rows: rows.map(({ date, description, details = [], amount }) =>
+      buildStatementRow(date, [description, ...details].join(' '), amount),
+    ),
   });
 }

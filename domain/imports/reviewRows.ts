@@ -1,10 +1,9 @@
-import { kindOfCategory } from '../categories';
 import type { Category, CategoryRule } from '../entities/category';
 import type { AccountReading, StatementRow } from '../entities/statement';
 import type { Review, RowEdit, RowFields } from '../entities/statementImport';
 import type { Transaction } from '../entities/transaction';
+import { canRecategorize } from '../ledger/merchantRows';
 import { normalizeMerchant } from '../merchant';
-import { isNegative } from '../money';
 import type { Matches } from './duplicates';
 
 /** A row as Review shows it: the reading, then the user's rules, its matches and their edits. */
@@ -58,28 +57,17 @@ export function namedRows({ rows, gap }: AccountReading): ReviewRow[] {
   });
 }
 
-export function withRules(
+export function applyRules(
   rows: readonly ReviewRow[],
   rules: readonly CategoryRule[],
   categories: readonly Category[],
 ): ReviewRow[] {
-  const byMerchant = new Map(rules.map((rule) => [rule.merchantKey, rule.categoryId]));
+  const categoryByMerchantKey = new Map(rules.map((rule) => [rule.merchantKey, rule.categoryId]));
   return rows.map((row) => {
-    const categoryId = byMerchant.get(row.merchantKey);
-    if (!categoryId || !suitsCategory(row, categoryId, categories)) return row;
+    const categoryId = categoryByMerchantKey.get(row.merchantKey);
+    if (!categoryId || !canRecategorize(row, categoryId, categories)) return row;
     return { ...row, categoryId, confidence: row.doubt ? row.confidence : 1 };
   });
-}
-
-/** Rent paid to someone says nothing of money that they send, and the other way round. */
-export function suitsCategory(
-  row: ReviewRow,
-  categoryId: string,
-  categories: readonly Category[],
-): boolean {
-  const kind = kindOfCategory(categoryId, categories);
-  if (isNegative(row.amount)) return kind !== 'income';
-  return kind !== 'expense' || kindOfCategory(row.categoryId, categories) === 'expense';
 }
 
 export function withMatches(

@@ -17,7 +17,7 @@ export const imports = strings(
       new: 'Cuenta nueva',
       newDetail: 'La llenamos con los datos del PDF',
       detect: 'Detectar la cuenta',
-      detectDetail: 'La buscamos por banco y dígitos, o la creamos',
+      detectDetail: 'Si no la tienes, la creamos',
       byHand: 'Crear una cuenta a mano',
     },
     steps: {
@@ -134,7 +134,7 @@ export const imports = strings(
       new: 'New account',
       newDetail: 'We fill it in from the PDF',
       detect: 'Detect the account',
-      detectDetail: 'We find it by bank and digits, or create it',
+      detectDetail: 'We create it if it is new',
       byHand: 'Create an account by hand',
     },
     steps: {

@@ -10,7 +10,7 @@ import {
   newReview,
   revertEdits,
   withEdits,
-  withRules,
+  applyRules,
 } from '@alcorte/domain/imports/reviewRows';
 import { printedSides, verdictOf } from '@alcorte/domain/imports/reviewSummary';
 import { describe, expect, test } from 'vitest';
@@ -76,7 +76,7 @@ test('a merchant’s expense rule categorises its charge but not its deposit', (
     merchant: 'Rimex',
     categoryId: 'pets',
   });
-  expect(withRules(ROWS, [rule], []).slice(1)).toMatchObject([
+  expect(applyRules(ROWS, [rule], []).slice(1)).toMatchObject([
     { categoryId: 'pets', confidence: 1 },
     { categoryId: 'received' },
   ]);

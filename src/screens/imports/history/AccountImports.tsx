@@ -5,7 +5,6 @@ import { compareText } from '@alcorte/domain/lists';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
@@ -49,12 +48,8 @@ export function AccountImports({ account, records, onOpen }: AccountImportsProps
       <ListRow
         look={ACCOUNT_LOOKS[account.type]}
         title={formatAccountLabel(account)}
-        trailing={
-          missingCount > 0 ? (
-            <Badge tone="brand" label={t('history.missing', { count: missingCount })} />
-          ) : (
-            <Badge tone="positive" label={t('history.complete')} />
-          )
+        detail={
+          missingCount > 0 ? t('history.missing', { count: missingCount }) : t('history.complete')
         }
       />
       <CoverageGrid

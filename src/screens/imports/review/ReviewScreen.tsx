@@ -3,9 +3,10 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/Screen';
 import { EmptyState, LoadingState } from '../../../components/States';
-import { useLedgerComplete, useRecords } from '../../../hooks/useLedger';
+import { useRecords } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/types';
 import { UnreadImport } from '../upload/UnreadImport';
+import { useHasAllTransactions } from '../useHasAllTransactions';
 import { useUnfinishedImports } from '../useUnfinishedImports';
 import { ReviewEditor } from './ReviewEditor';
 import { useCloseReview } from './useCloseReview';
@@ -15,7 +16,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const upload = useUnfinishedImports().find(({ id }) => id === route.params.importId);
   const imports = useRecords('imports');
   // Duplicate detection needs every saved transaction.
-  const isLedgerComplete = useLedgerComplete();
+  const hasAllTransactions = useHasAllTransactions();
   const { isClosing, confirmPart, discardUpload, replaceUpload } = useCloseReview();
   const [selectedPartId, setSelectedPartId] = useState<string>();
   const parts = useMemo(() => (upload ? openParts(upload, imports) : []), [upload, imports]);
@@ -30,7 +31,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
       />
     );
   }
-  if (upload && part && isLedgerComplete) {
+  if (upload && part && hasAllTransactions) {
     return (
       <ReviewEditor
         key={part.id}

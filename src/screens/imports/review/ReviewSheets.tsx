@@ -74,7 +74,7 @@ export function ReviewSheets({
   ) : (
     <RowSheet
       row={row}
-      accountId={state.account.id}
+      currency={state.account.currency}
       actions={actions}
       onEdit={() => onChange({ ...sheet, type: 'edit' })}
       onClose={closeSheet}

@@ -1,5 +1,4 @@
 import type { ReviewRow } from '@alcorte/domain/imports/reviewRows';
-import { newTransaction } from '@alcorte/domain/entities/transaction';
 import { needsLook } from '@alcorte/domain/imports/reviewSummary';
 import { isPositive } from '@alcorte/domain/money';
 import { useTranslation } from 'react-i18next';
@@ -18,14 +17,14 @@ import { useRowWarning } from './useRowWarning';
 
 interface RowSheetProps {
   row: ReviewRow;
-  accountId: string;
+  currency: string;
   actions: RowActions;
   onEdit: () => void;
   onClose: () => void;
 }
 
 /** Shows the bank's text and any matching transaction above the category grid. */
-export function RowSheet({ row, accountId, actions, onEdit, onClose }: RowSheetProps) {
+export function RowSheet({ row, currency, actions, onEdit, onClose }: RowSheetProps) {
   const { t } = useTranslation(['review', 'common']);
   const warning = useRowWarning(row);
   const match = row.duplicateOf ?? row.tipOn;
@@ -59,15 +58,7 @@ export function RowSheet({ row, accountId, actions, onEdit, onClose }: RowSheetP
         </>
       }
     >
-      <PrintedText
-        transaction={newTransaction({
-          ...row,
-          id: '',
-          accountId,
-          source: 'statement',
-          createdAt: 0,
-        })}
-      />
+      <PrintedText printed={row.printed} currency={currency} />
       {warning && !match && <Notice>{warning}</Notice>}
       {match && (
         <Column>

@@ -6,7 +6,7 @@ import {
   newReview,
   withEdits,
   withMatches,
-  withRules,
+  applyRules,
 } from '@alcorte/domain/imports/reviewRows';
 import { printedSides, verdictOf } from '@alcorte/domain/imports/reviewSummary';
 import type { Part } from '@alcorte/domain/imports/unfinished';
@@ -47,7 +47,7 @@ export function useReview(upload: StatementImport, part: Part) {
     [reading, account.id, transactions, imports],
   );
   const uneditedRows = useMemo(
-    () => withMatches(withRules(extractedRows, rules, categories), matches),
+    () => withMatches(applyRules(extractedRows, rules, categories), matches),
     [extractedRows, rules, categories, matches],
   );
   const rows = useMemo(() => withEdits(uneditedRows, review), [uneditedRows, review]);

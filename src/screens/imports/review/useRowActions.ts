@@ -1,10 +1,6 @@
 import type { RowEdit, RowFields } from '@alcorte/domain/entities/statementImport';
-import {
-  editRows,
-  revertEdits,
-  suitsCategory,
-  type ReviewRow,
-} from '@alcorte/domain/imports/reviewRows';
+import { editRows, revertEdits, type ReviewRow } from '@alcorte/domain/imports/reviewRows';
+import { canRecategorize } from '@alcorte/domain/ledger/merchantRows';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components/overlays/ToastProvider';
@@ -67,7 +63,7 @@ export function useRowActions({ rows, review, setReview }: ReviewState) {
         other.position !== row.position &&
         other.categoryId !== categoryId &&
         !other.deleted &&
-        suitsCategory(other, categoryId, categories),
+        canRecategorize(other, categoryId, categories),
     );
     if (await offerRule({ merchantKey, merchant, categoryId, unsavedCount: merchantRows.length })) {
       updateRows(merchantRows, { categoryId });

@@ -1,4 +1,5 @@
 import type { ReviewRow } from '@alcorte/domain/imports/reviewRows';
+import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 /** `selection` holds row positions, and is null outside selection mode. */
@@ -13,11 +14,14 @@ export function useRowSelection() {
       }),
     [],
   );
+  const endSelection = () => setSelection(null);
+  // Back ends selection mode before it leaves the screen.
+  usePreventRemove(selection !== null, endSelection);
   return {
     selection,
     toggleSelected,
     selectRows: (rows: readonly ReviewRow[]) =>
       setSelection(new Set(rows.map(({ position }) => position))),
-    endSelection: () => setSelection(null),
+    endSelection,
   };
 }
