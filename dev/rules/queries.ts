@@ -22,7 +22,7 @@ export const QUERIES: QueryShape[] = [
     order: { fieldPath: 'updatedAt', order: 'ASCENDING' },
   },
   {
-    files: ['src/storage/sync/firestoreRemote.ts'],
+    files: ['src/storage/sync/firestoreRemote.ts', 'functions/src/imports/loadCategorizer.ts'],
     collections: ['transactions'],
     equalityFields: ['userId'],
     order: { fieldPath: 'date', order: 'DESCENDING' },

@@ -21,7 +21,13 @@ export interface ReviewRow
   tipOn: Transaction | null;
 }
 
-const UNTOUCHED = { note: '', deductible: false, deleted: false, checked: false, merged: false };
+const EDIT_DEFAULTS = {
+  note: '',
+  deductible: false,
+  deleted: false,
+  checked: false,
+  merged: false,
+};
 
 export const newReview = (id: string): Review => ({
   id,
@@ -31,13 +37,12 @@ export const newReview = (id: string): Review => ({
   added: [],
 });
 
-/** Each row with its merchant's clean name. This is the slow step, so it is done once. */
-export function namedRows({ rows, gap }: AccountReading): ReviewRow[] {
+/** Converts the extracted rows. Merchant normalisation dominates its cost, so memoise the result. */
+export function buildReviewRows({ rows, gap }: AccountReading): ReviewRow[] {
   return rows.map((row, position) => {
     const { date, amount, description: text, confidence, instalment, fromSummary, included } = row;
     const { name, key } = normalizeMerchant(text);
     return {
-      ...UNTOUCHED,
       position,
       date,
       amount,
@@ -53,6 +58,7 @@ export function namedRows({ rows, gap }: AccountReading): ReviewRow[] {
       notCounted: !included,
       duplicateOf: null,
       tipOn: null,
+      ...EDIT_DEFAULTS,
     };
   });
 }
@@ -97,7 +103,7 @@ export function withEdits(
 
 function addedRow(fields: RowFields, position: number): ReviewRow {
   return {
-    ...UNTOUCHED,
+    ...EDIT_DEFAULTS,
     ...fields,
     position,
     merchantKey: normalizeMerchant(fields.description).key,

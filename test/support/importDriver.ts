@@ -1,6 +1,11 @@
 import { buildConfirmChanges } from '@alcorte/domain/imports/confirm';
 import { findMatches } from '@alcorte/domain/imports/duplicates';
-import { namedRows, newReview, withEdits, withMatches } from '@alcorte/domain/imports/reviewRows';
+import {
+  buildReviewRows,
+  newReview,
+  withEdits,
+  withMatches,
+} from '@alcorte/domain/imports/reviewRows';
 import { resolveTargetAccount } from '@alcorte/domain/imports/targetAccount';
 import { undoImport } from '@alcorte/domain/imports/undo';
 import { openParts } from '@alcorte/domain/imports/unfinished';
@@ -27,7 +32,7 @@ export async function openImportDriver(initialChanges = []) {
       ledger.accounts,
     );
     const matches = findMatches(part.reading, account.id, ledger);
-    const rows = withEdits(withMatches(namedRows(part.reading), matches), review);
+    const rows = withEdits(withMatches(buildReviewRows(part.reading), matches), review);
     return { upload, part, account, rows, joinDigits: review.joinDigits, now: upload.createdAt };
   }
   const reviewStatement = (statement, reviewFields = {}) =>

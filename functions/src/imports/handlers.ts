@@ -1,5 +1,22 @@
+import { extractStatement } from '@alcorte/domain/calls/imports';
+import type { CallableOptions } from 'firebase-functions/https';
+import { callable } from '../callable';
 import type { Dependencies } from '../dependencies';
+import { handleExtraction } from './extraction';
 
-export function importFunctions(_dependencies: Dependencies) {
-  return {};
+/** OCR of one file can use 1.5 GB, so an instance serves at most two requests at a time. */
+const EXTRACTION_OPTIONS: CallableOptions = {
+  memory: '4GiB',
+  cpu: 2,
+  concurrency: 2,
+  maxInstances: 50,
+};
+
+export function importFunctions(dependencies: Dependencies) {
+  return callable(
+    dependencies,
+    extractStatement,
+    (input, caller) => handleExtraction(dependencies, caller, input),
+    EXTRACTION_OPTIONS,
+  );
 }

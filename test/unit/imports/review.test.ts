@@ -6,7 +6,7 @@ import {
 } from '@alcorte/domain/imports/reviewList';
 import {
   editRows,
-  namedRows,
+  buildReviewRows,
   newReview,
   revertEdits,
   withEdits,
@@ -28,13 +28,13 @@ const STATEMENT = buildStatement({
     }),
   ],
 });
-const ROWS = namedRows(STATEMENT);
+const ROWS = buildReviewRows(STATEMENT);
 const getPositions = (rows) => rows.map(({ position }) => position);
 
 describe('the verdict', () => {
   function getVerdict(statementFields, reviewFields) {
     const statement = { ...STATEMENT, ...statementFields };
-    const rows = withEdits(namedRows(statement), { ...newReview('review'), ...reviewFields });
+    const rows = withEdits(buildReviewRows(statement), { ...newReview('review'), ...reviewFields });
     return verdictOf(statement, printedSides(statement), rows);
   }
   const MISSING_CHARGE = { check: 'differs', gap: { amount: '-100.00', nearRow: 1 } };

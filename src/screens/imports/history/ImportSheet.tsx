@@ -8,10 +8,10 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLedgerComplete } from '../../../hooks/useLedger';
 import { useMedia } from '../../../hooks/useMedia';
 import { useUser } from '../../../hooks/useUser';
 import { PDF_LOOK } from '../looks';
-import { useHasAllTransactions } from '../useHasAllTransactions';
 import { formatImportTitle } from './formatImportTitle';
 import { useUndoImport } from './useUndoImport';
 
@@ -32,7 +32,7 @@ export function ImportSheet({ record, onClose }: { record: StatementImport; onCl
   const navigation = useNavigation();
   const format = useFormat();
   const { timeZone } = useUser();
-  const hasAllTransactions = useHasAllTransactions();
+  const isLedgerComplete = useLedgerComplete();
   const fileLocation = useFileLocation(record.filePath);
   const undo = useUndoImport();
   const title = formatImportTitle(record, format);
@@ -61,7 +61,7 @@ export function ImportSheet({ record, onClose }: { record: StatementImport; onCl
       <Button
         kind="danger"
         label={t('history.undo')}
-        busy={!hasAllTransactions}
+        busy={!isLedgerComplete}
         onPress={() => undo(record)}
       />
     </Sheet>

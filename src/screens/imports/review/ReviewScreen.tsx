@@ -3,10 +3,9 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/Screen';
 import { EmptyState, LoadingState } from '../../../components/States';
-import { useRecords } from '../../../hooks/useLedger';
+import { useLedgerComplete, useRecords } from '../../../hooks/useLedger';
 import type { ScreenProps } from '../../../navigation/types';
 import { UnreadImport } from '../upload/UnreadImport';
-import { useHasAllTransactions } from '../useHasAllTransactions';
 import { useUnfinishedImports } from '../useUnfinishedImports';
 import { ReviewEditor } from './ReviewEditor';
 import { useCloseReview } from './useCloseReview';
@@ -16,7 +15,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const upload = useUnfinishedImports().find(({ id }) => id === route.params.importId);
   const imports = useRecords('imports');
   // Duplicate detection needs every saved transaction.
-  const hasAllTransactions = useHasAllTransactions();
+  const isLedgerComplete = useLedgerComplete();
   const { isClosing, confirmPart, discardUpload, replaceUpload } = useCloseReview();
   const [selectedPartId, setSelectedPartId] = useState<string>();
   const parts = useMemo(() => (upload ? openParts(upload, imports) : []), [upload, imports]);
@@ -31,7 +30,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
       />
     );
   }
-  if (upload && part && hasAllTransactions) {
+  if (upload && part && isLedgerComplete) {
     return (
       <ReviewEditor
         key={part.id}

@@ -2,7 +2,7 @@ import { put } from '@alcorte/domain/changes';
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
 import { findMatches } from '@alcorte/domain/imports/duplicates';
 import {
-  namedRows,
+  buildReviewRows,
   newReview,
   withEdits,
   withMatches,
@@ -40,7 +40,7 @@ export function useReview(upload: StatementImport, part: Part) {
   const imports = useRecords('imports');
   const transactions = useAllRows();
 
-  const extractedRows = useMemo(() => namedRows(reading), [reading]);
+  const extractedRows = useMemo(() => buildReviewRows(reading), [reading]);
   const printedTotals = useMemo(() => printedSides(reading), [reading]);
   const matches = useMemo(
     () => findMatches(reading, account.id, { rows: transactions, imports }),
