@@ -48,9 +48,9 @@ export const imports = strings(
         'El archivo no es un PDF. Descarga el estado de cuenta en PDF desde la app de tu banco.',
       damaged: 'El archivo está dañado o incompleto. Descárgalo otra vez desde la app de tu banco.',
       'too-large':
-        'El archivo pesa más de 10 MB o trae demasiados movimientos. Sube el PDF original de un solo mes.',
+        'El archivo pesa más de 10 MB o trae demasiado texto. Sube el PDF original de un solo mes.',
       'too-many-pages':
-        'Tiene más de 200 páginas, o más de 30 escaneadas. Sube el PDF original de un solo mes.',
+        'Es demasiado largo: pasa de 200 páginas, de 30 escaneadas o de 2,500 movimientos. Sube el PDF original de un solo mes.',
       'no-transactions':
         'No encontramos movimientos. Revisa que sea un estado de cuenta de un mes con movimientos.',
       interrupted:
@@ -164,9 +164,9 @@ export const imports = strings(
       'not-pdf': 'The file is not a PDF. Download the statement as a PDF from your bank’s app.',
       damaged: 'The file is damaged or incomplete. Download it again from your bank’s app.',
       'too-large':
-        'The file is over 10 MB or holds too many transactions. Upload the original PDF of a single month.',
+        'The file is over 10 MB or holds too much text. Upload the original PDF of a single month.',
       'too-many-pages':
-        'It has over 200 pages, or over 30 scanned ones. Upload the original PDF of a single month.',
+        'It is too long: over 200 pages, 30 scanned pages or 2,500 transactions. Upload the original PDF of a single month.',
       'no-transactions':
         'We found no transactions. Check that it is a statement for a month that had some.',
       interrupted: 'The reading stopped before it finished. Check your connection and try again.',
