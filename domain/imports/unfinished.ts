@@ -34,7 +34,7 @@ export function listUnfinishedImports(
   for (const remote of imports.filter((record) => !isConfirmed(record))) {
     const local = recordsById.get(remote.id);
     if (!local) recordsById.set(remote.id, remote);
-    else if (!hasResponse(local) && !pendingIds.includes(local.id)) {
+    else if (!hasResponse(local) && (remote.status === 'ready' || !pendingIds.includes(local.id))) {
       recordsById.set(local.id, {
         ...remote,
         accountId: local.accountId,

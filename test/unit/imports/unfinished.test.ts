@@ -26,6 +26,11 @@ test('a retry in flight hides the server’s earlier failure', () => {
   ]);
 });
 
+test('the server’s result is used while the request still hangs', () => {
+  const remote = { status: 'ready' };
+  expect(listImports({ local: {}, remote, pendingIds: ['import'] })).toMatchObject([remote]);
+});
+
 test('the server’s extraction continues until its deadline', () => {
   expect(listImports({ remote: { deadline: NOW + 1 } })).toMatchObject([{ status: 'extracting' }]);
 });
