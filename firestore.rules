@@ -290,5 +290,20 @@ service cloud.firestore {
       allow get: if ownsDocumentId(documentId);
       allow list: if isUser(resource.data.userId);
     }
+
+    match /familyMemberships/{documentId} {
+      allow get: if ownsDocumentId(documentId);
+      allow list: if isUser(resource.data.userId);
+    }
+
+    match /sharedBudgets/{documentId} {
+      allow get: if ownsDocumentId(documentId);
+      allow list: if isUser(resource.data.userId);
+    }
+
+    match /challengeMemberships/{documentId} {
+      allow get: if ownsDocumentId(documentId);
+      allow list: if isUser(resource.data.userId);
+    }
   }
 }

@@ -4,7 +4,9 @@ import { adviceLogSchema, insightSchema } from './entities/advice';
 import { anchorSchema } from './entities/anchor';
 import { BUDGET_SERVER_FIELDS, budgetSchema } from './entities/budget';
 import { categoryRuleSchema, categorySchema } from './entities/category';
+import { challengeMembershipSchema } from './entities/challenge';
 import { chatMessageSchema } from './entities/chatMessage';
+import { familyMembershipSchema, sharedBudgetSchema } from './entities/family';
 import { flagSchema } from './entities/flag';
 import { goalSchema } from './entities/goal';
 import { recurringSchema } from './entities/recurring';
@@ -24,6 +26,8 @@ export interface CollectionSpec {
   writer: 'owner' | 'server' | 'device';
   /** Fields of an owner's record that only the server writes. Each needs a schema default. */
   serverFields?: readonly string[];
+  /** Restricts an export to these fields, for records that also describe other users. */
+  exportFields?: readonly string[];
 }
 
 /** Everything that a user owns. This one list drives storage, sync, rules, export and deletion. */
@@ -43,6 +47,21 @@ export const COLLECTIONS = {
   chatMessages: { schema: chatMessageSchema, writer: 'server' },
   insights: { schema: insightSchema, writer: 'server' },
   adviceLog: { schema: adviceLogSchema, writer: 'server' },
+  familyMemberships: {
+    schema: familyMembershipSchema,
+    writer: 'server',
+    exportFields: ['id', 'role'],
+  },
+  sharedBudgets: {
+    schema: sharedBudgetSchema,
+    writer: 'server',
+    exportFields: ['id', 'familyId', 'month', 'categoryId', 'limit'],
+  },
+  challengeMemberships: {
+    schema: challengeMembershipSchema,
+    writer: 'server',
+    exportFields: ['id', 'name', 'targetPerPerson', 'endDate', 'saved'],
+  },
   uploads: { schema: statementImportSchema, writer: 'device' },
   reviews: { schema: reviewSchema, writer: 'device' },
   flags: { schema: flagSchema, writer: 'device' },

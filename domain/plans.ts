@@ -1,5 +1,6 @@
 import { DAY_MS, type Instant, type Month } from './day';
 import type { Membership, Tier } from './entities/user';
+import { hasActiveFamily } from './groups/familyPlan';
 
 export const TRIAL_DAYS = 30;
 
@@ -46,7 +47,7 @@ export type PlanSource = 'free' | 'paid' | 'family' | 'trial';
 export function planSource(membership: Membership, now: Instant): PlanSource {
   const paid = paidTier(membership, now);
   if (includesPro(paid)) return 'paid';
-  if (now < (membership.familyPlanEndsAt ?? 0)) return 'family';
+  if (hasActiveFamily(membership, now)) return 'family';
   if (trialDaysLeft(membership, now) > 0) return 'trial';
   return paid === 'free' ? 'free' : 'paid';
 }

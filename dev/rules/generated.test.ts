@@ -20,7 +20,7 @@ function listSourceClauses() {
     .filter((file) => /(?<!\.test)\.tsx?$/.test(file));
   return files.flatMap((file) =>
     [...readFileSync(file, 'utf8').matchAll(CLAUSE_PATTERN)]
-      .filter(([, , field]) => !field.includes('documentId'))
+      .filter(([, , field]) => !field.includes('documentId') && !field.startsWith('Filter.'))
       .map(
         ([, clause, field, argument]) =>
           `${file}: ${field.replaceAll("'", '')} ${getIndexMode(clause, argument)}`,

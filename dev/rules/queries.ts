@@ -16,6 +16,37 @@ export interface QueryShape {
 /** Every Firestore query of the app and the functions. firestore.indexes.json is built from this. */
 export const QUERIES: QueryShape[] = [
   {
+    files: ['functions/src/groups/inviteCodes.ts'],
+    collections: ['families'],
+    equalityFields: ['inviteCode'],
+  },
+  {
+    files: ['functions/src/groups/inviteCodes.ts'],
+    collections: ['challenges'],
+    equalityFields: ['code'],
+  },
+  {
+    files: ['functions/src/groups/familyStore.ts'],
+    collections: ['budgets', 'sharedBudgets'],
+    equalityFields: ['familyId'],
+  },
+  {
+    files: ['functions/src/groups/sharedBudgetCopies.ts'],
+    collections: ['budgets', 'sharedBudgets'],
+    equalityFields: ['familyId', 'month'],
+  },
+  {
+    files: ['functions/src/groups/sharedBudgets.ts'],
+    collections: ['sharedBudgets'],
+    equalityFields: ['userId', 'hasPendingAlert'],
+  },
+  ...['accountId', 'counterAccountId', 'categoryId'].map((fieldPath): QueryShape => ({
+    files: ['functions/src/groups/memberSummaries.ts'],
+    collections: ['transactions'],
+    equalityFields: ['userId', fieldPath],
+    order: { fieldPath: 'date', order: 'ASCENDING' },
+  })),
+  {
     files: ['src/storage/sync/firestoreRemote.ts', 'src/storage/sync/firestoreListeners.ts'],
     collections: CLOUD_COLLECTIONS,
     equalityFields: ['userId'],

@@ -14,15 +14,17 @@ export interface Login {
   password: string;
 }
 
-/** Writes to the emulator as the user's other device would. */
+/** Commits `changes` to the emulator as another device would, with its replica document. */
 export async function writeToCloud(db: Firestore, uid: string, changes: Change[]): Promise<void> {
-  for (const some of chunk(changes, 500)) {
+  const replicaRef = db.doc(`users/${uid}/replicas/${'0'.repeat(32)}`);
+  for (const batchChanges of chunk(changes, 500)) {
     const batch = db.batch();
-    for (const change of some) {
+    for (const change of batchChanges) {
       const ref = recordRef(db, change.collection, uid, change.id);
       if (change.op === 'remove') batch.set(ref, tombstone(uid));
       else batch.set(ref, { ...change.fields, ...envelope(uid) }, { merge: change.op === 'patch' });
     }
+    batch.set(replicaRef, { batchId: randomUUID().replaceAll('-', '') });
     await batch.commit();
   }
 }

@@ -1,4 +1,4 @@
-import { CLOUD_COLLECTIONS, type CollectionName, type RecordOf } from '../collections';
+import { CLOUD_COLLECTIONS, specOf, type CollectionName, type RecordOf } from '../collections';
 import type { Day } from '../day';
 import type { Balances } from '../ledger/balances';
 import { ZERO } from '../money';
@@ -22,6 +22,12 @@ export function getExportRecords(
   { records, balances }: UserData,
   collection: CollectionName,
 ): readonly Record<string, unknown>[] {
+  const { exportFields } = specOf(collection);
+  if (exportFields) {
+    return records[collection].map((record) =>
+      Object.fromEntries(Object.entries(record).filter(([key]) => exportFields.includes(key))),
+    );
+  }
   if (collection !== 'accounts') return records[collection];
   return records.accounts.map((account) => ({
     ...account,

@@ -83,6 +83,9 @@ export const settings = strings(
         chatMessages: 'Chat',
         insights: 'Patrones',
         adviceLog: 'Consejos',
+        familyMemberships: 'Familia',
+        sharedBudgets: 'Presupuestos compartidos',
+        challengeMemberships: 'Retos',
       },
     },
     erase: {
@@ -188,6 +191,9 @@ export const settings = strings(
         chatMessages: 'Chat',
         insights: 'Patterns',
         adviceLog: 'Advice',
+        familyMemberships: 'Family',
+        sharedBudgets: 'Shared budgets',
+        challengeMemberships: 'Challenges',
       },
     },
     erase: {

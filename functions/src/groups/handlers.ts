@@ -1,5 +1,87 @@
+import * as calls from '@alcorte/domain/calls/groups';
+import { callable } from '../callable';
 import type { Dependencies } from '../dependencies';
+import {
+  createChallenge,
+  joinChallenge,
+  leaveChallenge,
+  recordSavings,
+  renameParticipant,
+} from './challenges';
+import {
+  createFamily,
+  dissolveFamily,
+  joinFamily,
+  leaveFamily,
+  removeMember,
+  renewInviteCode,
+} from './family';
+import { republishFamily } from './familyStore';
+import { getHousehold } from './household';
+import {
+  claimBudgetAlerts,
+  refreshFamilyTotals,
+  shareBudget,
+  unshareBudget,
+} from './sharedBudgets';
 
-export function groupFunctions(_dependencies: Dependencies) {
-  return {};
+const toEmptyResponse = () => ({});
+
+export function groupFunctions(dependencies: Dependencies) {
+  const { db } = dependencies;
+  return {
+    ...callable(dependencies, calls.createFamily, async (_input, { uid }) => ({
+      familyId: await createFamily(dependencies, uid),
+    })),
+    ...callable(dependencies, calls.joinFamily, async ({ code }, { uid }) => ({
+      familyId: await joinFamily(dependencies, uid, code),
+    })),
+    ...callable(dependencies, calls.leaveFamily, (_input, { uid }) =>
+      leaveFamily(db, uid).then(toEmptyResponse),
+    ),
+    ...callable(dependencies, calls.removeFamilyMember, ({ userId }, { uid }) =>
+      removeMember(db, uid, userId).then(toEmptyResponse),
+    ),
+    ...callable(dependencies, calls.renewFamilyCode, (_input, { uid }) =>
+      renewInviteCode(db, uid).then(toEmptyResponse),
+    ),
+    ...callable(dependencies, calls.dissolveFamily, (_input, { uid }) =>
+      dissolveFamily(db, uid).then(toEmptyResponse),
+    ),
+
+    ...callable(dependencies, calls.getHousehold, ({ month }, caller) =>
+      getHousehold(dependencies, caller, month),
+    ),
+    ...callable(dependencies, calls.refreshFamilyTotals, ({ months }, caller) =>
+      refreshFamilyTotals(dependencies, caller, months).then(toEmptyResponse),
+    ),
+    ...callable(dependencies, calls.shareBudget, (input, caller) =>
+      shareBudget(dependencies, caller, input).then(toEmptyResponse),
+    ),
+    ...callable(dependencies, calls.unshareBudget, (input, caller) =>
+      unshareBudget(dependencies, caller, input).then(toEmptyResponse),
+    ),
+    ...callable(dependencies, calls.claimBudgetAlerts, async (_input, caller) => ({
+      alerts: await claimBudgetAlerts(dependencies, caller),
+    })),
+
+    ...callable(dependencies, calls.createChallenge, async (input, { uid }) => ({
+      code: await createChallenge(dependencies, uid, input),
+    })),
+    ...callable(dependencies, calls.joinChallenge, async ({ code }, { uid }) => ({
+      challengeId: await joinChallenge(dependencies, uid, code),
+    })),
+    ...callable(dependencies, calls.recordSavings, (input, { uid }) =>
+      recordSavings(dependencies, uid, input).then(toEmptyResponse),
+    ),
+    ...callable(dependencies, calls.leaveChallenge, ({ challengeId }, { uid }) =>
+      leaveChallenge(db, uid, challengeId).then(toEmptyResponse),
+    ),
+
+    ...callable(dependencies, calls.publishDisplayName, async (_input, { uid, user }) => {
+      if (user.familyId) await republishFamily(db, user.familyId);
+      await renameParticipant(db, uid, user.displayName);
+      return {};
+    }),
+  };
 }

@@ -4,6 +4,8 @@ import { USER_ID } from '@alcorte/domain/entities/user';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
+import { leaveAllChallenges } from '../groups/challenges';
+import { republishFamily } from '../groups/familyStore';
 import { logFailure } from '../logFailure';
 import { recordRef } from '../records';
 import { SERVER_COLLECTIONS } from '../serverCollections';
@@ -43,7 +45,9 @@ async function deleteAll(query: Query): Promise<void> {
 
 /** Every step can be repeated. The login goes last, so that its owner can ask again. */
 export async function eraseAccount({ db, auth }: Dependencies, uid: string): Promise<void> {
-  await closeAccount(db, uid);
+  const { familyId } = await closeAccount(db, uid);
+  if (familyId) await republishFamily(db, familyId);
+  await leaveAllChallenges(db, uid);
   await Promise.all(
     [...CLOUD_COLLECTIONS, ...SERVER_COLLECTIONS].map((name) =>
       deleteAll(db.collection(name).where('userId', '==', uid)),

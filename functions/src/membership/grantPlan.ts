@@ -3,7 +3,8 @@ import type { Instant } from '@alcorte/domain/day';
 import { USER_ID } from '@alcorte/domain/entities/user';
 import type { PaidTier } from '@alcorte/domain/plans';
 import type { Dependencies } from '../dependencies';
-import { envelope, recordRef } from '../records';
+import { republishFamily } from '../groups/familyStore';
+import { envelope, recordRef, toRecord } from '../records';
 
 export interface Grant {
   plan: PaidTier;
@@ -15,8 +16,11 @@ export interface Grant {
 export async function grantPlan({ db }: Dependencies, uid: string, grant: Grant): Promise<void> {
   const { plan, planEndsAt } = grant;
   const userRef = recordRef(db, 'users', uid, USER_ID);
-  await db.runTransaction(async (transaction) => {
-    if (!(await transaction.get(userRef)).exists) throw new Refusal('needs-account');
+  const { familyId } = await db.runTransaction(async (transaction) => {
+    const user = toRecord('users', uid, await transaction.get(userRef));
+    if (!user) throw new Refusal('needs-account');
     transaction.update(userRef, { plan, planEndsAt, ...envelope(uid) });
+    return user;
   });
+  if (familyId) await republishFamily(db, familyId);
 }
