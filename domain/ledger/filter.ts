@@ -2,7 +2,7 @@ import { z } from 'zod';
 import * as field from '../entities/fields';
 import type { Transaction } from '../entities/transaction';
 import { indexById } from '../lists';
-import { abs, compare } from '../money';
+import { toCentavos } from '../money';
 import { FLOWS, flowReader, type Books } from './totals';
 
 /** Names a set of rows. Any figure in the app can open its rows by handing one to the list. */
@@ -34,7 +34,14 @@ export function rowMatcher(filter: RowFilter, books: Books): (row: Transaction) 
     filter.ids,
   ].map((values) => values && new Set(values));
   const accounts = indexById(books.accounts);
-  const flowOf = flowReader(books);
+  const getFlow = flowReader(books);
+  const minCentavos = minAmount ? toCentavos(minAmount) : 0;
+  const maxCentavos = maxAmount ? toCentavos(maxAmount) : Infinity;
+
+  function isInAmountRange(row: Transaction): boolean {
+    const centavos = Math.abs(toCentavos(row.amount));
+    return centavos >= minCentavos && centavos <= maxCentavos;
+  }
 
   return (row) =>
     (!from || row.date >= from) &&
@@ -46,7 +53,6 @@ export function rowMatcher(filter: RowFilter, books: Books): (row: Transaction) 
     (!importId || row.importId === importId) &&
     (deductible === undefined || row.deductible === deductible) &&
     (!currency || accounts.get(row.accountId)?.currency === currency) &&
-    (!minAmount || compare(abs(row.amount), minAmount) >= 0) &&
-    (!maxAmount || compare(abs(row.amount), maxAmount) <= 0) &&
-    (!flow || flowOf(row) === flow);
+    ((!minAmount && !maxAmount) || isInAmountRange(row)) &&
+    (!flow || getFlow(row) === flow);
 }

@@ -11,9 +11,7 @@ interface PrintedTextProps {
 }
 
 /** The statement's original text, date and amount. Renders nothing when `printed` is null. */
-export function PrintedText(props: PrintedTextProps | { transaction: Transaction }) {
-  const { printed, currency } =
-    'transaction' in props ? { ...props.transaction, currency: undefined } : props;
+export function PrintedText({ printed, currency }: PrintedTextProps) {
   const { t } = useTranslation('transactions');
   const styles = useStyles();
   const format = useFormat();
