@@ -7,6 +7,7 @@ import { findStatementDates, type StatementDates } from './summary/period';
 import { filterMovementTables, groupAccounts } from './tables/accounts';
 import { findTables } from './tables/findTables';
 import { readPlans, type Plan } from './tables/plans';
+import { unfoldSideBySideTables } from './tables/sideBySide';
 import type { Table } from './tables/table';
 import { getTitleLabel } from './tables/titles';
 import type { Line } from './text/line';
@@ -55,7 +56,7 @@ function partitionLines(lines: Line[], marginLines: Set<Line>, layout: Layout | 
 export function analyzeDocument(pageLines: Line[], layouts: readonly Layout[]): StatementDocument {
   const dates = findStatementDates(pageLines);
   const years = [dates.periodStart, dates.reference].flatMap((day) => (day ? yearOf(day) : []));
-  const lines = repairDates(pageLines, years);
+  const lines = repairDates(unfoldSideBySideTables(pageLines), years);
   const marginLines = findMarginLines(lines);
 
   // The issuer is named outside the tables, and its declaration can then rule some of them out.

@@ -12,7 +12,7 @@ export interface Interpretation {
 }
 
 const BANKING_TERMS =
-  /clabe|movimientos|transacciones|operaciones|transactions|condusef|banca multiple/;
+  /clabe|movimientos|transacciones|operaciones|transactions|condusef|banca multiple|saldo (inicial|final)|pago minimo|generar intereses/;
 
 export const isMatch = ({ main }: Interpretation): boolean => main?.verdict.check === 'matches';
 
@@ -33,13 +33,13 @@ export function interpretLines(lines: Line[], layouts: readonly Layout[]): Inter
   const document = analyzeDocument(lines, layouts);
   const interpretation = reconcileMainAccount(document);
   const { main } = interpretation;
-  if (!main || main.verdict.proof) return interpretation;
+  if (!main || isMatch(interpretation)) return interpretation;
 
-  // An account's statement can advertise a card. Named columns fix the signs, so sums can decide.
-  if (main.tables.every(({ header }) => /flow.*flow/.test(header?.signature ?? ''))) {
-    const accountType = document.accountType === 'debit' ? 'credit' : 'debit';
-    const alternative = reconcileMainAccount({ ...document, accountType });
-    if (isMatch(alternative)) return alternative;
+  // An account's statement can advertise a card, and a card's can omit the usual figures.
+  const accountType = document.accountType === 'debit' ? 'credit' : 'debit';
+  const alternative = reconcileMainAccount({ ...document, accountType });
+  if (isMatch(alternative) && alternative.main?.verdict.proof === 'labelled-balances') {
+    return alternative;
   }
   return isBankDocument(document) ? interpretation : { document, main: null };
 }

@@ -12,7 +12,8 @@ import { interpretLines, isBankDocument, isMatch } from './interpretLines';
 import { LAYOUTS } from './layouts';
 import type { Layout } from './layouts/layout';
 import { sumBy } from './numbers';
-import { discardPdfium, openPdf, type PdfDocument } from './pdf/document';
+import { openPdf, type PdfDocument } from './pdf/document';
+import { discardPdfium } from './pdf/pdfium';
 import { ReadError } from './readError';
 import { retryWithLanguageModel } from './retries/languageModel';
 import { retryWithOcr } from './retries/ocr';
@@ -28,23 +29,19 @@ export interface ReadOptions {
 
 /** The PDF signature may follow up to this many bytes of other data. */
 const SIGNATURE_WINDOW_BYTES = 1024;
-/** Several times what a page of small print holds. */
-const MAX_PAGE_WORDS = 20_000;
 
 async function readPdf(
   pdf: PdfDocument,
   { categorize, languageModel, layouts = LAYOUTS }: ReadOptions,
 ): Promise<Statement> {
   if (pdf.pageCount > MAX_STATEMENT_PAGES) throw new ReadError('too-many-pages');
-  const pages = Array.from({ length: pdf.pageCount }, (_, pageIndex) => {
-    const words = pdf.readWords(pageIndex);
-    if (words.length > MAX_PAGE_WORDS) throw new ReadError('too-large');
-    return words;
-  });
+  const pages = Array.from({ length: pdf.pageCount }, (_, pageIndex) => pdf.readText(pageIndex));
+  const lines = pages.flatMap(({ words, isHidden }, pageIndex) =>
+    isHidden ? buildLines(pageIndex, [], words) : buildLines(pageIndex, words),
+  );
 
-  const lines = pages.flatMap((words, pageIndex) => buildLines(pageIndex, words));
   let interpretation = interpretLines(lines, layouts);
-  if (!isMatch(interpretation)) {
+  if (!isMatch(interpretation) || pages.some(({ isHidden }) => isHidden)) {
     interpretation = await retryWithOcr(pdf, pages, interpretation, layouts);
   }
   if (languageModel && !isMatch(interpretation) && isBankDocument(interpretation.document)) {

@@ -1,8 +1,8 @@
-import { fold } from '@alcorte/domain/text';
 import type { StatementDocument } from '../analyzeDocument';
 import { listConversions } from '../rows/instalments';
 import { sumIncluded, type Row } from '../rows/row';
 import { listSummaryRows } from '../rows/summaryRows';
+import { getFoldedText } from '../rows/wording';
 import { checkRows, type Verdict } from './checkRows';
 import type { Evidence } from './evidence';
 
@@ -11,16 +11,24 @@ export interface CheckedRows {
   verdict: Verdict;
 }
 
+const POCKET_MOVE = /cajita|apartado|bolsillo|alcancia/;
+const UNSETTLED = /en proceso|en transito|pendiente|rechazad|declinad|cancelad|pending|declined/;
+
 /** The sets of printed rows that may not count, most likely first. */
-function listExclusions(rows: Row[], { accountType, plans, layout }: StatementDocument) {
-  const pattern = layout?.internalMoves;
-  const internal = pattern ? rows.filter(({ cells }) => pattern.test(fold(cells.join(' ')))) : [];
+function* generateExclusions(rows: Row[], { accountType, plans, layout }: StatementDocument) {
   const conversions = [
     ...(accountType === 'credit' ? listConversions(rows, plans) : []),
     new Set<Row>(),
   ];
-  if (internal.length === 0) return conversions;
-  return [...conversions.map((rowSet) => new Set([...rowSet, ...internal])), ...conversions];
+  function* combineWith(pattern: RegExp | undefined) {
+    const matching = pattern ? rows.filter((row) => pattern.test(getFoldedText(row))) : [];
+    if (matching.length === 0) return;
+    for (const conversion of conversions) yield new Set([...conversion, ...matching]);
+  }
+  yield* combineWith(layout?.internalMoves);
+  yield* conversions;
+  yield* combineWith(POCKET_MOVE);
+  yield* combineWith(UNSETTLED);
 }
 
 /** The rows with each of `additions` that makes them reach a closing balance. */
@@ -37,7 +45,7 @@ function* generateCompletions(
     if (hasBalances && !openings.some((cents) => closings.includes(cents + change))) continue;
     const rows = [...tableRows, ...summaryRows];
     const verdict = checkRows(rows, evidence);
-    if (verdict.proof && verdict.proof !== 'totals') yield { rows, verdict };
+    if (verdict.proof && verdict.proof !== 'totals' && !verdict.gap) yield { rows, verdict };
   }
 }
 
@@ -47,7 +55,7 @@ export function* generateAdjustments(
   document: StatementDocument,
   evidence: Evidence,
 ): Generator<CheckedRows> {
-  for (const excluded of listExclusions(printedRows, document)) {
+  for (const excluded of generateExclusions(printedRows, document)) {
     const rows = printedRows.map((row) => (excluded.has(row) ? { ...row, included: false } : row));
     const verdict = checkRows(rows, evidence);
     // A card also prints balances that leave instalments or interest out, so its fuller readings lead.

@@ -94,6 +94,9 @@ export function checkRows(rows: readonly Row[], evidence: Evidence): Verdict {
     return reportGap(missing, byDate.at(running.opening === proof.opening ? -1 : 0));
   }
   if (totals.cancelled !== 0) return reportGap(totals.cancelled);
+  // Where every row has its balance and the totals count a fee, its row exists and wasn't read.
+  const summaryCents = sumIncluded(rows.filter(({ fromSummary }) => fromSummary));
+  if (running && summaryCents !== 0 && totals.countsSummaryRows) return reportGap(summaryCents);
   if (firstBreak && totals.confirmedCount < 2) return reportGap(firstBreak.missing);
   if (evidence.rowCount !== null && evidence.rowCount > rows.length) return reportGap(0);
   const hasGuess = rows.some(({ isGuess, cents }) => isGuess && cents !== 0);

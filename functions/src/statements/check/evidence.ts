@@ -1,6 +1,6 @@
 import type { StatementDocument } from '../analyzeDocument';
 import { sumBy, type Cents } from '../numbers';
-import { getBalanceFactor } from '../rows/signs';
+import { getBalanceFactor } from '../summary/account';
 import { listValues, type Figure, type FigureName } from '../summary/figures';
 import type { Table } from '../tables/table';
 import { isAfter } from '../text/line';
@@ -38,9 +38,13 @@ function computeUniversalClosing(figures: readonly Figure[]): Cents[] {
 /** Only each label's first value: simulations and reward programmes reuse the labels. */
 function listCardClosings(figures: readonly Figure[]): Cents[] {
   const computed = computeUniversalClosing(figures);
-  if (figures.some(({ cents }) => cents === computed[0])) return computed;
+  if (figures.some(({ cents }) => Math.abs(cents) === Math.abs(computed[0] ?? NaN)))
+    return computed;
   const names: FigureName[] = ['closing', 'noInterestPayment', 'amountDue'];
-  return [...names.flatMap((name) => listValues(figures, name).slice(0, 1)), ...computed];
+  return [
+    ...names.flatMap((name) => listValues(figures, name).slice(0, 1)),
+    ...computed.filter((cents) => cents < 0),
+  ];
 }
 
 /** `tables` are the account's. Figures between its rows are subtotals, which prove nothing. */

@@ -5,10 +5,12 @@ import type { Evidence } from './evidence';
 export interface TotalsCheck {
   inflow: Cents;
   outflow: Cents;
-  /** How many of the two sums are printed. A sum of 0 counts when the other is printed. */
+  /** How many of the two sums are printed. */
   confirmedCount: number;
   /** What the rows lack on both sides: errors that cancel in the balance. 0 when none shows. */
   cancelled: Cents;
+  /** A printed total includes a figure that was taken from the summary. */
+  countsSummaryRows: boolean;
 }
 
 function sumSides(rows: readonly Row[]) {
@@ -24,24 +26,33 @@ function sumSides(rows: readonly Row[]) {
  */
 export function checkTotals(rows: readonly Row[], evidence: Evidence): TotalsCheck {
   const { inflowTotals, outflowTotals } = evidence;
+  const hasRunningBalance = rows.some(({ balance }) => balance !== null);
   const counted = sumSides(rows.filter(({ included }) => included));
   const listed = sumSides(rows.filter(({ fromSummary }) => !fromSummary));
   const printed = new Set(evidence.printed.map(Math.abs));
-  const countConfirmed = ({ inflow, outflow }: typeof counted) => {
-    const count = [inflow, outflow].filter((cents) => cents > 0 && printed.has(cents)).length;
-    return count === 1 && inflow * outflow === 0 ? 2 : count;
-  };
+  const isPrinted = (cents: Cents, labelled: Cents[]) =>
+    cents === 0 ? labelled[0] === 0 : printed.has(cents);
+  const countConfirmed = ({ inflow, outflow }: typeof counted) =>
+    Number(isPrinted(inflow, inflowTotals)) + Number(isPrinted(outflow, outflowTotals));
   const confirmedCount = Math.max(countConfirmed(counted), countConfirmed(listed));
 
-  const agreesWithLabel = [counted, listed].some(
-    ({ inflow, outflow }) => inflowTotals[0] === inflow || outflowTotals[0] === outflow,
-  );
-  const missingInflow = (inflowTotals[0] ?? counted.inflow) - counted.inflow;
-  const missingOutflow = (outflowTotals[0] ?? counted.outflow) - counted.outflow;
+  const agreesWithLabel = ({ inflow, outflow }: typeof counted) =>
+    inflowTotals[0] === inflow || outflowTotals[0] === outflow;
   // A conversion to instalments can be counted as a credit that has no row.
   const converted = sumSides(rows.filter(({ included }) => !included)).outflow;
-  const isCancelled =
-    missingInflow === missingOutflow || (missingInflow > 0 && !printed.has(listed.outflow));
-  const isExplained = agreesWithLabel || missingInflow === converted;
-  return { ...counted, confirmedCount, cancelled: isCancelled && !isExplained ? missingInflow : 0 };
+  function measureCancelled({ inflow, outflow }: typeof counted): Cents {
+    const missing = (inflowTotals[0] ?? inflow) - inflow;
+    const isOnBothSides = missing === (outflowTotals[0] ?? outflow) - outflow;
+    const isUnsupported = missing > 0 && confirmedCount === 0 && !hasRunningBalance;
+    return missing !== converted && (isOnBothSides || isUnsupported) ? missing : 0;
+  }
+  const sides = [counted, listed];
+  return {
+    ...counted,
+    confirmedCount,
+    cancelled: sides.some(agreesWithLabel) ? 0 : (sides.map(measureCancelled).find(Boolean) ?? 0),
+    countsSummaryRows:
+      (counted.inflow !== listed.inflow && counted.inflow === inflowTotals[0]) ||
+      (counted.outflow !== listed.outflow && counted.outflow === outflowTotals[0]),
+  };
 }

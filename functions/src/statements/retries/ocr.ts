@@ -5,38 +5,14 @@ import { interpretLines, isBankDocument, isMatch, type Interpretation } from '..
 import type { Layout } from '../layouts/layout';
 import { countBy, maxBy } from '../numbers';
 import type { PdfDocument } from '../pdf/document';
+import type { PageText } from '../pdf/page';
 import { ReadError } from '../readError';
 import { buildLines } from '../text/buildLines';
 import { measureOverlap, type Word } from '../text/line';
+import { isLegible, selectOcrPages } from './selectOcrPages';
 
-const COMMON_WORD =
-  /^(de|del|la|el|en|por|que|al|the|of|fecha|saldo|total|pago|cuenta|\$?[\d,]+\.\d\d)$/i;
-const MIN_COMMON_WORD_SHARE = 0.04;
-const MIN_TEXT_WORDS = 25;
-/** Letters drawn as images or outlines take many objects; a logo takes a few. */
-const MIN_LETTER_IMAGES = 8;
-const MIN_OUTLINE_OBJECTS = 100;
-const MIN_SCAN_COVERAGE = 0.3;
 /** A file whose first pages show nothing of a bank is refused without reading the rest. */
 const MAX_UNRELATED_PAGES = 3;
-
-const isLegible = (words: Word[]) =>
-  countBy(words, ({ text }) => COMMON_WORD.test(text)) > words.length * MIN_COMMON_WORD_SHARE;
-
-/** Pages with a row that has dates and nothing else: its text is drawn, not written. */
-function findPagesWithBlankRows({ document }: Interpretation): Set<number> {
-  const blankRows = document.tables
-    .flatMap(({ body }) => body)
-    .filter(({ line, dates }) => dates?.posting && dates.lastWord === line.words.length - 1);
-  return new Set(blankRows.map(({ line }) => line.page));
-}
-
-function hasUnreadContent(pdf: PdfDocument, pageIndex: number, words: Word[]): boolean {
-  if (words.length >= MIN_TEXT_WORDS && !isLegible(words)) return true;
-  const { objectCount, imageCount, coverage } = pdf.measureGraphics(pageIndex);
-  if (imageCount >= MIN_LETTER_IMAGES || coverage > MIN_SCAN_COVERAGE) return true;
-  return words.length < MIN_TEXT_WORDS && objectCount >= MIN_OUTLINE_OBJECTS;
-}
 
 async function recognizeWords(pdf: PdfDocument, pageIndex: number): Promise<Word[]> {
   const { image, scale } = pdf.renderPage(pageIndex, OCR_DPI);
@@ -73,33 +49,33 @@ const scoreInterpretation = ({ main }: Interpretation) =>
  */
 export async function retryWithOcr(
   pdf: PdfDocument,
-  textPages: Word[][],
+  pages: PageText[],
   fromText: Interpretation,
   layouts: readonly Layout[],
 ): Promise<Interpretation> {
-  const pagesWithBlankRows = findPagesWithBlankRows(fromText);
-  const pending = [...textPages.entries()].filter(
-    ([pageIndex, words]) =>
-      pagesWithBlankRows.has(pageIndex) || hasUnreadContent(pdf, pageIndex, words),
-  );
+  const pending = selectOcrPages(pdf, pages, fromText.document);
   if (pending.length > MAX_OCR_PAGES && !fromText.main) throw new ReadError('too-many-pages');
   if (pending.length > MAX_OCR_PAGES || pending.length === 0) return fromText;
 
   // OCR either fills the holes of a sound text layer or replaces a faulty one.
-  const filledPages = textPages.map((words, pageIndex) => buildLines(pageIndex, words));
+  const visibleWords = pages.map(({ words, isHidden }) => (isHidden ? [] : words));
+  const filledPages = visibleWords.map((words, pageIndex) => buildLines(pageIndex, words));
   const replacedPages = [...filledPages];
-  let best = fromText;
-  for (const [position, [pageIndex, words]] of pending.entries()) {
+  let best: Interpretation = { ...fromText, main: null };
+  for (const [position, pageIndex] of pending.entries()) {
     const recognized = await recognizeWords(pdf, pageIndex);
+    const words = visibleWords[pageIndex] ?? [];
     const kept = isLegible(words) ? words : [];
     filledPages[pageIndex] = buildLines(pageIndex, kept, omitCoveredWords(recognized, kept));
     replacedPages[pageIndex] = buildLines(pageIndex, [], recognized);
     const filled = interpretLines(filledPages.flat(), layouts);
-    const replaced = interpretLines(replacedPages.flat(), layouts);
-    best = maxBy([fromText, filled, replaced, best], scoreInterpretation) ?? best;
+    best =
+      maxBy([filled, interpretLines(replacedPages.flat(), layouts), best], scoreInterpretation) ??
+      best;
     if (isMatch(best) && hasTableEnded(best, pageIndex)) break;
-    if (position + 1 >= MAX_UNRELATED_PAGES && !best.main && !isBankDocument(filled.document))
-      break;
+    const isUnrelated = !best.main && !isBankDocument(filled.document);
+    if (isUnrelated && position + 1 >= MAX_UNRELATED_PAGES) break;
   }
-  return best;
+  const candidates = pages.some(({ isHidden }) => isHidden) ? [best, fromText] : [fromText, best];
+  return maxBy(candidates, scoreInterpretation) ?? best;
 }

@@ -6,7 +6,8 @@ import type { Plan } from '../tables/plans';
 import { findInstalment, findPlan } from './instalments';
 import { createPlausibilityTest, resolveEntryDates, type EntryDates } from './resolveDates';
 import { createRow, type Row } from './row';
-import { isRefund, type Signing } from './signs';
+import type { Signing } from './signs';
+import { isRefund } from './wording';
 
 /** An instalment takes its charge date, or the period's end where only the purchase is dated. */
 function getInstalmentDate(
@@ -81,9 +82,11 @@ export function buildRows(
     if (!date || (line.isRecognized && !isUsual(date))) markDateGuess(row);
     // With no period, the year comes from whichever full date the file prints first.
     if (!dates.periodEnd && entry.date.year === null) row.isGuess = true;
+    if (signing.isContradicted) row.isGuess = true;
     return row;
   });
   flagUnreadDates(rows, entries);
-  if (signing.isFromWording) flagInterchangeableSigns(rows);
+  if (signing.isFromWording)
+    flagInterchangeableSigns(rows.filter((_, index) => !entries[index]?.mark));
   return rows;
 }

@@ -1,11 +1,10 @@
 import { dayOfMonth, daysBetween, monthNumberOf } from '@alcorte/domain/day';
 import type { Instalment } from '@alcorte/domain/entities/anchor';
-import { fold } from '@alcorte/domain/text';
 import { maxBy, type Cents } from '../numbers';
 import { findCounter, type Plan } from '../tables/plans';
 import { toLabel } from '../text/line';
 import type { Row } from './row';
-import { isRefund } from './signs';
+import { getFoldedText, isRefund } from './wording';
 
 const CONVERSION =
   /\bmeses\b|\bmsi\b|difer(ir|id|imiento)|abono financ|traspaso a (plan|promo)|a plazos|pagos fijos/;
@@ -62,7 +61,7 @@ function findPurchase(plan: Plan, charges: Row[]): Row | undefined {
 export function listConversions(rows: readonly Row[], plans: readonly Plan[]): Set<Row>[] {
   const candidates = rows.filter(({ instalment }) => !instalment);
   const worded = candidates.filter((row) => {
-    const text = fold(row.cells.join(' '));
+    const text = getFoldedText(row);
     return CONVERSION.test(text) && !/^(iva|interes|comision)/.test(text) && !isRefund(row);
   });
   const wordedCharges = worded.filter(({ cents }) => cents < 0);

@@ -64,9 +64,11 @@ export function resolveEntryDates(
     return resolveDaysOnly(entries, dates);
   }
   const latest = dates.reference && addDays(dates.reference, MAX_DAYS_AFTER_PERIOD);
+  // Where most rows have no year, a number after the month starts the description.
+  const hasYears = countBy(entries, ({ date }) => date.year) * 2 >= entries.length;
   const resolveAll = (reorder: (date: PrintedDate) => PrintedDate) =>
     entries.map(({ date, postingDate }) => ({
-      operation: resolveDate(reorder(date), latest),
+      operation: resolveDate(reorder(hasYears ? date : { ...date, year: null }), latest),
       posting: postingDate && resolveDate(reorder(postingDate), latest),
     }));
   const dayFirst = resolveAll((date) => date);

@@ -4,12 +4,13 @@ import type { StatementDocument } from '../analyzeDocument';
 import type { AccountType } from '../summary/account';
 import { filterFigures, getLabelText, type FigureName } from '../summary/figures';
 import type { Plan } from '../tables/plans';
+import type { Direction } from '../tables/table';
 import { findPlan } from './instalments';
 import { createRow, sumIncluded, type Row } from './row';
 
 interface SummaryItem {
   name: FigureName;
-  direction: 1 | -1;
+  direction: Direction;
   /** Matches the rows that already account for the figure. */
   wording: RegExp;
 }
@@ -17,12 +18,16 @@ interface SummaryItem {
 const FEES: SummaryItem = {
   name: 'fees',
   direction: -1,
-  wording: /^(?!iva).*(comision|anualidad|penalizacion)/,
+  wording: /^(?!.*\biva\b).*(comision|anualidad|penalizacion)/,
 };
-const TAX: SummaryItem = { name: 'tax', direction: -1, wording: /^i\.?v\.?a\b/ };
+const TAX: SummaryItem = { name: 'tax', direction: -1, wording: /\bi\.?v\.?a\b(?! ?:)/ };
 
 const SUMMARY_ITEMS: Record<AccountType, SummaryItem[]> = {
-  credit: [{ name: 'interest', direction: -1, wording: /^interes/ }, FEES, TAX],
+  credit: [
+    { name: 'interest', direction: -1, wording: /^(?!.*(\biva\b|meses)).*interes/ },
+    FEES,
+    TAX,
+  ],
   debit: [
     { name: 'yield', direction: 1, wording: /interes|rendimiento|ganancia/ },
     { name: 'withholding', direction: -1, wording: /\bi\.?s\.?r\b/ },
@@ -30,6 +35,9 @@ const SUMMARY_ITEMS: Record<AccountType, SummaryItem[]> = {
     TAX,
   ],
 };
+
+/** Ordinary and late interest, or two kinds of fee. More would make a match by chance likelier. */
+const MAX_FIGURES_PER_ITEM = 2;
 
 /** The instalments that no row bills: as printed, or without the interest that the summary holds. */
 function listPlanRows(rows: readonly Row[], plans: readonly Plan[], date: Day): Row[][] {
@@ -65,16 +73,20 @@ export function listSummaryRows(rows: readonly Row[], document: StatementDocumen
   if (!date) return [];
   const texts = rows.map(({ cells }) => fold(cells.slice(0, 2).join(' ')));
 
-  const itemOptions = SUMMARY_ITEMS[accountType].map(({ name, direction, wording }) => {
-    const figure = filterFigures(figures, name).find(({ cents }) => cents !== 0);
-    if (!figure) return [];
-    const cents = Math.abs(figure.cents) * direction;
+  const itemOptions = SUMMARY_ITEMS[accountType].flatMap(({ name, direction, wording }) => {
     const listed = rows.filter(
       (row, index) => row.cents * direction > 0 && wording.test(texts[index] ?? ''),
     );
-    const isListed = sumIncluded(listed) === cents || listed.some((row) => row.cents === cents);
-    const cells = [getLabelText(figure, name)];
-    return isListed ? [] : [[createRow({ date, cents, cells, fromSummary: true })]];
+    const seen = new Set([0, sumIncluded(listed), ...listed.map(({ cents }) => cents)]);
+    const options: Row[][][] = [];
+    for (const figure of filterFigures(figures, name)) {
+      const cents = Math.abs(figure.cents) * direction;
+      if (seen.has(cents)) continue;
+      seen.add(cents);
+      const cells = [getLabelText(figure, name)];
+      options.push([[createRow({ date, cents, cells, fromSummary: true })]]);
+    }
+    return options.slice(0, MAX_FIGURES_PER_ITEM);
   });
 
   let combinations: Row[][] = [[]];

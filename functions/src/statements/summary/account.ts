@@ -33,6 +33,10 @@ const CURRENCIES: [code: string, pattern: RegExp][] = [
   ['EUR', /(moneda|divisa|currency)[:\s]+eur/],
 ];
 
+/** How a printed balance moves with money in: up for an account, and down for a card's debt. */
+export const getBalanceFactor = (accountType: AccountType): 1 | -1 =>
+  accountType === 'debit' ? 1 : -1;
+
 export function findAccountType(
   figures: readonly Figure[],
   coverLines: readonly Line[],
@@ -75,7 +79,8 @@ export function findLast4(
   accountShape?: RegExp,
 ): string | null {
   const isCard = accountType === 'credit';
-  const numbers = findNumbers(lines).filter(({ digits, labels }) =>
+  const allNumbers = findNumbers(lines);
+  const numbers = allNumbers.filter(({ digits, labels }) =>
     isCard
       ? CARD_NUMBER.test(digits)
       : ACCOUNT_NUMBER.test(digits) && !NOT_AN_ACCOUNT.test(labels[0] || (labels[2] ?? '')),
@@ -85,7 +90,9 @@ export function findLast4(
     ...(isCard ? CARD_LABELS : ACCOUNT_LABELS).flatMap((label) => filterByLabel(numbers, label)),
   ];
   const ending = lines.map(({ folded }) => CARD_ENDING.exec(folded)?.[1]).find(Boolean);
-  return number?.digits.slice(-4) ?? ending ?? null;
+  // A CLABE holds the account number, followed by a check digit.
+  const clabe = isCard ? undefined : allNumbers.find(({ digits }) => /^\d{18}$/.test(digits));
+  return number?.digits.slice(-4) ?? ending ?? clabe?.digits.slice(-5, -1) ?? null;
 }
 
 /** The first currency that the lines declare. */

@@ -16,6 +16,12 @@ export interface Figure extends Labelled {
 
 const IN_PERIOD = '((del|enel|este|deeste)(periodo|mes))?';
 
+/** A label for this period's charge, not for a yearly sum, an estimate or a tariff. */
+const createChargeLabel = (nouns: string) =>
+  new RegExp(
+    `^(?!.*(ultimos|elano|acumulad|estimad|desde|hasta)|.{60})(mas|menos|tus|montode|total(de)?|cargopor)?(${nouns})`,
+  );
+
 /** Patterns over a figure's label. */
 const FIGURE_LABELS = {
   opening: OPENING_BALANCE,
@@ -27,7 +33,7 @@ const FIGURE_LABELS = {
   creditLimit:
     /^((tu)?(limite|linea)decredito(total|autorizad[oa])?(monedanacional)?|creditlimit)$/,
   noInterestPayment:
-    /^((pago|monto|paga)?(total|requerido|minimo)?parano(generar|pagar)interes|pagosininteres|paymenttoavoidinterest)/,
+    /^((pago|monto|paga)?(total|requerido|minimo)?parano(generar|pagar)(interes|$)|pagosininteres|paymenttoavoidinterest)/,
   minimumPayment:
     /^((tu)?pagominimo(requerido|mensual|apagar|delperiodo)?|(monto)?minimoapagar|minimumpayment(due)?)$/,
   inflowTotal: new RegExp(
@@ -37,26 +43,24 @@ const FIGURE_LABELS = {
   regularCharges: /^cargosregularesnoameses/,
   instalmentCapital: /^cargos.*ameses.*capital/,
   payments: /^pagosyabonos$/,
-  interest: new RegExp(
-    `^((mas|montode|totalde)?interes(es)?(ordinarios|financiero|cobrados|generados|cargados|eiva)?${IN_PERIOD}(siniva)?|interest(charged)?)$`,
-  ),
-  fees: new RegExp(`^((mas|menos|montode|totalde)?comisiones(cobradas.{0,10})?${IN_PERIOD}|fees)$`),
-  tax: /^(mas|menos)?(iva((de|sobre|por|s|del)(l[ao]s)?(interes|comision|periodo).*|cobrado)?|impuestoalvaloragregado)$/,
-  yield: new RegExp(
-    `^(mas|tus)?((dinero|rendimientos?|intereses|ganancias?)(netos?|brutos?)?(generad[oa]s?|ganados?|pagados?|recibidos|abonados|obtenidos|afavor)?${IN_PERIOD}|interest(earned|paid))$`,
-  ),
-  withholding:
-    /^(menos)?(isr(retenido)?|retencion(de)?isr|impuestos?retenidos?(isr)?)(del(periodo|mes))?$/,
+  interest: createChargeLabel('interes|cargosfinancieros|financecharge'),
+  fees: createChargeLabel('comision|anualidad|cuotaanual|gastosdecobranza|fees?'),
+  tax: createChargeLabel('iva|impuestoalvaloragregado|vat'),
+  yield: createChargeLabel('dinerogenerado|rendimiento|interes|ganancia|ganaste'),
+  withholding: createChargeLabel('isr|retencion|impuestos?(retenido|sobrelarenta)|taxwithheld'),
 };
 
 export type FigureName = keyof typeof FIGURE_LABELS;
 
+/** A row of the table that shows how many months each payment would take. */
+const SIMULATION_ROW = /^pago .*\t\d+ mes(es)?(\t|$)/;
 /** Summaries hold a few hundred amounts at most; more than this is a table that wasn't found. */
 const MAX_FIGURES = 2000;
 
 export function findFigures(summaryLines: readonly Line[]): Figure[] {
   const figures: Figure[] = [];
   summaryLines.forEach((line, index) => {
+    if (SIMULATION_ROW.test(line.folded)) return;
     for (const amount of line.amounts) {
       if (figures.length === MAX_FIGURES) return;
       const labelTexts = findLabels(summaryLines, index, amount);

@@ -1,4 +1,5 @@
 import { daysBetween, makeDay, monthOf, rangeOfMonth, type Day } from '@alcorte/domain/day';
+import { maxBy } from '../numbers';
 import {
   findDates,
   getWordIndex,
@@ -27,7 +28,7 @@ const MAX_PERIOD_DAYS = 370;
 const MAX_SCANNED_LINES = 150;
 const RANGE_SEPARATOR = /^[\s,]*(al?|hasta|y|to|through|-|\/)( el)?:?\s*$/;
 const DAY_ONLY_START = /(?:^|[\s:])(\d\d?)\s?(?:al?|-)\s?$/;
-const PERIOD_LABEL = /periodo|period|\bdel\b/;
+const MAX_DAYS_TO_PAY = 62;
 const START_LABEL = /^(periodo)?(del|desde|(fecha)?(de)?(inicio|inicial)(del?periodo)?|from)$/;
 const END_LABEL =
   /^((fecha|dia)?(de)?(corte|cierre)(al)?|al|hasta|(fecha)?(de)?(fin|final)(del?periodo)?|estadodecuentaal|(closing|statement)date)$/;
@@ -59,7 +60,7 @@ function resolveRange(start: PrintedDate, end: PrintedDate, reference: Day | nul
   return dayCount > 0 && dayCount <= MAX_PERIOD_DAYS ? { from, to } : null;
 }
 
-function findRange(dates: LabelledDate[], reference: Day | null) {
+function findRange(dates: LabelledDate[], reference: Day | null, closingDate: Day | null) {
   const ranges = dates.flatMap(({ line, date: end, start: offset, labels }, index) => {
     const previous = dates[index - 1];
     const followsDate =
@@ -72,9 +73,9 @@ function findRange(dates: LabelledDate[], reference: Day | null) {
       resolveRange(swapDayAndMonth(start), swapDayAndMonth(end), reference);
     const context = [line.folded, ...labels].join(' ');
     if (!range || /vigen|valid[ao]|promoci/.test(line.folded)) return [];
-    return { ...range, isLabelled: PERIOD_LABEL.test(context) };
+    return { ...range, isLabelled: context.includes('period') };
   });
-  return ranges.find(({ isLabelled }) => isLabelled) ?? ranges[0];
+  return maxBy(ranges, ({ isLabelled, to }) => Number(isLabelled) + Number(to === closingDate));
 }
 
 function findWholeMonth(lines: readonly Line[]) {
@@ -88,24 +89,28 @@ function findWholeMonth(lines: readonly Line[]) {
 
 function readDates(lines: readonly Line[]): StatementDates {
   const dates = findLabelledDates(lines);
-  const firstFullDate = dates.map(({ date }) => resolveDate(date, null)).find(Boolean) ?? null;
-  const findDay = (label: RegExp, reference: Day | null) =>
+  const wholeMonth = findWholeMonth(lines);
+  const firstFullDate =
+    dates.map(({ date }) => resolveDate(date, null)).find(Boolean) ?? wholeMonth?.to ?? null;
+  const listDays = (label: RegExp, reference: Day | null) =>
     filterByLabel(dates, label)
       .flatMap(({ date }) => [date, swapDayAndMonth(date)])
-      .map((date) => resolveNearestDate(date, reference))
-      .find(Boolean) ?? null;
+      .flatMap((date) => resolveNearestDate(date, reference) ?? []);
 
-  const closingDate = findDay(END_LABEL, firstFullDate);
-  const wholeMonth = findWholeMonth(lines);
+  const closingDate = listDays(END_LABEL, firstFullDate)[0] ?? null;
   const isWholeMonth = !closingDate || closingDate === wholeMonth?.to;
-  const range = findRange(dates, firstFullDate) ?? (isWholeMonth ? wholeMonth : undefined);
+  const range =
+    findRange(dates, closingDate ?? firstFullDate, closingDate) ??
+    (isWholeMonth ? wholeMonth : undefined);
   const periodEnd = range?.to ?? closingDate;
-  const periodStart = range?.from ?? findDay(START_LABEL, periodEnd);
+  const periodStart = range?.from ?? listDays(START_LABEL, periodEnd)[0];
   const reference = periodEnd ?? firstFullDate;
+  const isSoonAfterPeriod = (day: Day) =>
+    !periodEnd || (day >= periodEnd && daysBetween(periodEnd, day) <= MAX_DAYS_TO_PAY);
   return {
     periodStart: periodStart && periodEnd && periodStart < periodEnd ? periodStart : null,
     periodEnd,
-    dueDate: findDay(DUE_LABEL, reference),
+    dueDate: listDays(DUE_LABEL, reference).find(isSoonAfterPeriod) ?? null,
     reference,
   };
 }

@@ -2,7 +2,7 @@ import { groupBy } from '@alcorte/domain/lists';
 import { countBy, maxBy, sumBy } from '../numbers';
 import { toSignedCents } from '../text/amounts';
 import type { Table } from './table';
-import { getTitleLabel } from './titles';
+import { getTitleLabel, POCKET_TITLE } from './titles';
 
 const MAX_TRIMMED_TABLES = 12;
 
@@ -10,7 +10,8 @@ const countRows = (tables: readonly Table[]) =>
   sumBy(tables, ({ body }) => countBy(body, ({ line }) => line.amounts.length > 0));
 
 /** An opening balance starts another account, unless it carries the last balance forward. */
-function startsAccount({ opening }: Table, previous: Table): boolean {
+function startsAccount({ opening, preamble }: Table, previous: Table): boolean {
+  if (preamble.some((line) => POCKET_TITLE.test(getTitleLabel(line)))) return true;
   const lastAmounts = previous.body.findLast(({ line }) => line.amounts.length > 0)?.line.amounts;
   return opening !== null && !lastAmounts?.some((amount) => toSignedCents(amount) === opening);
 }
@@ -44,7 +45,10 @@ function repeatsTitle({ header, preamble }: Table, { titleLabel }: Table): boole
 /** The sets of tables that could be the main account's movements, most likely first. */
 export function listSelections(tables: readonly Table[]): Table[][] {
   const [likely] = groupAccounts(tables);
-  const anchor = likely?.[0]?.header ? likely[0] : maxBy(likely ?? [], (t) => countRows([t]));
+  // A later table with a balance may be another account; one without is at most a part of this one.
+  const anchor = likely?.[0]?.header?.signature.includes('balance')
+    ? likely[0]
+    : maxBy(likely ?? [], (table) => countRows([table]));
   if (!likely || !anchor) return [];
   const required = likely.filter((table) => table === anchor || repeatsTitle(table, anchor));
   const trimCounts = Array.from({ length: MAX_TRIMMED_TABLES }, (_, index) => index + 1);

@@ -36,8 +36,11 @@ export interface TableReading {
   allowsUndatedRows: boolean;
 }
 
-const CREDIT_CELL = new RegExp(`^(${INFLOW}|a|ab|cr)$`);
-const DEBIT_CELL = new RegExp(`^(${OUTFLOW}|d|db|dr)$`);
+const CREDIT_CELL = new RegExp(`^(${INFLOW}|a|ab|cr|h|pago)$`);
+const DEBIT_CELL = new RegExp(`^(${OUTFLOW}|d|db|dr|compra)$`);
+/** "C" is "cargo" beside "A" and "crédito" beside "D", so it gives no mark. */
+const TYPE_CELL = new RegExp(`^c$|${CREDIT_CELL.source}|${DEBIT_CELL.source}`);
+const MIN_DATED_SHARE = 0.7;
 const MOVEMENT_ROLE = /outflow|inflow|amount/;
 
 export function listTextCells(
@@ -56,17 +59,16 @@ export function listTextCells(
 /** Where most rows have a cell such as "Cargo" or "Abono", that cell is the row's sign. */
 function applyTypeColumn(entries: Entry[]): void {
   if (entries.some(({ mark, columnDirection }) => mark ?? columnDirection)) return;
-  const types = entries.map(({ cells }) =>
-    cells
-      .filter((cell) => !/\d/.test(cell))
-      .map(toLabel)
-      .findLast((label) => label === 'c' || CREDIT_CELL.test(label) || DEBIT_CELL.test(label)),
+  const typeIndexes = entries.map(({ cells }) =>
+    cells.findLastIndex((cell) => TYPE_CELL.test(fold(cell))),
   );
-  if (countBy(types, Boolean) < entries.length * 0.9) return;
+  if (countBy(typeIndexes, (index) => index >= 0) < entries.length * 0.9) return;
   entries.forEach((entry, index) => {
-    // "C" is "cargo" beside "A" and "crédito" beside "D", so it stays unmarked.
-    if (CREDIT_CELL.test(types[index] ?? '')) entry.mark = 'credit';
-    if (DEBIT_CELL.test(types[index] ?? '')) entry.mark = 'debit';
+    const typeIndex = typeIndexes[index] ?? -1;
+    const type = fold(entry.cells[typeIndex] ?? '');
+    if (CREDIT_CELL.test(type)) entry.mark = 'credit';
+    if (DEBIT_CELL.test(type)) entry.mark = 'debit';
+    if (type && entry.cells.length > 1) entry.cells.splice(typeIndex, 1);
   });
 }
 
@@ -95,9 +97,12 @@ function readTable(table: Table, roles: AmountRoles, reading: TableReading): Ent
     return nonZero.at(reading.amount === 'first' ? 0 : -1) ?? amounts[0];
   }
 
+  const groups = groupRows(table.body, (bodyLine) => !!findMovement(bodyLine));
+  const datesEveryRow =
+    countBy(groups, (group) => group.amountLine?.dates) > groups.length * MIN_DATED_SHARE;
   const entries: Entry[] = [];
   let dates: RowDates | null = null;
-  for (const group of groupRows(table.body, (bodyLine) => !!findMovement(bodyLine))) {
+  for (const [index, group] of groups.entries()) {
     dates = group.dates ?? dates;
     const line = (group.amountLine ?? group.lines[0])?.line;
     if (!dates || !line || (!group.dates && !reading.allowsUndatedRows)) continue;
@@ -106,14 +111,17 @@ function readTable(table: Table, roles: AmountRoles, reading: TableReading): Ent
     const balance = group.lines
       .flatMap((bodyLine) => bodyLine.line.amounts)
       .find((candidate) => roles.get(candidate) === 'balance');
-    const startsInDateColumn = line.left < (dates.left + dates.right) / 2;
+    const cells = listTextCells(group, (candidate) => roles.has(candidate));
+    const isDayHeading = group.dates && cells.length === 0 && groups[index + 1]?.dates === null;
+    if (isDayHeading) continue;
+    const hasTextForDate = line.left < (dates.left + dates.right) / 2 && dates.firstWord === 0;
     entries.push({
       date: dates.operation,
       postingDate: dates.posting,
       isDateIllegible:
         !group.dates &&
-        (line.isRecognized ||
-          (startsInDateColumn && /^\S*\d\S*[-/]|^\S*[-/]\S*\d/.test(line.folded))),
+        datesEveryRow &&
+        (line.isRecognized || (hasTextForDate && /^\S*\d/.test(line.folded))),
       magnitude: amount?.cents ?? null,
       mark: amount && hasCreditMarkBelow(group, amount) ? 'credit' : (amount?.mark ?? null),
       columnDirection: role === 'inflow' ? 1 : role === 'outflow' ? -1 : null,

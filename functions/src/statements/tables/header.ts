@@ -109,9 +109,12 @@ function parseHeader(lines: readonly Line[], index: number, line: Line): TableHe
   const hasDescription = roles.includes('description');
   const isMovementTable = roles.includes('date')
     ? hasMoney || (hasDescription && columns.length > 2)
-    : hasMoney && hasDescription && roles.length * 2 > columns.length;
+    : hasMoney && hasDescription && roles.length * 2 >= columns.length;
   if (!isPlanTable && !isMovementTable) return null;
 
+  const [firstColumn] = columns;
+  if (!isPlanTable && !roles.includes('date') && firstColumn?.role === 'other')
+    firstColumn.role = 'date';
   const [dateColumn, secondDateColumn] = columns.filter(({ role }) => role === 'date');
   const isPosting = (column?: Column) => POSTING_DATE.test(toLabel(column?.text ?? ''));
   return {

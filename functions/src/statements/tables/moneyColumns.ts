@@ -92,7 +92,8 @@ export function inferRoles(body: readonly BodyLine[]): AmountRoles {
     (cluster, amount) => measureOverlap(cluster, amount) > (amount.right - amount.left) * 0.4,
   );
   const balanceIndex = columns.findIndex((column) => isRunningBalance(column, body));
-  const [left, right] = columns.slice(0, balanceIndex > 0 ? balanceIndex : undefined).slice(-2);
+  const movementColumns = balanceIndex > 0 ? columns.slice(0, balanceIndex) : columns;
+  const [left, right] = movementColumns.slice(-2);
   const movementAmounts = new Set([left, right].flatMap((column) => column?.amounts ?? []));
   const sharesLine = body.some(
     ({ line }) => countBy(line.amounts, (amount) => movementAmounts.has(amount)) > 1,
@@ -103,8 +104,10 @@ export function inferRoles(body: readonly BodyLine[]): AmountRoles {
   const roles: AmountRoles = new Map();
   const assignRole = (column: Cluster | undefined, role: ColumnRole) =>
     column?.amounts.forEach((amount) => roles.set(amount, role));
-  assignRole(left, isDirectional ? 'outflow' : 'amount');
-  assignRole(right, isDirectional ? 'inflow' : 'amount');
+  if (isDirectional) {
+    assignRole(left, 'outflow');
+    assignRole(right, 'inflow');
+  } else for (const column of movementColumns) assignRole(column, 'amount');
   assignRole(columns[balanceIndex], 'balance');
   return roles;
 }

@@ -92,7 +92,9 @@ function groupByBaseline(words: readonly Word[]): Word[][] {
   let baseline = -Infinity;
   for (const word of [...words].sort((a, b) => a.y - b.y)) {
     const tolerance = Math.max(MIN_BASELINE_TOLERANCE_POINTS, word.size * BASELINE_TOLERANCE);
-    if (word.y - baseline > tolerance) {
+    // A superscript can start a group, which must not then end between two almost level words.
+    const isLevelWithLast = word.y - (group.at(-1)?.y ?? -Infinity) < tolerance / 3;
+    if (word.y - baseline > tolerance * (isLevelWithLast ? 2 : 1)) {
       groups.push((group = []));
       baseline = word.y;
     }

@@ -1,0 +1,22 @@
+import { buffer } from 'node:stream/consumers';
+import PdfDocument from 'pdfkit';
+import sharp from 'sharp';
+import { openPdf } from '../../functions/src/statements/pdf/document';
+
+const SCAN_DPI = 200;
+
+/** The same pages as pictures with no text layer, as a scanner would save them. */
+export async function convertToPictures(bytes: Uint8Array): Promise<Uint8Array> {
+  const source = await openPdf(bytes);
+  const pdf = new PdfDocument({ autoFirstPage: false });
+  for (let pageIndex = 0; pageIndex < source.pageCount; pageIndex++) {
+    const { image, scale } = source.renderPage(pageIndex, SCAN_DPI);
+    const { data, ...raw } = image;
+    const picture = await sharp(data, { raw }).removeAlpha().jpeg({ quality: 85 }).toBuffer();
+    const [width, height] = [raw.width / scale, raw.height / scale];
+    pdf.addPage({ size: [width, height], margin: 0 }).image(picture, 0, 0, { width });
+  }
+  source.close();
+  pdf.end();
+  return buffer(pdf);
+}

@@ -1,0 +1,60 @@
+import { measureLeading, type Line, type Span } from '../text/line';
+import type { RowDates } from './rowDates';
+
+// Distances between baselines, in type heights.
+const TIGHT_LEADING = 1.5;
+const UNALIGNED_LEADING = 1.9;
+const TITLE_LEADING = 2.6;
+const MAX_TEXT_LEADING = 4;
+const MAX_ROW_LEADING = 5.5;
+
+export const hasAmountCell = ({ amounts }: Line): boolean =>
+  amounts.some(({ isDetached }) => isDetached);
+
+/** The geometry of an open table's lines, which tells whether an undated line continues it. */
+export class ContinuationTracker {
+  lastLine: Line | null = null;
+  /** The last row has its date and no amount yet. */
+  awaitsAmount = false;
+  private dateSpan: Span | null = null;
+  /** Where the table's text cells start, rounded to points. */
+  private readonly textLefts = new Set<number>();
+
+  addLine(line: Line, dates: RowDates | null): void {
+    this.lastLine = line;
+    this.dateSpan = dates ?? this.dateSpan;
+    this.awaitsAmount = (this.awaitsAmount || dates !== null) && !hasAmountCell(line);
+    const firstText = dates?.firstWord === 0 ? dates.lastWord + 1 : 0;
+    // A folio or a code can stand between the date and the description.
+    const firstLetters = line.words.findIndex(
+      ({ text }, index) => index >= firstText && /\p{L}\P{N}/u.test(text),
+    );
+    for (const word of [line.words[firstText], dates && line.words[firstLetters]]) {
+      if (word) this.textLefts.add(Math.round(word.left));
+    }
+  }
+
+  isAligned({ left }: Span): boolean {
+    return [-1, 0, 1].some((offset) => this.textLefts.has(Math.round(left) + offset));
+  }
+
+  /** The line sits where a description would, so its words can't make it a title. */
+  isInsideRow(line: Line, followsHeader: boolean): boolean {
+    if (!this.lastLine || !this.isAligned(line)) return false;
+    return followsHeader || measureLeading(this.lastLine, line) < TITLE_LEADING;
+  }
+
+  /** `isInterrupted` says that other text lies between the table's last line and this one. */
+  isContinuation(line: Line, isInterrupted: boolean): boolean {
+    const { lastLine, dateSpan } = this;
+    if (lastLine?.page !== line.page) return this.isAligned(line) || line.folded === 'cr';
+    if (isInterrupted) return this.awaitsAmount && this.isAligned(line);
+    const leading = measureLeading(lastLine, line);
+    if (hasAmountCell(line)) return leading < MAX_ROW_LEADING;
+    if (!dateSpan || line.left > (dateSpan.left + dateSpan.right) / 2) {
+      return leading < (this.isAligned(line) ? MAX_TEXT_LEADING : UNALIGNED_LEADING);
+    }
+    if (this.isAligned(line)) return leading < TITLE_LEADING;
+    return leading < TIGHT_LEADING && line.left > dateSpan.left - 1.5;
+  }
+}
