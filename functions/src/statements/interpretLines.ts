@@ -1,6 +1,7 @@
 import { analyzeDocument, type StatementDocument } from './analyzeDocument';
-import { collectEvidence } from './check/evidence';
-import { reconcile, type Reconciliation } from './check/reconcile';
+import { generateAdjustments } from './check/adjustments';
+import { collectEvidence, type Evidence } from './check/evidence';
+import { reconcile, selectBest, type Reconciliation } from './check/reconcile';
 import type { Layout } from './layouts/layout';
 import { groupAccounts, listSelections } from './tables/accounts';
 import type { Line } from './text/line';
@@ -23,10 +24,27 @@ export function isBankDocument({ layout, summaryLines }: StatementDocument): boo
   );
 }
 
+const isIdle = ({ openings, closings, inflowTotals, outflowTotals }: Evidence) =>
+  openings[0] === closings[0] && inflowTotals[0] === 0 && outflowTotals[0] === 0;
+
+/** An unused card still bills its instalments and interest, which may have no table. */
+function reconcileSummary(document: StatementDocument, evidence: Evidence): Reconciliation | null {
+  if (document.accountType !== 'credit') return null;
+  const best = selectBest(generateAdjustments([], document, evidence));
+  return best?.verdict.proof === 'labelled-balances' && best.rows.length > 0
+    ? { ...best, tables: [] }
+    : null;
+}
+
 function reconcileMainAccount(document: StatementDocument): Interpretation {
   const selections = listSelections(document.tables);
   const evidence = collectEvidence(document, selections[0] ?? []);
-  return { document, main: reconcile(selections, document, evidence) };
+  // Where the main account had no movements, any rows in the file are another account's.
+  if (isIdle(evidence)) return { document, main: null };
+  return {
+    document,
+    main: reconcile(selections, document, evidence) ?? reconcileSummary(document, evidence),
+  };
 }
 
 export function interpretLines(lines: Line[], layouts: readonly Layout[]): Interpretation {

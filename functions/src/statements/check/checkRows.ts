@@ -98,6 +98,10 @@ export function checkRows(rows: readonly Row[], evidence: Evidence): Verdict {
   const summaryCents = sumIncluded(rows.filter(({ fromSummary }) => fromSummary));
   if (running && summaryCents !== 0 && totals.countsSummaryRows) return reportGap(summaryCents);
   if (firstBreak && totals.confirmedCount < 2) return reportGap(firstBreak.missing);
+  const openingOffset = running && proof.opening !== null ? running.opening - proof.opening : 0;
+  // A summary that includes savings pockets starts from another balance than the rows do.
+  const isOffsetExplained = totals.confirmedCount === 2 || rows.some(({ included }) => !included);
+  if (openingOffset !== 0 && !isOffsetExplained) return reportGap(openingOffset, rows[0]);
   if (evidence.rowCount !== null && evidence.rowCount > rows.length) return reportGap(0);
   const hasGuess = rows.some(({ isGuess, cents }) => isGuess && cents !== 0);
   return { ...proof, check: hasGuess ? 'unchecked' : 'matches', gap: null };

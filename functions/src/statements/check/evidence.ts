@@ -19,6 +19,7 @@ export interface Evidence {
 }
 
 const ROW_COUNT = /total (?:de )?movimientos (?:cargos|abonos)\s(\d+)$/;
+const SUMMARY_FIGURES: FigureName[] = ['opening', 'inflowTotal', 'closing'];
 const UNIVERSAL_CHARGES: FigureName[] = [
   'regularCharges',
   'instalmentCapital',
@@ -47,12 +48,24 @@ function listCardClosings(figures: readonly Figure[]): Cents[] {
   ];
 }
 
+/** The figures after the last table, or from a whole summary that is printed before it. */
+function findTrailingFigures(figures: readonly Figure[], tables: readonly Table[]): Figure[] {
+  let trailing: Figure[] = [];
+  for (const [index, { body }] of tables.entries()) {
+    const [lastRow, nextRow] = [body.at(-1)?.line, tables[index + 1]?.body[0]?.line];
+    trailing = figures.filter(({ line }) => lastRow && isAfter(line, lastRow));
+    const between = trailing.filter(({ line }) => nextRow && isAfter(nextRow, line));
+    if (SUMMARY_FIGURES.every((name) => listValues(between, name).length > 0)) break;
+  }
+  return trailing;
+}
+
 /** `tables` are the account's. Figures between its rows are subtotals, which prove nothing. */
 export function collectEvidence(document: StatementDocument, tables: readonly Table[]): Evidence {
   const { figures, accountType, summaryLines } = document;
-  const [firstRow, lastRow] = [tables[0]?.body[0]?.line, tables.at(-1)?.body.at(-1)?.line];
+  const firstRow = tables[0]?.body[0]?.line;
   const before = figures.filter(({ line }) => !firstRow || !isAfter(line, firstRow));
-  const after = figures.filter(({ line }) => lastRow && isAfter(line, lastRow));
+  const after = findTrailingFigures(figures, tables);
   const preferCover = (list: (section: Figure[]) => Cents[]) => {
     const values = list(before);
     return [...new Set(values.length > 0 ? values : list(after))];

@@ -2,7 +2,7 @@ import type { StatementDocument } from '../analyzeDocument';
 import { buildRows } from '../rows/buildRows';
 import { repairAmounts } from '../rows/repairAmounts';
 import { listSignings } from '../rows/signs';
-import { readEntries, type TableReading } from '../tables/entries';
+import { readEntries, type Entry, type TableReading } from '../tables/entries';
 import type { Table } from '../tables/table';
 import { generateAdjustments, type CheckedRows } from './adjustments';
 import type { Verdict } from './checkRows';
@@ -22,7 +22,21 @@ const TABLE_READINGS: TableReading[] = [
 ];
 
 /** Bounds the search on a long statement that no reading reconciles. */
-const MAX_ROWS_TRIED = 60_000;
+const MAX_ROWS_TRIED = 20_000;
+
+/** A reading must not pass the check by ignoring the balances or the columns that contradict it. */
+function discardsColumns(entries: Entry[], likeliestEntries: Entry[]): boolean {
+  const hasBalances = (all: Entry[]) => all.some(({ balance }) => balance !== null);
+  const hasBothColumns = (all: Entry[]) =>
+    [1, -1].every((direction) => all.some((entry) => entry.columnDirection === direction));
+  const isComplete = likeliestEntries.every(
+    ({ magnitude, balance }) => magnitude !== null || balance === null,
+  );
+  return (
+    isComplete &&
+    [hasBalances, hasBothColumns].some((has) => has(likeliestEntries) && !has(entries))
+  );
+}
 
 function* generateReadings(
   selections: readonly (readonly Table[])[],
@@ -30,11 +44,15 @@ function* generateReadings(
   evidence: Evidence,
 ): Generator<Reconciliation> {
   let triedRowCount = 0;
+  let likeliestEntries: Entry[] | undefined;
   for (const reading of TABLE_READINGS) {
     for (const tables of selections) {
       if (triedRowCount > MAX_ROWS_TRIED && tables !== selections[0]) break;
       const entries = readEntries(tables, reading);
+      likeliestEntries ??= entries;
+      if (discardsColumns(entries, likeliestEntries)) continue;
       for (const signing of listSignings(entries, document.accountType, evidence.openings)) {
+        if (triedRowCount > MAX_ROWS_TRIED && signing.isFromWording) continue;
         const rows = buildRows(entries, signing, document);
         triedRowCount += rows.length;
         if (entries.some(({ line }) => line.isRecognized)) repairAmounts(rows, evidence);

@@ -6,6 +6,6 @@ export const bbva: Layout = {
   issuer: /bbva(mexico|bancomer)sa/,
   brand: /\bbbva\b/,
   clabePrefix: '012',
-  ignoredTitles: /^estadodecuentadeapartados|^comisiones$/,
+  ignoredTitles: /^estadodecuentadeapartados|^movimientosdeperiodosanteriores|^comisiones$/,
   descriptionPrefix: /^[A-Z][A-Z\d]\d( |$)/,
 };

@@ -47,30 +47,37 @@ function withTextPage<Result>(
   }
 }
 
+function isInvisible({ api, scratch }: Pdfium, textPage: number, index: number): boolean {
+  const renderMode = api.FPDFTextObj_GetTextRenderMode(api.FPDFText_GetTextObject(textPage, index));
+  const alpha = scratch + 12;
+  const hasColour = api.FPDFText_GetFillColor(textPage, index, scratch, scratch, scratch, alpha);
+  return renderMode === INVISIBLE_TEXT || (hasColour && api.pdfium.HEAPU8[alpha] === 0);
+}
+
 export function readText(pdfium: Pdfium, page: number): PageText {
   const { api, scratch, readBox, readPoint } = pdfium;
+  const { wasmExports } = api.pdfium;
   return withTextPage(pdfium, page, (textPage, characterCount) => {
     const codes = new Uint16Array(characterCount);
     for (let index = 0; index < characterCount; index++) {
-      codes[index] = api.FPDFText_GetUnicode(textPage, index);
+      codes[index] = wasmExports.FPDFText_GetUnicode(textPage, index);
     }
     api.FPDF_GetPageBoundingBox(page, scratch);
     const words = extractWords({
       codes,
       cropBox: readBox(),
-      getAngle: (index) => api.FPDFText_GetCharAngle(textPage, index),
+      getAngle: (index) => wasmExports.FPDFText_GetCharAngle(textPage, index),
       getBox(index) {
-        api.FPDFText_GetLooseCharBox(textPage, index, scratch);
+        wasmExports.FPDFText_GetLooseCharBox(textPage, index, scratch);
         return readBox();
       },
       getOrigin(index) {
-        api.FPDFText_GetCharOrigin(textPage, index, scratch, scratch + 8);
+        wasmExports.FPDFText_GetCharOrigin(textPage, index, scratch, scratch + 8);
         return readPoint();
       },
     });
     const middle = codes.findIndex((code, index) => index >= characterCount / 2 && code > 0x20);
-    const object = api.FPDFText_GetTextObject(textPage, middle);
-    return { words, isHidden: api.FPDFTextObj_GetTextRenderMode(object) === INVISIBLE_TEXT };
+    return { words, isHidden: middle >= 0 && isInvisible(pdfium, textPage, middle) };
   });
 }
 

@@ -1,9 +1,22 @@
 import type { WrappedPdfiumModule } from '@embedpdf/pdfium';
 import type { Box } from './words';
 
-/** The package omits Emscripten's heap views from its types. */
+/** Called for every character or word, where the package's `cwrap` costs more than the call. */
+interface CharacterExports {
+  FPDFText_GetUnicode(textPage: number, index: number): number;
+  FPDFText_GetCharAngle(textPage: number, index: number): number;
+  FPDFText_GetLooseCharBox(textPage: number, index: number, box: number): number;
+  FPDFText_GetCharOrigin(textPage: number, index: number, x: number, y: number): number;
+}
+
+/** The package's types omit Emscripten's heap views, and all of `wasmExports` but two. */
 type Api = WrappedPdfiumModule & {
-  pdfium: { HEAPU8: Uint8Array; HEAPF32: Float32Array; HEAPF64: Float64Array };
+  pdfium: {
+    HEAPU8: Uint8Array;
+    HEAPF32: Float32Array;
+    HEAPF64: Float64Array;
+    wasmExports: CharacterExports;
+  };
 };
 
 export interface Pdfium {

@@ -119,7 +119,10 @@ export function extractWords(layer: TextLayer): Word[] {
     if (end - start === 1) return createWord(start, end, first, first);
     const last = getBox(end - 1);
     const advance = (last.right - first.left) / (end - start) / (first.bottom - first.top);
-    const mayBeDoubled = codes[start] === codes[start + 1] && codes[end - 1] === codes[end - 2];
+    // Text drawn twice repeats each character, or the whole word.
+    const mayBeDoubled = [1, (end - start) >> 1].some(
+      (shift) => codes[start] === codes[start + shift] && codes[end - 1] === codes[end - 1 - shift],
+    );
     const isLevel = Math.abs(first.bottom - last.bottom) < 0.5;
     const isPlain = isLevel && !mayBeDoubled && advance > 0.2 && advance < 0.8;
     return isPlain ? createWord(start, end, first, last) : null;

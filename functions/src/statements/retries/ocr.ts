@@ -13,11 +13,13 @@ import { isLegible, selectOcrPages } from './selectOcrPages';
 
 /** A file whose first pages show nothing of a bank is refused without reading the rest. */
 const MAX_UNRELATED_PAGES = 3;
+const MIN_TABLE_ROWS = 5;
 
 async function recognizeWords(pdf: PdfDocument, pageIndex: number): Promise<Word[]> {
   const { image, scale } = pdf.renderPage(pageIndex, OCR_DPI);
-  return (await recognizePage(image)).map(({ text, left, right, top, bottom }) => ({
+  return (await recognizePage(image)).map(({ text, confidence, left, right, top, bottom }) => ({
     text,
+    confidence,
     left: left / scale,
     right: right / scale,
     y: (top + (bottom - top) * 0.8) / scale,
@@ -38,6 +40,12 @@ function hasTableEnded({ document, main }: Interpretation, pageIndex: number): b
   const lastLine = main?.tables.at(-1)?.body.at(-1)?.line;
   if (lastLine?.page !== pageIndex) return true;
   return document.figures.some(({ line }) => line.page === pageIndex && line.y > lastLine.y);
+}
+
+/** Two pages with no row after a table of some length: only legal text is left. */
+function isPastTables({ document, main }: Interpretation, pageIndex: number): boolean {
+  const lastRowPage = document.tables.at(-1)?.body.at(-1)?.line.page ?? Infinity;
+  return (main?.rows.length ?? 0) >= MIN_TABLE_ROWS && pageIndex >= lastRowPage + 2;
 }
 
 const scoreInterpretation = ({ main }: Interpretation) =>
@@ -73,6 +81,7 @@ export async function retryWithOcr(
       maxBy([filled, interpretLines(replacedPages.flat(), layouts), best], scoreInterpretation) ??
       best;
     if (isMatch(best) && hasTableEnded(best, pageIndex)) break;
+    if (isPastTables(best, pageIndex)) break;
     const isUnrelated = !best.main && !isBankDocument(filled.document);
     if (isUnrelated && position + 1 >= MAX_UNRELATED_PAGES) break;
   }

@@ -31,13 +31,15 @@ export function selectOcrPages(
     ({ line, dates }) => dates?.posting && dates.lastWord === line.words.length - 1,
   );
 
+  const isScan = countBy(pages, ({ words }) => words.length === 0) > 1;
+
   function needsOcr({ words, isHidden }: PageText, pageIndex: number): boolean {
     const hasText = words.length >= MIN_TEXT_WORDS;
     const hasRows = rowPages.has(pageIndex);
     if (isHidden || blankRows.some(({ line }) => line.page === pageIndex)) return true;
     if (hasText && !hasRows && !isLegible(words)) return true;
     const { objectCount, imageCount, coverage } = pdf.measureGraphics(pageIndex);
-    if (hasRows) return imageCount >= MIN_LETTER_IMAGES;
+    if (hasRows) return imageCount >= MIN_LETTER_IMAGES || (isScan && coverage > MIN_SCAN_COVERAGE);
     if (hasText)
       return pdf.countUnmappedCharacters(pageIndex) >= MIN_UNMAPPED_CHARACTERS && rows.length === 0;
     return (

@@ -38,7 +38,10 @@ function flagUnreadDates(rows: Row[], entries: readonly Entry[]): void {
     const isBetweenEqualDates =
       previous?.date === next?.date && !entries[index + 1]?.isDateIllegible;
     if (entry?.isDateIllegible && !isBetweenEqualDates) markDateGuess(row);
-    const isOrdered = isChronological && row.balance !== null && entry?.line.isRecognized;
+    const isOrdered =
+      isChronological &&
+      row.balance !== null &&
+      (entry?.isDateUncertain || entries[index - 1]?.isDateUncertain);
     if (isOrdered && previous && precedesPrevious[index]) [previous, row].forEach(markDateGuess);
   });
 }

@@ -20,8 +20,8 @@ const BANK_CODES = new RegExp(
   'gi',
 );
 
-/** A cell that holds only a folio, a masked card, a currency or a sign. */
-const CODE_CELL = /^([\d*]{5,}|CR|USD|[$+-])$/;
+/** A cell that holds only a folio, a masked card, a zero, a currency or a sign. */
+const CODE_CELL = /^([\d*]{5,}|CR|USD|\$?0\.00|\W)$/;
 /** A seven-digit folio or SPEI reference that touches the text after it. */
 const LEADING_REFERENCE = /^\d{7} ?(?=\p{L})/u;
 

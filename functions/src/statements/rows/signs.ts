@@ -15,6 +15,7 @@ export interface Signing {
 
 /** By how many rows the wording must outvote a signing to rule it out. */
 const MIN_CONTRADICTIONS = 2;
+const MAX_LOST_MARKS = 6;
 
 /** `plus` is the direction of a plus sign. Entries with no column and no mark get 0. */
 function signByMarks(entries: readonly Entry[], plus: number): number[] {
@@ -33,10 +34,26 @@ function fillByWording(
   };
 }
 
-/**
- * An unmarked amount runs against the marked ones. Where both directions are marked, its own mark
- * was lost, as OCR loses a minus, and its sign is a guess.
- */
+/** OCR can lose a plus or a minus, so a few unmarked rows are tried in both directions. */
+function listLostMarkSignings(
+  directions: number[],
+  entries: readonly Entry[],
+  wordings: number[],
+): Signing[] {
+  const lostIndexes = entries.flatMap(({ line, magnitude }, index) =>
+    line.isRecognized && magnitude && !directions[index] && !wordings[index] ? index : [],
+  );
+  if (lostIndexes.length > MAX_LOST_MARKS) return [];
+  return Array.from({ length: 2 ** lostIndexes.length - 1 }, (_, combination) => {
+    const inflows = lostIndexes.filter((_, bit) => ((combination + 1) >> bit) & 1);
+    const guesses = entries.map((_, index) =>
+      inflows.includes(index) ? 1 : (wordings[index] ?? 0),
+    );
+    return fillByWording(directions, entries, guesses);
+  });
+}
+
+/** An unmarked amount runs against the marked ones, unless both directions are marked. */
 function completeSigning(
   directions: number[],
   entries: readonly Entry[],
@@ -44,13 +61,13 @@ function completeSigning(
 ): Signing[] {
   const byWording = fillByWording(directions, entries, wordings);
   if (!byWording.isFromWording) return [byWording];
-  const unused = [-1, 1].filter((direction) => !directions.includes(direction));
-  const isFromWording = unused.length === 0;
-  const uniform = (isFromWording ? [-1, 1] : unused).map((unmarked) => ({
-    directions: directions.map((direction) => direction || unmarked),
-    isFromWording,
-  }));
-  return isFromWording ? [byWording, ...uniform] : [...uniform, byWording];
+  const uniform = [-1, 1]
+    .filter((unmarked) => !directions.includes(unmarked))
+    .map((unmarked) => ({
+      directions: directions.map((direction) => direction || unmarked),
+      isFromWording: false,
+    }));
+  return [...uniform, byWording, ...listLostMarkSignings(directions, entries, wordings)];
 }
 
 function listBalanceSignings(

@@ -1,4 +1,4 @@
-import { measureLeading, type Line, type Span } from '../text/line';
+import { hasAmountCell, measureLeading, type Line, type Span } from '../text/line';
 import type { RowDates } from './rowDates';
 
 // Distances between baselines, in type heights.
@@ -7,9 +7,6 @@ const UNALIGNED_LEADING = 1.9;
 const TITLE_LEADING = 2.6;
 const MAX_TEXT_LEADING = 4;
 const MAX_ROW_LEADING = 5.5;
-
-export const hasAmountCell = ({ amounts }: Line): boolean =>
-  amounts.some(({ isDetached }) => isDetached);
 
 /** The geometry of an open table's lines, which tells whether an undated line continues it. */
 export class ContinuationTracker {
@@ -34,8 +31,19 @@ export class ContinuationTracker {
     }
   }
 
-  isAligned({ left }: Span): boolean {
-    return [-1, 0, 1].some((offset) => this.textLefts.has(Math.round(left) + offset));
+  isAligned({ left, isRecognized }: Line): boolean {
+    const tolerance = isRecognized ? 4 : 1;
+    for (let offset = -tolerance; offset <= tolerance; offset++) {
+      if (this.textLefts.has(Math.round(left) + offset)) return true;
+    }
+    return false;
+  }
+
+  /** The line is on the last line's page, further below it than one row is from the next. */
+  isDistant(line: Line): boolean {
+    return (
+      this.lastLine?.page === line.page && measureLeading(this.lastLine, line) > MAX_ROW_LEADING
+    );
   }
 
   /** The line sits where a description would, so its words can't make it a title. */

@@ -1,7 +1,8 @@
+import { fold } from '@alcorte/domain/text';
 import { countBy, type Cents } from '../numbers';
 import { omitWords, toSignedCents, type Amount, type SignMark } from '../text/amounts';
 import type { PrintedDate } from '../text/dates';
-import { groupCells, toLabel, type Line } from '../text/line';
+import { groupCells, type Line } from '../text/line';
 import { INFLOW, OUTFLOW } from './columnRoles';
 import { groupRows, type RowGroup } from './groupRows';
 import { assignRolesByHeader, inferRoles, type AmountRoles } from './moneyColumns';
@@ -14,6 +15,8 @@ export interface Entry {
   postingDate: PrintedDate | null;
   /** Its date column holds something that isn't a date, so `date` is the previous row's. */
   isDateIllegible: boolean;
+  /** OCR read the date, and wasn't sure of it. */
+  isDateUncertain: boolean;
   /** Unsigned. Null for a dated row with no amount. */
   magnitude: Cents | null;
   mark: SignMark | null;
@@ -122,6 +125,7 @@ function readTable(table: Table, roles: AmountRoles, reading: TableReading): Ent
         !group.dates &&
         datesEveryRow &&
         (line.isRecognized || (hasTextForDate && /^\S*\d/.test(line.folded))),
+      isDateUncertain: dates.isUncertain,
       magnitude: amount?.cents ?? null,
       mark: amount && hasCreditMarkBelow(group, amount) ? 'credit' : (amount?.mark ?? null),
       columnDirection: role === 'inflow' ? 1 : role === 'outflow' ? -1 : null,

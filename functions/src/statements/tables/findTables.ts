@@ -1,8 +1,8 @@
 import type { Layout } from '../layouts/layout';
 import { countBy, type Cents } from '../numbers';
 import { omitWords, toSignedCents } from '../text/amounts';
-import { toLabel, type Line } from '../text/line';
-import { ContinuationTracker, hasAmountCell } from './continuation';
+import { hasAmountCell, toLabel, type Line } from '../text/line';
+import { ContinuationTracker } from './continuation';
 import { findHeaders, type TableHeader } from './header';
 import { findRowDates, type RowDates } from './rowDates';
 import type { Direction, Table, TableKind } from './table';
@@ -19,6 +19,7 @@ import {
 const MAX_INTERRUPTION_LINES = 30;
 const MAX_PAGES_WITHOUT_ROWS = 2;
 const MAX_PREAMBLE_LINES = 8;
+const MAX_TITLE_DISTANCE_LINES = 3;
 const BALANCE_OR_TOTAL_HINT = /saldo|total|balance|deud|suma|pasa|viene/;
 
 /** Walks a document's lines once, and collects runs of rows into tables. */
@@ -30,7 +31,7 @@ class TableScanner {
   /** The last page that printed `header` or a row under it. */
   private headerPage = 0;
   private followsHeader = false;
-  private title: { kind: TableKind; label: string } | null = null;
+  private title: { kind: TableKind; label: string; line: Line } | null = null;
   private opening: Cents | null = null;
   /** The lines outside any table since the last row. */
   private preamble: Line[] = [];
@@ -41,6 +42,13 @@ class TableScanner {
     if (header === this.header) return;
     const isRepeat = this.table?.header?.signature === header.signature && this.isOnNewPage(line);
     if (!isRepeat) this.table = null;
+    // The heading of a notice in a footer or a legal text must not rule out the next table.
+    if (this.title?.kind === 'ignored') {
+      const isNear = this.preamble.slice(-MAX_TITLE_DISTANCE_LINES).includes(this.title.line);
+      const resumesTable =
+        this.title.line.page !== line.page && this.header?.signature === header.signature;
+      if (!isNear || resumesTable) this.title = null;
+    }
     this.header = header;
     this.headerPage = line.page;
     this.followsHeader = true;
@@ -100,7 +108,7 @@ class TableScanner {
     if (!kind) return false;
     this.preamble.push(line);
     if (this.isOnNewPage(line) && this.table?.titleLabel === label) return true;
-    this.title = { kind, label };
+    this.title = { kind, label, line };
     this.table = null;
     this.followsHeader = false;
     if (this.header?.isPlanTable && kind === 'movements') this.header = null;
@@ -119,7 +127,7 @@ class TableScanner {
   }
 
   private addDatedLine(line: Line, dates: RowDates): void {
-    if (this.table && this.preamble.at(-1)?.page === line.page) {
+    if (this.table && (this.preamble.at(-1)?.page === line.page || this.tracker.isDistant(line))) {
       this.table = this.openTable(this.isOnNewPage(line) ? this.table.direction : null);
     }
     this.appendLine(line, dates);

@@ -17,6 +17,7 @@ interface Anchor extends Omit<RowGroup, 'lines'> {
 }
 
 const GAP_TOLERANCE_POINTS = 1.5;
+const OCR_GAP_TOLERANCE_POINTS = 3.5;
 const MIN_CENTRED_SHARE = 0.35;
 
 /** In points. NaN across a page break. */
@@ -62,9 +63,12 @@ function findRowStarts(body: readonly BodyLine[], anchors: Anchor[]): number[] {
     return { from, first, gaps };
   });
   const measured = intervals.filter(({ gaps }) => gaps.length > 1 && !gaps.includes(NaN));
+  const tolerance = body.some(({ line }) => line.isRecognized)
+    ? OCR_GAP_TOLERANCE_POINTS
+    : GAP_TOLERANCE_POINTS;
   const centredCount = countBy(
     measured,
-    ({ gaps }) => (gaps.at(-1) ?? 0) < Math.max(...gaps) - GAP_TOLERANCE_POINTS,
+    ({ gaps }) => (gaps.at(-1) ?? 0) < Math.max(...gaps) - tolerance,
   );
   if (centredCount <= measured.length * MIN_CENTRED_SHARE) return anchors.map(({ first }) => first);
 

@@ -1,15 +1,17 @@
 import { getWordIndex, matchDate, type DateMatch, type PrintedDate } from '../text/dates';
-import { measureOverlap, type Line, type Span } from '../text/line';
+import { hasAmountCell, measureOverlap, type Line, type Span } from '../text/line';
 import type { TableHeader } from './header';
 
 /** The dates that open a row. The span is that of the first. */
 export interface RowDates extends Span {
   operation: PrintedDate;
   posting: PrintedDate | null;
+  isUncertain: boolean;
   firstWord: number;
   lastWord: number;
 }
 
+const MIN_CERTAIN_CONFIDENCE = 0.9;
 const WEEKDAY =
   /(lun(es)?|martes|mar(?=\.?,? \d\d?[-/ ](de |[a-z]{3}\b|\d))|mie(rcoles)?|jue(ves)?|vie(rnes)?|sab(ado)?|dom(ingo)?|(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?)\.?,?\s/y;
 const TIME = /,?\s(- )?\d\d?:\d\d(:\d\d)?( ?(hrs?|h|[ap]\.? ?m)\b\.?)?/y;
@@ -50,7 +52,9 @@ export function findRowDates(line: Line, header: TableHeader | null): RowDates |
     offset += word.text.length + 1;
     if (!first) continue;
     const right = words[getWordIndex(folded, first.end)]?.right ?? word.right;
-    if (column && right < column.left - size * 2) continue;
+    // A row with its date further left belongs to a table that has no header of its own.
+    if (column && right < column.left - size * 2 && (firstWord > 0 || !hasAmountCell(line)))
+      continue;
 
     const firstEnd = skipPattern(TIME, folded, first.end);
     const next = matchDate(folded, firstEnd + 1);
@@ -63,6 +67,7 @@ export function findRowDates(line: Line, header: TableHeader | null): RowDates |
     return {
       operation: operation.date,
       posting: posting?.date ?? null,
+      isUncertain: line.isRecognized && (word.confidence ?? 0) < MIN_CERTAIN_CONFIDENCE,
       left: word.left,
       right,
       firstWord,

@@ -13,6 +13,8 @@ export interface Word extends Span {
   y: number;
   /** The height of the type. Most tolerances are multiples of it. */
   size: number;
+  /** From 0 to 1, for a word that OCR read. */
+  confidence?: number;
 }
 
 /** Words that only ordinary spaces separate. */
@@ -47,6 +49,9 @@ export const measureLeading = (above: Line, below: Line): number =>
 
 export const isAfter = (line: Line, other: Line): boolean =>
   line.page === other.page ? line.y > other.y : line.page > other.page;
+
+export const hasAmountCell = ({ amounts }: Line): boolean =>
+  amounts.some(({ isDetached }) => isDetached);
 
 /** Only the letters, so that footnote digits, punctuation and spacing don't affect a match. */
 export const toLabel = (text: string): string => fold(text).replace(/[^a-z]/g, '');

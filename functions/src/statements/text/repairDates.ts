@@ -1,6 +1,6 @@
 import { splitWord } from './buildLines';
 import { MONTH } from './dates';
-import { createLine, measureLeading, type Line, type Word } from './line';
+import { createLine, hasAmountCell, measureLeading, type Line, type Word } from './line';
 
 const LONG_MONTH =
   '(?:Enero|Febrero|Marzo|Abril|Mayo|Junio|Julio|Agosto|Septiembre|Octubre|Noviembre|Diciembre)';
@@ -11,11 +11,13 @@ const FUSED_MONTH = new RegExp(`^(?:de)?${LONG_MONTH}(?=[A-Z\\d*])`);
 const WRAPPED_DATES = [
   [`^\\d\\d? de(?=\\s|$)(?!\\s${MONTH}\\b)`, `^${MONTH}\\.?(\\s|$)`],
   [`^\\d\\d?(?=\\t|$)`, `^${MONTH}\\.?(\\t|$)`],
-  [`^${MONTH}\\.?(?=\\s|$)(?! \\d\\d?\\b)`, '^\\d\\d?(\\s|$)'],
+  [`^${MONTH}\\.?(?=\\s|$)(?! \\d\\d?\\b)`, '^\\d\\d?(?! de \\d)(\\s|$)'],
   [`^\\d\\d?[ /-](de )?${MONTH}\\.?(?=\\t|$)`, '^20\\d\\d(\\t|$)'],
 ].map(([head = '', tail = '']) => ({ head: new RegExp(head), tail: new RegExp(tail) }));
 
 const MAX_WRAP_LEADING = 1.8;
+/** Room for a footer, a running header and a repeated table header. */
+const MAX_PAGE_BREAK_LINES = 20;
 
 /** Only the statement's own years tell `07-MAR-25` + `0123` from `07-MAR-2501` + `23`. */
 function createFusedDatePattern(years: number[]): RegExp {
@@ -32,6 +34,19 @@ function splitFusedDates(word: Word, fusedDate: RegExp): Word[] {
   return [head, ...splitFusedDates(rest, fusedDate)];
 }
 
+/** The indexes of the lines that a cell of `line` could wrap to. */
+function listWrapCandidates(lines: Line[], index: number, line: Line): number[] {
+  const indexes: number[] = [];
+  for (const [offset, next] of lines.slice(index + 1, index + MAX_PAGE_BREAK_LINES).entries()) {
+    const isAligned = Math.abs(next.left - line.left) < line.size / 2;
+    const isAfterBreak = next.page !== line.page && isAligned && line.amounts.length > 0;
+    if (measureLeading(line, next) <= MAX_WRAP_LEADING) indexes.push(index + 1 + offset);
+    else if (hasAmountCell(next)) break;
+    else if (isAfterBreak) indexes.push(index + 1 + offset);
+  }
+  return indexes;
+}
+
 /** Moves the wrapped end of the date that starts `lines[index]` up to it. */
 function joinWrappedDate(lines: Line[], index: number): void {
   const line = lines[index];
@@ -40,11 +55,9 @@ function joinWrappedDate(lines: Line[], index: number): void {
     const wordCount = head.exec(line.folded)?.[0].split(' ').length;
     const lastWord = wordCount && line.words[wordCount - 1];
     if (!lastWord) continue;
-    // A vertically centred description can lie between the two halves.
-    for (const nextIndex of [index + 1, index + 2]) {
+    for (const nextIndex of listWrapCandidates(lines, index, line)) {
       const next = lines[nextIndex];
       if (!next || next.left > lastWord.right || !tail.test(next.folded)) continue;
-      if (measureLeading(line, next) > MAX_WRAP_LEADING) continue;
       const moved = { ...lastWord, text: next.words[0]?.text ?? '', left: lastWord.right };
       const words = [...line.words.slice(0, wordCount), moved, ...line.words.slice(wordCount)];
       lines[index] = createLine(words, line);
