@@ -10,3 +10,11 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'es' }],
   getCalendars: () => [{ timeZone: 'America/Mexico_City' }],
 }));
+
+// React Query's garbage collection timers would keep the process alive for 5 minutes.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});

@@ -18,7 +18,6 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useFormat } from '../../hooks/useFormat';
 import { useLedgerComplete } from '../../hooks/useLedger';
-import { useInitialSyncComplete } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import type { TextFile } from '../../services/files';
 import { useServices } from '../../services/ServicesProvider';
@@ -41,10 +40,9 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('settings');
   // An export of partly loaded data would silently omit records.
   const isLedgerComplete = useLedgerComplete();
-  const isInitialSyncComplete = useInitialSyncComplete();
   return (
     <Sheet title={t('export.title')} onClose={onClose}>
-      {isLedgerComplete && isInitialSyncComplete ? (
+      {isLedgerComplete ? (
         <ExportOptions />
       ) : (
         <Notice tone="info" icon="clock-outline">
