@@ -32,7 +32,7 @@ const budgetKeySchema = z.object({
 export const createFamily = defineMemberCall('createFamily', emptySchema, familyIdSchema);
 export const joinFamily = defineMemberCall('joinFamily', codeSchema, familyIdSchema);
 export const leaveFamily = defineMemberCall('leaveFamily', emptySchema, emptySchema);
-export const renewFamilyCode = defineMemberCall('renewFamilyCode', emptySchema, emptySchema);
+export const renewFamilyCode = defineMemberCall('renewFamilyCode', emptySchema, codeSchema);
 export const dissolveFamily = defineMemberCall('dissolveFamily', emptySchema, emptySchema);
 
 /** Also renews the invite code, which the removed member knows. */
@@ -46,6 +46,7 @@ export const getHousehold = defineMemberCall(
   'getHousehold',
   z.object({ month: field.month }),
   z.object({
+    month: field.month,
     balances: z.array(currencyBalanceSchema),
     totals: z.array(currencyTotalsSchema),
     /** `asOf` is the date of the member's newest balance, or null if they have none. */
@@ -95,7 +96,7 @@ export const createChallenge = defineMemberCall(
       ({ name, targetPerPerson, endDate }) =>
         name.trim() !== '' && isPositive(targetPerPerson) && isDay(endDate),
     ),
-  z.object({ code: z.string() }),
+  codeSchema,
 );
 
 export const joinChallenge = defineMemberCall('joinChallenge', codeSchema, challengeIdSchema);
@@ -107,7 +108,7 @@ export const SAVINGS_OPERATIONS = ['add', 'set'] as const;
 export const recordSavings = defineMemberCall(
   'recordSavings',
   challengeIdSchema.extend({
-    requestId: z.uuid(),
+    requestId: field.id,
     operation: z.enum(SAVINGS_OPERATIONS),
     amount: field.money.refine((amount) => !isNegative(amount)),
   }),

@@ -7,6 +7,7 @@ import { Text } from './Text';
 interface AmountRowProps {
   label: string;
   amount: Money;
+  currency?: string;
   /** Emphasises a total. */
   strong?: boolean;
   /** For a row inside a HeadlineCard. */
@@ -14,7 +15,7 @@ interface AmountRowProps {
 }
 
 /** One labelled amount of a summary. */
-export function AmountRow({ label, amount, strong, onDark }: AmountRowProps) {
+export function AmountRow({ label, amount, currency, strong, onDark }: AmountRowProps) {
   const variant = strong ? 'strong' : 'body';
   return (
     <Row accessible spread gap="md">
@@ -25,6 +26,7 @@ export function AmountRow({ label, amount, strong, onDark }: AmountRowProps) {
         variant={onDark ? 'strong' : variant}
         color={onDark ? 'onDark' : 'text'}
         amount={amount}
+        currency={currency}
       />
     </Row>
   );

@@ -3,6 +3,7 @@ import { strings } from './strings';
 export const budgets = strings(
   {
     warning: 'va al {{percent}}% de su presupuesto',
+    sharedWarning: 'va al {{percent}}% del presupuesto familiar',
     moreWarnings: 'Otros {{total}} presupuestos van al 80% o más',
     left: 'Te queda',
     over: 'Te pasaste por',
@@ -46,12 +47,15 @@ export const budgets = strings(
       title: '{{category}} llegó al {{threshold}}% de su presupuesto',
       body: 'Abre tu presupuesto para ver cómo vas.',
       detailedBody: 'Llevas {{spent}} de {{limit}}.',
+      sharedTitle: '{{category}} llegó al {{threshold}}% del presupuesto familiar',
+      sharedDetailedBody: 'Llevan {{spent}} de {{limit}}.',
       several: '{{total}} presupuestos llegaron al 80% o más',
       see: 'Ver',
     },
   },
   {
     warning: 'is at {{percent}}% of its budget',
+    sharedWarning: 'is at {{percent}}% of the family budget',
     moreWarnings: '{{total}} more budgets are at 80% or over',
     left: 'Left to spend',
     over: 'Over by',
@@ -95,6 +99,8 @@ export const budgets = strings(
       title: '{{category}} reached {{threshold}}% of its budget',
       body: 'Open your budget to see how you’re doing.',
       detailedBody: 'You’ve spent {{spent}} of {{limit}}.',
+      sharedTitle: '{{category}} reached {{threshold}}% of the family budget',
+      sharedDetailedBody: 'Your family has spent {{spent}} of {{limit}}.',
       several: '{{total}} budgets reached 80% or more',
       see: 'View',
     },

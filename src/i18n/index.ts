@@ -12,6 +12,7 @@ import { chat } from './chat';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { family } from './family';
+import { groups } from './groups';
 import { imports } from './imports';
 import { legal } from './legal';
 import { more } from './more';
@@ -40,6 +41,7 @@ const NAMESPACES = {
   common,
   dashboard,
   family,
+  groups,
   imports,
   legal,
   more,

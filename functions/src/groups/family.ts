@@ -86,12 +86,14 @@ export async function removeMember(
   });
 }
 
-export async function renewInviteCode(db: Firestore, ownerId: string): Promise<void> {
+/** Returns the new code. */
+export async function renewInviteCode(db: Firestore, ownerId: string): Promise<string> {
   const inviteCode = await generateUnusedCode(db, 'family');
   await db.runTransaction(async (transaction) => {
     const family = await requireOwnedFamily(db, transaction, ownerId);
     await saveFamily(db, transaction, { ...family, inviteCode });
   });
+  return inviteCode;
 }
 
 export function dissolveFamily(db: Firestore, ownerId: string): Promise<void> {

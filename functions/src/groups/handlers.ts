@@ -42,9 +42,9 @@ export function groupFunctions(dependencies: Dependencies) {
     ...callable(dependencies, calls.removeFamilyMember, ({ userId }, { uid }) =>
       removeMember(db, uid, userId).then(toEmptyResponse),
     ),
-    ...callable(dependencies, calls.renewFamilyCode, (_input, { uid }) =>
-      renewInviteCode(db, uid).then(toEmptyResponse),
-    ),
+    ...callable(dependencies, calls.renewFamilyCode, async (_input, { uid }) => ({
+      code: await renewInviteCode(db, uid),
+    })),
     ...callable(dependencies, calls.dissolveFamily, (_input, { uid }) =>
       dissolveFamily(db, uid).then(toEmptyResponse),
     ),

@@ -33,6 +33,7 @@ export async function getHousehold(
     ),
   ]);
   return {
+    month,
     totals,
     balances: mergeBalances(summaries.flatMap(({ balances }) => balances)),
     members: summaries.map(({ userId, asOf }) => ({ userId, asOf })),

@@ -23,7 +23,7 @@ function buildBalanceFilters(account: Account, anchor: Anchor | undefined): Filt
   return accountFilters.map((filter) => Filter.and(filter, dateFilter));
 }
 
-async function readTransactionsAfterAnchors(
+export async function readTransactionsAfterAnchors(
   db: Firestore,
   userId: string,
   accounts: readonly Account[],

@@ -67,7 +67,9 @@ export function refreshSharedBudgets(
   return db.runTransaction(async (transaction) => {
     const family = await readFamily(db, transaction, familyId);
     if (!family) return;
-    const budgets = await readFamilyBudgets(db, transaction, 'budgets', familyId, month);
+    const storedBudgets = await readFamilyBudgets(db, transaction, 'budgets', familyId, month);
+    // An account that is being deleted has left the family but may still have budgets.
+    const budgets = storedBudgets.filter(({ userId }) => family.memberIds.includes(userId));
     const copies = await readFamilyBudgets(db, transaction, 'sharedBudgets', familyId, month);
     // Read after `copies`, so that a concurrent refresh retries instead of writing older totals.
     const totals = budgets.length > 0 ? await getFamilyTotals(db, family.memberIds, month) : [];

@@ -14,10 +14,10 @@ export interface Bar {
   label: string;
   amount: Money;
   hue: Hue;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
-/** A horizontal bar chart, largest first. Each bar is a button that reads as its name and amount. */
+/** A horizontal bar chart, largest first. A bar with `onPress` is a button. */
 export function BarList({ bars, currency }: { bars: readonly Bar[]; currency?: string }) {
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
@@ -28,28 +28,35 @@ export function BarList({ bars, currency }: { bars: readonly Bar[]; currency?: s
 
   return (
     <View>
-      {bars.map(({ id, label, amount, hue, onPress }) => (
-        <Touchable
-          key={id}
-          aria-label={`${label}: ${format.money(amount, { currency })}`}
-          onPress={onPress}
-          style={styles.row}
-        >
-          <Text variant="caption" numberOfLines={2} style={styles.label}>
-            {label}
-          </Text>
-          <View style={styles.track}>
-            <HorizontalBar fraction={ratio(amount, maxAmount)} hue={hue} />
+      {bars.map(({ id, label, amount, hue, onPress }) => {
+        const description = `${label}: ${format.money(amount, { currency })}`;
+        const content = (
+          <>
+            <Text variant="caption" numberOfLines={2} style={styles.label}>
+              {label}
+            </Text>
+            <View style={styles.track}>
+              <HorizontalBar fraction={ratio(amount, maxAmount)} hue={hue} />
+            </View>
+            <MoneyText
+              whole
+              variant="label"
+              amount={amount}
+              currency={currency}
+              style={[styles.amount, { minWidth }]}
+            />
+          </>
+        );
+        return onPress ? (
+          <Touchable key={id} aria-label={description} onPress={onPress} style={styles.row}>
+            {content}
+          </Touchable>
+        ) : (
+          <View key={id} accessible role="img" aria-label={description} style={styles.row}>
+            {content}
           </View>
-          <MoneyText
-            whole
-            variant="label"
-            amount={amount}
-            currency={currency}
-            style={[styles.amount, { minWidth }]}
-          />
-        </Touchable>
-      ))}
+        );
+      })}
     </View>
   );
 }

@@ -19,7 +19,7 @@ export function BudgetRow({
   progress,
   onPress,
 }: {
-  progress: BudgetProgress;
+  progress: BudgetProgress<{ categoryId: string }>;
   onPress: () => void;
 }) {
   const { t } = useTranslation('budgets');

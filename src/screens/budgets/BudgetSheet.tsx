@@ -1,5 +1,5 @@
-import { newBudget } from '@alcorte/domain/budgets/planning';
-import { patchChanged, put, remove } from '@alcorte/domain/changes';
+import { isShareableCategory } from '@alcorte/domain/calls/groups';
+import { put, remove } from '@alcorte/domain/changes';
 import type { Month } from '@alcorte/domain/day';
 import { budgetId, type Budget } from '@alcorte/domain/entities/budget';
 import { HOME_CURRENCY } from '@alcorte/domain/money';
@@ -11,6 +11,7 @@ import { Chip } from '../../components/Chip';
 import { typed } from '../../components/fields/typed';
 import { useForm } from '../../components/fields/useForm';
 import { Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { useConfirmDiscard } from '../../components/overlays/ConfirmProvider';
 import { FormSheet } from '../../components/overlays/FormSheet';
 import { useToast } from '../../components/overlays/ToastProvider';
@@ -19,7 +20,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useLedger';
 import { useSave } from '../../hooks/useSave';
 import { useOpenRows } from '../dashboard/useOpenRows';
-import { useAddBudgets } from './useAddBudgets';
+import { useActiveFamily } from '../family/useFamily';
+import { useSaveBudget } from './useSaveBudget';
 import { useSuggestedLimits } from './useSuggestedLimits';
 
 export interface BudgetSheetTarget {
@@ -35,12 +37,13 @@ interface BudgetSheetProps extends BudgetSheetTarget {
 }
 
 export function BudgetSheet({ month, budget, initialCategoryId, onClose }: BudgetSheetProps) {
-  const { t } = useTranslation(['budgets', 'common']);
+  const { t } = useTranslation(['budgets', 'common', 'family']);
   const format = useFormat();
   const save = useSave();
   const toast = useToast();
   const confirmDiscard = useConfirmDiscard();
-  const addBudgets = useAddBudgets();
+  const family = useActiveFamily();
+  const { saveBudget, errorMessage } = useSaveBudget(month, budget);
   const getCategory = useCategoryLookup();
   const openRows = useOpenRows(month, HOME_CURRENCY);
   const otherBudgets = useRecords('budgets').filter(({ id }) => id !== budget?.id);
@@ -51,15 +54,17 @@ export function BudgetSheet({ month, budget, initialCategoryId, onClose }: Budge
       t('sheet.taken'),
     ),
     limit: typed.positiveMoney,
+    isShared: z.boolean(),
   });
   const form = useForm(
     schema,
-    { categoryId: budget?.categoryId ?? initialCategoryId ?? null, limit: budget?.limit ?? '' },
+    {
+      categoryId: budget?.categoryId ?? initialCategoryId ?? null,
+      limit: budget?.limit ?? '',
+      isShared: Boolean(budget?.familyId),
+    },
     async (values) => {
-      const isSaved = budget
-        ? await save(patchChanged('budgets', budget, { limit: values.limit }))
-        : await addBudgets([newBudget(month, values.categoryId, values.limit)]);
-      if (isSaved) onClose();
+      if (await saveBudget(values)) onClose();
     },
   );
   const categoryId = useStore(form.store, ({ values }) => values.categoryId);
@@ -68,7 +73,9 @@ export function BudgetSheet({ month, budget, initialCategoryId, onClose }: Budge
   async function deleteBudget(target: Budget) {
     if (!(await save([remove('budgets', target.id)]))) return;
     onClose();
-    toast(t('removed'), { label: t('common:undo'), onPress: () => save([put('budgets', target)]) });
+    // Deleting a budget ends its sharing, so it is restored as a personal one.
+    const restoreBudget = () => save([put('budgets', { ...target, familyId: null })]);
+    toast(t('removed'), { label: t('common:undo'), onPress: restoreBudget });
   }
 
   async function openSpending(target: Budget) {
@@ -112,6 +119,20 @@ export function BudgetSheet({ month, budget, initialCategoryId, onClose }: Budge
           <Button kind="link" label={t('sheet.seeRows')} onPress={() => openSpending(budget)} />
         )}
       </Row>
+      {family &&
+        (categoryId === null || isShareableCategory(categoryId) ? (
+          <form.AppField name="isShared">
+            {(field) => (
+              <field.Switch
+                label={t('family:budgets.toggle')}
+                detail={t('family:budgets.toggleDetail')}
+              />
+            )}
+          </form.AppField>
+        ) : (
+          <Notice tone="muted">{t('family:budgets.customCategory')}</Notice>
+        ))}
+      {errorMessage && <Notice tone="danger">{errorMessage}</Notice>}
     </FormSheet>
   );
 }

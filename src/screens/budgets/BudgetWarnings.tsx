@@ -5,35 +5,39 @@ import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useCategoryLookup } from '../../hooks/useCategories';
-import { usePlan } from './usePlan';
+import { usePlan, useSharedPlan } from './usePlan';
 
-const MOST_BANNERS = 3;
+const MAX_BANNERS = 3;
 
 export function BudgetWarnings({ month }: { month: Month }) {
   const { t } = useTranslation('budgets');
   const navigation = useNavigation();
-  const categoryOf = useCategoryLookup();
-  const warnings = usePlan(month).filter(({ reached }) => reached !== null);
+  const getCategory = useCategoryLookup();
+  const warnings = [
+    ...usePlan(month).map((progress) => ({ ...progress, isShared: false })),
+    ...useSharedPlan(month).map((progress) => ({ ...progress, isShared: true })),
+  ].filter(({ reached }) => reached !== null);
   if (warnings.length === 0) return null;
 
-  const named = warnings.length > MOST_BANNERS ? warnings.slice(0, MOST_BANNERS - 1) : warnings;
-  const open = () => navigation.navigate('Tabs', { screen: 'Budgets' });
+  const visibleWarnings =
+    warnings.length > MAX_BANNERS ? warnings.slice(0, MAX_BANNERS - 1) : warnings;
+  const openBudgets = () => navigation.navigate('Tabs', { screen: 'Budgets' });
   return (
     <Column gap="sm">
-      {named.map(({ budget, percent, reached }) => (
+      {visibleWarnings.map(({ budget, percent, reached, isShared }) => (
         <Notice
-          key={budget.id}
+          key={`${budget.id}/${isShared}`}
           tone={reached === 100 ? 'danger' : 'brand'}
           icon={reached === 100 ? 'alert-circle-outline' : 'alert-outline'}
-          onPress={open}
+          onPress={openBudgets}
         >
-          <Text variant="label">{categoryOf(budget.categoryId).name}</Text>{' '}
-          {t('warning', { percent })}
+          <Text variant="label">{getCategory(budget.categoryId).name}</Text>{' '}
+          {t(isShared ? 'sharedWarning' : 'warning', { percent })}
         </Notice>
       ))}
-      {named.length < warnings.length && (
-        <Notice icon="alert-outline" onPress={open}>
-          {t('moreWarnings', { total: warnings.length - named.length })}
+      {visibleWarnings.length < warnings.length && (
+        <Notice icon="alert-outline" onPress={openBudgets}>
+          {t('moreWarnings', { total: warnings.length - visibleWarnings.length })}
         </Notice>
       )}
     </Column>

@@ -11,32 +11,36 @@ import { BudgetSheet, type BudgetSheetTarget } from './BudgetSheet';
 import { CoverageNotice, PastMonthNotice } from './MonthNotices';
 import { PlanShortcuts } from './PlanShortcuts';
 import { PlanSummary } from './PlanSummary';
+import { SharedBudgets } from './SharedBudgets';
 import { UnbudgetedSpending } from './UnbudgetedSpending';
 import { useLinkedMonth } from './useLinkedMonth';
-import { usePlan } from './usePlan';
+import { usePlan, useSharedPlan } from './usePlan';
 
 export function BudgetsScreen() {
   const { t } = useTranslation('budgets');
   const [month, setMonth] = useShownMonth();
   useLinkedMonth();
   const plan = usePlan(month);
+  const sharedPlan = useSharedPlan(month);
+  const hasBudgets = plan.length > 0 || sharedPlan.length > 0;
   const [sheetTarget, setSheetTarget] = useState<BudgetSheetTarget | null>(null);
   const addAction = { label: t('add'), onPress: () => setSheetTarget({}) };
 
   return (
     <Screen
       title={<MonthStepper month={month} onChange={setMonth} />}
-      floating={plan.length > 0 && <FloatingButton {...addAction} />}
+      floating={hasBudgets && <FloatingButton {...addAction} />}
     >
       <PastMonthNotice month={month} onChange={setMonth} />
-      {plan.length === 0 ? (
+      {!hasBudgets && (
         <EmptyState
           icon="chart-donut"
           title={t('empty.title')}
           message={t('empty.message')}
           action={addAction}
         />
-      ) : (
+      )}
+      {plan.length > 0 && (
         <>
           <PlanSummary plan={plan} />
           <CoverageNotice month={month} />
@@ -51,6 +55,7 @@ export function BudgetsScreen() {
           </Card>
         </>
       )}
+      <SharedBudgets month={month} onEdit={(budget) => setSheetTarget({ budget })} />
       <PlanShortcuts month={month} />
       <UnbudgetedSpending
         month={month}

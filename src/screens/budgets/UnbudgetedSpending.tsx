@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { MoneyText } from '../../components/MoneyText';
 import { useCategoryLookup } from '../../hooks/useCategories';
 import { useRecords, useTotals } from '../../hooks/useLedger';
+import { useSharedPlan } from './usePlan';
 
 interface UnbudgetedSpendingProps {
   month: Month;
@@ -17,7 +18,8 @@ interface UnbudgetedSpendingProps {
 export function UnbudgetedSpending({ month, onSelect }: UnbudgetedSpendingProps) {
   const { t } = useTranslation('budgets');
   const getCategory = useCategoryLookup();
-  const budgetsById = indexById(useRecords('budgets'));
+  const sharedBudgets = useSharedPlan(month).map(({ budget }) => budget);
+  const budgetsById = indexById([...useRecords('budgets'), ...sharedBudgets]);
   const categoryTotals = useTotals(month).categories.filter(
     ({ categoryId, spent }) => isPositive(spent) && !budgetsById.has(budgetId(month, categoryId)),
   );

@@ -16,6 +16,7 @@ export interface BudgetAlert {
   threshold: Threshold;
   spent: Money;
   limit: Money;
+  isShared?: boolean;
 }
 
 /** Shows simultaneous alerts as one notification, or as a toast when notifications are unavailable. */
@@ -29,10 +30,16 @@ export function useShowBudgetAlerts(): (alerts: BudgetAlert[]) => Promise<void> 
   const linkTo = useLinkTo();
   const toast = useToast();
 
-  const describeAlert = ({ categoryId, threshold, spent, limit }: BudgetAlert) => ({
-    title: t('alert.title', { category: getCategory(categoryId).name, threshold }),
+  const describeAlert = ({ categoryId, threshold, spent, limit, isShared }: BudgetAlert) => ({
+    title: t(isShared ? 'alert.sharedTitle' : 'alert.title', {
+      category: getCategory(categoryId).name,
+      threshold,
+    }),
     body: notifyWithDetails
-      ? t('alert.detailedBody', { spent: format.money(spent), limit: format.money(limit) })
+      ? t(isShared ? 'alert.sharedDetailedBody' : 'alert.detailedBody', {
+          spent: format.money(spent),
+          limit: format.money(limit),
+        })
       : t('alert.body'),
   });
 

@@ -1,3 +1,6 @@
 import type { RouteTable } from '../../navigation/types';
+import { FamilyScreen } from './FamilyScreen';
 
-export const familyRoutes = {} satisfies RouteTable;
+export const familyRoutes = {
+  Family: { screen: () => FamilyScreen, path: 'family' },
+} satisfies RouteTable;

@@ -20,7 +20,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLedgerComplete, useRecords } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
-import { usePlan } from '../budgets/usePlan';
+import { useSession } from '../../session/useSession';
+import { usePlan, useSharedPlan } from '../budgets/usePlan';
 import { AffordVerdict } from './AffordVerdict';
 import { useCalculatorForm } from './useCalculatorForm';
 
@@ -32,7 +33,12 @@ export function AffordScreen({ navigation }: ScreenProps<'Afford'>) {
   const accounts = useRecords('accounts');
   const isLedgerComplete = useLedgerComplete();
   const completeMonths = useCompleteMonthTotals(AFFORDABILITY_MONTH_COUNT);
-  const budgets = usePlan(monthOf(useToday()));
+  const { uid } = useSession();
+  const currentMonth = monthOf(useToday());
+  const budgets = [
+    ...usePlan(currentMonth),
+    ...useSharedPlan(currentMonth).filter(({ budget }) => budget.ownerId === uid),
+  ];
   const { form, input, submitButton } = useCalculatorForm(priceSchema, { price: '' });
   const uploadAction = {
     label: t('common:uploadStatement'),
