@@ -7,6 +7,8 @@ const [WIDTH, HEIGHT] = [1500, 2000];
 
 const DEFAULT_OPTIONS = {
   font: 'monospace',
+  lineHeight: 29,
+  dotsPerLine: 576,
   rotationDegrees: 0,
   /** The fraction of the frame that the paper spans. */
   coverage: 0.85,
@@ -36,6 +38,8 @@ export function generatePhotoOptions(seed: number): PhotoOptions {
     shadow: sampleUniform(0, 0.5),
     inkFade: sampleUniform(0, 0.6),
     blurSigma: sampleUniform(0.5, 1.8),
+    lineHeight: pick([23, 26, 29]),
+    dotsPerLine: pick([384, 512, 576]),
   };
 }
 
@@ -59,7 +63,7 @@ export async function renderPhoto(
   overrides: Partial<PhotoOptions> = {},
 ): Promise<Buffer> {
   const options = { ...DEFAULT_OPTIONS, ...overrides };
-  const paper = await renderPaper(lines, options.font);
+  const paper = await renderPaper(lines, options);
   const angle = (options.rotationDegrees * Math.PI) / 180;
   const [width, height] = Math.abs(Math.sin(angle)) > 0.7 ? [HEIGHT, WIDTH] : [WIDTH, HEIGHT];
   const scale = options.coverage * Math.min((0.85 * WIDTH) / paper.width, HEIGHT / paper.height);

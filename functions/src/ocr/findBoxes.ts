@@ -1,5 +1,6 @@
 import { loadEngine } from './engine';
 import type { GreyImage, Point, TextBox } from './geometry';
+import { fitCurve, type TextCurve } from './textCurves';
 
 /** The detector takes sides that are multiples of this. */
 const TILE = 32;
@@ -18,23 +19,38 @@ function toTextBox([a, b, c, d]: [Point, Point, Point, Point], scale: number): T
 }
 
 /** Detects text in a copy of `image` resized to `maxPixels`, which bounds time and memory. */
-export async function findBoxes(image: GreyImage, maxPixels: number): Promise<TextBox[]> {
+async function runDetector(image: GreyImage, maxPixels: number, boxType: 'quad' | 'poly') {
   const { sharp, detector, Image } = await loadEngine();
   const scale = Math.min(MAX_UPSCALE, Math.sqrt(maxPixels / (image.width * image.height)));
   const [width, height] = [Math.ceil(image.width * scale), Math.ceil(image.height * scale)];
-  const padding = (side: number) => Math.ceil(side / TILE) * TILE - side;
+  const getPadding = (size: number) => Math.ceil(size / TILE) * TILE - size;
   const { data, info } = await sharp(image.data, {
     raw: { width: image.width, height: image.height, channels: 1 },
   })
     .resize(width, height, { fit: 'fill' })
-    .extend({ right: padding(width), bottom: padding(height), extendWith: 'copy' })
+    .extend({ right: getPadding(width), bottom: getPadding(height), extendWith: 'copy' })
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const boxes = await detector.run(new Image(info.width, info.height, 3, data), {
+  const regions = await detector.run(new Image(info.width, info.height, 3, data), {
     inputShape: [3, info.height, info.width],
+    boxType,
   });
-  return boxes
+  return { regions, scale };
+}
+
+export async function findBoxes(image: GreyImage, maxPixels: number): Promise<TextBox[]> {
+  const { regions, scale } = await runDetector(image, maxPixels, 'quad');
+  return regions
     .flatMap(({ points }) => (points ? [toTextBox(points, scale)] : []))
     .filter((box) => box.length >= 1 && box.thickness >= 1);
+}
+
+/** Like `findBoxes`, but follows curved text. `image` must be upright. */
+export async function findCurves(image: GreyImage, maxPixels: number): Promise<TextCurve[]> {
+  const { regions, scale } = await runDetector(image, maxPixels, 'poly');
+  return regions.flatMap(
+    ({ polygon = [] }) =>
+      fitCurve(polygon.map(({ x, y }) => ({ x: x / scale, y: y / scale }))) ?? [],
+  );
 }

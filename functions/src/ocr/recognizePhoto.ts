@@ -1,19 +1,23 @@
+import { cropToText } from './cropToText';
 import { detectTextAngle } from './direction';
-import { findBoxes } from './findBoxes';
-import { facing, isElongated, median, sum, type GreyImage, type TextBox } from './geometry';
+import { findBoxes, findCurves } from './findBoxes';
+import { facing, isElongated, median, sum, type GreyImage } from './geometry';
 import { groupRows } from './groupRows';
-import { mergeAdjacentBoxes } from './mergeAdjacentBoxes';
-import { readBox, type PlacedWord } from './readBox';
-import { cropToText } from './transformImage';
+import { recognizeCurve } from './recognizeCurve';
+import type { StripWord } from './splitWords';
+import { mergeAdjacentCurves, type TextCurve } from './textCurves';
 
-const COARSE_PASS_PIXELS = 700_000;
-const MAX_FINE_PASS_PIXELS = 1_400_000;
-/** The line height, in pixels, at which the detector best separates adjacent lines. */
-const TARGET_LINE_HEIGHT = 26;
-/** Crop margin in line heights, since the coarse pass can miss a faint line. */
-const CROP_MARGIN_LINES = 6;
+/** Detector input sizes. The fine pass scales text to `lineHeight` pixels, up to `maxFinePixels`. */
+const RESOLUTIONS = {
+  standard: { coarsePixels: 700_000, maxFinePixels: 1_400_000, lineHeight: 26 },
+  high: { coarsePixels: 2_000_000, maxFinePixels: 2_000_000, lineHeight: 38 },
+};
+export type Resolution = keyof typeof RESOLUTIONS;
+
+/** In line heights. The coarse pass can miss faint lines and a column of short amounts. */
+const CROP_MARGIN = 8;
 /** Exceeds the longest receipt, and bounds the run time on a page of small text. */
-const MAX_BOX_COUNT = 600;
+const MAX_CURVE_COUNT = 600;
 
 export interface OcrLine {
   text: string;
@@ -21,9 +25,9 @@ export interface OcrLine {
   confidence: number;
 }
 
-async function recognizeRow(image: GreyImage, row: TextBox[]): Promise<OcrLine | null> {
-  const words: PlacedWord[] = [];
-  for (const box of mergeAdjacentBoxes(row)) words.push(...(await readBox(image, box)));
+async function recognizeRow(image: GreyImage, row: TextCurve[]): Promise<OcrLine | null> {
+  const words: StripWord[] = [];
+  for (const curve of mergeAdjacentCurves(row)) words.push(...(await recognizeCurve(image, curve)));
   if (words.length === 0) return null;
   return {
     text: words.map(({ text }) => text).join(' '),
@@ -35,21 +39,20 @@ async function recognizeRow(image: GreyImage, row: TextBox[]): Promise<OcrLine |
  * Recognizes the lines of a photographed document, top to bottom. A coarse detection pass finds
  * the text's region, angle and size; a fine pass runs on the upright crop.
  */
-export async function recognizePhoto(photo: GreyImage): Promise<OcrLine[]> {
-  const coarseBoxes = await findBoxes(photo, COARSE_PASS_PIXELS);
+export async function recognizePhoto(photo: GreyImage, resolution: Resolution): Promise<OcrLine[]> {
+  const { coarsePixels, maxFinePixels, lineHeight } = RESOLUTIONS[resolution];
+  const coarseBoxes = await findBoxes(photo, coarsePixels);
   const textAngle = await detectTextAngle(photo, coarseBoxes);
   const lineBoxes = coarseBoxes.map((box) => facing(box, textAngle)).filter(isElongated);
   if (lineBoxes.length === 0) return [];
 
-  const lineHeight = median(lineBoxes.map((box) => box.thickness));
-  const crop = await cropToText(photo, lineBoxes, textAngle, CROP_MARGIN_LINES * lineHeight);
-  const targetPixels = crop.width * crop.height * (TARGET_LINE_HEIGHT / lineHeight) ** 2;
-  const boxes = (await findBoxes(crop, Math.min(targetPixels, MAX_FINE_PASS_PIXELS)))
-    .slice(0, MAX_BOX_COUNT)
-    .map((box) => facing(box, 0));
+  const textHeight = median(lineBoxes.map((box) => box.thickness));
+  const crop = await cropToText(photo, coarseBoxes, textAngle, CROP_MARGIN * textHeight);
+  const targetPixels = crop.width * crop.height * (lineHeight / textHeight) ** 2;
+  const curves = await findCurves(crop, Math.min(targetPixels, maxFinePixels));
 
   const lines: OcrLine[] = [];
-  for (const row of groupRows(boxes)) {
+  for (const row of groupRows(curves.slice(0, MAX_CURVE_COUNT))) {
     const line = await recognizeRow(crop, row);
     if (line) lines.push(line);
   }

@@ -62,10 +62,17 @@ function gapBetween(runs: Gap[], before: Character, after: Character): Gap {
 }
 
 /** `extraWidth` is the gap after `characters[index]` minus the median gap, in pixels. */
-function isSpaceAfter(characters: Character[], index: number, extraWidth: number): boolean {
+function isSpaceAfter(
+  characters: Character[],
+  index: number,
+  extraWidth: number,
+  minSpacePitch: number,
+): boolean {
   const context = [-1, 0, 1, 2].map((offset) => characters[index + offset]?.text ?? ' ').join('');
   const pair = context.slice(1, 3);
   const spaceProbability = characters[index + 1]?.spaceBefore ?? 0;
+  const pitch = (characters[index + 1]?.x ?? 0) - (characters[index]?.x ?? 0);
+  if (pitch < minSpacePitch && spaceProbability <= (/\d/.test(pair) ? 0.5 : 0.05)) return false;
   const padding = NARROW_ROOM * [...pair].filter((text) => NARROW.test(text)).length;
   // Splitting an amount or a date is worse than merging two words.
   if (/\d[.,:/-]\d/.test(context)) return extraWidth > 2 * SPACE + padding;
@@ -74,8 +81,11 @@ function isSpaceAfter(characters: Character[], index: number, extraWidth: number
   return extraWidth > (spaceProbability > 0.05 ? (SPACE + padding) / 2 : SPACE + padding);
 }
 
-/** Splits on blank pixel columns, since the model omits spaces and its positions are coarse. */
-export function splitWords(characters: Character[], strip: Strip): StripWord[] {
+/**
+ * Splits on blank pixel columns, since the model omits spaces and its positions are coarse.
+ * Characters less than `minSpacePitch` pixels apart are split only if the model predicts a space.
+ */
+export function splitWords(characters: Character[], strip: Strip, minSpacePitch = 0): StripWord[] {
   const [first, last] = [characters[0], characters.at(-1)];
   if (!first || !last) return [];
   const runs = findBlankRuns(strip);
@@ -90,7 +100,11 @@ export function splitWords(characters: Character[], strip: Strip): StripWord[] {
   let from = runs.filter((run) => run.from < first.x - SPACE / 2).at(-1)?.to ?? 0;
   const end = runs.find((run) => run.to > last.x + SPACE)?.from ?? strip.width;
   [...gaps, { from: end, to: end }].forEach((gap, index) => {
-    if (index < gaps.length && !isSpaceAfter(characters, index, widthOf(gap) - medianGap)) return;
+    if (
+      index < gaps.length &&
+      !isSpaceAfter(characters, index, widthOf(gap) - medianGap, minSpacePitch)
+    )
+      return;
     const wordCharacters = characters.slice(startIndex, index + 1);
     words.push({
       text: repairDigits(wordCharacters.map(({ text }) => text).join('')),

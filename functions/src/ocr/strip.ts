@@ -27,11 +27,20 @@ function normalizeContrast(pixels: Uint8Array): Float32Array {
   });
 }
 
+/** Scales the image of one horizontal line of text to the model's input height. */
+export async function createStrip(line: GreyImage): Promise<Strip> {
+  const { Image } = await loadEngine();
+  const width = Math.min(MAX_STRIP_WIDTH, Math.ceil((STRIP_HEIGHT * line.width) / line.height));
+  const { data } = new Image(line.width, line.height, 1, line.data).resize({
+    width,
+    height: STRIP_HEIGHT,
+  });
+  return { ink: normalizeContrast(data), width };
+}
+
 export async function cutStrip(image: GreyImage, box: TextBox): Promise<Strip> {
   const { Image } = await loadEngine();
-  const width = Math.min(MAX_STRIP_WIDTH, Math.ceil((STRIP_HEIGHT * box.length) / box.thickness));
-  const { data } = new Image(image.width, image.height, 1, image.data)
-    .cropRotated(cornersOf(box))
-    .resize({ width, height: STRIP_HEIGHT });
-  return { ink: normalizeContrast(data), width };
+  return createStrip(
+    new Image(image.width, image.height, 1, image.data).cropRotated(cornersOf(box)),
+  );
 }

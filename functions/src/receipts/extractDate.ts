@@ -1,7 +1,7 @@
 import { addDays, yearOf, type Day } from '@alcorte/domain/day';
 import { anyOf } from '@alcorte/domain/merchants/words';
 import { extractLetters } from './amountLabels';
-import { parseDates } from './parseDates';
+import { parseDates, repairDateDigits } from './parseDates';
 import { selectBest } from './selectBest';
 
 const MAX_AGE_YEARS = 15;
@@ -47,8 +47,9 @@ function scoreContext({ before, after, previousLine, nextLine }: DateContext): n
   return MIN_SCORE + timeScore + (isLabelled ? 2 : 0) - (ARRIVAL_LABEL.test(label) ? 2 : 0);
 }
 
-/** Returns the purchase date, which is never after `today`. `lines` are folded. */
-export function extractDate(lines: string[], today: Day): Day | null {
+/** Returns the purchase date, which is never after `today`. */
+export function extractDate(foldedLines: string[], today: Day): Day | null {
+  const lines = foldedLines.map(repairDateDigits);
   const isPlausible = (date: Day) => date <= today && yearOf(today) - yearOf(date) <= MAX_AGE_YEARS;
   const datesByLine = lines.map(parseDates);
   const getUndatedLine = (index: number) =>

@@ -116,6 +116,8 @@ describe('recovers from', () => {
     ['an amount below its label', 'TOTAL A PAGAR | $85.50', '85.50'],
     ['an amount above its label', 'PAN 85.50 | $85.50 | TOTAL | GRACIAS', '85.50'],
     ['a currency sign read as a digit', 'TOTAL 585.50 | EFECTIVO 100.00 | CAMBIO 14.50', '85.50'],
+    ['a space inside the amount', 'TOTAL $3 7.04', '37.04'],
+    ['an amount on the wrong row', 'CONSUMO 90.00 | PROPINA 9.00 | TOTAL | APROBACION 8879 $99.00', '99.00'],
     ['a dropped decimal point', 'PAN 85.50 | TOTAL 8550', '85.50'],
     ['an illegible total', 'TOTAL | EFECTIVO 100.00 | CAMBIO 14.50', '85.50'],
     ['an illegible label', 'SUBTOTAL 100.00 | IVA 16.00 | XQZRW 116.00', '116.00'],

@@ -16,7 +16,7 @@ import {
 /** A total label reaches this alone; a weak label or an arithmetic check needs corroboration. */
 const MIN_SCORE = 3;
 const SUGGESTED_TIP =
-  /sug(?:erid|erenc|erim|iere)|propina.*(?:opcional|voluntaria|\d ?%)|\d ?%.*propina/;
+  /su[gc6](?:erid|erenc|erim|iere)|propina.*(?:opcional|voluntaria|\d ?%)|\d ?%.*propina/;
 
 /** Drops the totals that follow a suggested tip, provided that a total precedes it. */
 function dropSuggestedTotals(amounts: PrintedAmount[], lines: string[]): PrintedAmount[] {

@@ -8,7 +8,7 @@ export interface PrintedAmount {
 
 /** Groups: pesos, centavos. Excludes parts of dates, times, percentages and measurements. */
 const DECIMAL_AMOUNT =
-  /(?<!\d[.,:/]?)(\d{1,3}(?:(?:, ?|\.)\d{3}){1,2}|(?<=\$ ?)\d{1,3} \d{3}|\d{1,7}) ?[.,] ?(\d{2})(?:00)?(?![.,:/-]?\d| ?%| ?(?:kg|lts?|ml|hrs?|[ap]m)\b)/g;
+  /(?<!\d[.,:/]?)(\d{1,3}(?:(?:, ?|\.)\d{3}){1,2}|(?<=\$ ?)\d{1,3} \d{1,3}|\d{1,7}) ?[.,] ?(\d{2})(?:00)?(?![.,:/-]?\d| ?%| ?(?:kg|lts?|ml|hrs?|[ap]m)\b)/g;
 /** Groups: pesos, optional centavos. For a line's last number when the decimal point is absent. */
 const IRREGULAR_AMOUNT =
   /(?<=^\D*)(\d{1,3}(?:,\d{3})+|\d{1,6})(?:[ :-](\d{2})|\.(\d)(?:00)?)?\W*(?:mxn|m\.? ?n\.?|pesos)?$/;

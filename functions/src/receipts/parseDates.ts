@@ -49,6 +49,13 @@ const DATE_PATTERNS = [
   String.raw`(?<=fecha\W*)(?<day>\d\d) ?(?<month>\d\d) ?${YEAR}${END}`,
 ].map((source) => new RegExp(source, 'g'));
 
+/** Corrects digits that no date can contain: OCR reads a slashed zero as 6, 8 or 9. */
+export function repairDateDigits(line: string): string {
+  return line
+    .replace(/(?<=\d\d?[-/]\w{2,3}[-/])2 ?[0689] ?([12]) ?(\d)(?![:.]\d|\d(?!\d?:))/g, '20$1$2')
+    .replace(/(?<!\d)[689](?=\d\/\w{2,3}\/\d\d)|(?<=\d\d\/)[689](?=\d\/\d\d)/g, '0');
+}
+
 function listInterpretations(match: RegExpExecArray): Day[] {
   const { day = '', month = '', year = '' } = match.groups ?? {};
   const fullYear = Number(year.padStart(4, '20'));

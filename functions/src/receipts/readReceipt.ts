@@ -5,8 +5,7 @@ import { fold } from '@alcorte/domain/text';
 import type { Categorizer } from '../categories/categorizer';
 import { decodePhoto } from '../ocr/decodePhoto';
 import type { GreyImage } from '../ocr/geometry';
-import { recognizePhoto } from '../ocr/recognizePhoto';
-import { enhanceFaintText } from '../ocr/transformImage';
+import { recognizePhoto, type Resolution } from '../ocr/recognizePhoto';
 import { extractDate } from './extractDate';
 import { extractMerchant } from './extractMerchant';
 import { extractTotal } from './extractTotal';
@@ -19,8 +18,8 @@ interface ReadOptions {
   categorize: Categorizer;
 }
 
-async function recognizeFields(photo: GreyImage, today: Day) {
-  const lines = await recognizePhoto(photo);
+async function recognizeFields(photo: GreyImage, today: Day, resolution: Resolution) {
+  const lines = await recognizePhoto(photo, resolution);
   const foldedLines = lines.map(({ text }) => fold(text));
   return {
     merchant: extractMerchant(lines),
@@ -29,11 +28,11 @@ async function recognizeFields(photo: GreyImage, today: Day) {
   };
 }
 
-/** Retries on a contrast-enhanced copy of `photo` when the total or the date is missing. */
+/** Retries at a higher resolution when the total or the date is missing. */
 async function recognizeFieldsWithRetry(photo: GreyImage, today: Day) {
-  const first = await recognizeFields(photo, today);
+  const first = await recognizeFields(photo, today, 'standard');
   if (first.total && first.date) return first;
-  const second = await recognizeFields(await enhanceFaintText(photo), today);
+  const second = await recognizeFields(photo, today, 'high');
   return {
     merchant: first.merchant ?? second.merchant,
     date: first.date ?? second.date,

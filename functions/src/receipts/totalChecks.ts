@@ -20,7 +20,7 @@ export function applyAdjustments(base: number, amounts: PrintedAmount[]): number
 /** Returns each amount that equals an earlier subtotal plus the adjustments between the two. */
 export function findAdjustedSubtotals(amounts: PrintedAmount[]): number[] {
   return amounts.flatMap((subtotal, startIndex) => {
-    if (subtotal.kind !== 'subtotal') return [];
+    if (subtotal.kind !== 'subtotal' && subtotal.kind !== 'weakTotal') return [];
     const following = amounts.slice(startIndex + 1);
     return following
       .map(({ cents }) => cents)

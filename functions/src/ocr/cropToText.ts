@@ -1,8 +1,6 @@
 import { loadEngine } from './engine';
 import { cornersOf, rotate, type GreyImage, type TextBox } from './geometry';
 
-const CLAHE_TILES_PER_SIDE = 10;
-
 async function createPipeline({ data, width, height }: GreyImage) {
   const { sharp } = await loadEngine();
   return sharp(data, { raw: { width, height, channels: 1 } })
@@ -37,17 +35,6 @@ export async function cropToText(
   const { start: left, length: width } = getCropRange(offsetsX, info.width, margin);
   const { start: top, length: height } = getCropRange(offsetsY, info.height, margin);
   const rotated = await createPipeline({ data, ...info });
-  return { data: await rotated.extract({ left, top, width, height }).toBuffer(), width, height };
-}
-
-/** Blurs to join broken strokes, then equalizes local contrast for faded or shaded text. */
-export async function enhanceFaintText(image: GreyImage): Promise<GreyImage> {
-  const tileSize = Math.ceil(Math.min(image.width, image.height) / CLAHE_TILES_PER_SIDE);
-  const blurred = await (await createPipeline(image)).blur(1).toBuffer();
-  const data = await (
-    await createPipeline({ ...image, data: blurred })
-  )
-    .clahe({ width: tileSize, height: tileSize, maxSlope: 4 })
-    .toBuffer();
-  return { ...image, data };
+  const crop = rotated.extract({ left, top, width, height }).normalise({ lower: 0, upper: 99 });
+  return { data: await crop.toBuffer(), width, height };
 }
