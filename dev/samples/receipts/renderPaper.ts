@@ -14,7 +14,10 @@ interface PrintOptions {
 }
 
 /** Rasterizes `lines` in one bit per dot, as a thermal printer does. */
-export async function renderPaper(lines: string[], { font, lineHeight, dotsPerLine }: PrintOptions): Promise<GreyImage> {
+export async function renderPaper(
+  lines: string[],
+  { font, lineHeight, dotsPerLine }: PrintOptions,
+): Promise<GreyImage> {
   let y = MARGIN;
   const rows = lines.map((line) => {
     const [, centred, tall, left = '', right = ''] = LINE_MARKUP.exec(line) ?? [];
@@ -28,6 +31,11 @@ export async function renderPaper(lines: string[], { font, lineHeight, dotsPerLi
     xml:space="preserve" font-family="${font}" font-size="24">
     <rect width="100%" height="100%" fill="white"/>${rows.join('')}</svg>`;
   const dots = await sharp(Buffer.from(svg)).resize(dotsPerLine).threshold(160).toBuffer();
-  const data = await sharp(dots).resize(WIDTH, height, { fit: 'fill' }).removeAlpha().greyscale().raw().toBuffer();
+  const data = await sharp(dots)
+    .resize(WIDTH, height, { fit: 'fill' })
+    .removeAlpha()
+    .greyscale()
+    .raw()
+    .toBuffer();
   return { data, width: WIDTH, height };
 }

@@ -1,9 +1,9 @@
-import { fold } from '@alcorte/domain/text';
 import { expect, test } from 'vitest';
 import { extractDate } from './extractDate';
+import { normalizeLine } from './normalizeLine';
 
 const TODAY = '2027-01-08';
-const extractFromText = (text) => extractDate(fold(text).split(' | '), TODAY);
+const extractFromText = (text) => extractDate(normalizeLine(text).split(' | '), TODAY);
 
 test.each([
   '03/12/2026',
@@ -21,6 +21,11 @@ test.each([
   '4471203 103/12/2026 14:32',
   '03/1272026 14:32',
   '03112/2026',
+  'Fecha:O3/12/2O26',
+  'TR#123403/12/26 14:32',
+  '03/12/261432',
+  'CORTE: 12 CAJA: 1 03/12/26',
+  'Promociones en tienda | 03/12/26 | 14:32',
   '83/12/2826',
   '03/12/20 26 14:32',
   'FECHA 03DIC26 HORA 14:32',
@@ -70,6 +75,7 @@ test('uses the opening date of a restaurant bill that closes after midnight', ()
 
 test.each([
   ['a deadline alone', 'Facture antes del 31/12/2026'],
+  ['the end of a range', 'Vigencia del 1 al 31/12/2026'],
   ['a future date', '25/03/2027 14:32'],
   ['an invalid date', '31/04/2026'],
   ['a phone number', 'TEL 55-12-10-11-24'],

@@ -35,21 +35,24 @@ const hasTime = (text: string) => TIME.test(text.replace(/(?<!\d):/g, ' '));
 
 /** Returns 0 for a date that is not the purchase date. */
 function scoreContext({ before, after, previousLine, nextLine }: DateContext): number {
-  const label = extractLetters(before);
+  const fullLabel = extractLetters(before);
+  // A number ends the previous field, as in `CORTE: 12 CAJA: 1`.
+  const label = extractLetters(before.split(/\b\d+\b/).at(-1) ?? '');
   if (UNRELATED_LABEL.test(label) || ADDRESS_LABEL.test(before)) return 0;
   const isTimestamp = hasTime(before) || hasTime(after);
-  const isLabelled = PURCHASE_LABEL.test(label);
-  if (!isTimestamp) {
-    if ([label, extractLetters(after)].some((text) => RANGE_SEPARATOR.test(text))) return 0;
-    if (!isLabelled && UNRELATED_LABEL.test(extractLetters(previousLine))) return 0;
-  }
+  const isLabelled = PURCHASE_LABEL.test(fullLabel);
   const timeScore = isTimestamp ? 3 : hasTime(previousLine) || hasTime(nextLine) ? 1 : 0;
+  const isInRange =
+    label === 'al' || [fullLabel, extractLetters(after)].some((text) => RANGE_SEPARATOR.test(text));
+  if (isInRange && !isTimestamp) return 0;
+  if (!isLabelled && timeScore === 0 && UNRELATED_LABEL.test(extractLetters(previousLine)))
+    return 0;
   return MIN_SCORE + timeScore + (isLabelled ? 2 : 0) - (ARRIVAL_LABEL.test(label) ? 2 : 0);
 }
 
 /** Returns the purchase date, which is never after `today`. */
-export function extractDate(foldedLines: string[], today: Day): Day | null {
-  const lines = foldedLines.map(repairDateDigits);
+export function extractDate(normalizedLines: string[], today: Day): Day | null {
+  const lines = normalizedLines.map(repairDateDigits);
   const isPlausible = (date: Day) => date <= today && yearOf(today) - yearOf(date) <= MAX_AGE_YEARS;
   const datesByLine = lines.map(parseDates);
   const getUndatedLine = (index: number) =>

@@ -1,11 +1,11 @@
-import { fold } from '@alcorte/domain/text';
 import { describe, expect, test } from 'vitest';
 import { extractTotal } from './extractTotal';
+import { normalizeLine } from './normalizeLine';
 
 /** Each case is a title, the OCR lines joined by ` | `, and the expected total. */
 function testCases(cases) {
   test.each(cases)('%s', (_title, text, expected) => {
-    expect(extractTotal(fold(text).split(' | '))).toBe(expected);
+    expect(extractTotal(normalizeLine(text).split(' | '))).toBe(expected);
   });
 }
 
@@ -85,12 +85,13 @@ describe('formats', () => {
     ['T0TAI 85.50', '85.50'],
     ['TOTAL (3 ARTICULOS) $85.50', '85.50'],
     ['ARTICULOS: 3 TOTAL: $85.50', '85.50'],
+    ['TOTAL:$1OO.5O', '100.50'],
     ['TOTAL 85 50', '85.50'],
     ['TOTAL $85.5', '85.50'],
     ['Total $120', '120.00'],
     ['TOTAL 500.0000', '500.00'],
   ])('parses %s', (line, expected) => {
-    expect(extractTotal([fold(line)])).toBe(expected);
+    expect(extractTotal([normalizeLine(line)])).toBe(expected);
   });
 });
 
@@ -117,7 +118,11 @@ describe('recovers from', () => {
     ['an amount above its label', 'PAN 85.50 | $85.50 | TOTAL | GRACIAS', '85.50'],
     ['a currency sign read as a digit', 'TOTAL 585.50 | EFECTIVO 100.00 | CAMBIO 14.50', '85.50'],
     ['a space inside the amount', 'TOTAL $3 7.04', '37.04'],
-    ['an amount on the wrong row', 'CONSUMO 90.00 | PROPINA 9.00 | TOTAL | APROBACION 8879 $99.00', '99.00'],
+    [
+      'an amount on the wrong row',
+      'CONSUMO 90.00 | PROPINA 9.00 | TOTAL | APROBACION 8879 $99.00',
+      '99.00',
+    ],
     ['a dropped decimal point', 'PAN 85.50 | TOTAL 8550', '85.50'],
     ['an illegible total', 'TOTAL | EFECTIVO 100.00 | CAMBIO 14.50', '85.50'],
     ['an illegible label', 'SUBTOTAL 100.00 | IVA 16.00 | XQZRW 116.00', '116.00'],

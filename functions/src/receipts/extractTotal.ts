@@ -68,7 +68,7 @@ function repairCurrencySigns(amounts: PrintedAmount[], derived: number[]): Print
   });
 }
 
-/** Returns the amount with the most evidence of being the total. `lines` are folded. */
+/** Returns the amount with the most evidence of being the total. `lines` are normalized. */
 export function extractTotal(lines: string[]): Money | null {
   const amountInWords = parseAmountInWords(lines);
   const inWords = amountInWords === null ? [] : [amountInWords];

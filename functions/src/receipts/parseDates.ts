@@ -44,6 +44,7 @@ const DATE_PATTERNS = [
   `${MONTH_NAME}${LOOSE_SEPARATOR}${DAY}(?:[-/,.' ]{1,2}| del? |(?=20\\d\\d))${YEAR}${END}`,
   // A full-width date is unambiguous even when fused with other digits or with one `/` misread.
   String.raw`(?<day>\d\d)/(?<month>\d\d)[/17 ]?${FULL_YEAR}`,
+  String.raw`(?<day>\d\d)/(?<month>\d\d)/(?!20)(?<year>\d\d)(?= ?\d\d:?\d\d)`,
   String.raw`(?<!\d)(?<day>\d\d)[17 ]?(?<month>\d\d)/${FULL_YEAR}`,
   String.raw`(?<=fecha\W*)${FULL_YEAR}(?<month>\d\d)(?<day>\d\d)${END}`,
   String.raw`(?<=fecha\W*)(?<day>\d\d) ?(?<month>\d\d) ?${YEAR}${END}`,
@@ -68,7 +69,7 @@ function listInterpretations(match: RegExpExecArray): Day[] {
   return interpretations.filter((date) => date !== null);
 }
 
-/** Returns the dates in a folded `line`, left to right. Earlier patterns take precedence. */
+/** Returns the dates in a normalized `line`, left to right. Earlier patterns take precedence. */
 export function parseDates(line: string): PrintedDate[] {
   const dates: PrintedDate[] = [];
   for (const match of DATE_PATTERNS.flatMap((pattern) => [...line.matchAll(pattern)])) {

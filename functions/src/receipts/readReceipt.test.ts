@@ -16,7 +16,9 @@ const LINES = [
 const EXPECTED_FIELDS = { status: 'ready', date: '2026-12-03', total: '185.50' };
 
 const createBlankImage = (width, height) =>
-  sharp({ create: { width, height, channels: 3, background: 'white' } }).png().toBuffer();
+  sharp({ create: { width, height, channels: 3, background: 'white' } })
+    .png()
+    .toBuffer();
 
 test('reads a dim, upside-down photo', async () => {
   const photo = await renderPhoto(LINES, { rotationDegrees: 192, brightness: 0.3 });
@@ -33,7 +35,9 @@ test('reads curled and creased paper', async () => {
 });
 
 test('applies the EXIF orientation of a 12-megapixel photo', async () => {
-  const mirrored = sharp(await renderPhoto(LINES)).resize(3000, 4000).flop();
+  const mirrored = sharp(await renderPhoto(LINES))
+    .resize(3000, 4000)
+    .flop();
   const photo = await mirrored.withMetadata({ orientation: 2 }).toBuffer();
   expect(await readReceipt(photo, OPTIONS)).toMatchObject(EXPECTED_FIELDS);
 });
@@ -47,7 +51,11 @@ test.each([
   ['a blank image', () => createBlankImage(200, 200), 'unreadable'],
   ['an empty file', () => Buffer.alloc(0), 'not-image'],
   ['an SVG', () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), 'not-image'],
-  ['a truncated image', async () => (await createBlankImage(900, 900)).subarray(0, 200), 'not-image'],
+  [
+    'a truncated image',
+    async () => (await createBlankImage(900, 900)).subarray(0, 200),
+    'not-image',
+  ],
   ['a file above the byte limit', () => Buffer.alloc(MAX_PHOTO_BYTES + 1), 'too-large'],
   ['an image above the dimension limit', () => createBlankImage(16_001, 40), 'too-large'],
 ])('rejects %s', async (_title, createFile, reason) => {

@@ -1,7 +1,6 @@
 import type { ReceiptResult } from '@alcorte/domain/calls/receipts';
 import type { Day } from '@alcorte/domain/day';
 import { negate, ZERO } from '@alcorte/domain/money';
-import { fold } from '@alcorte/domain/text';
 import type { Categorizer } from '../categories/categorizer';
 import { decodePhoto } from '../ocr/decodePhoto';
 import type { GreyImage } from '../ocr/geometry';
@@ -9,6 +8,7 @@ import { recognizePhoto, type Resolution } from '../ocr/recognizePhoto';
 import { extractDate } from './extractDate';
 import { extractMerchant } from './extractMerchant';
 import { extractTotal } from './extractTotal';
+import { normalizeLine } from './normalizeLine';
 
 /** In base64, this stays under the 32 MB request limit of a Cloud Function. */
 export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
@@ -20,11 +20,11 @@ interface ReadOptions {
 
 async function recognizeFields(photo: GreyImage, today: Day, resolution: Resolution) {
   const lines = await recognizePhoto(photo, resolution);
-  const foldedLines = lines.map(({ text }) => fold(text));
+  const normalizedLines = lines.map(({ text }) => normalizeLine(text));
   return {
     merchant: extractMerchant(lines),
-    date: extractDate(foldedLines, today),
-    total: extractTotal(foldedLines),
+    date: extractDate(normalizedLines, today),
+    total: extractTotal(normalizedLines),
   };
 }
 

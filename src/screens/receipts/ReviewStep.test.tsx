@@ -11,7 +11,7 @@ import { ReviewStep } from './ReviewStep';
 const Stack = createStackNavigator();
 const RECEIPT = { merchant: 'Oxxo', date: '2024-12-03', total: '85.50', suggestedCategoryId: 'groceries' };
 const PHOTO_PATH = 'media/receipt/1.jpg';
-const WAIT_OPTIONS = { timeout: 30_000 };
+const WAIT_OPTIONS = { timeout: 4_000 };
 
 const createMedia = () => ({ put: jest.fn(async () => PHOTO_PATH), remove: jest.fn() });
 const waitForText = (text) => screen.findByText(text, {}, WAIT_OPTIONS);

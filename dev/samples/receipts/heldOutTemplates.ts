@@ -1,0 +1,80 @@
+import { formatCents, type ReceiptTemplate } from './sampleReceipt';
+
+/** Synthetic layouts for the accuracy benchmark only. Do not tune the extraction against them. */
+export const HELD_OUT_TEMPLATES: ReceiptTemplate[] = [
+  {
+    merchant: 'Soriana',
+    formatLines: (sale) => [
+      '^TIENDAS SORIANA, S.A. DE C.V.',
+      '^Blvd. del Lago 2300, Col. Mirador',
+      `${sale.formatDate('dd/MM/yyyy')} ${sale.time}:17 ${sale.generateDigits(3)} 14 ${sale.generateDigits(3)}`,
+      'CANT ARTICULO\tPRE.UNIT  TOTAL',
+      ...sale.formatProducts((name, price) => `1 ${name.slice(0, 16)}\t${price}  ${price}`),
+      `\tT O T A L   ${formatCents(sale.total)}`,
+      `\tEfectivo   ${formatCents(sale.cash)}`,
+      `\tSu cambio   ${formatCents(sale.cash - sale.total)}`,
+      `Total articulos ${sale.itemCount}`,
+      'Dinero electronico\t$1,204.10',
+      'Puntos por vencer\t320',
+      `Vencen ${sale.formatDate('dd/MM/yyyy', 40)}`,
+    ],
+  },
+  {
+    merchant: 'Farmacias Guadalajara',
+    formatLines: (sale) => [
+      '^#FARMACIAS GUADALAJARA',
+      '^CALLE 20 DE NOVIEMBRE 14',
+      'CAJA 2 - MARTHA',
+      ...sale.formatProducts((name, price) => `1 PZ ${name}\t$${price}`),
+      `TOTAL\t$ ${formatCents(sale.total)}`,
+      `TARJETA BANCARIA\t$ ${formatCents(sale.total)}`,
+      '^#SU AHORRO FUE DE: $ 412.36',
+      `NO. TICKET: ${sale.generateDigits(6)}`,
+      `FECHA: ${sale.formatDate('yyyy-MM-dd')} ${sale.time}`,
+    ],
+  },
+  {
+    merchant: 'Cantina El Portal',
+    formatLines: (sale) => [
+      '^CANTINA EL PORTAL',
+      `Mesa 7/1  Cta ${sale.generateDigits(4)}\tPers 3`,
+      `^${sale.formatDate('dd MMM yy')} ${sale.time}`,
+      '----------------------------------------',
+      ...sale.formatDishes((name, price) => `1 ${name}\t${price}`),
+      `Alimentos\t${formatCents(sale.subtotal)}`,
+      `I.V.A.\t${formatCents(sale.tax)}`,
+      `#Total a pagar\t$${formatCents(sale.total)}`,
+      `Propina sugerida 15%\t${formatCents(sale.total * 0.15)}`,
+      `Con propina\t${formatCents(sale.total * 1.15)}`,
+    ],
+  },
+  {
+    merchant: 'Papeleria La Goma',
+    formatLines: (sale) => [
+      '^#Getnet',
+      '^PAPELERIA LA GOMA',
+      `^${sale.generateDigits(7)}`,
+      `Fecha: ${sale.formatDate('dd/MM/yy')}\tHora: ${sale.time}:03`,
+      `TARJETA ****${sale.generateDigits(4)}\tVENCE 08/28`,
+      '^CREDITO/MASTERCARD',
+      '^V E N T A',
+      `#IMPORTE\t$${formatCents(sale.total)} MXN`,
+      `AUT: ${sale.generateDigits(6)}\tOPER: ${sale.generateDigits(9)}`,
+      'Version 03.12.21',
+    ],
+  },
+  {
+    merchant: 'Servicio Las Torres',
+    formatLines: (sale) => [
+      '^SERVICIO LAS TORRES S.A. DE C.V.',
+      '^ESTACION E04512',
+      `NOTA #${sale.generateDigits(9)}`,
+      `FECHA : ${sale.formatDate('dd/MM/yyyy')}, ${sale.time}`,
+      'PRODUCTO CANTIDAD PRECIO\tIMPORTE',
+      `PREMIUM  ${(sale.total / 2549).toFixed(2)} LTR 25.49\t${formatCents(sale.total)}`,
+      `\tTOTAL   ${formatCents(sale.total)}`,
+      'Fecha limite de facturacion:',
+      `^${sale.formatDate('dd/MM/yyyy', 9)}`,
+    ],
+  },
+];
