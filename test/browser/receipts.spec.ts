@@ -77,6 +77,7 @@ test.describe('with the camera allowed', () => {
     await expect(input(page, 'Total')).toHaveValue('85.50', { timeout: 90_000 });
     await expect(input(page, 'Comercio')).toHaveValue('Oxxo');
     await expect(button(page, /^Fecha: 3 .*dic.* 2024$/)).toBeVisible();
+    await expect(button(page, 'Categoría: Súper')).toBeVisible();
     await input(page, 'Comercio').fill('Oxxo de la esquina');
     await button(page, /^Pagado con/).click();
     await sheet(page).getByText('Cartera').click();

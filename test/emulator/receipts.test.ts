@@ -22,13 +22,19 @@ async function getChargedCount({ uid }) {
 test('a successful extraction is charged to the allowance', async () => {
   const member = await createMember(server);
   const photo = await renderPhoto(['^FONDA LA MILPA', '03/12/2026 14:32', 'TOTAL\t$185.50']);
-  expect(await callExtractReceipt(member, photo)).toMatchObject({ status: 'ready', total: '185.50' });
+  expect(await callExtractReceipt(member, photo)).toMatchObject({
+    status: 'ready',
+    total: '185.50',
+  });
   expect(await getChargedCount(member)).toBe(1);
 });
 
 test('a failed extraction is not charged', async () => {
   const member = await createMember(server);
-  expect(await callExtractReceipt(member, NOT_AN_IMAGE)).toEqual({ status: 'failed', reason: 'not-image' });
+  expect(await callExtractReceipt(member, NOT_AN_IMAGE)).toEqual({
+    status: 'failed',
+    reason: 'not-image',
+  });
   expect(await getChargedCount(member)).toBe(0);
 });
 

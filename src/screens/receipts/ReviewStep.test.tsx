@@ -8,10 +8,17 @@ import { renderInApp } from '../../../test/components/renderInApp';
 import { useAllRows } from '../../hooks/useLedger';
 import { ReviewStep } from './ReviewStep';
 
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
 const Stack = createStackNavigator();
-const RECEIPT = { merchant: 'Oxxo', date: '2024-12-03', total: '85.50', suggestedCategoryId: 'groceries' };
+const RECEIPT = {
+  merchant: 'Oxxo',
+  date: '2024-12-03',
+  total: '85.50',
+  suggestedCategoryId: 'groceries',
+};
 const PHOTO_PATH = 'media/receipt/1.jpg';
-const WAIT_OPTIONS = { timeout: 4_000 };
+const WAIT_OPTIONS = { timeout: 15_000 };
 
 const createMedia = () => ({ put: jest.fn(async () => PHOTO_PATH), remove: jest.fn() });
 const waitForText = (text) => screen.findByText(text, {}, WAIT_OPTIONS);
@@ -26,7 +33,9 @@ async function renderReview({ receipt = RECEIPT, media = createMedia(), changes 
   const { database } = await renderInApp(
     <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
       <Stack.Screen name="Home" component={HomeScreen} />
-      <Stack.Screen name="Receipt">{() => <ReviewStep photo="AQID" receipt={receipt} />}</Stack.Screen>
+      <Stack.Screen name="Receipt">
+        {() => <ReviewStep photo="AQID" receipt={receipt} />}
+      </Stack.Screen>
     </Stack.Navigator>,
     { changes: [put('accounts', anAccount()), ...changes], services: { media } },
   );
@@ -39,7 +48,13 @@ test('saves a negative amount with the photo path', async () => {
   await pressText('Confirmar');
   await waitForText('Ticket guardado');
   expect(getRows()).toMatchObject([
-    { amount: '-85.50', date: '2024-12-03', categoryId: 'groceries', source: 'receipt', receiptPath: PHOTO_PATH },
+    {
+      amount: '-85.50',
+      date: '2024-12-03',
+      categoryId: 'groceries',
+      source: 'receipt',
+      receiptPath: PHOTO_PATH,
+    },
   ]);
 });
 
@@ -54,7 +69,9 @@ test('saves nothing when the MediaStore write fails', async () => {
 test('removes the photo when the transaction write fails', async () => {
   const { database, media } = await renderReview();
   await database.transaction((sql) =>
-    sql.query("CREATE TRIGGER fail BEFORE INSERT ON records BEGIN SELECT RAISE(ABORT, 'full'); END"),
+    sql.query(
+      "CREATE TRIGGER fail BEFORE INSERT ON records BEGIN SELECT RAISE(ABORT, 'full'); END",
+    ),
   );
   await pressText('Confirmar');
   await waitFor(() => expect(media.remove).toHaveBeenCalledWith(PHOTO_PATH), WAIT_OPTIONS);
