@@ -9,6 +9,7 @@ const LOCALES = { es, en: enUS };
 const PATTERNS = {
   short: { es: 'd MMM', en: 'MMM d' },
   medium: { es: 'd MMM yyyy', en: 'MMM d, yyyy' },
+  dayAndMonth: { es: "d 'de' MMMM", en: 'MMMM d' },
   long: { es: "d 'de' MMMM 'de' yyyy", en: 'MMMM d, yyyy' },
   weekday: { es: "EEEE d 'de' MMMM", en: 'EEEE, MMMM d' },
   weekdayWithYear: { es: "EEEE d 'de' MMMM 'de' yyyy", en: 'EEEE, MMMM d, yyyy' },

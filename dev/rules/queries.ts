@@ -59,6 +59,57 @@ export const QUERIES: QueryShape[] = [
     order: { fieldPath: 'date', order: 'DESCENDING' },
   },
   {
+    files: ['functions/src/advice/insightSources.ts'],
+    collections: ['transactions'],
+    equalityFields: ['userId'],
+    order: { fieldPath: 'date', order: 'DESCENDING' },
+  },
+  {
+    files: ['functions/src/advice/insightSources.ts'],
+    collections: CLOUD_COLLECTIONS,
+    equalityFields: ['userId'],
+    order: { fieldPath: 'updatedAt', order: 'ASCENDING' },
+  },
+  {
+    files: ['functions/src/advice/insightSources.ts'],
+    collections: ['anchors'],
+    equalityFields: ['userId'],
+    order: { fieldPath: 'day', order: 'ASCENDING' },
+  },
+  {
+    files: ['functions/src/advice/insightSources.ts'],
+    collections: ['imports'],
+    equalityFields: ['userId'],
+    order: { fieldPath: 'periodEnd', order: 'ASCENDING' },
+  },
+  {
+    files: ['functions/src/advice/insightSources.ts'],
+    collections: ['budgets'],
+    equalityFields: ['userId', 'month'],
+  },
+  {
+    files: ['functions/src/advice/insightStore.ts'],
+    collections: ['insights'],
+    equalityFields: ['userId', 'deleted'],
+  },
+  {
+    files: ['functions/src/advice/adviceLog.ts'],
+    collections: ['adviceLog'],
+    equalityFields: ['userId'],
+    order: { fieldPath: 'sentAt', order: 'ASCENDING' },
+  },
+  {
+    files: ['functions/src/advice/schedules.ts'],
+    collections: ['adviceSchedules'],
+    equalityFields: [],
+    order: { fieldPath: 'dueAt', order: 'ASCENDING' },
+  },
+  {
+    files: ['functions/src/push/pushTokens.ts'],
+    collections: ['pushTokens'],
+    equalityFields: ['userId'],
+  },
+  {
     files: ['functions/src/records.ts'],
     collections: ['transactions'],
     equalityFields: ['userId'],

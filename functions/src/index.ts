@@ -1,4 +1,4 @@
 import { connect, createFunctions } from './createFunctions';
-import { devicePush } from './push/devicePush';
+import { createDevicePush } from './push/devicePush';
 
-module.exports = createFunctions(connect(devicePush(process.env)));
+module.exports = createFunctions(connect(createDevicePush(process.env)));

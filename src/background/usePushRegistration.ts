@@ -1,1 +1,40 @@
-export function usePushRegistration(): void {}
+import { includesPro } from '@alcorte/domain/plans';
+import { useEffect } from 'react';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { useOnline } from '../hooks/useOnline';
+import { useTier, useUser } from '../hooks/useUser';
+import { useServices } from '../services/ServicesProvider';
+import { useBeforeSignOut } from '../session/useBeforeSignOut';
+import { setPushRegistration } from './pushRegistration';
+
+const RETRY_DELAY_MS = 60_000;
+
+/**
+ * Keeps this device's push token on the server only while its user can receive advice. It also runs
+ * with no member signed in, which completes a sign-out that happened offline.
+ */
+export function usePushRegistration(): void {
+  const services = useServices();
+  const { permission } = useNotificationPermission();
+  const { notifyAdvice } = useUser();
+  const shouldRegister = includesPro(useTier()) && notifyAdvice && permission === 'granted';
+  const isReady = useOnline() && permission !== undefined;
+
+  useBeforeSignOut(() => setPushRegistration(services, false));
+
+  useEffect(() => {
+    if (!isReady) return;
+    let isCancelled = false;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    function attemptUpdate() {
+      setPushRegistration(services, shouldRegister).catch(() => {
+        if (!isCancelled) retryTimer = setTimeout(attemptUpdate, RETRY_DELAY_MS);
+      });
+    }
+    attemptUpdate();
+    return () => {
+      isCancelled = true;
+      clearTimeout(retryTimer);
+    };
+  }, [isReady, services, shouldRegister]);
+}

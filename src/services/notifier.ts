@@ -1,3 +1,4 @@
+import type { PushTarget } from '@alcorte/domain/calls/advice';
 import type { Instant } from '@alcorte/domain/day';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -22,7 +23,7 @@ export interface Notifier {
   /** Replaces everything that was scheduled before. */
   schedule(notifications: ScheduledNotification[]): Promise<void>;
   /** The device's own FCM or APNs token. */
-  pushTarget(): Promise<{ platform: 'ios' | 'android'; token: string }>;
+  pushTarget(): Promise<PushTarget>;
   /** Reports tapped notifications, the one that launched the app included. */
   onOpen(listener: (link: string) => void): () => void;
 }
@@ -95,6 +96,8 @@ export function phoneNotifier(): Notifier {
       return scheduleQueue;
     },
     async pushTarget() {
+      // Remote notifications name this channel, so it must exist before the first one arrives.
+      await ensureChannel();
       const token = await Notifications.getDevicePushTokenAsync();
       return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: String(token.data) };
     },

@@ -1,5 +1,39 @@
+import { dismissInsight, refreshInsights, registerDevice, unregisterDevice } from '@alcorte/domain/calls/advice';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { callable, publicCallable } from '../callable';
 import type { Dependencies } from '../dependencies';
+import { deletePushToken } from '../push/pushTokens';
+import { HOUR_MS, spendTry, type RateLimit } from '../rateLimit';
+import { JOB_TIMEOUT_SECONDS, runAdviceJob } from './adviceJob';
+import { loadInsights, setInsightDismissed } from './insightStore';
+import { getLocalTime } from './localTime';
+import { enrollDevice } from './schedules';
 
-export function adviceFunctions(_dependencies: Dependencies) {
-  return {};
+const REFRESH_LIMIT: RateLimit = { name: 'insight-refreshes', tries: 120, windowMs: HOUR_MS };
+
+export function adviceFunctions(dependencies: Dependencies) {
+  const { db, now } = dependencies;
+  return {
+    ...callable(dependencies, refreshInsights, async (_input, { uid, user }) => {
+      await spendTry(dependencies, REFRESH_LIMIT, uid);
+      const { insights } = await loadInsights(db, uid, getLocalTime(now(), user.timeZone).day);
+      return { insightCount: insights.length };
+    }, { memory: '512MiB', concurrency: 20 }),
+    ...callable(dependencies, dismissInsight, async ({ insightId, dismissed }, { uid }) => {
+      await setInsightDismissed(db, uid, insightId, dismissed);
+      return {};
+    }),
+    ...callable(dependencies, registerDevice, async (target, { uid }) => {
+      await enrollDevice(dependencies, uid, target);
+      return {};
+    }),
+    ...publicCallable(unregisterDevice, async ({ token }) => {
+      await deletePushToken(db, token);
+      return {};
+    }),
+    adviceJob: onSchedule(
+      { schedule: 'every 10 minutes', timeoutSeconds: JOB_TIMEOUT_SECONDS, memory: '1GiB' },
+      () => runAdviceJob(dependencies),
+    ),
+  };
 }

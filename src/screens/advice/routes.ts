@@ -1,3 +1,6 @@
 import type { RouteTable } from '../../navigation/types';
+import { InsightsScreen } from './InsightsScreen';
 
-export const adviceRoutes = {} satisfies RouteTable;
+export const adviceRoutes = {
+  Insights: { screen: () => InsightsScreen, path: 'insights' },
+} satisfies RouteTable;

@@ -1,0 +1,108 @@
+import { createHash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { Refusal } from '@alcorte/domain/calls/refusal';
+import { DOCUMENT_VERSION } from '@alcorte/domain/collections';
+import { addDays, isWithin, type Day } from '@alcorte/domain/day';
+import { insightSchema, type Insight } from '@alcorte/domain/entities/advice';
+import { USER_ID } from '@alcorte/domain/entities/user';
+import { detectInsights } from '@alcorte/domain/insights/detectInsights';
+import type { Finding } from '@alcorte/domain/insights/finding';
+import { indexById } from '@alcorte/domain/lists';
+import type { Firestore, QuerySnapshot, Timestamp } from 'firebase-admin/firestore';
+import { envelope, recordRef, tombstone, toDocument, toRecord } from '../records';
+import { serverCollection } from '../serverCollections';
+import { hasSourceChanges, readInsightSources } from './insightSources';
+
+/** The latest computation of a user's insights. */
+interface InsightRun {
+  /** The user's local day. */
+  day: Day;
+  /** Firestore's clock just before the sources were read. */
+  startedAt: Timestamp;
+}
+
+const getRunRef = (db: Firestore, userId: string) => serverCollection(db, 'insightRuns').doc(userId);
+
+const queryInsights = (db: Firestore, userId: string) =>
+  db.collection('insights').where('userId', '==', userId).where('deleted', '==', false);
+
+const parseInsights = (userId: string, { docs }: QuerySnapshot): Insight[] =>
+  docs.flatMap((snapshot) => toRecord('insights', userId, snapshot) ?? []);
+
+/** Returns no insight if a figure overflows the money format, since phones would reject it. */
+function toInsights(userId: string, { key, evidence, validUntil, ...fields }: Finding): Insight[] {
+  // The id is sent to FCM and APNs, so it must not reveal the merchant or amount in `key`.
+  const id = createHash('sha256')
+    .update(JSON.stringify([userId, fields.facts.kind, ...key]))
+    .digest('hex')
+    .slice(0, 32);
+  const rowIds = evidence.map((row) => row.id);
+  const insight = { ...fields, id, rowIds, validUntil: validUntil ?? null, dismissed: false };
+  return insightSchema.safeParse(insight).success ? [insight] : [];
+}
+
+/** Replaces the stored insights, writing only those that changed. Dismissals are kept. */
+function saveInsights(db: Firestore, userId: string, computed: Insight[], run: InsightRun) {
+  const runRef = getRunRef(db, userId);
+  return db.runTransaction(async (transaction) => {
+    const [user, runSnapshot] = await transaction.getAll(recordRef(db, 'users', userId, USER_ID), runRef);
+    if (!user?.exists) return [];
+    const stored = parseInsights(userId, await transaction.get(queryInsights(db, userId)));
+    const lastRun = runSnapshot?.data() as InsightRun | undefined;
+    if (lastRun && lastRun.startedAt.toMillis() > run.startedAt.toMillis()) return stored;
+
+    const storedById = indexById(stored);
+    const insightsById = indexById(
+      computed.map((insight) => ({ ...insight, dismissed: storedById.get(insight.id)?.dismissed ?? false })),
+    );
+    for (const [id, insight] of insightsById) {
+      if (isDeepStrictEqual(insight, storedById.get(id))) continue;
+      transaction.set(recordRef(db, 'insights', userId, id), toDocument(userId, insight));
+    }
+    for (const id of storedById.keys()) {
+      if (insightsById.has(id)) continue;
+      transaction.set(recordRef(db, 'insights', userId, id), tombstone(userId));
+    }
+    transaction.set(runRef, { ...run, userId, version: DOCUMENT_VERSION });
+    return [...insightsById.values()];
+  });
+}
+
+/**
+ * Returns the user's insights and the day on which they were computed. They are recomputed if a
+ * source record has changed since then, or if that day is more than `maxAgeDays` before `today`.
+ */
+export async function loadInsights(
+  db: Firestore,
+  userId: string,
+  today: Day,
+  maxAgeDays = 0,
+): Promise<{ insights: Insight[]; computedOn: Day }> {
+  const runSnapshot = await getRunRef(db, userId).get();
+  const lastRun = runSnapshot.data() as InsightRun | undefined;
+  const isFresh =
+    lastRun &&
+    isWithin(lastRun.day, { from: addDays(today, -maxAgeDays), to: today }) &&
+    !(await hasSourceChanges(db, userId, lastRun.startedAt));
+  if (isFresh) {
+    const insights = parseInsights(userId, await queryInsights(db, userId).get());
+    return { insights, computedOn: lastRun.day };
+  }
+  const findings = detectInsights(await readInsightSources(db, userId, today));
+  const computed = findings.flatMap((finding) => toInsights(userId, finding));
+  const run = { day: today, startedAt: runSnapshot.readTime };
+  return { insights: await saveInsights(db, userId, computed, run), computedOn: today };
+}
+
+export function setInsightDismissed(
+  db: Firestore,
+  userId: string,
+  insightId: string,
+  dismissed: boolean,
+): Promise<void> {
+  const ref = recordRef(db, 'insights', userId, insightId);
+  return db.runTransaction(async (transaction) => {
+    if (!toRecord('insights', userId, await transaction.get(ref))) throw new Refusal('not-found');
+    transaction.update(ref, { dismissed, ...envelope(userId) });
+  });
+}
