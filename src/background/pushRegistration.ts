@@ -30,7 +30,10 @@ async function updateRegistration(
 }
 
 /** Calls are serialized, so one user's removal can't overtake the next user's registration. */
-export function setPushRegistration(services: PushServices, shouldRegister: boolean): Promise<void> {
+export function setPushRegistration(
+  services: PushServices,
+  shouldRegister: boolean,
+): Promise<void> {
   const update = () => updateRegistration(services, shouldRegister);
   queue = queue.then(update, update);
   return queue;

@@ -31,17 +31,20 @@ export const advice = strings(
     },
     history: {
       emptyTitle: 'Aún no te hemos enviado consejos',
-      emptyMessage: 'Te avisamos máximo 2 veces por semana, y solo cuando hay algo que vale la pena.',
+      emptyMessage:
+        'Te avisamos máximo 2 veces por semana, y solo cuando hay algo que vale la pena.',
       sentOn: 'Enviado el {{day}}',
       showOlder: 'Ver anteriores',
       outdated: 'Las cifras son de ese día y pueden haber cambiado.',
     },
     notifications: {
       title: 'Elegir avisos',
-      description: 'Te avisamos máximo 2 veces por semana, de día. Lo que apagues aquí sigue apareciendo en la app.',
+      description:
+        'Te avisamos máximo 2 veces por semana, de día. Lo que apagues aquí sigue apareciendo en la app.',
       disabled: 'Tienes apagados los avisos de consejos.',
       undetermined: '¿Te avisamos cuando encontremos algo? Máximo 2 veces por semana.',
-      denied: 'Tu teléfono bloquea las notificaciones de Alcorte, así que solo verás los consejos aquí.',
+      denied:
+        'Tu teléfono bloquea las notificaciones de Alcorte, así que solo verás los consejos aquí.',
       enable: 'Activar avisos',
     },
     kinds: {
@@ -88,14 +91,16 @@ export const advice = strings(
     },
     history: {
       emptyTitle: 'We haven’t sent you any advice yet',
-      emptyMessage: 'We notify you at most twice a week, and only when there’s something worth saying.',
+      emptyMessage:
+        'We notify you at most twice a week, and only when there’s something worth saying.',
       sentOn: 'Sent on {{day}}',
       showOlder: 'Show older',
       outdated: 'The figures are from that day and may have changed.',
     },
     notifications: {
       title: 'Choose notifications',
-      description: 'We notify you at most twice a week, in the daytime. What you turn off here still shows in the app.',
+      description:
+        'We notify you at most twice a week, in the daytime. What you turn off here still shows in the app.',
       disabled: 'Advice notifications are off.',
       undetermined: 'Shall we tell you when we find something? At most twice a week.',
       denied: 'Your phone blocks Alcorte’s notifications, so you’ll only see advice here.',

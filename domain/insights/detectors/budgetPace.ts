@@ -13,12 +13,22 @@ const MIN_PACE_CHARGES = 3;
 const MIN_OVERRUN_RATIO = 0.1;
 
 /** These are billed once a month, so they have no daily pace. */
-const BILLED_CATEGORIES = createCategorySet('housing', 'utilities', 'subscriptions', 'insurance', 'education', 'loans', 'fees');
+const BILLED_CATEGORIES = createCategorySet(
+  'housing',
+  'utilities',
+  'subscriptions',
+  'insurance',
+  'education',
+  'loans',
+  'fees',
+);
 
 /** Recurring charges, instalments and the largest purchase are not assumed to repeat this month. */
 function listPaceCharges(charges: readonly Transaction[], context: InsightContext): Transaction[] {
   const recurringRows = new Set(
-    context.recurringCharges.filter(({ cadence }) => cadence !== 'weekly').flatMap(({ rows }) => rows),
+    context.recurringCharges
+      .filter(({ cadence }) => cadence !== 'weekly')
+      .flatMap(({ rows }) => rows),
   );
   return charges
     .filter((row) => row.instalment === null && !recurringRows.has(row))

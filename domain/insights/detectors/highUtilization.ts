@@ -14,7 +14,8 @@ export function detectHighUtilization(context: InsightContext): Finding[] {
   return context.openAccounts.flatMap(({ id, name, type, creditLimit }): Finding[] => {
     if (type !== 'credit' || creditLimit === null || !context.anchorsByAccount.has(id)) return [];
     const balance = context.balances.get(id);
-    if (!balance?.asOf || daysBetween(balance.asOf, context.today) > MAX_BALANCE_AGE_DAYS) return [];
+    if (!balance?.asOf || daysBetween(balance.asOf, context.today) > MAX_BALANCE_AGE_DAYS)
+      return [];
     const utilization = utilizationOf(balance.amount, creditLimit);
     if (utilization?.level !== 'high') return [];
     const evidenceStart = addDays(balance.asOf, -EVIDENCE_DAYS);

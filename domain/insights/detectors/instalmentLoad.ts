@@ -33,7 +33,10 @@ export function detectInstalmentLoad(context: InsightContext): Finding[] {
         payoffMonth: addMonths(monthOf(day), total - number),
       })),
   );
-  const date = activePlans.map(({ day }) => day).sort().at(-1);
+  const date = activePlans
+    .map(({ day }) => day)
+    .sort()
+    .at(-1);
   const [firstPayoffMonth] = activePlans.map(({ payoffMonth }) => payoffMonth).sort();
   if (!date || !firstPayoffMonth) return [];
 

@@ -20,7 +20,8 @@ function getLastRun(sortedMonths: readonly Month[]): Month[] {
 export function detectMissingStatements(context: InsightContext): Finding[] {
   return context.openAccounts.flatMap(({ id, name }): Finding[] => {
     const imports = context.imports.filter(
-      ({ accountId, periodStart }) => accountId === id && (periodStart ?? '') >= context.windowStart,
+      ({ accountId, periodStart }) =>
+        accountId === id && (periodStart ?? '') >= context.windowStart,
     );
     const gap = getLastRun(
       coverageOf(imports, addDays(context.today, 1 - GRACE_DAYS))

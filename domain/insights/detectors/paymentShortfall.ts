@@ -15,7 +15,12 @@ const HORIZON_DAYS = 7;
  * The total of the debit accounts, or null unless each has a recent anchor. A recent row does not
  * refresh an old anchor, since deposits made in between may be missing.
  */
-function getRecentDebitBalance({ openAccounts, anchorsByAccount, balances, today }: InsightContext) {
+function getRecentDebitBalance({
+  openAccounts,
+  anchorsByAccount,
+  balances,
+  today,
+}: InsightContext) {
   const accountIds = openAccounts.filter(({ type }) => type === 'debit').map(({ id }) => id);
   const anchorDays = accountIds.flatMap((id) => anchorsByAccount.get(id)?.day ?? []).sort();
   const [oldestDay] = anchorDays;

@@ -58,7 +58,8 @@ export function detectNewSubscriptions(context: InsightContext): Finding[] {
     const [first] = rows;
     const detectionDate = rows[MIN_CHARGES - 1]?.date;
     if (!first || !detectionDate || detectionDate < context.recentSince) return [];
-    if (service.status === 'confirmed' || rows.some(({ amount }) => amount !== last.amount)) return [];
+    if (service.status === 'confirmed' || rows.some(({ amount }) => amount !== last.amount))
+      return [];
 
     // A series that starts where the data starts may be years old.
     const { shortest, longest } = RHYTHMS[cadence];

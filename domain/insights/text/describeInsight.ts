@@ -12,7 +12,11 @@ type Locale = Pick<Profile, 'language' | 'displayCurrency'>;
 
 const TEMPLATES: Record<Language, Templates> = { es: SPANISH_TEMPLATES, en: ENGLISH_TEMPLATES };
 
-const ESTIMATED_KINDS: readonly InsightKind[] = ['category-spike', 'budget-pace', 'missing-statement'];
+const ESTIMATED_KINDS: readonly InsightKind[] = [
+  'category-spike',
+  'budget-pace',
+  'missing-statement',
+];
 
 function createFormat({ language, displayCurrency }: Locale): TextFormat {
   return {
@@ -20,7 +24,8 @@ function createFormat({ language, displayCurrency }: Locale): TextFormat {
     wholeMoney: (amount) => formatMoney(amount, { displayCurrency, whole: true }),
     day: (day) => formatDay(day, language, 'dayAndMonth'),
     month: (month) => formatMonth(month, language, 'name'),
-    category: ({ categoryId, customName }) => customName ?? nameOfCategory(categoryId, [], language),
+    category: ({ categoryId, customName }) =>
+      customName ?? nameOfCategory(categoryId, [], language),
   };
 }
 

@@ -27,7 +27,9 @@ export const ENGLISH_TEMPLATES: Templates = {
     body:
       `${money(facts.amountDue)} is due on ${day(facts.dueDate)}. ` +
       `You have ${money(facts.debitBalance)} in debit, going by your ${day(facts.balanceDate)} balance and what you logged since.` +
-      (isPositive(facts.earlierBills) ? ` You also have ${money(facts.earlierBills)} in other payments.` : ''),
+      (isPositive(facts.earlierBills)
+        ? ` You also have ${money(facts.earlierBills)} in other payments.`
+        : ''),
     recommendation: facts.minimumDue
       ? `Set the difference aside before then. If you can’t, pay as much as you can and never less than the ${money(facts.minimumDue)} minimum.`
       : 'Set the difference aside before then. If you can’t, pay as much as you can to keep the interest down.',
@@ -73,14 +75,16 @@ export const ENGLISH_TEMPLATES: Templates = {
     title: `${facts.merchant} went up to ${money(facts.newPrice)}`,
     privateTitle: 'A service you pay for went up',
     body: `You used to pay ${money(facts.oldPrice)}, and on ${day(facts.riseDate)} it charged ${money(facts.newPrice)}. That’s ${money(value)} more a year.`,
-    recommendation: 'See if it has a cheaper plan or an offer. If you hardly use it, now is a good time to cancel.',
+    recommendation:
+      'See if it has a cheaper plan or an offer. If you hardly use it, now is a good time to cancel.',
     valueLabel: 'Extra per year',
   }),
   'new-subscription': (facts, { money, day }, value) => ({
     title: `New recurring charge: ${facts.merchant}`,
     privateTitle: 'You have a new recurring charge',
     body: `It has made ${facts.chargeCount} charges of ${money(facts.price)} since ${day(facts.firstDate)}. A year would cost ${money(value)}.`,
-    recommendation: 'If it was a free trial or you no longer use it, cancel before the next charge.',
+    recommendation:
+      'If it was a free trial or you no longer use it, cancel before the next charge.',
     valueLabel: 'Cost per year',
   }),
   'category-spike': (facts, { money, wholeMoney, month, category }, value) => ({
@@ -113,7 +117,8 @@ export const ENGLISH_TEMPLATES: Templates = {
         : `Your ${month(facts.firstMonth)} to ${month(facts.lastMonth)} statements are missing`,
     privateTitle: 'Time to upload your statement',
     body: `You usually spend about ${wholeMoney(facts.averageSpending)} a month with ${facts.accountName}. Without those transactions, your totals fall short.`,
-    recommendation: 'Download the PDF from your bank’s app and upload it. We’ll check it for interest and double charges.',
+    recommendation:
+      'Download the PDF from your bank’s app and upload it. We’ll check it for interest and double charges.',
     valueLabel: 'Estimated spending',
   }),
 };

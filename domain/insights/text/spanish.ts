@@ -27,7 +27,9 @@ export const SPANISH_TEMPLATES: Templates = {
     body:
       `El ${day(facts.dueDate)} vence tu pago de ${money(facts.amountDue)}. ` +
       `En débito tienes ${money(facts.debitBalance)}, según tu saldo del ${day(facts.balanceDate)} y lo que registraste después.` +
-      (isPositive(facts.earlierBills) ? ` Además tienes otros pagos por ${money(facts.earlierBills)}.` : ''),
+      (isPositive(facts.earlierBills)
+        ? ` Además tienes otros pagos por ${money(facts.earlierBills)}.`
+        : ''),
     recommendation: facts.minimumDue
       ? `Junta la diferencia antes de esa fecha. Si no te alcanza, paga todo lo que puedas y nunca menos del mínimo: ${money(facts.minimumDue)}.`
       : 'Junta la diferencia antes de esa fecha. Si no te alcanza, paga todo lo que puedas para generar menos intereses.',
@@ -73,7 +75,8 @@ export const SPANISH_TEMPLATES: Templates = {
     title: `${facts.merchant} subió a ${money(facts.newPrice)}`,
     privateTitle: 'Un servicio que pagas subió de precio',
     body: `Pagabas ${money(facts.oldPrice)} y el ${day(facts.riseDate)} te cobró ${money(facts.newPrice)}. Son ${money(value)} más al año.`,
-    recommendation: 'Revisa si tiene un plan más barato o una promoción. Si ya casi no lo usas, es buen momento para cancelar.',
+    recommendation:
+      'Revisa si tiene un plan más barato o una promoción. Si ya casi no lo usas, es buen momento para cancelar.',
     valueLabel: 'Extra al año',
   }),
   'new-subscription': (facts, { money, day }, value) => ({
@@ -113,7 +116,8 @@ export const SPANISH_TEMPLATES: Templates = {
         : `Faltan tus estados de cuenta de ${month(facts.firstMonth)} a ${month(facts.lastMonth)}`,
     privateTitle: 'Ya puedes subir tu estado de cuenta',
     body: `Con ${facts.accountName} sueles gastar unos ${wholeMoney(facts.averageSpending)} al mes. Sin esos movimientos, tus totales se quedan cortos.`,
-    recommendation: 'Descarga el PDF en la app de tu banco y súbelo. Así revisamos si hubo intereses o cargos duplicados.',
+    recommendation:
+      'Descarga el PDF en la app de tu banco y súbelo. Así revisamos si hubo intereses o cargos duplicados.',
     valueLabel: 'Gasto estimado',
   }),
 };

@@ -24,5 +24,9 @@ export interface TextFormat {
 }
 
 export type Templates = {
-  [Kind in InsightKind]: (facts: FactsByKind[Kind], format: TextFormat, value: Money) => InsightText;
+  [Kind in InsightKind]: (
+    facts: FactsByKind[Kind],
+    format: TextFormat,
+    value: Money,
+  ) => InsightText;
 };

@@ -30,7 +30,9 @@ export async function runAdviceJob(dependencies: Dependencies): Promise<void> {
     for await (const schedule of dueSchedules) {
       if (dependencies.now() >= deadline) return;
       try {
-        await runScheduledVisit(dependencies, schedule, (userId) => adviseUser(dependencies, userId));
+        await runScheduledVisit(dependencies, schedule, (userId) =>
+          adviseUser(dependencies, userId),
+        );
       } catch (error) {
         logFailure('adviceJob visit', error);
       }

@@ -5,7 +5,13 @@ import type { Dependencies } from '../dependencies';
 import { readPushTargets, sendToDevices } from '../push/pushTokens';
 import { HOUR_MS } from '../rateLimit';
 import { recordRef, toRecord } from '../records';
-import { canReceiveAdvice, readAdviceLog, recordSendResult, reserveAdvice, selectUserAdvice } from './adviceLog';
+import {
+  canReceiveAdvice,
+  readAdviceLog,
+  recordSendResult,
+  reserveAdvice,
+  selectUserAdvice,
+} from './adviceLog';
 import { loadInsights } from './insightStore';
 import { getLocalTime, getNextDaytime } from './localTime';
 import { buildPushMessage } from './pushMessage';
@@ -48,7 +54,8 @@ export async function adviseUser(dependencies: Dependencies, userId: string): Pr
   if (daytimeStart > visitTime) return daytimeStart;
 
   const candidates = await loadCandidates(dependencies, userId, user);
-  const reservation = candidates.length > 0 && (await reserveAdvice(dependencies, userId, candidates));
+  const reservation =
+    candidates.length > 0 && (await reserveAdvice(dependencies, userId, candidates));
   if (!reservation) return scheduleAfter(DAY_MS);
 
   const message = buildPushMessage(reservation.insight, reservation.user);

@@ -1,4 +1,9 @@
-import { dismissInsight, refreshInsights, registerDevice, unregisterDevice } from '@alcorte/domain/calls/advice';
+import {
+  dismissInsight,
+  refreshInsights,
+  registerDevice,
+  unregisterDevice,
+} from '@alcorte/domain/calls/advice';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { callable, publicCallable } from '../callable';
 import type { Dependencies } from '../dependencies';
@@ -14,11 +19,16 @@ const REFRESH_LIMIT: RateLimit = { name: 'insight-refreshes', tries: 120, window
 export function adviceFunctions(dependencies: Dependencies) {
   const { db, now } = dependencies;
   return {
-    ...callable(dependencies, refreshInsights, async (_input, { uid, user }) => {
-      await spendTry(dependencies, REFRESH_LIMIT, uid);
-      const { insights } = await loadInsights(db, uid, getLocalTime(now(), user.timeZone).day);
-      return { insightCount: insights.length };
-    }, { memory: '512MiB', concurrency: 20 }),
+    ...callable(
+      dependencies,
+      refreshInsights,
+      async (_input, { uid, user }) => {
+        await spendTry(dependencies, REFRESH_LIMIT, uid);
+        const { insights } = await loadInsights(db, uid, getLocalTime(now(), user.timeZone).day);
+        return { insightCount: insights.length };
+      },
+      { memory: '512MiB', concurrency: 20 },
+    ),
     ...callable(dependencies, dismissInsight, async ({ insightId, dismissed }, { uid }) => {
       await setInsightDismissed(db, uid, insightId, dismissed);
       return {};

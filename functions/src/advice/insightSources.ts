@@ -33,7 +33,9 @@ export async function readInsightSources(
       ),
       readRecords(db, 'anchors', userId, (query) => query.where('day', '>=', fullWindowStart)),
       readRecords(db, 'budgets', userId, (query) => query.where('month', '==', monthOf(today))),
-      readRecords(db, 'imports', userId, (query) => query.where('periodEnd', '>=', fullWindowStart)),
+      readRecords(db, 'imports', userId, (query) =>
+        query.where('periodEnd', '>=', fullWindowStart),
+      ),
       readRecords(db, 'reminders', userId),
       readRecords(db, 'recurring', userId),
       readRecords(db, 'accounts', userId),
@@ -42,7 +44,18 @@ export async function readInsightSources(
   // When the limit is reached, the oldest day may be partial, so the window starts after it.
   const lastRow = rows[MAX_ROW_COUNT - 1];
   const windowStart = lastRow ? addDays(lastRow.date, 1) : fullWindowStart;
-  return { today, windowStart, rows, anchors, budgets, imports, reminders, recurring, accounts, categories };
+  return {
+    today,
+    windowStart,
+    rows,
+    anchors,
+    budgets,
+    imports,
+    reminders,
+    recurring,
+    accounts,
+    categories,
+  };
 }
 
 /** Whether any source record was written or deleted after `since`. Costs one read a collection. */
@@ -53,7 +66,13 @@ export async function hasSourceChanges(
 ): Promise<boolean> {
   const snapshots = await Promise.all(
     SOURCE_COLLECTIONS.map((name) =>
-      db.collection(name).where('userId', '==', userId).where('updatedAt', '>', since).select().limit(1).get(),
+      db
+        .collection(name)
+        .where('userId', '==', userId)
+        .where('updatedAt', '>', since)
+        .select()
+        .limit(1)
+        .get(),
     ),
   );
   return snapshots.some(({ empty }) => !empty);

@@ -21,7 +21,8 @@ interface InsightRun {
   startedAt: Timestamp;
 }
 
-const getRunRef = (db: Firestore, userId: string) => serverCollection(db, 'insightRuns').doc(userId);
+const getRunRef = (db: Firestore, userId: string) =>
+  serverCollection(db, 'insightRuns').doc(userId);
 
 const queryInsights = (db: Firestore, userId: string) =>
   db.collection('insights').where('userId', '==', userId).where('deleted', '==', false);
@@ -45,7 +46,10 @@ function toInsights(userId: string, { key, evidence, validUntil, ...fields }: Fi
 function saveInsights(db: Firestore, userId: string, computed: Insight[], run: InsightRun) {
   const runRef = getRunRef(db, userId);
   return db.runTransaction(async (transaction) => {
-    const [user, runSnapshot] = await transaction.getAll(recordRef(db, 'users', userId, USER_ID), runRef);
+    const [user, runSnapshot] = await transaction.getAll(
+      recordRef(db, 'users', userId, USER_ID),
+      runRef,
+    );
     if (!user?.exists) return [];
     const stored = parseInsights(userId, await transaction.get(queryInsights(db, userId)));
     const lastRun = runSnapshot?.data() as InsightRun | undefined;
@@ -53,7 +57,10 @@ function saveInsights(db: Firestore, userId: string, computed: Insight[], run: I
 
     const storedById = indexById(stored);
     const insightsById = indexById(
-      computed.map((insight) => ({ ...insight, dismissed: storedById.get(insight.id)?.dismissed ?? false })),
+      computed.map((insight) => ({
+        ...insight,
+        dismissed: storedById.get(insight.id)?.dismissed ?? false,
+      })),
     );
     for (const [id, insight] of insightsById) {
       if (isDeepStrictEqual(insight, storedById.get(id))) continue;

@@ -32,14 +32,22 @@ export function enrollDevice(
   const { db, now } = dependencies;
   const scheduleRef = serverCollection(db, 'adviceSchedules').doc(userId);
   return db.runTransaction(async (transaction) => {
-    const [user, snapshot] = await transaction.getAll(recordRef(db, 'users', userId, USER_ID), scheduleRef);
+    const [user, snapshot] = await transaction.getAll(
+      recordRef(db, 'users', userId, USER_ID),
+      scheduleRef,
+    );
     if (!user?.exists) throw new Refusal('needs-account');
     await savePushToken(dependencies, transaction, userId, target);
     const stored = snapshot?.data() as Schedule | undefined;
     const schedule: Schedule =
       stored && !stored.paused ? stored : { dueAt: now(), paused: false, unfinishedCount: 0 };
     // `enrolledAt` changes the document, so a visit in progress can't delete or pause it.
-    transaction.set(scheduleRef, { ...schedule, userId, version: DOCUMENT_VERSION, enrolledAt: now() });
+    transaction.set(scheduleRef, {
+      ...schedule,
+      userId,
+      version: DOCUMENT_VERSION,
+      enrolledAt: now(),
+    });
   });
 }
 

@@ -33,7 +33,9 @@ export function AdviceHistory({ log, onSelect }: AdviceHistoryProps) {
   const navigation = useNavigation();
   const formatSentDate = useFormatSentDate();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const entries = log.filter(({ status }) => status !== 'failed').sort((a, b) => b.sentAt - a.sentAt);
+  const entries = log
+    .filter(({ status }) => status !== 'failed')
+    .sort((a, b) => b.sentAt - a.sentAt);
 
   if (entries.length === 0) {
     return (
@@ -41,7 +43,10 @@ export function AdviceHistory({ log, onSelect }: AdviceHistoryProps) {
         icon="bell-outline"
         title={t('history.emptyTitle')}
         message={t('history.emptyMessage')}
-        action={{ label: t('common:uploadStatement'), onPress: () => navigation.navigate('Upload') }}
+        action={{
+          label: t('common:uploadStatement'),
+          onPress: () => navigation.navigate('Upload'),
+        }}
       />
     );
   }
@@ -57,7 +62,11 @@ export function AdviceHistory({ log, onSelect }: AdviceHistoryProps) {
         />
       ))}
       {entries.length > visibleCount && (
-        <Button kind="link" label={t('history.showOlder')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        <Button
+          kind="link"
+          label={t('history.showOlder')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
       )}
     </Card>
   );

@@ -62,7 +62,10 @@ function EmptyList({ status, refresh }: ReturnType<typeof useInsightRefresh>) {
           icon="lightbulb-on-outline"
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{ label: t('common:uploadStatement'), onPress: () => navigation.navigate('Upload') }}
+          action={{
+            label: t('common:uploadStatement'),
+            onPress: () => navigation.navigate('Upload'),
+          }}
         />
       );
   }

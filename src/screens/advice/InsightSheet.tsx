@@ -35,7 +35,10 @@ export function InsightSheet({ insight, onClose }: { insight: Insight; onClose: 
     callback();
   };
   const openRows = () =>
-    navigation.navigate('Rows', { title: t(`kinds.${insight.facts.kind}`), filter: { ids: insight.rowIds } });
+    navigation.navigate('Rows', {
+      title: t(`kinds.${insight.facts.kind}`),
+      filter: { ids: insight.rowIds },
+    });
 
   return (
     <Sheet
@@ -67,7 +70,11 @@ export function InsightSheet({ insight, onClose }: { insight: Insight; onClose: 
           {evidenceRows.slice(0, PREVIEW_ROW_COUNT).map((row) => (
             <TransactionRow key={row.id} transaction={row} showDate />
           ))}
-          <Button kind="link" label={t('seeRows', { count: evidenceRows.length })} onPress={closeThen(openRows)} />
+          <Button
+            kind="link"
+            label={t('seeRows', { count: evidenceRows.length })}
+            onPress={closeThen(openRows)}
+          />
         </Column>
       )}
       <KindSwitch kind={insight.facts.kind} label={t('notifyKind')} />

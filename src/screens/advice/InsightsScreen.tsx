@@ -15,7 +15,6 @@ import { InsightList } from './InsightList';
 import { InsightSheet } from './InsightSheet';
 import { NotificationKindsSheet } from './NotificationKindsSheet';
 
-
 const VIEWS = ['current', 'sent'] as const;
 
 export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>) {
@@ -60,7 +59,9 @@ export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>) {
           <InsightList insights={insights} onSelect={selectInsight} />
         </Gate>
       )}
-      {selectedInsight && <InsightSheet insight={selectedInsight} onClose={() => selectInsight()} />}
+      {selectedInsight && (
+        <InsightSheet insight={selectedInsight} onClose={() => selectInsight()} />
+      )}
       {!selectedInsight && selectedEntry && (
         <PastAdviceSheet entry={selectedEntry} onClose={() => selectInsight()} />
       )}

@@ -13,12 +13,18 @@ export function NotificationNotice() {
   const state = notifyAdvice ? permission : 'disabled';
   if (state === undefined || state === 'granted') return null;
   const actions = {
-    disabled: { label: t('notifications.enable'), onPress: () => saveProfile({ notifyAdvice: true }) },
+    disabled: {
+      label: t('notifications.enable'),
+      onPress: () => saveProfile({ notifyAdvice: true }),
+    },
     undetermined: { label: t('notifications.enable'), onPress: requestPermission },
     denied: { label: t('common:openSettings'), onPress: openSettings },
   };
   return (
-    <Notice icon={state === 'undetermined' ? 'bell-outline' : 'bell-off-outline'} action={actions[state]}>
+    <Notice
+      icon={state === 'undetermined' ? 'bell-outline' : 'bell-off-outline'}
+      action={actions[state]}
+    >
       {t(`notifications.${state}`)}
     </Notice>
   );

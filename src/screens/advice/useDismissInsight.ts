@@ -12,7 +12,8 @@ export function useDismissInsight(insightId: string): () => Promise<void> {
   async function setDismissed(dismissed: boolean): Promise<void> {
     try {
       await mutateAsync({ insightId, dismissed });
-      if (dismissed) toast(t('dismissed'), { label: t('common:undo'), onPress: () => setDismissed(false) });
+      if (dismissed)
+        toast(t('dismissed'), { label: t('common:undo'), onPress: () => setDismissed(false) });
     } catch (error) {
       toast(t(`common:refusals.${(error as Refusal).reason}`));
     }

@@ -29,7 +29,8 @@ export function useInsightAction(facts: InsightFacts): Action {
     case 'budget-pace':
       return {
         label: t('actions.budgets'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Budgets', params: { month } }, { pop: true }),
+        onPress: () =>
+          navigation.navigate('Tabs', { screen: 'Budgets', params: { month } }, { pop: true }),
       };
     case 'missing-statement':
       return {
