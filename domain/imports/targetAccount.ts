@@ -11,6 +11,9 @@ const KIND_NAMES = {
   credit: { es: 'Crédito', en: 'Credit' },
 };
 
+/** A table heading's leading words, and a masked account number. */
+const TITLE_BOILERPLATE = /^detalles? de (la cuenta|operaciones|movimientos):?|#?\*+\d+/gi;
+
 export const isSameKind = (reading: AccountReading, account: Account): boolean =>
   account.type !== 'cash' && holdsDebt(account) === (reading.accountType === 'credit');
 
@@ -26,7 +29,7 @@ export function matchingAccount(part: Part, accounts: readonly Account[]): Accou
 
   const ofBank = alike.filter((account) => !account.archived && isOfBank(reading, account));
   if (!part.main)
-    return ofBank.find(({ name }) => !reading.last4 && name === titleOf(reading)) ?? null;
+    return ofBank.find(({ name }) => !reading.last4 && name === formatTitle(reading)) ?? null;
   // An account typed by hand has no digits yet, and some statements print none.
   const possible = ofBank.filter(
     ({ type, bank, last4s }) =>
@@ -43,11 +46,13 @@ function isOfBank({ bank, bankName }: AccountReading, account: Account): boolean
   );
 }
 
-function titleOf({ bankName, title }: AccountReading): string | null {
-  if (!title) return null;
-  const name = capitalize(title.toLowerCase());
-  const full = bankName && !fold(title).includes(fold(bankName)) ? `${bankName} ${name}` : name;
-  return full.slice(0, NAME_LENGTH);
+/** An account name from the printed section `title`, or null if the title names no product. */
+function formatTitle({ bankName, title }: AccountReading): string | null {
+  const product = title?.replace(TITLE_BOILERPLATE, '').trim();
+  if (!product) return null;
+  const name = capitalize(product.toLowerCase());
+  const needsBankName = bankName && !fold(product).includes(fold(bankName));
+  return (needsBankName ? `${bankName} ${name}` : name).slice(0, NAME_LENGTH);
 }
 
 /** Appends the last digits when another account already has the default name. */
@@ -58,7 +63,7 @@ export function suggestAccountName(
 ): string {
   const bankAndKind =
     `${reading.bankName ?? ''} ${KIND_NAMES[reading.accountType][language]}`.trim();
-  const defaultName = (!main && titleOf(reading)) || bankAndKind;
+  const defaultName = (!main && formatTitle(reading)) || bankAndKind;
   const isTaken = accounts.some(({ name }) => name === defaultName);
   return (isTaken && reading.last4 ? `${defaultName} ${reading.last4}` : defaultName).slice(
     0,

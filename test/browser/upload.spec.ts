@@ -125,6 +125,26 @@ test('an unreadable file names its cause, and another can be picked', async ({ p
   expect(await countMediaFiles(page)).toBe(1);
 });
 
+test('declining consent sends nothing', async ({ page }) => {
+  const requests = recordExtractionRequests(page);
+  await openAsGuest(page, [], '/upload');
+  await pickFiles(page, [await createStatementFile(DEBIT)]);
+  await button(sheet(page), 'Cancelar').click();
+  await expect(button(page, 'Elegir PDF')).toBeVisible();
+  expect(requests).toEqual([]);
+});
+
+test('a guest’s second statement is refused with an offer to sign up, and is not kept', async ({
+  page,
+}) => {
+  await uploadAsGuest(page, await createStatementFile(DEBIT));
+  await button(page, 'Confirmar 4').waitFor();
+  await page.goto('/upload');
+  await pickFiles(page, [await createStatementFile(CARD)]);
+  await expect(button(sheet(page), 'Crear cuenta gratis')).toBeVisible();
+  expect(await countMediaFiles(page)).toBe(1);
+});
+
 test('a file over 10 MB is refused without a request', async ({ page }) => {
   const requests = recordExtractionRequests(page);
   await uploadAsGuest(page, toPdfFile(Buffer.alloc(MAX_STATEMENT_BYTES + 1, '%PDF-')));

@@ -148,6 +148,16 @@ test('a file with a savings pocket stays open until both accounts are confirmed'
   });
 });
 
+test.each([
+  ['DETALLE DE LA CUENTA: AHORRO FLEXIBLE #****5984', 'BBVA Ahorro flexible'],
+  ['Detalle de movimientos', 'BBVA Débito 5984'],
+])('a second account titled %s is named %s', async (title, expected) => {
+  const upload = buildReadyUpload({ otherAccounts: [buildStatement({ title, last4: '5984' })] });
+  const driver = await openImportDriver();
+  await driver.confirmReview(driver.reviewUpload(upload));
+  expect(driver.reviewUpload(upload).account.name).toBe(expected);
+});
+
 test('the dashboard opens on the month with most rows', () => {
   const rows = ['2026-04-29', '2026-05-02', '2026-05-20'].map((date) => ({ date }));
   expect(busiestMonth(rows)).toBe('2026-05');

@@ -9,6 +9,7 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
+import { ACCOUNT_LOOKS } from '../../../constants/looks';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecords } from '../../../hooks/useLedger';
 import { useColors } from '../../../theme';
@@ -16,17 +17,17 @@ import { formatAccountLabel } from '../formatAccountLabel';
 import { PDF_LOOK } from '../looks';
 import { useTargetAccount } from '../useTargetAccount';
 import { useUnfinishedImports } from '../useUnfinishedImports';
-import { ACCOUNT_LOOKS } from '../../../constants/looks';
 import { describeUploadError, isPasswordError } from './uploadErrors';
 import type { UploadJob } from './useUploadQueue';
 
-export function BatchList({
-  jobs,
-  onRetry,
-}: {
+interface BatchListProps {
   jobs: UploadJob[];
   onRetry: (job: UploadJob) => void;
-}) {
+  /** Not a footer button, where the second tap of a double tap on Review's Confirm would land. */
+  onCancel?: () => void;
+}
+
+export function BatchList({ jobs, onRetry, onCancel }: BatchListProps) {
   const { t } = useTranslation('imports');
   const navigation = useNavigation();
   const imports = useRecords('imports');
@@ -47,6 +48,7 @@ export function BatchList({
             onPress={() => openReview(nextUpload.id)}
           />
         )}
+        {onCancel && <Button kind="secondary" label={t('batch.cancel')} onPress={onCancel} />}
       </Card>
       <Card list>
         {jobs.map((job) => {

@@ -76,7 +76,8 @@ export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>) {
     <Screen
       title={t('uploadStatement')}
       footer={
-        isRunning && <Button fill kind="secondary" label={t('cancel')} onPress={cancelUpload} />
+        isRunning &&
+        !isBatch && <Button fill kind="secondary" label={t('cancel')} onPress={cancelUpload} />
       }
     >
       {jobs.length === 0 && <PickCard isOnline={isOnline} onPick={pickFiles} />}
@@ -98,7 +99,11 @@ export function UploadScreen({ route, navigation }: ScreenProps<'Upload'>) {
         />
       )}
       {isBatch ? (
-        <BatchList jobs={jobs} onRetry={(job) => runJobs([job], { accountId })} />
+        <BatchList
+          jobs={jobs}
+          onCancel={isRunning ? cancelUpload : undefined}
+          onRetry={(job) => runJobs([job], { accountId })}
+        />
       ) : (
         <AccountPicker
           accountId={accountId}
