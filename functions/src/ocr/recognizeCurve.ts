@@ -1,4 +1,4 @@
-import { median, type GreyImage } from './geometry';
+import { median, sum, type GreyImage } from './geometry';
 import { readStrip } from './readStrip';
 import { splitWords, type StripWord } from './splitWords';
 import { createStrip } from './strip';
@@ -9,6 +9,9 @@ const HORIZONTAL_PADDING = 0.25;
 const VERTICAL_PADDING = 0.08;
 /** Faded strokes look like gaps, so a space must also exceed this multiple of the median pitch. */
 const MIN_SPACE_PITCH_RATIO = 1.45;
+/** Below this mean pitch in pixels, as in double-height text, the model merges `44` into `4`. */
+const MIN_MEAN_PITCH = 17;
+const CONDENSED_TEXT_SCALE = 1.7;
 
 /** Shifts each pixel column vertically so that the curve's centre line becomes straight. */
 function dewarpCurve(
@@ -32,9 +35,18 @@ function dewarpCurve(
   return { data, width, height };
 }
 
-export async function recognizeCurve(image: GreyImage, curve: TextCurve): Promise<StripWord[]> {
-  const strip = await createStrip(dewarpCurve(image, curve));
+async function recognizeLine(line: GreyImage, horizontalScale: number) {
+  const strip = await createStrip(line, horizontalScale);
   const characters = await readStrip(strip);
   const pitches = characters.slice(1).map(({ x }, index) => x - (characters[index]?.x ?? 0));
-  return splitWords(characters, strip, MIN_SPACE_PITCH_RATIO * median(pitches));
+  return {
+    words: splitWords(characters, strip, MIN_SPACE_PITCH_RATIO * median(pitches)),
+    isCondensed: sum(pitches) < MIN_MEAN_PITCH * pitches.length,
+  };
+}
+
+export async function recognizeCurve(image: GreyImage, curve: TextCurve): Promise<StripWord[]> {
+  const line = dewarpCurve(image, curve);
+  const { words, isCondensed } = await recognizeLine(line, 1);
+  return isCondensed ? (await recognizeLine(line, CONDENSED_TEXT_SCALE)).words : words;
 }

@@ -28,9 +28,12 @@ function normalizeContrast(pixels: Uint8Array): Float32Array {
 }
 
 /** Scales the image of one horizontal line of text to the model's input height. */
-export async function createStrip(line: GreyImage): Promise<Strip> {
+export async function createStrip(line: GreyImage, horizontalScale = 1): Promise<Strip> {
   const { Image } = await loadEngine();
-  const width = Math.min(MAX_STRIP_WIDTH, Math.ceil((STRIP_HEIGHT * line.width) / line.height));
+  const width = Math.min(
+    MAX_STRIP_WIDTH,
+    Math.ceil((horizontalScale * STRIP_HEIGHT * line.width) / line.height),
+  );
   const { data } = new Image(line.width, line.height, 1, line.data).resize({
     width,
     height: STRIP_HEIGHT,

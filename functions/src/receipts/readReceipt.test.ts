@@ -34,6 +34,11 @@ test('reads curled and creased paper', async () => {
   expect(await readReceipt(photo, OPTIONS)).toMatchObject(EXPECTED_FIELDS);
 });
 
+test('keeps repeated digits in double-height text', async () => {
+  const photo = await renderPhoto([DATE_LINE, '#TOTAL\t$5,544.00 MXN'], { font: 'sans-serif' });
+  expect(await readReceipt(photo, OPTIONS)).toMatchObject({ total: '5544.00' });
+});
+
 test('applies the EXIF orientation of a 12-megapixel photo', async () => {
   const mirrored = sharp(await renderPhoto(LINES))
     .resize(3000, 4000)
