@@ -129,6 +129,15 @@ SALDO TOTAL                                                     250.00`;
     ]);
   });
 
+  test('are not taken for a main account that had no movements', async () => {
+    const cover = `${createDebitCover({ opening: '70.00', closing: '70.00' })}Depósitos   0.00\nRetiros   0.00`;
+
+    expect(await readPages([cover, createDebitCover() + DEBIT_TABLE])).toEqual({
+      status: 'failed',
+      reason: 'no-transactions',
+    });
+  });
+
   test('do not bring the mirrored moves of a savings pocket into the main one', async () => {
     const pocket = `
 21/03     Ahorro a bolsillo   -100.00

@@ -49,6 +49,26 @@ Fecha     Concepto           Importe       Saldo
 02/03     OXXO CENTRO          85.50      914.50
 13/03     PAGO DE NOMINA    5,000.00    5,914.50
 20/03     FARMACIA LUZ        300.00    5,614.50`,
+  'the year first, in two digits': `
+Fecha       Concepto             Monto
+26/03/02    OXXO CENTRO         -85.50
+26/03/13    PAGO DE NOMINA    5,000.00
+26/03/20    FARMACIA LUZ       -300.00`,
+  'dates with no separators': `
+Fecha       Concepto             Monto
+20260302    OXXO CENTRO         -85.50
+20260313    PAGO DE NOMINA    5,000.00
+20260320    FARMACIA LUZ       -300.00`,
+  'each date under its amount': `
+Concepto                 Monto
+OXXO CENTRO            -$85.50
+2 de marzo
+
+PAGO DE NOMINA      +$5,000.00
+13 de marzo
+
+FARMACIA LUZ          -$300.00
+20 de marzo`,
   'no header': `
 02 MAR    OXXO CENTRO                     85.50      914.50
 13 MAR    PAGO DE NOMINA     5,000.00              5,914.50

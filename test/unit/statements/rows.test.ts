@@ -73,6 +73,19 @@ Día     Concepto          Cargos    Abonos
     ]);
   });
 
+  test("does not join a merchant that starts like a month to the next row's day", async () => {
+    const table = `
+Fecha     Concepto           Cargos    Abonos
+07 MAR    CAFE                10.00
+          MAR Y TIERRA
+21 MAR    PAN                 20.00`;
+
+    expect(await readDates('01/03/2026 al 31/03/2026', table)).toEqual([
+      '2026-03-07',
+      '2026-03-21',
+    ]);
+  });
+
   test('flags a row dated a year outside the period even though the sums match', async () => {
     const table = `
 Fecha         Concepto      Cargos    Abonos

@@ -106,6 +106,17 @@ describe('the universal card layout', () => {
     ]);
   });
 
+  test('reads the instalments of a card that has no movements', async () => {
+    const cover = createCover({ regular: '0.00', capital: '1,000.00', due: '1,000.00' }).replaceAll(
+      '3,000.00',
+      '0.00',
+    );
+
+    expect(formatRows(await readPages([cover, THIRD_PAYMENT]))).toEqual([
+      '2026-04-04 -1000.00 MUEBLES SUR',
+    ]);
+  });
+
   test('skips disputed charges', async () => {
     const disputes =
       '\n\nCARGOS NO RECONOCIDOS\n09-mar-2026    10-mar-2026    TIENDA RARA                           + $99.00';

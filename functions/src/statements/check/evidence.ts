@@ -1,7 +1,7 @@
 import type { StatementDocument } from '../analyzeDocument';
 import { sumBy, type Cents } from '../numbers';
 import { getBalanceFactor } from '../summary/account';
-import { listValues, type Figure, type FigureName } from '../summary/figures';
+import { filterFigures, listValues, type Figure, type FigureName } from '../summary/figures';
 import type { Table } from '../tables/table';
 import { isAfter } from '../text/line';
 
@@ -19,7 +19,9 @@ export interface Evidence {
 }
 
 const ROW_COUNT = /total (?:de )?movimientos (?:cargos|abonos)\s(\d+)$/;
-const SUMMARY_FIGURES: FigureName[] = ['opening', 'inflowTotal', 'closing'];
+/** Both balances and both totals. A page's subtotals are fewer. */
+const MIN_SUMMARY_FIGURES = 4;
+const MAX_SHARE_AFTER_SUMMARY = 0.25;
 const UNIVERSAL_CHARGES: FigureName[] = [
   'regularCharges',
   'instalmentCapital',
@@ -48,14 +50,18 @@ function listCardClosings(figures: readonly Figure[]): Cents[] {
   ];
 }
 
-/** The figures after the last table, or from a whole summary that is printed before it. */
+/** The figures after the last table, or from a summary that only a short table follows. */
 function findTrailingFigures(figures: readonly Figure[], tables: readonly Table[]): Figure[] {
+  const lineCount = sumBy(tables, ({ body }) => body.length);
+  let remainingCount = lineCount;
   let trailing: Figure[] = [];
   for (const [index, { body }] of tables.entries()) {
+    remainingCount -= body.length;
+    if (remainingCount > lineCount * MAX_SHARE_AFTER_SUMMARY) continue;
     const [lastRow, nextRow] = [body.at(-1)?.line, tables[index + 1]?.body[0]?.line];
     trailing = figures.filter(({ line }) => lastRow && isAfter(line, lastRow));
     const between = trailing.filter(({ line }) => nextRow && isAfter(nextRow, line));
-    if (SUMMARY_FIGURES.every((name) => listValues(between, name).length > 0)) break;
+    if (new Set(between.map(({ cents }) => cents)).size >= MIN_SUMMARY_FIGURES) break;
   }
   return trailing;
 }

@@ -43,6 +43,7 @@ function* generateReadings(
   document: StatementDocument,
   evidence: Evidence,
 ): Generator<Reconciliation> {
+  const openings = evidence.openings.length > 0 ? evidence.openings : evidence.printed;
   let triedRowCount = 0;
   let likeliestEntries: Entry[] | undefined;
   for (const reading of TABLE_READINGS) {
@@ -51,7 +52,7 @@ function* generateReadings(
       const entries = readEntries(tables, reading);
       likeliestEntries ??= entries;
       if (discardsColumns(entries, likeliestEntries)) continue;
-      for (const signing of listSignings(entries, document.accountType, evidence.openings)) {
+      for (const signing of listSignings(entries, document.accountType, openings)) {
         if (triedRowCount > MAX_ROWS_TRIED && signing.isFromWording) continue;
         const rows = buildRows(entries, signing, document);
         triedRowCount += rows.length;

@@ -82,12 +82,16 @@ export function buildRows(
 
     const row = createRow({ date: date ?? fallbackDate, cents, cells, balance, instalment });
     if (!isPlausible(date)) row.doubt = 'date';
+    // An old charge that posts now may be an instalment whose counter wasn't recognised.
+    if (row.doubt && (entry.date.year === null || isCardCharge)) row.isGuess = true;
     if (!date || (line.isRecognized && !isUsual(date))) markDateGuess(row);
     // With no period, the year comes from whichever full date the file prints first.
     if (!dates.periodEnd && entry.date.year === null) row.isGuess = true;
     if (signing.isContradicted) row.isGuess = true;
     return row;
   });
+  const doubtful = rows.filter(({ doubt, cents }) => doubt && cents !== 0);
+  if (doubtful.length > Math.max(1, rows.length / 10)) doubtful.forEach(markDateGuess);
   flagUnreadDates(rows, entries);
   if (signing.isFromWording)
     flagInterchangeableSigns(rows.filter((_, index) => !entries[index]?.mark));

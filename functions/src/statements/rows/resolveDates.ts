@@ -8,10 +8,10 @@ import {
   yearOf,
   type Day,
 } from '@alcorte/domain/day';
-import { countBy } from '../numbers';
+import { countBy, maxBy } from '../numbers';
 import type { StatementDates } from '../summary/period';
 import type { Entry } from '../tables/entries';
-import { resolveDate, swapDayAndMonth, type PrintedDate } from '../text/dates';
+import { resolveDate, swapDayAndMonth, swapDayAndYear, type PrintedDate } from '../text/dates';
 
 export interface EntryDates {
   /** Null when the printed date doesn't exist or nothing gives its year. */
@@ -71,12 +71,12 @@ export function resolveEntryDates(
       operation: resolveDate(reorder(hasYears ? date : { ...date, year: null }), latest),
       posting: postingDate && resolveDate(reorder(postingDate), latest),
     }));
-  const dayFirst = resolveAll((date) => date);
-  if (!entries.some(({ date }) => date.isNumeric)) return dayFirst;
-
-  const monthFirst = resolveAll(swapDayAndMonth);
   const isPlausible = createPlausibilityTest(dates, 'usual');
   const countPlausible = (all: EntryDates[]) => countBy(all, (day) => isPlausible(day.operation));
-  const advantage = countPlausible(monthFirst) - countPlausible(dayFirst);
-  return advantage > 0 || (advantage === 0 && prefersMonthFirst) ? monthFirst : dayFirst;
+  const dayFirst = resolveAll((date) => date);
+  if (!prefersMonthFirst && countPlausible(dayFirst) === entries.length) return dayFirst;
+
+  const monthFirst = resolveAll(swapDayAndMonth);
+  const orders = prefersMonthFirst ? [monthFirst, dayFirst] : [dayFirst, monthFirst];
+  return maxBy([...orders, resolveAll(swapDayAndYear)], countPlausible) ?? dayFirst;
 }

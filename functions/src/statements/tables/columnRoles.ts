@@ -39,7 +39,7 @@ export const MOVEMENT_ROLES: [ColumnRole, RegExp][] = [
   ['outflow', new RegExp(`${OUTFLOW}|^sal(e|io)$`)],
   ['inflow', new RegExp(`${INFLOW}|^pagos?$|^payments|^entr[ao]$`)],
   ['amount', new RegExp(`^(${AMOUNT})`)],
-  ['description', new RegExp(DESCRIPTION)],
+  ['description', new RegExp(`${DESCRIPTION}|^operacion(es)?$`)],
 ];
 
 export const PLAN_ROLES: [ColumnRole, RegExp][] = [

@@ -2,7 +2,7 @@ import { hasAmountCell, measureLeading, type Line, type Span } from '../text/lin
 import type { RowDates } from './rowDates';
 
 // Distances between baselines, in type heights.
-const TIGHT_LEADING = 1.5;
+const TIGHT_LEADING = 1.7;
 const UNALIGNED_LEADING = 1.9;
 const TITLE_LEADING = 2.6;
 const MAX_TEXT_LEADING = 4;
@@ -58,11 +58,13 @@ export class ContinuationTracker {
     if (lastLine?.page !== line.page) return this.isAligned(line) || line.folded === 'cr';
     if (isInterrupted) return this.awaitsAmount && this.isAligned(line);
     const leading = measureLeading(lastLine, line);
-    if (hasAmountCell(line)) return leading < MAX_ROW_LEADING;
-    if (!dateSpan || line.left > (dateSpan.left + dateSpan.right) / 2) {
-      return leading < (this.isAligned(line) ? MAX_TEXT_LEADING : UNALIGNED_LEADING);
-    }
-    if (this.isAligned(line)) return leading < TITLE_LEADING;
+    const isAligned = this.isAligned(line);
+    const isIndented = !dateSpan || line.left > (dateSpan.left + dateSpan.right) / 2;
+    if (hasAmountCell(line) && (isIndented || isAligned)) return leading < MAX_ROW_LEADING;
+    if (isIndented) return leading < (isAligned ? MAX_TEXT_LEADING : UNALIGNED_LEADING);
+    // A row whose date can't be read starts with a digit, and a summary's line with its label.
+    const mayBeRow = this.awaitsAmount || (hasAmountCell(line) && /^\S*\d/.test(line.folded));
+    if (isAligned || mayBeRow) return leading < MAX_TEXT_LEADING;
     return leading < TIGHT_LEADING && line.left > dateSpan.left - 1.5;
   }
 }

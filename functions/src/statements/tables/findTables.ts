@@ -9,7 +9,7 @@ import type { Direction, Table, TableKind } from './table';
 import {
   classifyTitle,
   CLOSING_BALANCE,
-  DAILY_TOTAL,
+  INTERIM_TOTAL,
   findTitleDirection,
   getTitleLabel,
   OPENING_BALANCE,
@@ -59,12 +59,10 @@ class TableScanner {
     this.followsHeader &&= line.page === this.headerPage;
     const dates = findRowDates(line, this.header);
     if (this.addBalanceOrTotal(line, dates)) return;
-    if (dates) {
-      const isDateOnly = dates.lastWord === line.words.length - 1;
-      const isRow =
-        this.header || this.table || this.title || line.amounts.length > 0 || isDateOnly;
-      if (isRow) return this.addDatedLine(line, dates);
-    }
+    // Outside a table, a sentence that starts with a date is not a row.
+    const isExpected = this.header ?? this.table ?? this.title;
+    if (dates && (isExpected || dates.isCell || hasAmountCell(line)))
+      return this.addDatedLine(line, dates);
     if (this.addTitle(line)) return;
     if (this.isContinuation(line)) return this.appendLine(line, null);
     this.preamble.push(line);
@@ -85,7 +83,7 @@ class TableScanner {
 
     const words = omitWords(line.words, dates ? [dates] : []);
     const label = toLabel(words.map(({ text }) => text).join(''));
-    if (DAILY_TOTAL.test(label)) {
+    if (INTERIM_TOTAL.test(label)) {
       // A day's heading still dates the rows under it.
       if (dates) this.addDatedLine({ ...line, words: [], amounts: [] }, dates);
       return true;

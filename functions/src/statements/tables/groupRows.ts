@@ -37,18 +37,27 @@ function findAnchors(body: readonly BodyLine[], hasAmount: boolean[]): Anchor[] 
       Object.assign(anchor, { amountLine, last: index });
       return;
     }
-    if (anchor && !amountLine && !anchor.dates) {
-      // A date under its amount is nearer to it than a day's heading is to the row above.
-      const gapAbove = measureGap(body, anchor.last, index);
-      const gapBelow = measureGap(body, index, hasAmount.indexOf(true, index)) || line.size * 2;
-      if (gapAbove < Math.min(gapBelow, line.size * 2) - GAP_TOLERANCE_POINTS) {
-        Object.assign(anchor, { dates, last: index });
-        return;
-      }
-    }
     anchors.push({ dates, amountLine, first: index, last: index });
   });
   return anchors;
+}
+
+/** Where rows print their amount above their date, pairs each date with the amount before it. */
+function findAmountFirstAnchors(body: readonly BodyLine[], hasAmount: boolean[]): Anchor[] {
+  const mirror = (index: number) => body.length - 1 - index;
+  return findAnchors([...body].reverse(), [...hasAmount].reverse())
+    .map((anchor) => ({ ...anchor, first: mirror(anchor.last), last: mirror(anchor.first) }))
+    .reverse();
+}
+
+/** Dates lead their amounts, unless only the other order leaves no date or amount unpaired. */
+function selectAnchors(body: readonly BodyLine[], hasAmount: boolean[]): Anchor[] {
+  const isComplete = (anchors: Anchor[]) =>
+    anchors.every(({ dates, amountLine }) => dates && amountLine);
+  const dateFirst = findAnchors(body, hasAmount);
+  if (isComplete(dateFirst)) return dateFirst;
+  const amountFirst = findAmountFirstAnchors(body, hasAmount);
+  return isComplete(amountFirst) ? amountFirst : dateFirst;
 }
 
 /**
@@ -89,7 +98,7 @@ export function groupRows(
   body: readonly BodyLine[],
   hasAmount: (bodyLine: BodyLine) => boolean,
 ): RowGroup[] {
-  const anchors = findAnchors(body, body.map(hasAmount));
+  const anchors = selectAnchors(body, body.map(hasAmount));
   const starts = findRowStarts(body, anchors);
   return anchors.map(({ dates, amountLine }, index) => ({
     dates,

@@ -1,4 +1,10 @@
-import { getWordIndex, matchDate, type DateMatch, type PrintedDate } from '../text/dates';
+import {
+  DATE_COLUMN_FORMATS,
+  getWordIndex,
+  matchDate,
+  type DateMatch,
+  type PrintedDate,
+} from '../text/dates';
 import { hasAmountCell, measureOverlap, type Line, type Span } from '../text/line';
 import type { TableHeader } from './header';
 
@@ -6,7 +12,10 @@ import type { TableHeader } from './header';
 export interface RowDates extends Span {
   operation: PrintedDate;
   posting: PrintedDate | null;
+  /** OCR read them, and wasn't sure. */
   isUncertain: boolean;
+  /** No other text shares their cell. */
+  isCell: boolean;
   firstWord: number;
   lastWord: number;
 }
@@ -31,9 +40,11 @@ function matchDayOnly(folded: string, start: number): DateMatch | null {
 
 function matchFirstDate(line: Line, offset: number, word: Span, header: TableHeader | null) {
   const start = skipPattern(WEEKDAY, line.folded, offset);
-  const match = matchDate(line.folded, start) ?? matchDate(line.folded, offset);
   const column = header?.dateColumn;
-  if (!column || measureOverlap(word, column) < -line.size / 2) return match;
+  const isInColumn = column && measureOverlap(word, column) >= -line.size / 2;
+  const formats = isInColumn ? DATE_COLUMN_FORMATS : undefined;
+  const match = matchDate(line.folded, start, formats) ?? matchDate(line.folded, offset, formats);
+  if (!isInColumn) return match;
   const isDayColumn = /^d.a$/i.test(column.text);
   // Beside a day column, a description such as "ABRIL GARCIA" is not the month.
   if (match && !(isDayColumn && line.folded.slice(start, match.end).includes('\t'))) return match;
@@ -68,6 +79,7 @@ export function findRowDates(line: Line, header: TableHeader | null): RowDates |
       operation: operation.date,
       posting: posting?.date ?? null,
       isUncertain: line.isRecognized && (word.confidence ?? 0) < MIN_CERTAIN_CONFIDENCE,
+      isCell: folded[second?.end ?? firstEnd] !== ' ',
       left: word.left,
       right,
       firstWord,

@@ -28,15 +28,17 @@ const INFLOW_TITLE = createDirectionTitle(
 const OUTFLOW_TITLE = createDirectionTitle(`${OUTFLOW}|dineroquesalio|comisiones`);
 
 export const OPENING_BALANCE =
-  /^((tu)?(saldo|balance|adeudo|deuda)(deudor|total|final|alcorte)*(del?|al)?(periodo|mes|corte|estadodecuenta)?(anterior|inicial|previo)|saldode(operacion|liquidacion)inicial|saldo(al|de)(inicio|iniciar|apertura)|(previous|opening|beginning|starting)balance)/;
+  /^((tu)?(saldo|balance|adeudo|deuda)(deudor|total|final|alcorte)*(del?|al)?(periodo|mes|corte|estadodecuenta)?(anterior|inicial|previo|pasado)|saldode(operacion|liquidacion)inicial|saldo(al|de)(inicio|iniciar|apertura)|(previous|opening|beginning|starting)balance)/;
 export const CLOSING_BALANCE =
   /^(?!.*(anterior|inversiones))((tu)?(saldo|balance|adeudo|deuda)(deudor)?(deoperacion|deliquidacion)?(final|actual|total|nuevo|al?(la)?(fechade)?(corte|cierre|final|generar)|decierre)|nuevosaldo|(new|closing|ending)balance)/;
-export const DAILY_TOTAL = /^(saldo|total)(final|inicial|alcierre|alfinal)?deldia/;
+/** A day's or a page's subtotal, after which the table goes on. */
+export const INTERIM_TOTAL =
+  /^((saldo|total)(final|inicial|alcierre|alfinal)?deldia|sumay|saldoque|(pasa|viene)(a|de)la)/;
 /** A savings pocket or an investment, whose rows mirror the account's. */
 export const POCKET_TITLE =
   /^(detalle|movimientos|tus|mis).*(cajita|apartado|bolsillo|metas|sobres|alcancia|inversion)/;
 export const TOTAL_LINE =
-  /^((sub|gran)?total(?!play|gas|pass|energ)|sumas?(de|total|y|$)|saldo(al|del|promedio|minimo|disponible|global|que|$)|(pasa|viene)(a|de)la)/;
+  /^((sub|gran)?total(?!play|gas|pass|energ)|sumas?(de|total|$)|saldo(al|del|promedio|minimo|disponible|global|$))/;
 
 export const getTitleLabel = ({ folded }: Line): string =>
   toLabel(folded.split('\t')[0] ?? '').replace(/continuacion$/, '');

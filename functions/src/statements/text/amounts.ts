@@ -19,10 +19,10 @@ export interface Amount extends Span {
 }
 
 const WITH_CENTS =
-  /^(\([+-]\)|[(+=-]*)(?:mxn?|usd?)?\$?([(+-]?)(\d{1,3}(?:(?:,\d{3}){1,2}|(?:\.\d{3}){1,2})[.,]\d\d|\d{0,9}\.\d\d|\d{1,3},\d\d)(\)?)([+-]|cr|db|dr)?(?:mxn|mn)?(?:\*+|\.\.+)?$/i;
+  /^(\([+-]\)|[(+=-]*)(?:mxn?|usd?)?\$?([(+-]?)(\d{1,3}(?:(?:,\d{3}){1,2}|(?:\.\d{3}){1,2})[.,]\d\d|\d{0,9}\.\d\d|\d{1,3},\d\d)(\)?)([+-]|cr|db|dr)?(?:mxn|mn)?[*.,;]*$/i;
 const WHOLE_PESOS = /^([+-]?)\$([+-]?)(\d{1,3}(?:,\d{3}){0,3})$/;
 const PREFIX = /^(\(?[+-]\)?|\(|[+-]?\(?(mxn?)?\$[+-]?|mxn)$/i;
-const SUFFIX = /^([+-]|\)|\([+-]\)|\(?(cr|db|dr)\)?\.?|mxn|m\.?n\.?)$/i;
+const SUFFIX = /^([+-]|\)|\([+-]\)|\(?(cr|db|dr)\)?\.?|(mxn|m\.?n)[.,)-]?)$/i;
 const FOREIGN_MARKER = /^\(?(us\$|(usd|eur|cad|gbp|jpy|dls|dlls|t\.?c\.?:?)(\b|$)|€|dollar$)/i;
 const DETACHED_GAP = 0.7;
 const MAX_SUFFIX_GAP = 2.5;

@@ -16,7 +16,9 @@ export interface DateMatch {
   end: number;
 }
 
-/** Spanish and English, with the digits that OCR puts for O and I. */
+const allowOcrLookalikes = (pattern: string) =>
+  pattern.replace(/[il]/g, '[il1]').replace(/o/g, '[o0]');
+
 const MONTH_NAMES = [
   'enero|ene|january|jan',
   'febrero|february|feb',
@@ -24,13 +26,13 @@ const MONTH_NAMES = [
   'abril|abr|april|apr',
   'mayo|may',
   'junio|june|jun',
-  'julio|july|ju[l1i]',
-  'agosto|ag[o0]|august|aug',
+  'julio|july|jul',
+  'agosto|ago|august|aug',
   'sep?tiembre|september|sept|sep|set',
-  'octubre|october|[o0]ct',
-  'noviembre|november|n[o0]v',
-  'diciembre|d[i1l]c|december|dec',
-];
+  'octubre|october|oct',
+  'noviembre|november|nov',
+  'diciembre|dic|december|dec',
+].map(allowOcrLookalikes);
 const MONTH_PATTERNS = MONTH_NAMES.map((names) => new RegExp(`^(?:${names})$`));
 export const MONTH = `(?:${MONTH_NAMES.join('|')})`;
 
@@ -40,13 +42,25 @@ const LONG_YEAR = `(?:[-/.]|,? ?| del? ?| [-/] )(?<year>${YEAR})`;
 const SHORT_YEAR = `(?:[-/.']?| (?!\\d\\d(?:[-/]| (?:de|${MONTH})\\b)))(?<shortYear>\\d\\d)`;
 const END = '(?![a-z\\d]|[.,:]\\d)';
 
+const compileFormat = (format: string) => new RegExp(format + END, 'y');
+
 const FORMATS = [
   `(?<year>${YEAR})[-/.](?<month>\\d\\d|${MONTH})[-/.](?<day>\\d\\d)`,
   `(?<day>\\d\\d?)(?:[-/.]| [-/] |\\s?(?:de\\s?)?)(?<month>${MONTH})\\.?(?:${LONG_YEAR}|${SHORT_YEAR})?`,
   `(?<day>\\d\\d?)(?<separator>[-/.]| / )(?<month>\\d\\d?)\\k<separator>(?:(?<year>${YEAR})|(?<shortYear>\\d\\d))`,
   `(?<day>\\d\\d?)(?<separator>[-/])(?<month>\\d\\d)(?![-/]\\d)`,
   `(?<month>${MONTH})\\.?[-/\\s]?(?<day>\\d\\d?)(?:(?:[-/]|, ?| | del? )(?<year>${YEAR})|[-/](?<shortYear>\\d\\d))?`,
-].map((format) => new RegExp(format + END, 'y'));
+].map(compileFormat);
+
+/** Adds the forms that are dates only under a date heading. */
+export const DATE_COLUMN_FORMATS = [
+  ...FORMATS,
+  ...[
+    `(?<year>${YEAR})(?<month>\\d\\d)(?<day>\\d\\d)`,
+    `(?<day>\\d\\d)(?<separator> ?)(?<month>\\d\\d)\\k<separator>(?<year>${YEAR})`,
+    '(?<day>\\d\\d?)(?<separator>[-/.])(?<month>\\d\\d?)(?=\\t)',
+  ].map(compileFormat),
+];
 
 const DATE_START = new RegExp(`(?<![a-z\\d])(?:\\d|${MONTH})|(?<=del|al)\\d`, 'g');
 
@@ -54,8 +68,8 @@ export const parseMonth = (text: string): number =>
   Number(text) || MONTH_PATTERNS.findIndex((pattern) => pattern.test(text)) + 1;
 
 /** The date that starts exactly at `start` in folded text. */
-export function matchDate(folded: string, start: number): DateMatch | null {
-  for (const format of FORMATS) {
+export function matchDate(folded: string, start: number, formats = FORMATS): DateMatch | null {
+  for (const format of formats) {
     format.lastIndex = start;
     const groups = format.exec(folded)?.groups;
     if (!groups) continue;
@@ -80,6 +94,11 @@ export function findDates(folded: string): DateMatch[] {
 
 export function swapDayAndMonth(date: PrintedDate): PrintedDate {
   return date.isNumeric && date.month ? { ...date, day: date.month, month: date.day } : date;
+}
+
+/** Reads `25/03/07` year first. */
+export function swapDayAndYear(date: PrintedDate): PrintedDate {
+  return date.year ? { ...date, day: date.year % 100, year: 2000 + date.day } : date;
 }
 
 /** A date with no year takes the latest year that keeps it on or before `latest`. */

@@ -4,11 +4,11 @@ import type { Line } from './line';
 const MAX_MARGIN_LINES = 10;
 
 const PAGE_NUMBER =
-  /\b(pag(ina|e)?\.?:?|hoja:?)\s?\d{1,3}\b|\b\d{1,3}(?=\s?(\/|de|of)\s?\d{1,3}\.?(\t|$))|^\d{1,3}$/g;
+  /(?<=\b(?:pag(?:ina|e)?|hoja)[.:]*\s?)\d{1,3}\b|\b[1-9]\d{0,2}(?=\s?(?:\/|de|of)\s?\d{1,3}\.?(?:\t|$))|^[1-9]\d{0,2}$/g;
 
-/** Page numbers differ from page to page; nothing else in a running header does. */
-const getRepeatKey = (line: Line) =>
-  `${Math.round(line.y / 4)} ${line.folded.replace(PAGE_NUMBER, '#')}`;
+/** A page number keeps its distance from the page's index; nothing else in a running header changes. */
+const getRepeatKey = ({ y, folded, page }: Line) =>
+  `${Math.round(y / 4)} ${folded.replace(PAGE_NUMBER, (number) => `#${Number(number) - page}`)}`;
 
 /** Running headers and footers: lines at a page's edge that repeat in place on other pages. */
 export function findMarginLines(lines: readonly Line[]): Set<Line> {

@@ -1,6 +1,13 @@
 import { splitWord } from './buildLines';
 import { MONTH } from './dates';
-import { createLine, hasAmountCell, measureLeading, type Line, type Word } from './line';
+import {
+  createLine,
+  hasAmountCell,
+  measureLeading,
+  measureOverlap,
+  type Line,
+  type Word,
+} from './line';
 
 const LONG_MONTH =
   '(?:Enero|Febrero|Marzo|Abril|Mayo|Junio|Julio|Agosto|Septiembre|Octubre|Noviembre|Diciembre)';
@@ -11,7 +18,7 @@ const FUSED_MONTH = new RegExp(`^(?:de)?${LONG_MONTH}(?=[A-Z\\d*])`);
 const WRAPPED_DATES = [
   [`^\\d\\d? de(?=\\s|$)(?!\\s${MONTH}\\b)`, `^${MONTH}\\.?(\\s|$)`],
   [`^\\d\\d?(?=\\t|$)`, `^${MONTH}\\.?(\\t|$)`],
-  [`^${MONTH}\\.?(?=\\s|$)(?! \\d\\d?\\b)`, '^\\d\\d?(?! de \\d)(\\s|$)'],
+  [`^${MONTH}\\.?(?=\\t| \\d{3}|$)`, '^\\d\\d?(\\t|$)'],
   [`^\\d\\d?[ /-](de )?${MONTH}\\.?(?=\\t|$)`, '^20\\d\\d(\\t|$)'],
 ].map(([head = '', tail = '']) => ({ head: new RegExp(head), tail: new RegExp(tail) }));
 
@@ -57,8 +64,10 @@ function joinWrappedDate(lines: Line[], index: number): void {
     if (!lastWord) continue;
     for (const nextIndex of listWrapCandidates(lines, index, line)) {
       const next = lines[nextIndex];
-      if (!next || next.left > lastWord.right || !tail.test(next.folded)) continue;
-      const moved = { ...lastWord, text: next.words[0]?.text ?? '', left: lastWord.right };
+      const tailWord = next?.words[0];
+      if (!tailWord || !tail.test(next.folded)) continue;
+      if (measureOverlap(tailWord, { left: line.left, right: lastWord.right }) <= 0) continue;
+      const moved = { ...lastWord, text: tailWord.text, left: lastWord.right };
       const words = [...line.words.slice(0, wordCount), moved, ...line.words.slice(wordCount)];
       lines[index] = createLine(words, line);
       lines[nextIndex] = createLine(next.words.slice(1), next);
