@@ -5,8 +5,11 @@ import { openPdf } from '../../functions/src/statements/pdf/document';
 
 const SCAN_DPI = 200;
 
-/** The same pages as pictures with no text layer, as a scanner would save them. */
-export async function convertToPictures(bytes: Uint8Array): Promise<Uint8Array> {
+/** The same pages as pictures, as a scanner would save them. `drawOverlay` can add a text layer. */
+export async function convertToPictures(
+  bytes: Uint8Array,
+  drawOverlay?: (pdf: PDFKit.PDFDocument) => void,
+): Promise<Uint8Array> {
   const source = await openPdf(bytes);
   const pdf = new PdfDocument({ autoFirstPage: false });
   for (let pageIndex = 0; pageIndex < source.pageCount; pageIndex++) {
@@ -15,6 +18,7 @@ export async function convertToPictures(bytes: Uint8Array): Promise<Uint8Array> 
     const picture = await sharp(data, { raw }).removeAlpha().jpeg({ quality: 85 }).toBuffer();
     const [width, height] = [raw.width / scale, raw.height / scale];
     pdf.addPage({ size: [width, height], margin: 0 }).image(picture, 0, 0, { width });
+    drawOverlay?.(pdf);
   }
   source.close();
   pdf.end();

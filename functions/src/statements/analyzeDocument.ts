@@ -1,10 +1,12 @@
 import { yearOf } from '@alcorte/domain/day';
+import { MAX_STATEMENT_ROWS } from '@alcorte/domain/entities/statement';
 import type { Layout } from './layouts/layout';
+import { ReadError } from './readError';
 import { findAccountType, type AccountType } from './summary/account';
 import { findFigures, type Figure } from './summary/figures';
 import { identifyIssuer } from './summary/issuer';
 import { findStatementDates, type StatementDates } from './summary/period';
-import { filterMovementTables, groupAccounts } from './tables/accounts';
+import { countRows, filterMovementTables, groupAccounts } from './tables/accounts';
 import { findTables } from './tables/findTables';
 import { readPlans, type Plan } from './tables/plans';
 import { unfoldSideBySideTables } from './tables/sideBySide';
@@ -66,6 +68,9 @@ export function analyzeDocument(pageLines: Line[], layouts: readonly Layout[]): 
     preamble.some((line) => layout?.ignoredTitles?.test(getTitleLabel(line))),
   );
   if (hasIgnoredTable) parts = partitionLines(lines, marginLines, layout);
+
+  // A row can have a second line with an amount. Past that, no reading could fit the limit.
+  if (countRows(parts.tables) > MAX_STATEMENT_ROWS * 2) throw new ReadError('too-many-pages');
 
   const figures = findFigures(parts.summaryLines);
   return {

@@ -79,6 +79,31 @@ describe('a card with no declaration', () => {
     expect(statement.check).toBe('matches');
   });
 
+  test.each([
+    ['one amount', ['Mensualidad', '100.00', '200.00']],
+    [
+      'the amount still owed',
+      ['Mensualidad       Saldo', '     100.00      300.00', '     200.00      400.00'],
+    ],
+  ])(
+    "dates instalments that show their purchase date and %s at the period's end",
+    async (_, [headings, first, second]) => {
+      const plans = `
+
+Fecha         Comercio     Plazo     ${headings}
+10/01/2026    MUEBLES      3/6       ${first}
+20/03/2026    VUELOS       1/3       ${second}`;
+      const statement = await readPages([
+        COVER.replace('  $885.50', '$1,185.50') + TABLES['no signs at all'] + plans,
+      ]);
+
+      expect(statement.rows.slice(3)).toMatchObject([
+        { date: '2026-04-12', amount: '-100.00', instalment: { number: 3, total: 6 } },
+        { date: '2026-04-12', amount: '-200.00', instalment: { number: 1, total: 3 } },
+      ]);
+    },
+  );
+
   test('reads the header', async () => {
     expect(await readPages([COVER + TABLES['reversed signs']])).toMatchObject({
       accountType: 'credit',

@@ -1,17 +1,39 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { convertToPictures } from '../../../dev/samples/picturePdf';
 import { readStatement } from '../../../functions/src/statements/readStatement';
-import { categorize, createDebitCover, DEBIT_TABLE, printPages } from '../../support/statementText';
+import {
+  categorize,
+  createDebitCover,
+  DEBIT_TABLE,
+  drawPage,
+  printPages,
+} from '../../support/statementText';
 
-test('reads a page that is only a picture', async () => {
-  const bytes = await convertToPictures(await printPages([createDebitCover() + DEBIT_TABLE]));
+const PAGE = createDebitCover() + DEBIT_TABLE;
 
-  expect(await readStatement(bytes, { categorize })).toMatchObject({
-    check: 'matches',
-    rows: [
-      { date: '2026-03-02', amount: '-85.50' },
-      { date: '2026-03-13', amount: '5000.00' },
-      { date: '2026-03-20', amount: '-300.00' },
-    ],
+const EXPECTED = {
+  check: 'matches',
+  rows: [
+    { date: '2026-03-02', amount: '-85.50' },
+    { date: '2026-03-13', amount: '5000.00' },
+    { date: '2026-03-20', amount: '-300.00' },
+  ],
+};
+
+async function readPicture(drawOverlay) {
+  const bytes = await convertToPictures(await printPages([PAGE]), drawOverlay);
+  return readStatement(bytes, { categorize });
+}
+
+describe('a page that is a picture', () => {
+  test('is read by OCR', async () => {
+    expect(await readPicture()).toMatchObject(EXPECTED);
+  });
+
+  test("is read by OCR even when a scanner's invisible text adds up", async () => {
+    const drawFaultyLayer = (pdf) =>
+      drawPage(pdf.addContent('3 Tr'), PAGE.replace('13/MAR', '18/MAR'));
+
+    expect(await readPicture(drawFaultyLayer)).toMatchObject(EXPECTED);
   });
 });

@@ -172,6 +172,13 @@ Fecha         Concepto         Valor
     expect(formatRows(await readPages([createDebitCover() + table]))).toEqual(DEBIT_ROWS);
   });
 
+  test('does not take a detail line for a table header', async () => {
+    const table = DEBIT_TABLE.replace('\n20/MAR', '\n            CONCEPTO  ABONO\n20/MAR');
+    const { rows } = await readPages([createDebitCover() + table]);
+
+    expect(rows[1].description).toBe('PAGO DE NOMINA CONCEPTO ABONO');
+  });
+
   test('masks account and card numbers, and drops tax ids', async () => {
     const details = `
             CLABE 012180001234567895 RFC LUMA800101AB1

@@ -1,28 +1,11 @@
-import type { Day } from '@alcorte/domain/day';
 import type { StatementDocument } from '../analyzeDocument';
 import { countBy } from '../numbers';
 import type { Entry } from '../tables/entries';
-import type { Plan } from '../tables/plans';
-import { findInstalment, findPlan } from './instalments';
+import { dateInstalments } from './dateInstalments';
 import { createPlausibilityTest, resolveEntryDates, type EntryDates } from './resolveDates';
 import { createRow, type Row } from './row';
 import type { Signing } from './signs';
 import { isRefund } from './wording';
-
-/** An instalment takes its charge date, or the period's end where only the purchase is dated. */
-function getInstalmentDate(
-  entry: Entry,
-  { operation, posting }: EntryDates,
-  plan: Plan | undefined,
-  { dates: { periodStart, periodEnd }, layout }: StatementDocument,
-): Day | null {
-  if (posting) return operation === periodEnd ? operation : posting;
-  const isPurchaseDate =
-    layout?.instalmentsKeepPurchaseDate ||
-    (plan?.purchaseDate?.day === entry.date.day && plan.purchaseDate.month === entry.date.month) ||
-    (operation && periodStart && operation < periodStart);
-  return isPurchaseDate ? (periodEnd ?? operation) : operation;
-}
 
 function markDateGuess(row: Row): void {
   row.doubt = 'date';
@@ -62,23 +45,19 @@ export function buildRows(
   signing: Signing,
   document: StatementDocument,
 ): Row[] {
-  const { dates, layout, plans, accountType } = document;
+  const { dates, layout, accountType } = document;
   const entryDates = resolveEntryDates(entries, dates, layout?.isMonthFirst);
   const isPlausible = createPlausibilityTest(dates, 'widest');
   const isUsual = createPlausibilityTest(dates, 'usual');
   const fallbackDate = dates.periodEnd ?? entryDates.find(({ operation }) => operation)?.operation;
   if (!fallbackDate) return [];
 
+  const datedEntries = dateInstalments(entries, entryDates, signing.directions, document);
   const rows = entries.map((entry, index) => {
     const { cells, balance, line } = entry;
     const cents = (entry.magnitude ?? 0) * (signing.directions[index] ?? 0);
-    const resolved = entryDates[index] ?? { operation: null, posting: null };
+    const { date = null, instalment = null } = datedEntries[index] ?? {};
     const isCardCharge = accountType === 'credit' && cents < 0;
-    const plan = isCardCharge ? findPlan(-cents, cells, plans) : undefined;
-    const instalment = isCardCharge ? findInstalment(cells, plan) : null;
-    const date = instalment
-      ? getInstalmentDate(entry, resolved, plan, document)
-      : resolved.operation;
 
     const row = createRow({ date: date ?? fallbackDate, cents, cells, balance, instalment });
     if (!isPlausible(date)) row.doubt = 'date';

@@ -33,13 +33,22 @@ export function findPlan(magnitude: Cents, cells: string[], plans: readonly Plan
   });
 }
 
-/** A charge's instalment counter. With no plan, `03/07` alone is more likely a date. */
-export function findInstalment(cells: string[], plan: Plan | undefined): Instalment | null {
+/**
+ * A charge's instalment counter. With no plan, `03/07` could be a date or a branch, so it needs a
+ * usual term or an operation date from before the period (`isOld`).
+ */
+export function findInstalment(
+  cells: string[],
+  plan: Plan | undefined,
+  isOld = false,
+): Instalment | null {
   const text = cells.join('\t');
   const counter = findCounter(text);
   if (plan) return counter ?? plan.counter;
   if (!counter || counter.number === 0 || counter.total === 1) return null;
-  return USUAL_TERMS.has(counter.total) || /\d de \d/i.test(text) ? counter : null;
+  return isOld || USUAL_TERMS.has(counter.total) || /\d de \d|msi|meses|mensualidad/i.test(text)
+    ? counter
+    : null;
 }
 
 function findPurchase(plan: Plan, charges: Row[]): Row | undefined {

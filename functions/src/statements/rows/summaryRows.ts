@@ -2,7 +2,7 @@ import type { Day } from '@alcorte/domain/day';
 import { fold } from '@alcorte/domain/text';
 import type { StatementDocument } from '../analyzeDocument';
 import type { AccountType } from '../summary/account';
-import { filterFigures, getLabelText, type FigureName } from '../summary/figures';
+import { filterFigures, getLabelText, listValues, type FigureName } from '../summary/figures';
 import type { Plan } from '../tables/plans';
 import type { Direction } from '../tables/table';
 import { findPlan } from './instalments';
@@ -73,11 +73,13 @@ export function listSummaryRows(rows: readonly Row[], document: StatementDocumen
   if (!date) return [];
   const texts = rows.map(({ cells }) => fold(cells.slice(0, 2).join(' ')));
 
+  // Its label can wrap so that only "intereses" stands beside it.
+  const [amountDue = 0] = listValues(figures, 'noInterestPayment');
   const itemOptions = SUMMARY_ITEMS[accountType].flatMap(({ name, direction, wording }) => {
     const listed = rows.filter(
       (row, index) => row.cents * direction > 0 && wording.test(texts[index] ?? ''),
     );
-    const seen = new Set([0, sumIncluded(listed), ...listed.map(({ cents }) => cents)]);
+    const seen = new Set([0, -amountDue, sumIncluded(listed), ...listed.map(({ cents }) => cents)]);
     const options: Row[][][] = [];
     for (const figure of filterFigures(figures, name)) {
       const cents = Math.abs(figure.cents) * direction;

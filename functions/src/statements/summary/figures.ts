@@ -52,6 +52,8 @@ const FIGURE_LABELS = {
 
 export type FigureName = keyof typeof FIGURE_LABELS;
 
+/** These outrank the look-alike labels that the universal card statement prints beside them. */
+const UNIVERSAL_CHARGE = /^(montodeintereses|montodecomisiones|ivadeinteresesycomisiones)$/;
 /** A row of the table that shows how many months each payment would take. */
 const SIMULATION_ROW = /^pago .*\t\d+ mes(es)?(\t|$)/;
 /** Summaries hold a few hundred amounts at most; more than this is a table that wasn't found. */
@@ -75,8 +77,13 @@ export function findFigures(summaryLines: readonly Line[]): Figure[] {
   return figures;
 }
 
-export const filterFigures = (figures: readonly Figure[], name: FigureName): Figure[] =>
-  filterByLabel(figures, FIGURE_LABELS[name]);
+export function filterFigures(figures: readonly Figure[], name: FigureName): Figure[] {
+  const named = filterByLabel(figures, FIGURE_LABELS[name]);
+  const official = named.filter(
+    ({ labels: [label = ''] }) => UNIVERSAL_CHARGE.test(label) && FIGURE_LABELS[name].test(label),
+  );
+  return official.length > 0 ? official : named;
+}
 
 export const listValues = (figures: readonly Figure[], ...names: FigureName[]): Cents[] =>
   names.flatMap((name) => filterFigures(figures, name).map(({ cents }) => cents));

@@ -2,6 +2,9 @@ import type { Layout } from '../layouts/layout';
 import { toLabel, type Line } from '../text/line';
 
 const LEGAL_FORM = /institucion de (banca|fondos)|sofom|s\.f\.p|sociedad financiera/;
+/** Between these heights, a brand is more likely a place to pay than the issuer. */
+const LETTERHEAD_POINTS = 200;
+const FOOTER_POINTS = 720;
 const CLABE = /clabe\D{0,20}(\d{3})[\d -]{15,}/;
 
 function findFirstMatch(
@@ -28,6 +31,9 @@ export function identifyIssuer(
   const texts = summaryLines.map(({ folded }) => folded);
   const coverTexts = coverLines.map(({ folded }) => folded);
   const legalTexts = texts.filter((text) => LEGAL_FORM.test(text));
+  const letterheadTexts = summaryLines
+    .filter(({ y }) => y < LETTERHEAD_POINTS || y > FOOTER_POINTS)
+    .map(({ folded }) => folded);
   const issuer =
     findFirstMatch([...new Set(texts)].map(toLabel), layouts, ({ issuer }, label) =>
       issuer.test(label),
@@ -37,8 +43,10 @@ export function identifyIssuer(
       layouts,
       ({ clabePrefix = '' }, text) => CLABE.exec(text)?.[1] === clabePrefix,
     ) ??
-    findFirstMatch(legalTexts.length > 0 ? legalTexts : texts, layouts, ({ brand }, text) =>
-      brand.test(text),
+    findFirstMatch(
+      legalTexts.length > 0 ? legalTexts : letterheadTexts,
+      layouts,
+      ({ brand }, text) => brand.test(text),
     );
   if (!issuer) return null;
   const subsidiaries = layouts.filter(({ parentBank }) => parentBank === issuer.bank);

@@ -6,7 +6,7 @@ import { getTitleLabel, POCKET_TITLE } from './titles';
 
 const MAX_TRIMMED_TABLES = 12;
 
-const countRows = (tables: readonly Table[]) =>
+export const countRows = (tables: readonly Table[]) =>
   sumBy(tables, ({ body }) => countBy(body, ({ line }) => line.amounts.length > 0));
 
 /** An opening balance starts another account, unless it carries the last balance forward. */
@@ -63,6 +63,7 @@ export function listSelections(tables: readonly Table[]): Table[][] {
       tables.slice(tables.indexOf(anchor), tables.length - count),
     ),
   ].filter((selection) => required.every((table) => selection.includes(table)));
-  const getKey = (selection: Table[]) => selection.map((table) => tables.indexOf(table)).join();
+  const indexes = new Map(tables.map((table, index) => [table, index]));
+  const getKey = (selection: Table[]) => selection.map((table) => indexes.get(table)).join();
   return [...new Map(selections.map((selection) => [getKey(selection), selection])).values()];
 }

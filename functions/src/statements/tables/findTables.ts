@@ -1,9 +1,10 @@
 import type { Layout } from '../layouts/layout';
-import { countBy, type Cents } from '../numbers';
+import type { Cents } from '../numbers';
 import { omitWords, toSignedCents } from '../text/amounts';
 import { hasAmountCell, toLabel, type Line } from '../text/line';
 import { ContinuationTracker } from './continuation';
 import { findHeaders, type TableHeader } from './header';
+import { settleKind } from './plans';
 import { findRowDates, type RowDates } from './rowDates';
 import type { Direction, Table, TableKind } from './table';
 import {
@@ -159,15 +160,6 @@ class TableScanner {
     this.tracker = new ContinuationTracker();
     return table;
   }
-}
-
-/** A title about instalments can also head real charges, which have one amount a row. */
-function settleKind({ kind, header, body }: Table): TableKind {
-  if (kind === 'ignored') return kind;
-  if (header?.isPlanTable) return 'plans';
-  if (kind === 'movements' || header?.signature.includes('flow')) return 'movements';
-  const planRowCount = countBy(body, ({ line }) => line.amounts.length >= 2);
-  return planRowCount * 2 > countBy(body, ({ dates }) => dates) ? 'plans' : 'movements';
 }
 
 /** `marginLines` are skipped, unless they belong to a table's header. */

@@ -17,6 +17,8 @@ export interface Column extends Cell {
 export interface TableHeader {
   lines: Line[];
   columns: Column[];
+  /** The same headings, with the roles that they would have in a table of instalment plans. */
+  planColumns: Column[];
   dateColumn: Column | undefined;
   /** Equal for the repeated headers of one table. */
   signature: string;
@@ -27,6 +29,7 @@ export interface TableHeader {
 
 const MAX_HEADER_LEADING = 1.7;
 const MAX_HEADING_LENGTH = 48;
+const MIN_COLUMN_GAP = 6;
 const HEADER_HINT =
   /fecha|\bdia\b|date|descrip|concepto|detalle|monto|importe|cargo|retiro|saldo|original/;
 const POSTING_DATE = /cargo|aplic|liq|registro|valor|post|proceso|contab/;
@@ -91,6 +94,10 @@ function assignRoles(headings: Cell[], roles: typeof MOVEMENT_ROLES): Column[] {
   });
 }
 
+/** A detail line such as "CONCEPTO  ABONO" has a header's words, but not its wide gaps. */
+const isSpreadOut = ({ words, size }: Line) =>
+  words.some(({ left }, index) => left - (words[index - 1]?.right ?? left) > size * MIN_COLUMN_GAP);
+
 function parseHeader(lines: readonly Line[], index: number, line: Line): TableHeader | null {
   const band = [...findWrappedLines(lines, index, -1), line, ...findWrappedLines(lines, index, 1)];
   const mainLine = maxBy(band, (member) => splitHeadings(member).length) ?? line;
@@ -109,7 +116,7 @@ function parseHeader(lines: readonly Line[], index: number, line: Line): TableHe
   const hasDescription = roles.includes('description');
   const isMovementTable = roles.includes('date')
     ? hasMoney || (hasDescription && columns.length > 2)
-    : hasMoney && hasDescription && roles.length * 2 >= columns.length;
+    : hasMoney && hasDescription && roles.length * 2 >= columns.length && isSpreadOut(mainLine);
   if (!isPlanTable && !isMovementTable) return null;
 
   const [firstColumn] = columns;
@@ -120,6 +127,7 @@ function parseHeader(lines: readonly Line[], index: number, line: Line): TableHe
   return {
     lines: band,
     columns,
+    planColumns,
     dateColumn,
     signature: [...new Set(roles.filter((role) => role !== 'description'))].join(),
     isPlanTable,

@@ -43,7 +43,10 @@ function findColumn(cluster: Cluster, columns: Column[]): Column | undefined {
 }
 
 /** Gives each stack of right-aligned amounts the role of the heading above it. */
-export function assignRolesByHeader(body: readonly BodyLine[]): AmountRoles {
+export function assignRolesByHeader(
+  body: readonly BodyLine[],
+  columnSet: 'columns' | 'planColumns' = 'columns',
+): AmountRoles {
   const roles: AmountRoles = new Map();
   for (const [header, bodyLines] of groupBy(body, (bodyLine) => bodyLine.header)) {
     const amounts = bodyLines.flatMap(({ line, dates }) =>
@@ -54,7 +57,7 @@ export function assignRolesByHeader(body: readonly BodyLine[]): AmountRoles {
       (cluster, amount) => amount.right - cluster.right < EDGE_TOLERANCE_POINTS,
     );
     for (const cluster of clusters) {
-      const role = findColumn(cluster, header?.columns ?? [])?.role;
+      const role = findColumn(cluster, header?.[columnSet] ?? [])?.role;
       if (!role || role === 'date' || role === 'description') continue;
       for (const amount of cluster.amounts) roles.set(amount, role);
     }

@@ -1,12 +1,12 @@
 import type { Instalment } from '@alcorte/domain/entities/anchor';
-import { maxBy, sumBy, type Cents } from '../numbers';
+import { countBy, maxBy, sumBy, type Cents } from '../numbers';
 import type { Amount } from '../text/amounts';
 import type { PrintedDate } from '../text/dates';
 import type { ColumnRole } from './columnRoles';
 import { listTextCells } from './entries';
 import { groupRows, type RowGroup } from './groupRows';
 import { assignRolesByHeader, type AmountRoles } from './moneyColumns';
-import type { Table } from './table';
+import type { BodyLine, Table, TableKind } from './table';
 
 /** A purchase that is billed in monthly instalments. */
 export interface Plan {
@@ -61,21 +61,37 @@ function readPlan(group: RowGroup, { header }: Table, roles: AmountRoles): Plan 
   const amounts = group.lines.flatMap(({ line }) => line.amounts);
   const cells = listTextCells(group, () => true);
   const counter = findCounter(cells.join('\t'));
+  const labelled = selectAmounts(amounts, roles);
   const countsRemaining = header?.columns.some(({ text }) => /faltan|restantes/i.test(text));
   return {
     purchaseDate: group.dates?.operation ?? null,
     cells: cells.filter((cell) => !/^([\d\s./%]|de|of|n\/a)+$/i.test(cell)),
     counter:
       counter && countsRemaining ? { ...counter, number: counter.total - counter.number } : counter,
-    ...(header?.isPlanTable ? selectAmounts(amounts, roles) : inferAmounts(amounts, counter)),
+    ...(header?.isPlanTable || labelled.payment !== null
+      ? labelled
+      : inferAmounts(amounts, counter)),
   };
+}
+
+/** A title about instalments can also head real charges, which have one amount a row. */
+export function settleKind({ kind, header, body }: Table): TableKind {
+  if (kind === 'ignored') return kind;
+  if (header?.isPlanTable) return 'plans';
+  const isPlanRow = ({ line }: BodyLine) =>
+    line.amounts.length >= 2 &&
+    (kind === 'plans' || findCounter(line.folded.slice(line.folded.indexOf('\t'))));
+  const mayHoldPlans =
+    kind === 'plans' || header?.planColumns.some(({ role }) => role === 'payment');
+  if (!mayHoldPlans || header?.signature.includes('outflow')) return 'movements';
+  return countBy(body, isPlanRow) * 2 > countBy(body, ({ dates }) => dates) ? 'plans' : 'movements';
 }
 
 export function readPlans(tables: readonly Table[]): Plan[] {
   return tables
     .filter(({ kind }) => kind === 'plans')
     .flatMap((table) => {
-      const roles = assignRolesByHeader(table.body);
+      const roles = assignRolesByHeader(table.body, 'planColumns');
       return groupRows(table.body, ({ line }) => line.amounts.length >= 2)
         .filter(({ amountLine }) => amountLine)
         .map((group) => readPlan(group, table, roles))

@@ -8,7 +8,11 @@ const NUMBER_FRAGMENT_GAP = 0.4;
 const BROKEN_NUMBER = /^[+$-]*\d{1,3}(( ,|, ?)\d{3})*( \.|\. ?)\d\d-?$/;
 const MAX_LETTER_SPACING = 0.72;
 const MIN_SPACED_LETTERS = 3;
-const FUSED_AMOUNT = /^(.*[^\s+\-($])([+-]?\$[\d,]+\.\d\d-?)$/;
+/** Captures what precedes the amount: any text before a `$`, a word, or another amount. */
+const FUSED_AMOUNT =
+  /^(.*[^+\-($](?=[+-]?\$)|.*\p{L}{3}|\$?[\d,]+\.\d\d)[+-]?\$?\d{1,3}(,\d{3})*\.\d\d-?$/u;
+/** Several times what fits across a page. It bounds the work that a malformed file can cause. */
+const MAX_LINE_WORDS = 300;
 const CURRENCY_PREFIX = /^(us|usd|mx|mxn|ca|eur)$/i;
 
 const joinWords = (first: Word, second: Word): Word => ({
@@ -79,7 +83,7 @@ function joinSpacedLetters(words: Word[], size: number): Word[] {
 }
 
 function splitFusedAmounts(words: Word[]): Word[] {
-  if (!words.some(({ text }) => text.indexOf('$') > 1)) return words;
+  if (!words.some(({ text }) => text.includes('.') && FUSED_AMOUNT.test(text))) return words;
   return words.flatMap((word) => {
     const prefix = FUSED_AMOUNT.exec(word.text)?.[1];
     return prefix && !CURRENCY_PREFIX.test(prefix) ? splitWord(word, prefix.length) : [word];
@@ -111,6 +115,11 @@ export function buildLines(page: number, textWords: Word[], recognizedWords: Wor
     const { y = 0, size = 0 } = maxBy(group, ({ text }) => text.length) ?? {};
     const isRecognized = recognized.size > 0 && group.some((word) => recognized.has(word));
     const words = joinSpacedLetters(mergeFragments(group, isRecognized), size);
-    return createLine(splitFusedAmounts(words), { page, y, size, isRecognized });
+    return createLine(splitFusedAmounts(words.slice(0, MAX_LINE_WORDS)), {
+      page,
+      y,
+      size,
+      isRecognized,
+    });
   });
 }

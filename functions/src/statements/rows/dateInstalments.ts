@@ -1,0 +1,50 @@
+import type { StatementDocument } from '../analyzeDocument';
+import type { Entry } from '../tables/entries';
+import type { PrintedDate } from '../text/dates';
+import { findInstalment, findPlan } from './instalments';
+import { createPlausibilityTest, type EntryDates } from './resolveDates';
+import type { Row } from './row';
+
+type DatedEntry = Pick<Row, 'instalment'> & { date: Row['date'] | null };
+
+const isSameDay = (date: PrintedDate, day?: number, month?: number | null) =>
+  date.day === day && date.month === month;
+
+/**
+ * Each entry's date and instalment counter. An instalment takes its charge date, or the period's
+ * end where the statement dates only the original purchase.
+ */
+export function dateInstalments(
+  entries: readonly Entry[],
+  entryDates: readonly EntryDates[],
+  directions: readonly number[],
+  { dates, layout, plans, accountType }: StatementDocument,
+): DatedEntry[] {
+  const isUsual = createPlausibilityTest(dates, 'usual');
+  const found = entries.map(({ magnitude, cells, date }, index) => {
+    const { operation = null, posting = null } = entryDates[index] ?? {};
+    const plain = { operation, posting, instalment: null, hasPurchaseDate: false };
+    if (accountType !== 'credit' || !magnitude || directions[index] !== -1) return plain;
+
+    const plan = findPlan(magnitude, cells, plans);
+    const isOld = !isUsual(operation);
+    const instalment = findInstalment(cells, plan, isOld);
+    const repeatsDate = !plan && !isOld && isSameDay(date, instalment?.number, instalment?.total);
+    if (!instalment || repeatsDate) return plain;
+    const hasPurchaseDate =
+      isOld ||
+      (operation ?? '') < (dates.periodStart ?? '') ||
+      isSameDay(date, plan?.purchaseDate?.day, plan?.purchaseDate?.month);
+    return { ...plain, instalment, hasPurchaseDate };
+  });
+
+  // A later instalment that shows its purchase date says that the first ones do too.
+  const keepsPurchaseDates =
+    layout?.instalmentsKeepPurchaseDate ??
+    found.some(({ instalment, hasPurchaseDate }) => hasPurchaseDate && instalment?.number !== 1);
+  return found.map(({ operation, posting, instalment, hasPurchaseDate }) => {
+    if (!instalment || operation === dates.periodEnd) return { date: operation, instalment };
+    const periodEnd = keepsPurchaseDates || hasPurchaseDate ? dates.periodEnd : null;
+    return { date: posting ?? periodEnd ?? operation, instalment };
+  });
+}
