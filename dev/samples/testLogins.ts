@@ -1,18 +1,23 @@
 import { newBudget } from '@alcorte/domain/budgets/planning';
-import { put, type Change } from '@alcorte/domain/changes';
+import { patch, put, type Change } from '@alcorte/domain/changes';
 import { addDays, DAY_MS, monthOf, type Day } from '@alcorte/domain/day';
+import { budgetId } from '@alcorte/domain/entities/budget';
 import type { User } from '@alcorte/domain/entities/user';
 import { TRIAL_DAYS } from '@alcorte/domain/plans';
 import type { Dependencies } from '../../functions/src/dependencies';
+import { refreshSharedBudgets } from '../../functions/src/groups/sharedBudgetCopies';
+import { createSampleFamily } from './family';
 import { changesOf, sampleLedger } from './ledger';
-import { createMember } from './members';
+import { createMember, writeToCloud } from './members';
+
+type Server = Pick<Dependencies, 'db' | 'auth'>;
 
 interface TestLogin {
   label: string;
   user: Partial<User> & Pick<User, 'email'>;
 }
 
-export const TEST_LOGINS: TestLogin[] = [
+const INDIVIDUAL_LOGINS: TestLogin[] = [
   { label: 'Free', user: { email: 'free@alcorte.example', displayName: 'Fernanda' } },
   {
     label: 'Pro trial',
@@ -24,6 +29,17 @@ export const TEST_LOGINS: TestLogin[] = [
   },
   { label: 'Pro', user: { email: 'pro@alcorte.example', displayName: 'Paola', plan: 'pro' } },
 ];
+
+const FAMILY_OWNER: TestLogin = {
+  label: 'Family owner',
+  user: { email: 'family@alcorte.example', displayName: 'Olivia' },
+};
+const FAMILY_MEMBER: TestLogin = {
+  label: 'Family member',
+  user: { email: 'member@alcorte.example', displayName: 'Mateo' },
+};
+
+export const TEST_LOGINS = [...INDIVIDUAL_LOGINS, FAMILY_OWNER, FAMILY_MEMBER];
 
 const BUDGET_LIMITS = {
   groceries: '6000.00',
@@ -50,17 +66,31 @@ function createSampleData(today: Day, seed: number): Change[] {
   ];
 }
 
+async function seedFamily(server: Server, today: Day): Promise<void> {
+  const { family, owner } = await createSampleFamily(
+    server,
+    { user: FAMILY_OWNER.user, changes: createSampleData(today, 4) },
+    [{ user: FAMILY_MEMBER.user, changes: createSampleData(today, 5) }],
+  );
+  const month = monthOf(today);
+  await writeToCloud(server.db, owner.uid, [
+    patch('budgets', budgetId(month, 'groceries'), { limit: '12000.00', familyId: family.id }),
+  ]);
+  await refreshSharedBudgets(server.db, family.id, month, today);
+}
+
 /** Creates each test login that the emulators lack, with five months of synthetic data. */
-export async function seedTestLogins(
-  server: Pick<Dependencies, 'db' | 'auth'>,
-  today: Day,
-): Promise<void> {
+export async function seedTestLogins(server: Server, today: Day): Promise<void> {
   const { users } = await server.auth.getUsers(
     TEST_LOGINS.map(({ user }) => ({ email: user.email })),
   );
   const existingEmails = new Set(users.map(({ email }) => email));
-  for (const [index, { user }] of TEST_LOGINS.entries()) {
+  for (const [index, { user }] of INDIVIDUAL_LOGINS.entries()) {
     if (!existingEmails.has(user.email))
       await createMember(server, user, createSampleData(today, index + 1));
   }
+  const isFamilySeeded = [FAMILY_OWNER, FAMILY_MEMBER].some(({ user }) =>
+    existingEmails.has(user.email),
+  );
+  if (!isFamilySeeded) await seedFamily(server, today);
 }
