@@ -79,6 +79,7 @@ export const claimBudgetAlerts = defineMemberCall(
   z.object({
     alerts: z.array(
       budgetKeySchema.extend({
+        familyId: field.id.nullable(),
         threshold: z.literal([80, 100]),
         spent: field.money,
         limit: field.money,

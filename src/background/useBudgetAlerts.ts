@@ -1,3 +1,4 @@
+import type { BudgetAlert } from '@alcorte/domain/budgets/alertNotification';
 import { alertTransition } from '@alcorte/domain/budgets/alerts';
 import { patch, type Change } from '@alcorte/domain/changes';
 import { monthOf } from '@alcorte/domain/day';
@@ -5,7 +6,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useLedgerComplete } from '../hooks/useLedger';
 import { useSave } from '../hooks/useSave';
 import { selectPlan } from '../screens/budgets/usePlan';
-import { useShowBudgetAlerts, type BudgetAlert } from '../screens/budgets/useShowBudgetAlerts';
+import { useShowBudgetAlerts } from '../screens/budgets/useShowBudgetAlerts';
 import { useAppStore } from '../store';
 import { selectToday } from '../store/selectors';
 import { useLocalStore } from '../store/StoreProvider';
@@ -29,7 +30,9 @@ export function useBudgetAlerts(): void {
     for (const { budget, spent } of selectPlan(state, monthOf(today))) {
       const transition = alertTransition(budget, spent, today);
       if (transition) flagChanges.push(patch('budgets', budget.id, transition.flags));
-      if (transition?.alert) alerts.push({ ...budget, spent, threshold: transition.alert });
+      if (transition?.alert) {
+        alerts.push({ ...budget, familyId: null, spent, threshold: transition.alert });
+      }
     }
     if (flagChanges.length > 0 && (await save(flagChanges))) void showAlerts(alerts);
   });

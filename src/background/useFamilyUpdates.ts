@@ -53,7 +53,7 @@ function useSharedBudgetAlerts(): void {
 
   useCallAfterSync(pendingBudgets.length > 0 ? JSON.stringify(pendingBudgets) : null, async () => {
     const { alerts } = await callServer(firebase, claimBudgetAlerts, {});
-    await showAlerts(alerts.map((alert) => ({ ...alert, isShared: true })));
+    await showAlerts(alerts);
   });
 }
 

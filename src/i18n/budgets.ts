@@ -43,15 +43,7 @@ export const budgets = strings(
       accept_one: 'Usar {{count}} límite',
       accept_other: 'Usar {{count}} límites',
     },
-    alert: {
-      title: '{{category}} llegó al {{threshold}}% de su presupuesto',
-      body: 'Abre tu presupuesto para ver cómo vas.',
-      detailedBody: 'Llevas {{spent}} de {{limit}}.',
-      sharedTitle: '{{category}} llegó al {{threshold}}% del presupuesto familiar',
-      sharedDetailedBody: 'Llevan {{spent}} de {{limit}}.',
-      several: '{{total}} presupuestos llegaron al 80% o más',
-      see: 'Ver',
-    },
+    seeAlert: 'Ver',
   },
   {
     warning: 'is at {{percent}}% of its budget',
@@ -95,14 +87,6 @@ export const budgets = strings(
       accept_one: 'Use {{count}} limit',
       accept_other: 'Use {{count}} limits',
     },
-    alert: {
-      title: '{{category}} reached {{threshold}}% of its budget',
-      body: 'Open your budget to see how you’re doing.',
-      detailedBody: 'You’ve spent {{spent}} of {{limit}}.',
-      sharedTitle: '{{category}} reached {{threshold}}% of the family budget',
-      sharedDetailedBody: 'Your family has spent {{spent}} of {{limit}}.',
-      several: '{{total}} budgets reached 80% or more',
-      see: 'View',
-    },
+    seeAlert: 'View',
   },
 );

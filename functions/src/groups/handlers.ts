@@ -1,6 +1,7 @@
 import * as calls from '@alcorte/domain/calls/groups';
 import { callable } from '../callable';
 import type { Dependencies } from '../dependencies';
+import { claimBudgetAlerts } from './budgetAlerts';
 import {
   createChallenge,
   joinChallenge,
@@ -18,12 +19,7 @@ import {
 } from './family';
 import { republishFamily } from './familyStore';
 import { getHousehold } from './household';
-import {
-  claimBudgetAlerts,
-  refreshFamilyTotals,
-  shareBudget,
-  unshareBudget,
-} from './sharedBudgets';
+import { refreshFamilyTotals, shareBudget, unshareBudget } from './sharedBudgets';
 
 const toEmptyResponse = () => ({});
 

@@ -57,16 +57,20 @@ function getInitialAlertState(userId: string, budget: OwnedRecord<'budgets'>): A
   return { alerted80, alerted100, hasPendingAlert: false };
 }
 
-/** Updates each member's copies of the shared budgets of `month`. Unchanged copies are not written. */
+/**
+ * Writes each member's changed copies of the shared budgets of `month`. Returns the ids of the
+ * members for whom it wrote a pending alert.
+ */
 export function refreshSharedBudgets(
   db: Firestore,
   familyId: string,
   month: Month,
   today: Day,
-): Promise<void> {
+): Promise<Set<string>> {
   return db.runTransaction(async (transaction) => {
+    const alertedIds = new Set<string>();
     const family = await readFamily(db, transaction, familyId);
-    if (!family) return;
+    if (!family) return alertedIds;
     const storedBudgets = await readFamilyBudgets(db, transaction, 'budgets', familyId, month);
     // An account that is being deleted has left the family but may still have budgets.
     const budgets = storedBudgets.filter(({ userId }) => family.memberIds.includes(userId));
@@ -84,6 +88,7 @@ export function refreshSharedBudgets(
         const next = { ...fields, ...computeAlertState(alertState, fields, today) };
         if (isDeepStrictEqual(previous, next)) continue;
         transaction.set(recordRef(db, 'sharedBudgets', userId, next.id), toDocument(userId, next));
+        if (next.hasPendingAlert) alertedIds.add(userId);
       }
     }
 
@@ -92,5 +97,6 @@ export function refreshSharedBudgets(
       if (budgetIds.has(record.id)) continue;
       transaction.set(recordRef(db, 'sharedBudgets', userId, record.id), tombstone(userId));
     }
+    return alertedIds;
   });
 }

@@ -1,12 +1,12 @@
 import { newBudget } from '@alcorte/domain/budgets/planning';
-import type { Threshold } from '@alcorte/domain/budgets/progress';
 import { Refusal } from '@alcorte/domain/calls/refusal';
-import { dayAt, monthOf, type Month } from '@alcorte/domain/day';
+import { dayAt, type Month } from '@alcorte/domain/day';
 import { budgetId, type Budget } from '@alcorte/domain/entities/budget';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { Member } from '../callable';
 import type { Dependencies } from '../dependencies';
 import { envelope, recordRef, toDocument, toRecord } from '../records';
+import { pushBudgetAlerts } from './budgetAlerts';
 import { requireActiveFamilyId, requireMembership } from './familyAccess';
 import { readFamily } from './familyStore';
 import { getMemberBalances, getMemberTotals } from './memberSummaries';
@@ -24,11 +24,26 @@ async function findBudgetOwnerId(
   return budgets.find(({ record }) => record.categoryId === categoryId)?.userId;
 }
 
-export async function shareBudget(
-  { db, now }: Dependencies,
+/** The caller gets no push: their app is open, and claims its own alerts. */
+async function refreshAndNotify(
+  dependencies: Dependencies,
   { uid, user }: Member,
+  familyId: string,
+  month: Month,
+): Promise<void> {
+  const today = dayAt(dependencies.now(), user.timeZone);
+  const alertedIds = await refreshSharedBudgets(dependencies.db, familyId, month, today);
+  const recipientIds = [...alertedIds].filter((userId) => userId !== uid);
+  await Promise.all(recipientIds.map((userId) => pushBudgetAlerts(dependencies, userId)));
+}
+
+export async function shareBudget(
+  dependencies: Dependencies,
+  caller: Member,
   { month, categoryId, limit }: BudgetKey & Pick<Budget, 'limit'>,
 ): Promise<void> {
+  const { db, now } = dependencies;
+  const { uid, user } = caller;
   const familyId = requireActiveFamilyId(user, now());
   const budgetRef = recordRef(db, 'budgets', uid, budgetId(month, categoryId));
   await db.runTransaction(async (transaction) => {
@@ -40,14 +55,16 @@ export async function shareBudget(
       newBudget(month, categoryId, limit);
     transaction.set(budgetRef, toDocument(uid, { ...budget, limit, familyId }));
   });
-  await refreshSharedBudgets(db, familyId, month, dayAt(now(), user.timeZone));
+  await refreshAndNotify(dependencies, caller, familyId, month);
 }
 
 export async function unshareBudget(
-  { db, now }: Dependencies,
-  { uid, user }: Member,
+  dependencies: Dependencies,
+  caller: Member,
   { month, categoryId }: BudgetKey,
 ): Promise<void> {
+  const { db, now } = dependencies;
+  const { uid, user } = caller;
   const familyId = requireActiveFamilyId(user, now());
   await db.runTransaction(async (transaction) => {
     const family = requireMembership(await readFamily(db, transaction, familyId), uid);
@@ -57,41 +74,21 @@ export async function unshareBudget(
     const budgetRef = recordRef(db, 'budgets', ownerId, budgetId(month, categoryId));
     transaction.update(budgetRef, { familyId: null, ...envelope(ownerId) });
   });
-  await refreshSharedBudgets(db, familyId, month, dayAt(now(), user.timeZone));
+  await refreshAndNotify(dependencies, caller, familyId, month);
 }
 
 export async function refreshFamilyTotals(
-  { db, now }: Dependencies,
-  { uid, user }: Member,
+  dependencies: Dependencies,
+  caller: Member,
   months: readonly Month[],
 ): Promise<void> {
+  const { db, now } = dependencies;
+  const { uid, user } = caller;
   const familyId = requireActiveFamilyId(user, now());
   // The caller's summaries are cached here, so that the household view reads no transactions.
   for (const month of months) {
     await getMemberTotals(db, uid, month);
-    await refreshSharedBudgets(db, familyId, month, dayAt(now(), user.timeZone));
+    await refreshAndNotify(dependencies, caller, familyId, month);
   }
   await getMemberBalances(db, uid);
-}
-
-/** Clears the caller's pending alerts, and returns those whose month has not ended. */
-export async function claimBudgetAlerts({ db, now }: Dependencies, { uid, user }: Member) {
-  const pendingQuery = db
-    .collection('sharedBudgets')
-    .where('userId', '==', uid)
-    .where('hasPendingAlert', '==', true);
-  const budgets = await db.runTransaction(async (transaction) => {
-    const { docs } = await transaction.get(pendingQuery);
-    for (const { ref } of docs)
-      transaction.update(ref, { hasPendingAlert: false, ...envelope(uid) });
-    return docs.flatMap((snapshot) => toRecord('sharedBudgets', uid, snapshot) ?? []);
-  });
-
-  const currentMonth = monthOf(dayAt(now(), user.timeZone));
-  return budgets
-    .filter(({ month }) => month >= currentMonth)
-    .map(({ month, categoryId, spent, limit, alerted100 }) => {
-      const threshold: Threshold = alerted100 ? 100 : 80;
-      return { month, categoryId, spent, limit, threshold };
-    });
 }

@@ -1,8 +1,10 @@
 import { newBudget } from '@alcorte/domain/budgets/planning';
+import { registerDevice } from '@alcorte/domain/calls/advice';
 import * as calls from '@alcorte/domain/calls/groups';
 import { deleteAccount } from '@alcorte/domain/calls/membership';
 import { patch, put, remove } from '@alcorte/domain/changes';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { USER_ID } from '@alcorte/domain/entities/user';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createSampleFamily } from '../../../dev/samples/family';
 import { writeToCloud } from '../../../dev/samples/members';
 import { anAccount } from '../../../dev/samples/records';
@@ -80,6 +82,34 @@ describe('a budget shared by the family’s owner', () => {
     await server.call(member, calls.leaveFamily);
     await saveAndRefresh(owner, []);
     expect(await listCopies(owner)).toMatchObject([{ spent: '500.00' }]);
+  });
+});
+
+describe('a member with a registered device', () => {
+  beforeEach(async () => {
+    await server.call(member, registerDevice, { platform: 'android', token: 'a'.repeat(32) });
+    await shareBudget(owner);
+  });
+
+  test('gets an alert by push instead of in the app', async () => {
+    await saveAndRefresh(owner, [putExpense('20.00')]);
+    await saveAndRefresh(owner, [putExpense('10.00')]);
+    expect(server.pushes).toMatchObject([
+      { title: 'Comida llegó al 80% del presupuesto familiar' },
+    ]);
+    expect(await claimThresholds(member)).toEqual([]);
+  });
+
+  test('gets it in the app if the push fails', async () => {
+    vi.spyOn(server.push, 'send').mockResolvedValue('dead');
+    await saveAndRefresh(owner, [putExpense('20.00')]);
+    expect(await claimThresholds(member)).toEqual([80]);
+  });
+
+  test('gets no push with budget notifications off', async () => {
+    await writeToCloud(server.db, member.uid, [patch('users', USER_ID, { notifyBudgets: false })]);
+    await saveAndRefresh(owner, [putExpense('20.00')]);
+    expect(server.pushes).toEqual([]);
   });
 });
 
