@@ -1,0 +1,46 @@
+import type { Day } from '@alcorte/domain/day';
+import type { Language } from '@alcorte/domain/text';
+import type { LanguageModel } from '../languageModel';
+import { createContext, type Answer } from './answers/context';
+import { describeRejection } from './answers/rejections';
+import { isTransactionIntent, runQuery } from './answers/runQuery';
+import { readRows, resolvePeriods } from './answers/selection';
+import { listRowWords } from './answers/subjects';
+import type { LedgerSource } from './ledgerSource';
+import { askLanguageModel } from './modelFallback';
+import { parseQuestion } from './parsing/parseQuestion';
+
+export interface QuestionOptions {
+  source: LedgerSource;
+  today: Day;
+  /** The answer's language when the question does not show one. */
+  language: Language;
+  displayCurrency?: string;
+  previousQuestions?: readonly string[];
+  languageModel?: LanguageModel | null;
+}
+
+export async function answerQuestion(question: string, options: QuestionOptions): Promise<Answer> {
+  const { source, today, previousQuestions = [], languageModel } = options;
+  const [accounts, categories, goals, [latestRow]] = await Promise.all([
+    source.readRecords('accounts'),
+    source.readRecords('categories'),
+    source.readRecords('goals'),
+    source.readLatestTransactions(today, 1),
+  ]);
+  const userData = { ...options, accounts, categories, goals, latestDay: latestRow?.date ?? null };
+  const parsed = parseQuestion(question, previousQuestions, userData);
+  const context = createContext({ ...userData, language: parsed.language });
+
+  let { result } = parsed;
+  if (parsed.correctedTokens.length > 0 && typeof result !== 'string' && isTransactionIntent(result.intent)) {
+    // A token that looked like a typo may be the exact name of one of the user's merchants.
+    const rows = await readRows(resolvePeriods(result, context), context);
+    const merchantWords = new Set(rows.flatMap(listRowWords));
+    result = parseQuestion(question, previousQuestions, userData, merchantWords).result;
+  }
+
+  const answer = typeof result === 'string' ? describeRejection(result, context) : await runQuery(result, context);
+  if (answer.understood !== false || !languageModel || result === 'afford') return answer;
+  return (await askLanguageModel(languageModel, question, context)) ?? answer;
+}

@@ -1,0 +1,98 @@
+import type { Day } from '@alcorte/domain/day';
+import type { Language } from '@alcorte/domain/text';
+import { FIGURE_CUES } from '../lexicon/figureCues';
+import type { Cue } from '../lexicon/lexicon';
+import { buildUserPhrases, type UserNames } from '../lexicon/userPhrases';
+import { listSearchWords, type Query } from '../query';
+import { extractAmounts } from './extractAmounts';
+import { extractPeriods } from './extractPeriods';
+import { mergeFollowUp } from './followUp';
+import { buildSegments } from './segments';
+import { correctSpelling, detectLanguage } from './spelling';
+import { buildStatusQuery, chooseStatusIntent } from './statusQuery';
+import { collectTerms, hasAnyCue, type Terms } from './terms';
+import { tokenize } from './tokenize';
+import { buildTransactionQuery } from './transactionQuery';
+
+export type Rejection = 'help' | 'off-topic' | 'afford' | 'unknown-account' | 'unclear';
+
+export interface ParseContext extends UserNames {
+  today: Day;
+  /** Used when the question's own words do not show its language. */
+  language: Language;
+}
+
+export interface ParsedQuestion {
+  result: Query | Rejection;
+  language: Language;
+  /** The typed tokens that spelling correction replaced. */
+  correctedTokens: string[];
+}
+
+/** These also occur in questions that are not about money. */
+const WEAK_CUES: Cue[] = ['obtain', 'have', 'missing', 'use', 'send', 'available', 'limit', 'closing', 'progress', 'summary', 'remaining'];
+
+function extractTerms(question: string, context: ParseContext, protectedWords: ReadonlySet<string>) {
+  const userPhrases = buildUserPhrases(context);
+  const userWords = [...userPhrases.keys()].flatMap((phrase) => phrase.split(' '));
+  const typedTokens = tokenize(question);
+  const tokens = correctSpelling(typedTokens, detectLanguage(typedTokens, context.language), userWords, protectedWords);
+  const language = detectLanguage(tokens, context.language);
+  const amounts = extractAmounts(tokens.join(' '));
+  const { text, periods } = extractPeriods(amounts.text, context.today);
+  const segments = buildSegments(text.split(' ').filter(Boolean), periods, language, userPhrases);
+  return {
+    terms: collectTerms(segments, amounts.bounds),
+    language,
+    correctedTokens: typedTokens.filter((token) => !tokens.includes(token)),
+  };
+}
+
+function isAboutFinances(terms: Terms): boolean {
+  const figureCues = [...terms.cues].filter((cue) => cue in FIGURE_CUES);
+  if (figureCues.some((cue) => !WEAK_CUES.includes(cue))) return true;
+  const hasUnknownWord = listSearchWords(terms.subjects).length > 0;
+  if (hasUnknownWord) return hasAnyCue(terms, 'howMuch', 'total', 'latest') && (figureCues.length > 0 || terms.periods.length > 0);
+  const namesData = [terms.subjects, terms.accountGroups, terms.goalIds].some(({ length }) => length > 0);
+  const ranksGroups = hasAnyCue(terms, 'byCategory', 'byMerchant', 'largest', 'compare', 'versus', 'total', 'howMuch') && (terms.periods.length > 0 || terms.cues.has('largest'));
+  return namesData || ranksGroups || figureCues.length > 0;
+}
+
+function interpretTerms(allTerms: Terms, context: ParseContext): Query | Rejection {
+  const isGreeting = allTerms.cues.size + allTerms.subjects.length + allTerms.periods.length === 0;
+  if (allTerms.cues.has('afford')) return 'afford';
+  if (!isAboutFinances(allTerms)) {
+    return isGreeting || (allTerms.cues.has('help') && allTerms.subjects.length === 0) ? 'help' : 'off-topic';
+  }
+  if (allTerms.cues.has('unsupported')) return 'unclear';
+  if (allTerms.cues.has('exclude') && allTerms.exclusions.length === 0) return 'unclear';
+  if (allTerms.accountGroups.some(({ length }) => length === 0)) return 'unknown-account';
+
+  const statusIntent = chooseStatusIntent(allTerms, context.accounts);
+  const accountGroups = allTerms.accountGroups.filter(({ length }) => length === 1 || length < context.accounts.length);
+  const terms = { ...allTerms, accountGroups };
+  const query = statusIntent
+    ? buildStatusQuery(statusIntent, terms, context.today)
+    : buildTransactionQuery(terms, context, context.today);
+  return query ?? 'unclear';
+}
+
+/** `protectedWords` are exempt from spelling correction. `previousQuestions` are oldest first. */
+export function parseQuestion(
+  question: string,
+  previousQuestions: readonly string[],
+  context: ParseContext,
+  protectedWords: ReadonlySet<string> = new Set(),
+): ParsedQuestion {
+  let previousTerms: Terms | undefined;
+  const resolveTerms = (terms: Terms) => (previousTerms ? mergeFollowUp(previousTerms, terms) : terms);
+  for (const previousQuestion of previousQuestions) {
+    const terms = resolveTerms(extractTerms(previousQuestion, context, protectedWords).terms);
+    if (typeof interpretTerms(terms, context) !== 'string') previousTerms = terms;
+  }
+  const { terms, ...rest } = extractTerms(question, context, protectedWords);
+  const result = interpretTerms(resolveTerms(terms), context);
+  // "¿Y cuánto debo?" inherits a period that does not apply to it.
+  const isSelfContained = result === 'unclear' && [...terms.cues].some((cue) => cue in FIGURE_CUES);
+  return { ...rest, result: isSelfContained ? interpretTerms(terms, context) : result };
+}

@@ -1,0 +1,83 @@
+import type { Language } from '@alcorte/domain/text';
+import { getLexicon, type Cue, type Meaning } from '../lexicon/lexicon';
+import type { UserMeaning } from '../lexicon/userPhrases';
+import type { Period } from '../query';
+
+const MAX_PHRASE_WORDS = 6;
+const ACCOUNT_CUES: Cue[] = ['balance', 'debt', 'available', 'creditLine', 'limit', 'due', 'closing', 'have'];
+const GOAL_CUES: Cue[] = ['goal', 'save', 'missing', 'progress'];
+const FLOW_CUES: Cue[] = ['spend', 'spent', 'paid', 'income', 'budget', 'send'];
+const INSTRUMENT_PREFIX = /(?:^| )(?:con|with|using|usando)(?: (?:la|el|mi|my|the))?$/;
+
+/** A phrase of the question with one meaning. A filler has only `text`. */
+export interface Segment extends Meaning, Omit<UserMeaning, 'categoryId'> {
+  text: string;
+  period?: Period;
+}
+
+interface Candidate {
+  text: string;
+  meaning?: Meaning;
+  userMeaning?: UserMeaning;
+}
+
+/** Splits `tokens` into the longest known phrases, left to right. */
+function matchPhrases(
+  tokens: readonly string[],
+  language: Language,
+  userPhrases: ReadonlyMap<string, UserMeaning>,
+): Candidate[] {
+  const meanings = getLexicon().meanings[language];
+  const candidates: Candidate[] = [];
+  for (let start = 0; start < tokens.length; ) {
+    let wordCount = Math.min(MAX_PHRASE_WORDS, tokens.length - start);
+    const getText = () => tokens.slice(start, start + wordCount).join(' ');
+    while (wordCount > 1 && !meanings.has(getText()) && !userPhrases.has(getText())) wordCount--;
+    const text = getText();
+    candidates.push({ text, meaning: meanings.get(text), userMeaning: userPhrases.get(text) });
+    start += wordCount;
+  }
+  return candidates;
+}
+
+/** Gives each phrase one meaning: "Liverpool" can be a shop or a card, and "viaje" a category or a goal. */
+export function buildSegments(
+  tokens: readonly string[],
+  periods: readonly Period[],
+  language: Language,
+  userPhrases: ReadonlyMap<string, UserMeaning>,
+): Segment[] {
+  const candidates = matchPhrases(tokens, language, userPhrases);
+  const hasCue = (cues: Cue[]) => candidates.some(({ meaning }) => meaning?.cue && cues.includes(meaning.cue));
+  const isAboutGoals = hasCue(['goal']) || (hasCue(GOAL_CUES) && !hasCue(FLOW_CUES));
+  const isAboutAccounts = hasCue(ACCOUNT_CUES) && !hasCue(FLOW_CUES);
+  const isAboutWithdrawals = candidates.some(
+    ({ meaning, userMeaning }) =>
+      !userMeaning && meaning?.criterion?.kind === 'category' && meaning.criterion.categoryId === 'cash',
+  );
+
+  function isAccountPhrase({ text, meaning, userMeaning }: Candidate, index: number): boolean {
+    if (!userMeaning?.accountIds) return false;
+    if (!meaning && !userMeaning.categoryId) return true;
+    if (userMeaning.accountIds.length === 0) return false;
+    if (/^(?:efectivo|cash)$/.test(text)) return !isAboutWithdrawals;
+    const previousIndex = candidates[index - 1]?.text === 'de' ? index - 2 : index - 1;
+    const isBesideAccountPhrase = [candidates[previousIndex], candidates[index + 1]].some(
+      (neighbor) => neighbor?.userMeaning?.accountIds && !neighbor.meaning,
+    );
+    const prefix = candidates.slice(0, index).map((candidate) => candidate.text).join(' ');
+    const isTransferTarget = meaning?.cue === 'save' && hasCue(['send']);
+    return isAboutAccounts || isBesideAccountPhrase || isTransferTarget || INSTRUMENT_PREFIX.test(prefix);
+  }
+
+  return candidates.map((candidate, index): Segment => {
+    const { text, meaning, userMeaning: { accountIds, isGenericAccount, goalIds, categoryId } = {} } = candidate;
+    const period = text.startsWith('@') ? periods[Number(text.slice(1))] : undefined;
+    if (period) return { text, period };
+    if (goalIds && isAboutGoals) return { text, goalIds };
+    if (isAccountPhrase(candidate, index)) return { text, accountIds, isGenericAccount };
+    if (categoryId && !meaning?.cue) return { text, criterion: { kind: 'category', categoryId } };
+    if (goalIds && !hasCue([...FLOW_CUES, 'pay']) && (!meaning || periods.length === 0)) return { text, goalIds };
+    return { text, ...(meaning ?? { criterion: { kind: 'word', word: text } }) };
+  });
+}

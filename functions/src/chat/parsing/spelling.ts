@@ -1,0 +1,86 @@
+import { GIVEN_NAMES, SURNAMES } from '@alcorte/domain/merchants/personalNames';
+import type { Language } from '@alcorte/domain/text';
+import { distance } from 'fastest-levenshtein';
+import { toPhoneticText } from '../../categories/phoneticText';
+import { getLexicon } from '../lexicon/lexicon';
+
+const MIN_LENGTH_FOR_ONE_EDIT = 5;
+const MIN_LENGTH_FOR_TWO_EDITS = 9;
+/** From this length a word is unlikely to be one edit away from an unrelated word. */
+const DISTINCTIVE_LENGTH = 7;
+const SUBJECT_PREFIX = /(?:^| )(?:en|de|del|a|al|para|on|at|for|to)(?: (?:el|la|los|las|un|una|mis?|the|my|a))?$/;
+
+const toSoundKey = (word: string) =>
+  toPhoneticText(word.replace(/ll/g, 'y').replace(/(?<!c)h/g, '').replace(/g(?=[ei])/g, 'j').replace(/qua/g, 'cua'));
+
+function isTransposition(token: string, word: string): boolean {
+  const index = [...token].findIndex((letter, position) => letter !== word[position]);
+  return word === token.slice(0, index) + token.charAt(index + 1) + token.charAt(index) + token.slice(index + 2);
+}
+
+/** Lower is more likely. Infinity means that `token` is not a misspelling of `word`. */
+function getEditCost(token: string, word: string, isSubject: boolean): number {
+  if (Math.abs(token.length - word.length) > 2) return Infinity;
+  if (isTransposition(token, word)) return 0.5;
+  const editCount = distance(token, word);
+  if (editCount > 3) return Infinity;
+  if (toSoundKey(token) === toSoundKey(word)) return 0;
+  if (token[0] !== word[0] && token.length < DISTINCTIVE_LENGTH) return Infinity;
+  if (editCount === 2 && token.length >= MIN_LENGTH_FOR_TWO_EDITS) return 2;
+  if (editCount > 1) return Infinity;
+  if (word.length > token.length && word.length >= (isSubject ? 5 : 4)) return 0.8;
+  return token.length >= MIN_LENGTH_FOR_ONE_EDIT - (isSubject ? 0 : 1) ? 1 : Infinity;
+}
+
+export function detectLanguage(tokens: readonly string[], fallback: Language): Language {
+  const { words } = getLexicon();
+  const countWords = (language: Language) => tokens.filter((token) => words[language].has(token)).length;
+  const spanishLead = countWords('es') - countWords('en');
+  if (spanishLead === 0) return fallback;
+  return spanishLead > 0 ? 'es' : 'en';
+}
+
+/**
+ * Replaces each unknown token with the nearest known word. Where a subject is expected, a token
+ * never becomes a short function word: "en pesas" must not be read as "en pesos" and then ignored.
+ * `userWords` are extra candidates. `protectedWords` are left as they are.
+ */
+export function correctSpelling(
+  tokens: readonly string[],
+  language: Language,
+  userWords: readonly string[],
+  protectedWords: ReadonlySet<string>,
+): string[] {
+  const { words, contentWords, cueWords } = getLexicon();
+  const isKnown = (token: string) =>
+    userWords.includes(token) ||
+    [words.es, words.en, contentWords, protectedWords, GIVEN_NAMES, SURNAMES].some((set) => set.has(token));
+
+  function listCandidates(isSubject: boolean): string[] {
+    const languageWords = [...words[language]];
+    const subjectWords = [...languageWords.filter((word) => contentWords.has(word)), ...userWords, ...contentWords];
+    return isSubject
+      ? [...subjectWords, 'total', ...languageWords.filter(({ length }) => length >= DISTINCTIVE_LENGTH)]
+      : [...languageWords.filter((word) => cueWords.has(word)), ...languageWords, ...subjectWords];
+  }
+
+  return tokens.flatMap((token, index) => {
+    if (token.length < 3 || /\d/.test(token) || isKnown(token)) return token;
+    const isSubject = SUBJECT_PREFIX.test(tokens.slice(0, index).join(' '));
+    let best = { word: token, cost: Infinity };
+    for (const word of listCandidates(isSubject)) {
+      const cost = getEditCost(token, word, isSubject);
+      if (cost < best.cost) best = { word, cost };
+    }
+    return best.cost < Infinity || isSubject ? best.word : splitJoinedWords(token, words[language]);
+  });
+}
+
+/** Splits "mespasado" into two known words. */
+function splitJoinedWords(token: string, vocabulary: ReadonlySet<string>): string[] {
+  for (let index = 2; token.length >= DISTINCTIVE_LENGTH && index < token.length - 1; index++) {
+    const parts = [token.slice(0, index), token.slice(index)];
+    if (parts.every((part) => vocabulary.has(part))) return parts;
+  }
+  return [token];
+}
