@@ -3,12 +3,13 @@ import type { Language } from '@alcorte/domain/text';
 import type { LanguageModel } from '../languageModel';
 import { createContext, type Answer } from './answers/context';
 import { describeRejection } from './answers/rejections';
-import { isTransactionIntent, runQuery } from './answers/runQuery';
+import { runQuery } from './answers/runQuery';
 import { readRows, resolvePeriods } from './answers/selection';
 import { listRowWords } from './answers/subjects';
 import type { LedgerSource } from './ledgerSource';
 import { askLanguageModel } from './modelFallback';
 import { parseQuestion } from './parsing/parseQuestion';
+import { createQuery } from './query';
 
 export interface QuestionOptions {
   source: LedgerSource;
@@ -33,9 +34,10 @@ export async function answerQuestion(question: string, options: QuestionOptions)
   const context = createContext({ ...userData, language: parsed.language });
 
   let { result } = parsed;
-  if (parsed.correctedTokens.length > 0 && typeof result !== 'string' && isTransactionIntent(result.intent)) {
+  if (parsed.correctedTokens.length > 0) {
     // A token that looked like a typo may be the exact name of one of the user's merchants.
-    const rows = await readRows(resolvePeriods(result, context), context);
+    const query = typeof result === 'string' ? createQuery({ intent: 'total' }) : result;
+    const rows = await readRows(resolvePeriods(query, context), context);
     const merchantWords = new Set(rows.flatMap(listRowWords));
     result = parseQuestion(question, previousQuestions, userData, merchantWords).result;
   }

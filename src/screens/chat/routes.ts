@@ -1,3 +1,4 @@
 import type { RouteTable } from '../../navigation/types';
+import { ChatScreen } from './ChatScreen';
 
-export const chatRoutes = {} satisfies RouteTable;
+export const chatRoutes = { Chat: { screen: () => ChatScreen, path: 'chat' } } satisfies RouteTable;

@@ -4,7 +4,6 @@ import { monthsLater } from '@alcorte/domain/calendar/cycle';
 import { isWithin, type DayRange } from '@alcorte/domain/day';
 import { compareText, groupBy } from '@alcorte/domain/lists';
 import type { Money } from '@alcorte/domain/money';
-import { capitalize } from '@alcorte/domain/text';
 import type { Query } from '../query';
 import { listQueriedAccounts, loadBalances } from './balances';
 import { joinSentences, type Answer, type AnswerContext } from './context';

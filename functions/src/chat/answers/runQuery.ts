@@ -19,7 +19,7 @@ const STATUS_ANSWERERS: Record<StatusIntent, (query: Query, context: AnswerConte
   goal: answerGoal,
 };
 
-export const isTransactionIntent = (intent: Intent): intent is TransactionIntent => intent in TRANSACTION_ANSWERERS;
+const isTransactionIntent = (intent: Intent): intent is TransactionIntent => intent in TRANSACTION_ANSWERERS;
 
 export function runQuery(query: Query, context: AnswerContext): Promise<Answer> {
   const { intent } = query;

@@ -6,11 +6,12 @@ import { toPhraseKey } from '../parsing/tokenize';
 import type { Criterion } from '../query';
 import { CATEGORY_PHRASES } from './categoryPhrases';
 import { FIGURE_CUES } from './figureCues';
-import { FILLERS, OPERATION_CUES } from './operationCues';
+import { FILLERS } from './fillers';
+import { OPERATION_CUES } from './operationCues';
 import { listPhrases } from './phrases';
 import { TOPICS } from './topics';
 
-const CUES = { ...FIGURE_CUES, ...OPERATION_CUES, past: { es: '', en: 'did, whatd, whered' } };
+const CUES = { ...FIGURE_CUES, ...OPERATION_CUES };
 export type Cue = keyof typeof CUES;
 
 /** What a phrase means for every user. A filler has neither field. */

@@ -52,12 +52,13 @@ const SYNONYM_GROUPS = [
   'oro, gold',
 ].map(listPhrases);
 
+const NAME_CONNECTIVE = /^(?:\d{1,3}|a|al|con|de|del|el|en|la|las|los|mi|mis|para|por|un|una|for|in|my|of|the|to|dinero|money)$/;
+
 function listNamePhrases(name: string): string[] {
   const key = toPhraseKey(name);
   const { meanings } = getLexicon();
   const words = key.split(' ').filter((word) => {
-    const meaning = meanings.es.get(word);
-    return meaning ? meaning.criterion !== undefined : !/^\d{1,3}$/.test(word);
+    return !NAME_CONNECTIVE.test(word) && meanings.es.get(word)?.cue === undefined;
   });
   const synonyms = SYNONYM_GROUPS.filter((group) =>
     group.some((phrase) => ` ${key} `.includes(` ${phrase} `)),

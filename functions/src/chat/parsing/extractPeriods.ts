@@ -1,10 +1,11 @@
 import { addDays, addMonths, monthOf, type Day } from '@alcorte/domain/day';
 import { monthsLater } from '@alcorte/domain/calendar/cycle';
 import { formatMonth } from '@alcorte/domain/dayText';
+import type { Language } from '@alcorte/domain/text';
 import type { Period } from '../query';
 import { EARLIEST_DAY, getPreviousPeriod } from './calendarUnits';
 import { PERIOD_RULES } from './periodRules';
-import { MONTH } from './periodWords';
+import { MONTH, UNIT } from './periodWords';
 
 const compilePattern = (pattern: string) => new RegExp(`(?<=^| )(?:${pattern})(?= |$)`, 'g');
 
@@ -18,6 +19,7 @@ const DAYS_OF_RELATIVE_MONTH = compilePattern(
   '(?<=(?:(?:el|al|del|dia|the) \\d{1,2}(?:st|nd|rd|th)?|quincena|mitad|half|semana|week|dias|days) )(?:de este mes|of this month|(del mes pasado|of last month))',
 );
 const MONTHS_WITH_ONE_YEAR = compilePattern(`(${MONTH})( (?:y|o|vs|contra|con|que|and|or|than|with)(?: en| in)? (${MONTH})(?: del?| of)? (20\\d\\d))`);
+const OMITTED_UNIT = compilePattern(`((?:est[ea]|this) (${UNIT}) .*?)(?:(?:el|la|al|del) (?:pasad[oa]|anterior)|last(?: one)?$)`);
 const SPAN = compilePattern(`(?:(?:de|del|desde|from)${PERIOD_START} )?@(\\d+) (?:a|al|hasta|to|through|thru|until|till)${ARTICLE} @(\\d+)`);
 const BETWEEN = compilePattern(`(?:entre|between)${ARTICLE} @(\\d+) (?:y|and)${ARTICLE} @(\\d+)`);
 const OPEN_RANGE = compilePattern(`(desde|since|a partir del?|despues del?|after|antes del?|before|hasta|until)${PERIOD_START} @(\\d+)|@(\\d+) (?:para aca|pa aca|en adelante|onwards?|@now)`);
@@ -29,6 +31,7 @@ function expandShorthand(text: string, today: Day): string {
   return text
     .replace(new RegExp(`(?<=\\b(?:de|del|from) (?:\\d+ de )?${MONTH} )(?<!va de ${MONTH} )${UNTIL_NOW.source}`), '@now')
     .replace(UNTIL_NOW, '')
+    .replace(OMITTED_UNIT, '$1 last $2')
     .replace(DAYS_OF_RELATIVE_MONTH, (_, lastMonth?: string) => {
       const month = addMonths(monthOf(today), lastMonth ? -1 : 0);
       return `de ${formatMonth(month, 'es', 'name')}`;
@@ -39,7 +42,7 @@ function expandShorthand(text: string, today: Day): string {
 }
 
 /** Replaces each period phrase in `text` with `@index`, where `index` points into `periods`. */
-export function extractPeriods(text: string, today: Day): { text: string; periods: Period[] } {
+export function extractPeriods(text: string, today: Day, language: Language): { text: string; periods: Period[] } {
   const periods: Period[] = [];
   let remainingText = expandShorthand(text, today);
 
@@ -60,7 +63,7 @@ export function extractPeriods(text: string, today: Day): { text: string; period
 
   for (const [pattern, resolve] of RULES) {
     replaceMatches(pattern, (groups, match) => {
-      const period = resolve(groups, today);
+      const period = resolve(groups, today, language);
       // In "noviembre contra el mes anterior", the previous month is October.
       const reference = RELATIVE_TO_OTHER.test(match) && periods.find(({ unit }) => unit === period?.unit);
       return reference ? getPreviousPeriod(reference) : period;

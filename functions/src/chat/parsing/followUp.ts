@@ -9,6 +9,10 @@ const preferCurrent = <Item>(current: Item[], previous: Item[]) => (current.leng
 
 /** Completes "¿y en octubre?" or "¿cuántas veces?" with the previous question's terms. */
 export function mergeFollowUp(previous: Terms, current: Terms): Terms {
+  if (current.cues.has('reference') && previous.subjects.length > 0) {
+    const cues = new Set([...current.cues].map((cue) => (cue === 'reference' ? 'followUp' : cue)));
+    return mergeFollowUp(previous, { ...current, cues, subjects: previous.subjects });
+  }
   const ownCues = [...current.cues].filter((cue) => !CONNECTIVES.includes(cue));
   const periods = preferCurrent(current.periods, previous.periods);
   const isMarked = current.cues.has('followUp');

@@ -32,6 +32,8 @@ export interface ParsedQuestion {
 /** These also occur in questions that are not about money. */
 const WEAK_CUES: Cue[] = ['obtain', 'have', 'missing', 'use', 'send', 'available', 'limit', 'closing', 'progress', 'summary', 'remaining'];
 
+const QUANTITY_CUES: Cue[] = ['howMuch', 'total', 'count', 'average', 'share', 'compare', 'versus', 'latest', 'largest', 'smallest', 'byCategory', 'list', 'progress', 'summary', 'remaining', 'closing'];
+
 function extractTerms(question: string, context: ParseContext, protectedWords: ReadonlySet<string>) {
   const userPhrases = buildUserPhrases(context);
   const userWords = [...userPhrases.keys()].flatMap((phrase) => phrase.split(' '));
@@ -39,7 +41,7 @@ function extractTerms(question: string, context: ParseContext, protectedWords: R
   const tokens = correctSpelling(typedTokens, detectLanguage(typedTokens, context.language), userWords, protectedWords);
   const language = detectLanguage(tokens, context.language);
   const amounts = extractAmounts(tokens.join(' '));
-  const { text, periods } = extractPeriods(amounts.text, context.today);
+  const { text, periods } = extractPeriods(amounts.text, context.today, language);
   const segments = buildSegments(text.split(' ').filter(Boolean), periods, language, userPhrases);
   return {
     terms: collectTerms(segments, amounts.bounds),
@@ -49,13 +51,17 @@ function extractTerms(question: string, context: ParseContext, protectedWords: R
 }
 
 function isAboutFinances(terms: Terms): boolean {
+  const { subjects, accountGroups, goalIds, periods, isAboutOwnData } = terms;
   const figureCues = [...terms.cues].filter((cue) => cue in FIGURE_CUES);
   if (figureCues.some((cue) => !WEAK_CUES.includes(cue))) return true;
-  const hasUnknownWord = listSearchWords(terms.subjects).length > 0;
-  if (hasUnknownWord) return hasAnyCue(terms, 'howMuch', 'total', 'latest') && (figureCues.length > 0 || terms.periods.length > 0);
-  const namesData = [terms.subjects, terms.accountGroups, terms.goalIds].some(({ length }) => length > 0);
-  const ranksGroups = hasAnyCue(terms, 'byCategory', 'byMerchant', 'largest', 'compare', 'versus', 'total', 'howMuch') && (terms.periods.length > 0 || terms.cues.has('largest'));
-  return namesData || ranksGroups || figureCues.length > 0;
+  const asksForFigure = hasAnyCue(terms, ...QUANTITY_CUES);
+  if (listSearchWords(subjects).length > 0) {
+    return periods.length > 0 ? asksForFigure || isAboutOwnData : asksForFigure && (isAboutOwnData || figureCues.length > 0);
+  }
+  if (subjects.length + accountGroups.length + goalIds.length > 0) {
+    return asksForFigure || isAboutOwnData || (subjects.length === 0 && figureCues.length > 0);
+  }
+  return (asksForFigure || isAboutOwnData) && (figureCues.length > 0 || (asksForFigure && (periods.length > 0 || isAboutOwnData)));
 }
 
 function interpretTerms(allTerms: Terms, context: ParseContext): Query | Rejection {
@@ -64,7 +70,7 @@ function interpretTerms(allTerms: Terms, context: ParseContext): Query | Rejecti
   if (!isAboutFinances(allTerms)) {
     return isGreeting || (allTerms.cues.has('help') && allTerms.subjects.length === 0) ? 'help' : 'off-topic';
   }
-  if (allTerms.cues.has('unsupported')) return 'unclear';
+  if (hasAnyCue(allTerms, 'unsupported', 'reference')) return 'unclear';
   if (allTerms.cues.has('exclude') && allTerms.exclusions.length === 0) return 'unclear';
   if (allTerms.accountGroups.some(({ length }) => length === 0)) return 'unknown-account';
 

@@ -1,11 +1,12 @@
 import { addDays, addMonths, makeDay, monthNumberOf, monthOf, yearOf, type Day } from '@alcorte/domain/day';
+import type { Language } from '@alcorte/domain/text';
 import type { CalendarUnit, Period } from '../query';
 import { EARLIEST_DAY, getRollingPeriod, getUnitPeriod } from './calendarUnits';
 import { getMonthNumber, getUnit, getWeekdayIndex, MONTH, UNIT, WEEKDAY } from './periodWords';
 
 type Groups = (string | undefined)[];
 /** `resolve` returns null when the matched text names no valid period, such as 31 November. */
-type PeriodRule = [pattern: string, resolve: (groups: Groups, today: Day) => Period | null];
+type PeriodRule = [pattern: string, resolve: (groups: Groups, today: Day, language: Language) => Period | null];
 
 const DATE = '(\\d{1,2}|primero)(?:st|nd|rd|th|ro|o)?';
 const OF = '(?: (?:del mes de|de|del|of|in|en))?';
@@ -37,6 +38,14 @@ function resolveDay(today: Day, date = '1', month?: string, year?: string): Day 
   const monthNumber = Number(month) || getMonthNumber(month);
   const defaultYear = yearOf(today) - (monthNumber > monthNumberOf(today) ? 1 : 0);
   return makeDay(year ? parseYear(year, today) : defaultYear, monthNumber, dayNumber);
+}
+
+/** Spanish puts the day first. English allows both orders, so 11/03 is ambiguous and yields null. */
+function resolveNumericDate([first, second, year]: Groups, today: Day, language: Language): Period | null {
+  const dayFirst = resolveDay(today, first, second, year);
+  const monthFirst = language === 'en' ? resolveDay(today, second, first, year) : null;
+  const isAmbiguous = dayFirst !== null && monthFirst !== null && dayFirst !== monthFirst;
+  return isAmbiguous ? null : toUnitPeriod('day', dayFirst ?? monthFirst);
 }
 
 function resolveDateRange(today: Day, [firstDate, lastDate, month, year]: Groups): Period | null {
@@ -72,7 +81,7 @@ function getLatestWeekend(today: Day): Period {
 export const PERIOD_RULES: PeriodRule[] = [
   ['(\\d{4})-(\\d\\d)(?:-(\\d\\d))?', ([year, month, date], today) => toUnitPeriod(date ? 'day' : 'month', resolveDay(today, date, month, year))],
   ['(\\d{1,2})/(20\\d\\d)', ([month, year], today) => toUnitPeriod('month', resolveDay(today, '1', month, year))],
-  ['(\\d{1,2})[/-](\\d{1,2})(?:[/-](\\d{2,4}))?', ([date, month, year], today) => toUnitPeriod('day', resolveDay(today, date, month, year))],
+  ['(\\d{1,2})[/-](\\d{1,2})(?:[/-](\\d{2,4}))?', resolveNumericDate],
   [`(?:primeros|first) (\\d{1,2}) (?:dias|days)${OF} (${MONTH})${YEAR}`, (groups, today) => resolveDateRange(today, ['1', ...groups])],
   [`${ORDINAL} (quincena|mitad|half|fortnight|semana|week)${OF} (${MONTH})${YEAR}`, resolveMonthPart],
   ['(primera|1r?a|segunda|2d?a) (quincena)(?: del mes)?', resolveMonthPart],
@@ -89,6 +98,8 @@ export const PERIOD_RULES: PeriodRule[] = [
   [`del ${DATE} al ${DATE}`, (groups, today) => resolveDateRange(today, groups)],
   // Julio and Abril are also payees.
   [`(?<!(?:mande|envie|pague|transferi|deposite|di) a )(?:mes de |month of |este |this |last |pasado )?(${MONTH})s?(?: pasado)?${YEAR}`, ([month, year], today) => toUnitPeriod('month', resolveDay(today, '1', month, year))],
+  [`(?<!los )(?:(last|pasado) )?(${WEEKDAY})( pasado)?`, resolveWeekday],
+  ['el dia (\\d{1,2})|the (\\d{1,2})(?:st|nd|rd|th)', ([esDate, enDate], today) => toUnitPeriod('day', resolveDay(today, esDate ?? enDate))],
   ['antier|anteayer|antes de ayer|day before yesterday', (_, today) => getUnitPeriod('day', today, -2)],
   ['ayer|anoche|yesterdays?|last night', (_, today) => getUnitPeriod('day', today, -1)],
   ['(?:dia de )?hoy|todays?|tonight', (_, today) => getUnitPeriod('day', today)],

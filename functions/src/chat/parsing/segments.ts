@@ -40,6 +40,12 @@ function matchPhrases(
   return candidates;
 }
 
+/** In Mexico "en gas" is household gas or petrol, so the answer lists both. */
+function expandAmbiguousWords(tokens: readonly string[]): string[] {
+  const text = tokens.join(' ').replace(/(?<=(?:^| )(?:en|(?:eche|puse|cargue|gaste) de) )gas(?! (?:natural|lp|express|de la casa))(?= |$)/, 'gas y gasolina');
+  return text.split(' ').filter(Boolean);
+}
+
 /** Gives each phrase one meaning: "Liverpool" can be a shop or a card, and "viaje" a category or a goal. */
 export function buildSegments(
   tokens: readonly string[],
@@ -47,7 +53,7 @@ export function buildSegments(
   language: Language,
   userPhrases: ReadonlyMap<string, UserMeaning>,
 ): Segment[] {
-  const candidates = matchPhrases(tokens, language, userPhrases);
+  const candidates = matchPhrases(language === 'es' ? expandAmbiguousWords(tokens) : tokens, language, userPhrases);
   const hasCue = (cues: Cue[]) => candidates.some(({ meaning }) => meaning?.cue && cues.includes(meaning.cue));
   const isAboutGoals = hasCue(['goal']) || (hasCue(GOAL_CUES) && !hasCue(FLOW_CUES));
   const isAboutAccounts = hasCue(ACCOUNT_CUES) && !hasCue(FLOW_CUES);
@@ -73,11 +79,12 @@ export function buildSegments(
   return candidates.map((candidate, index): Segment => {
     const { text, meaning, userMeaning: { accountIds, isGenericAccount, goalIds, categoryId } = {} } = candidate;
     const period = text.startsWith('@') ? periods[Number(text.slice(1))] : undefined;
-    if (period) return { text, period };
+    if (period || text === ',') return { text, period };
     if (goalIds && isAboutGoals) return { text, goalIds };
+    if (meaning?.cue === 'byCard') return { text, ...meaning, ...userPhrases.get('tarjeta') };
     if (isAccountPhrase(candidate, index)) return { text, accountIds, isGenericAccount };
     if (categoryId && !meaning?.cue) return { text, criterion: { kind: 'category', categoryId } };
-    if (goalIds && !hasCue([...FLOW_CUES, 'pay']) && (!meaning || periods.length === 0)) return { text, goalIds };
+    if (goalIds && !hasCue([...FLOW_CUES, 'pay']) && (!meaning || (meaning.criterion && periods.length === 0))) return { text, goalIds };
     return { text, ...(meaning ?? { criterion: { kind: 'word', word: text } }) };
   });
 }

@@ -4,7 +4,7 @@ import { distance } from 'fastest-levenshtein';
 import { toPhoneticText } from '../../categories/phoneticText';
 import { getLexicon } from '../lexicon/lexicon';
 
-const MIN_LENGTH_FOR_ONE_EDIT = 5;
+const MIN_LENGTH_FOR_SUBSTITUTION = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 /** From this length a word is unlikely to be one edit away from an unrelated word. */
 const DISTINCTIVE_LENGTH = 7;
@@ -29,7 +29,8 @@ function getEditCost(token: string, word: string, isSubject: boolean): number {
   if (editCount === 2 && token.length >= MIN_LENGTH_FOR_TWO_EDITS) return 2;
   if (editCount > 1) return Infinity;
   if (word.length > token.length && word.length >= (isSubject ? 5 : 4)) return 0.8;
-  return token.length >= MIN_LENGTH_FOR_ONE_EDIT - (isSubject ? 0 : 1) ? 1 : Infinity;
+  const minLength = isSubject && word.length === token.length ? MIN_LENGTH_FOR_SUBSTITUTION : 4;
+  return word.length >= minLength ? 1 : Infinity;
 }
 
 export function detectLanguage(tokens: readonly string[], fallback: Language): Language {

@@ -5,6 +5,8 @@ import type { Segment } from './segments';
 const MAX_LIST_LENGTH = 20;
 const SEPARATORS: (Cue | undefined)[] = ['and', 'or', 'versus', 'compare', 'more', 'less'];
 const RANKING_CUES: (Cue | undefined)[] = ['largest', 'smallest', 'latest', 'purchase', 'transaction', 'spend', 'byCategory', 'byMerchant'];
+const POSSESSIVE = /\b(?:mi|mis|my|i)\b/;
+const CONNECTIVE = /^(?:,|en|de|del|el|la|y|con|in|on|for|and|with|the)$/;
 const BASELINE_PREFIX = /\b(?:que|than|vs|versus|contra|against|con|with|to|respecto al?|frente al?)(?: (?:en|el|la|al|a|in|the|i did))*$/;
 
 /** Everything that a question says, before an intent is chosen. */
@@ -19,6 +21,8 @@ export interface Terms {
   /** True when an account follows "con" or "with", so it paid and was not itself paid. */
   isPaidWithAccount: boolean;
   goalIds: string[];
+  /** True when the question says "my", or holds only names and periods: "Uber en noviembre". */
+  isAboutOwnData: boolean;
   bounds: AmountBounds;
   limit?: number;
 }
@@ -76,6 +80,9 @@ function findLimitSegment(segments: readonly Segment[]): Segment | undefined {
   );
 }
 
+const isNameOrPeriod = ({ text, criterion, period, accountIds, goalIds }: Segment) =>
+  (criterion ?? period ?? accountIds ?? goalIds) !== undefined || CONNECTIVE.test(text);
+
 export function collectTerms(allSegments: readonly Segment[], bounds: AmountBounds): Terms {
   const limitSegment = findLimitSegment(allSegments);
   const segments = allSegments.filter((segment) => segment !== limitSegment);
@@ -95,6 +102,7 @@ export function collectTerms(allSegments: readonly Segment[], bounds: AmountBoun
     accountGroups: groupSegments(segments, ({ accountIds }) => accountIds !== undefined).map(intersectAccounts),
     isPaidWithAccount: /\b(?:con|desde|with|using|from|by)(?: \w+)?$/.test(getTextBefore(({ accountIds }) => accountIds)),
     goalIds: [...new Set(segments.flatMap(({ goalIds }) => goalIds ?? []))],
+    isAboutOwnData: segments.some(({ text }) => POSSESSIVE.test(text)) || segments.every(isNameOrPeriod),
     bounds,
     limit: limitSegment && Number(limitSegment.text),
   };
