@@ -6,19 +6,32 @@ import { parseLedgerFile } from './ledgerFile';
 
 export const VERDICTS = ['right', 'asked back', 'wrong'] as const;
 
-function judgeAnswer(answer: Answer, expected: QuestionGroup['expected']): (typeof VERDICTS)[number] {
+function judgeAnswer(
+  answer: Answer,
+  expected: QuestionGroup['expected'],
+): (typeof VERDICTS)[number] {
   if (answer.understood === false) return expected === null ? 'right' : 'asked back';
-  const isRight = expected?.every((figure, index) => (index === 0 ? answer.text : formatAnswerText(answer)).includes(figure));
+  const isRight = expected?.every((figure, index) =>
+    (index === 0 ? answer.text : formatAnswerText(answer)).includes(figure),
+  );
   return isRight ? 'right' : 'wrong';
 }
 
 export function evaluateQuestions(groups: readonly QuestionGroup[]) {
   const source = parseLedgerFile(EVALUATION_LEDGER, TODAY);
   const results = groups.flatMap(({ expected, questions }) =>
-    questions.trim().split(/\s*\n\s*/).map(async (question) => {
-      const answer = await answerQuestion(question, { source, today: TODAY, language: 'es' });
-      return { question, expected, text: formatAnswerText(answer), verdict: judgeAnswer(answer, expected) };
-    }),
+    questions
+      .trim()
+      .split(/\s*\n\s*/)
+      .map(async (question) => {
+        const answer = await answerQuestion(question, { source, today: TODAY, language: 'es' });
+        return {
+          question,
+          expected,
+          text: formatAnswerText(answer),
+          verdict: judgeAnswer(answer, expected),
+        };
+      }),
   );
   return Promise.all(results);
 }

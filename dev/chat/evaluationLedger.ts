@@ -56,17 +56,33 @@ const MONTHLY_ROWS: [...Payee, number, string, number][] = [
 
 function buildTransactions() {
   const random = seededRandom(7);
-  return Array.from({ length: daysBetween(FIRST_DAY, TODAY) + 1 }, (_, index) => addDays(FIRST_DAY, index)).flatMap((date) => {
-    const monthlyRows = MONTHLY_ROWS.filter((row) => row[3] === dayOfMonth(date)).map(([merchant, description, categoryId, , accountId, centavos]) => ({
-      merchant, description, categoryId, accountId,
-      centavos: merchant === 'cfe' ? centavos - (monthNumberOf(date) % 4) * 17350 : centavos,
+  return Array.from({ length: daysBetween(FIRST_DAY, TODAY) + 1 }, (_, index) =>
+    addDays(FIRST_DAY, index),
+  ).flatMap((date) => {
+    const monthlyRows = MONTHLY_ROWS.filter((row) => row[3] === dayOfMonth(date)).map(
+      ([merchant, description, categoryId, , accountId, centavos]) => ({
+        merchant,
+        description,
+        categoryId,
+        accountId,
+        centavos: merchant === 'cfe' ? centavos - (monthNumberOf(date) % 4) * 17350 : centavos,
+      }),
+    );
+    const purchases = PURCHASES.filter((row) => random.between(1, 100) <= row[3]).map(
+      ([merchant, description, categoryId, , maxPesos]) => ({
+        merchant,
+        description,
+        categoryId,
+        accountId: random.pick(['debit', 'nu', 'banamex']),
+        centavos: -random.between(maxPesos * 20, maxPesos * 100),
+      }),
+    );
+    return [...monthlyRows, ...purchases].map((row) => ({
+      ...row,
+      date,
+      amount: row.centavos / 100,
+      deductible: row.merchant === 'dentist',
     }));
-    const purchases = PURCHASES.filter((row) => random.between(1, 100) <= row[3]).map(([merchant, description, categoryId, , maxPesos]) => ({
-      merchant, description, categoryId,
-      accountId: random.pick(['debit', 'nu', 'banamex']),
-      centavos: -random.between(maxPesos * 20, maxPesos * 100),
-    }));
-    return [...monthlyRows, ...purchases].map((row) => ({ ...row, date, amount: row.centavos / 100, deductible: row.merchant === 'dentist' }));
   });
 }
 

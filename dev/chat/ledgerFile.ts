@@ -14,7 +14,10 @@ import type { LedgerSource } from '../../functions/src/chat/ledgerSource';
 import { createMemorySource } from './memorySource';
 
 const id = z.union([z.string(), z.number()]).transform(String);
-const day = z.string().transform((text) => text.slice(0, 10)).pipe(field.day);
+const day = z
+  .string()
+  .transform((text) => text.slice(0, 10))
+  .pipe(field.day);
 const money = z
   .union([z.number(), z.string()])
   .transform((value) => {
@@ -25,8 +28,10 @@ const money = z
   .pipe(field.money);
 
 /** A field that is missing or null takes `fallback`. */
-const withDefault = <Schema extends z.ZodType, const Fallback>(schema: Schema, fallback: Fallback) =>
-  schema.nullish().transform((value) => value ?? fallback);
+const withDefault = <Schema extends z.ZodType, const Fallback>(
+  schema: Schema,
+  fallback: Fallback,
+) => schema.nullish().transform((value) => value ?? fallback);
 
 const accountSchema = z.object({
   id,
@@ -56,7 +61,16 @@ const ledgerSchema = z.object({
   transactions: z.array(transactionSchema).default([]),
   categories: z.array(categorySchema.extend({ icon: withDefault(z.string(), '') })).default([]),
   budgets: z.array(z.object({ month: field.month, categoryId: id, limit: money })).default([]),
-  goals: z.array(z.object({ name: z.string(), target: money, saved: withDefault(money, ZERO), deadline: withDefault(day, null) })).default([]),
+  goals: z
+    .array(
+      z.object({
+        name: z.string(),
+        target: money,
+        saved: withDefault(money, ZERO),
+        deadline: withDefault(day, null),
+      }),
+    )
+    .default([]),
 });
 
 /** Converts the JSON of a ledger file, in which each `balance` is as of `today`. Throws a ZodError. */
@@ -65,14 +79,39 @@ export function parseLedgerFile(json: unknown, today: Day): LedgerSource {
   const transactions = ledger.transactions.map((row, index) => {
     const { name, key } = normalizeMerchant(row.description);
     const printed = { date: row.date, amount: row.amount, text: row.description };
-    return newTransaction({ ...row, id: `row-${index}`, description: name, merchantKey: key, printed, source: 'statement', createdAt: index });
+    return newTransaction({
+      ...row,
+      id: `row-${index}`,
+      description: name,
+      merchantKey: key,
+      printed,
+      source: 'statement',
+      createdAt: index,
+    });
   });
   const source = createMemorySource(
     {
-      accounts: ledger.accounts.map(({ balance: _balance, ...account }) => ({ ...starterAccount({ ...account, createdAt: 0 }), ...account })),
-      anchors: ledger.accounts.map((account) => typedAnchor({ id: account.id, accountId: account.id, day: today, balance: account.balance, createdAt: 0 })),
+      accounts: ledger.accounts.map(({ balance: _balance, ...account }) => ({
+        ...starterAccount({ ...account, createdAt: 0 }),
+        ...account,
+      })),
+      anchors: ledger.accounts.map((account) =>
+        typedAnchor({
+          id: account.id,
+          accountId: account.id,
+          day: today,
+          balance: account.balance,
+          createdAt: 0,
+        }),
+      ),
       categories: ledger.categories.filter((category) => !isSystemCategory(category.id)),
-      budgets: ledger.budgets.map((budget) => ({ ...budget, id: budgetId(budget.month, budget.categoryId), alerted80: false, alerted100: false, familyId: null })),
+      budgets: ledger.budgets.map((budget) => ({
+        ...budget,
+        id: budgetId(budget.month, budget.categoryId),
+        alerted80: false,
+        alerted100: false,
+        familyId: null,
+      })),
       goals: ledger.goals.map((goal, index) => ({ ...goal, id: `goal-${index}`, createdAt: 0 })),
     },
     transactions,

@@ -6,12 +6,16 @@ import type { LedgerSource, SourceCollection } from '../../functions/src/chat/le
 
 type Records = { [Name in SourceCollection]?: RecordOf<Name>[] };
 
-export function createMemorySource(records: Records, transactions: readonly Transaction[]): LedgerSource {
+export function createMemorySource(
+  records: Records,
+  transactions: readonly Transaction[],
+): LedgerSource {
   const newestFirst = [...transactions].sort((a, b) => compareText(b.date, a.date));
   return {
     readRecords: async (name) => records[name] ?? [],
     readTransactions: async (range) => newestFirst.filter(({ date }) => isWithin(date, range)),
-    readLatestTransactions: async (until, limit) => newestFirst.filter(({ date }) => date <= until).slice(0, limit),
+    readLatestTransactions: async (until, limit) =>
+      newestFirst.filter(({ date }) => date <= until).slice(0, limit),
     readBalanceTransactions: async () => newestFirst,
   };
 }

@@ -19,12 +19,15 @@ async function answerLine(question: string, options: QuestionOptions) {
 }
 
 async function main(): Promise<void> {
-  const { ledger, today } = parseArgs({ options: { ledger: { type: 'string' }, today: { type: 'string' } } }).values;
+  const { ledger, today } = parseArgs({
+    options: { ledger: { type: 'string' }, today: { type: 'string' } },
+  }).values;
   if (!ledger || !today || !isDay(today)) throw new Error(USAGE);
   const source = parseLedgerFile(JSON.parse(new TextDecoder().decode(readFileSync(ledger))), today);
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     const question = line.trim();
-    if (question) console.log(JSON.stringify(await answerLine(question, { source, today, language: 'es' })));
+    if (question)
+      console.log(JSON.stringify(await answerLine(question, { source, today, language: 'es' })));
   }
 }
 

@@ -53,7 +53,11 @@ export const QUERIES: QueryShape[] = [
     order: { fieldPath: 'updatedAt', order: 'ASCENDING' },
   },
   {
-    files: ['src/storage/sync/firestoreRemote.ts', 'functions/src/imports/loadCategorizer.ts'],
+    files: [
+      'src/storage/sync/firestoreRemote.ts',
+      'functions/src/imports/loadCategorizer.ts',
+      'functions/src/chat/firestoreSource.ts',
+    ],
     collections: ['transactions'],
     equalityFields: ['userId'],
     order: { fieldPath: 'date', order: 'DESCENDING' },

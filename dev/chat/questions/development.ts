@@ -4,4 +4,9 @@ import { STATUS_QUESTIONS } from './status';
 import { TOTAL_QUESTIONS } from './totals';
 
 /** Model-written and model-labelled. The parser is tuned on these. */
-export const DEVELOPMENT_QUESTIONS = [...TOTAL_QUESTIONS, ...OPERATION_QUESTIONS, ...STATUS_QUESTIONS, ...REFUSED_QUESTIONS];
+export const DEVELOPMENT_QUESTIONS = [
+  ...TOTAL_QUESTIONS,
+  ...OPERATION_QUESTIONS,
+  ...STATUS_QUESTIONS,
+  ...REFUSED_QUESTIONS,
+];

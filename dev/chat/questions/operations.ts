@@ -1,4 +1,15 @@
-import { defineGroup, formatCentavos, formatCount, formatLatestCharge, formatSpending, listCharges, listLargestCharges, listLargestGroups, sumIncome, sumSpending } from '../expectedFigures';
+import {
+  defineGroup,
+  formatCentavos,
+  formatCount,
+  formatLatestCharge,
+  formatSpending,
+  listCharges,
+  listLargestCharges,
+  listLargestGroups,
+  sumIncome,
+  sumSpending,
+} from '../expectedFigures';
 
 // prettier-ignore
 export const OPERATION_QUESTIONS = [

@@ -52,4 +52,6 @@ const UNKNOWN_WORDS = `
   ¿y en octubre?
   asdfgh`;
 
-export const REFUSED_QUESTIONS = [OFF_TOPIC, UNSUPPORTED, UNKNOWN_WORDS].map((questions) => defineGroup(null, questions));
+export const REFUSED_QUESTIONS = [OFF_TOPIC, UNSUPPORTED, UNKNOWN_WORDS].map((questions) =>
+  defineGroup(null, questions),
+);

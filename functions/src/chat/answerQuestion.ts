@@ -42,7 +42,10 @@ export async function answerQuestion(question: string, options: QuestionOptions)
     result = parseQuestion(question, previousQuestions, userData, merchantWords).result;
   }
 
-  const answer = typeof result === 'string' ? describeRejection(result, context) : await runQuery(result, context);
+  const answer =
+    typeof result === 'string'
+      ? describeRejection(result, context)
+      : await runQuery(result, context);
   if (answer.understood !== false || !languageModel || result === 'afford') return answer;
   return (await askLanguageModel(languageModel, question, context)) ?? answer;
 }

@@ -19,6 +19,7 @@ export function createFirestoreSource(db: Firestore, userId: string): LedgerSour
       readRecords(db, 'transactions', userId, (query) =>
         query.where('date', '<=', until).orderBy('date', 'desc').limit(limit),
       ),
-    readBalanceTransactions: (accounts, anchors) => readTransactionsAfterAnchors(db, userId, accounts, anchors),
+    readBalanceTransactions: (accounts, anchors) =>
+      readTransactionsAfterAnchors(db, userId, accounts, anchors),
   };
 }

@@ -22,5 +22,8 @@ export interface LedgerSource {
   /** Returns the newest `limit` transactions dated `until` or earlier, newest first. */
   readLatestTransactions(until: Day, limit: number): Promise<Transaction[]>;
   /** Returns at least the transactions that move a balance after its account's newest anchor. */
-  readBalanceTransactions(accounts: readonly Account[], anchors: readonly Anchor[]): Promise<Transaction[]>;
+  readBalanceTransactions(
+    accounts: readonly Account[],
+    anchors: readonly Anchor[],
+  ): Promise<Transaction[]>;
 }

@@ -28,8 +28,12 @@ async function buildSummary(context: AnswerContext): Promise<string[]> {
       createQuery({ intent: 'breakdown', flow: 'spending', dimension: 'merchant', periods }),
     ];
   });
-  const statusQueries = (['balance', 'due', 'budget', 'goal'] as const).map((intent) => createQuery({ intent }));
-  const answers = await Promise.all([...monthQueries, ...statusQueries].map((query) => runQuery(query, context)));
+  const statusQueries = (['balance', 'due', 'budget', 'goal'] as const).map((intent) =>
+    createQuery({ intent }),
+  );
+  const answers = await Promise.all(
+    [...monthQueries, ...statusQueries].map((query) => runQuery(query, context)),
+  );
   return answers.map(formatAnswerText);
 }
 
@@ -46,8 +50,14 @@ export async function askLanguageModel(
 ): Promise<Answer | null> {
   const summary = await buildSummary(context);
   const data = JSON.stringify({ question, language: context.language, summary });
-  const reply = await languageModel.complete({ instructions: INSTRUCTIONS, data, timeoutMs: TIMEOUT_MS });
+  const reply = await languageModel.complete({
+    instructions: INSTRUCTIONS,
+    data,
+    timeoutMs: TIMEOUT_MS,
+  });
   const text = reply?.trim();
   if (!text || text.length > MAX_REPLY_LENGTH || text.includes(DECLINE_MARKER)) return null;
-  return isGrounded(text, summary) && !LINK_PATTERN.test(text) ? { text, isModelReply: true } : null;
+  return isGrounded(text, summary) && !LINK_PATTERN.test(text)
+    ? { text, isModelReply: true }
+    : null;
 }

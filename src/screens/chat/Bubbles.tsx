@@ -37,14 +37,20 @@ export function PendingBubble() {
   );
 }
 
-export function AnswerBubble({ message: { text, details, link, isModelReply } }: { message: ChatMessage }) {
+export function AnswerBubble({
+  message: { text, details, link, isModelReply },
+}: {
+  message: ChatMessage;
+}) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const navigation = useNavigation();
 
   function openLink(target: ChatLink) {
-    if (target.route === 'Rows') navigation.navigate('Rows', { title: target.title, filter: target.filter });
-    else if (target.route === 'Account') navigation.navigate('Account', { accountId: target.accountId });
+    if (target.route === 'Rows')
+      navigation.navigate('Rows', { title: target.title, filter: target.filter });
+    else if (target.route === 'Account')
+      navigation.navigate('Account', { accountId: target.accountId });
     else navigation.navigate(target.route);
   }
 
@@ -52,7 +58,15 @@ export function AnswerBubble({ message: { text, details, link, isModelReply } }:
     <Card list style={styles.answer}>
       <Column gap="xs" style={styles.paragraph}>
         <Text selectable>
-          {text.split(AMOUNT_PATTERN).map((part, index) => (index % 2 === 0 ? part : <Text key={index} variant="strong">{part}</Text>))}
+          {text.split(AMOUNT_PATTERN).map((part, index) =>
+            index % 2 === 0 ? (
+              part
+            ) : (
+              <Text key={index} variant="strong">
+                {part}
+              </Text>
+            ),
+          )}
         </Text>
         {isModelReply && (
           <Text variant="small" color="muted">
@@ -81,7 +95,11 @@ export function AnswerBubble({ message: { text, details, link, isModelReply } }:
         </Touchable>
       ))}
       {link && (
-        <Touchable aria-label={t(`links.${link.route}`)} onPress={() => openLink(link)} style={styles.linkRow}>
+        <Touchable
+          aria-label={t(`links.${link.route}`)}
+          onPress={() => openLink(link)}
+          style={styles.linkRow}
+        >
           <Text variant="strong" color="brandText" style={styles.label}>
             {t(`links.${link.route}`)}
           </Text>

@@ -20,7 +20,8 @@ export function ChatScreen() {
   const confirm = useConfirm();
   const isOnline = useOnline();
   const isPro = includesPro(useTier());
-  const { messages, pendingQuestion, isBusy, errorMessage, sendQuestion, clearThread } = useThread();
+  const { messages, pendingQuestion, isBusy, errorMessage, sendQuestion, clearThread } =
+    useThread();
   const [draft, setDraft] = useState('');
   const canSend = isOnline && !isBusy;
 
@@ -47,8 +48,16 @@ export function ChatScreen() {
   const errorNotice = errorMessage !== undefined && <Notice tone="danger">{errorMessage}</Notice>;
   const footer = (
     <Column fill gap="sm">
-      {isOnline ? errorNotice || <SyncIndicator /> : <Notice tone="muted" icon="cloud-off-outline">{t('common:refusals.offline')}</Notice>}
-      {isPro && <Composer value={draft} onChange={setDraft} onSubmit={submitDraft} canSend={canSend} />}
+      {isOnline ? (
+        errorNotice || <SyncIndicator />
+      ) : (
+        <Notice tone="muted" icon="cloud-off-outline">
+          {t('common:refusals.offline')}
+        </Notice>
+      )}
+      {isPro && (
+        <Composer value={draft} onChange={setDraft} onSubmit={submitDraft} canSend={canSend} />
+      )}
     </Column>
   );
 
@@ -56,14 +65,27 @@ export function ChatScreen() {
     <Screen
       title={t('title')}
       scroll={false}
-      actions={messages.length > 0 && <IconButton icon="trash-can-outline" label={t('clear.action')} onPress={confirmClear} disabled={isBusy} />}
+      actions={
+        messages.length > 0 && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('clear.action')}
+            onPress={confirmClear}
+            disabled={isBusy}
+          />
+        )
+      }
       footer={(isPro || errorNotice) && footer}
     >
       <Gate needs="pro" icon={CHAT_LOOK.icon} pitch={t('pitch')}>
         {messages.length === 0 && pendingQuestion === undefined ? (
           <SuggestionList onSelect={askQuestion} />
         ) : (
-          <MessageList messages={messages} pendingQuestion={pendingQuestion} suggestions={<SuggestionChips messages={messages} onSelect={askQuestion} />} />
+          <MessageList
+            messages={messages}
+            pendingQuestion={pendingQuestion}
+            suggestions={<SuggestionChips messages={messages} onSelect={askQuestion} />}
+          />
         )}
       </Gate>
     </Screen>

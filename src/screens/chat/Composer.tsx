@@ -18,7 +18,10 @@ interface ComposerProps {
 export function Composer({ value, onChange, onSubmit, canSend }: ComposerProps) {
   const { t } = useTranslation(['chat', 'common']);
   const question = value.trim();
-  const error = question.length > MAX_QUESTION_LENGTH ? t('common:problems.too-long', { max: MAX_QUESTION_LENGTH }) : undefined;
+  const error =
+    question.length > MAX_QUESTION_LENGTH
+      ? t('common:problems.too-long', { max: MAX_QUESTION_LENGTH })
+      : undefined;
   const isDisabled = !canSend || question === '' || error !== undefined;
 
   function submitQuestion() {
@@ -46,7 +49,12 @@ export function Composer({ value, onChange, onSubmit, canSend }: ComposerProps) 
             autoComplete="off"
           />
         </Column>
-        <Touchable aria-label={t('send')} disabled={isDisabled} onPress={submitQuestion} style={styles.sendButton}>
+        <Touchable
+          aria-label={t('send')}
+          disabled={isDisabled}
+          onPress={submitQuestion}
+          style={styles.sendButton}
+        >
           <Icon name="send" color="onDark" />
         </Touchable>
       </Row>

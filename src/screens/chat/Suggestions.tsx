@@ -33,19 +33,35 @@ export function SuggestionList({ onSelect }: SuggestionProps) {
       <EmptyState {...CHAT_LOOK} title={t('intro.title')} message={t('intro.message')} />
       <Card list>
         {SUGGESTIONS.map(({ key, ...look }) => (
-          <ListRow key={key} look={look} title={t(`suggestions.${key}`)} onPress={() => onSelect(t(`suggestions.${key}`))} />
+          <ListRow
+            key={key}
+            look={look}
+            title={t(`suggestions.${key}`)}
+            onPress={() => onSelect(t(`suggestions.${key}`))}
+          />
         ))}
       </Card>
     </ScrollView>
   );
 }
 
-export function SuggestionChips({ messages, onSelect }: SuggestionProps & { messages: readonly ChatMessage[] }) {
+export function SuggestionChips({
+  messages,
+  onSelect,
+}: SuggestionProps & { messages: readonly ChatMessage[] }) {
   const { t } = useTranslation('chat');
   const recentTexts = messages.slice(-RECENT_MESSAGE_COUNT).map(({ text }) => text);
-  const questions = SUGGESTIONS.map(({ key }) => t(`suggestions.${key}`)).filter((question) => !recentTexts.includes(question));
+  const questions = SUGGESTIONS.map(({ key }) => t(`suggestions.${key}`)).filter(
+    (question) => !recentTexts.includes(question),
+  );
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.chipScroller} contentContainerStyle={styles.chips}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.chipScroller}
+      contentContainerStyle={styles.chips}
+    >
       {questions.map((question) => (
         <Chip key={question} label={question} onPress={() => onSelect(question)} />
       ))}

@@ -32,14 +32,20 @@ export function useThread() {
     clearCall.reset();
     chatCall.mutate(
       { id, question, previousQuestions },
-      { onSuccess: (result) => setReceivedMessages((previous) => [...previous, ...result.messages]), onError },
+      {
+        onSuccess: (result) => setReceivedMessages((previous) => [...previous, ...result.messages]),
+        onError,
+      },
     );
   }
 
   function clearThread() {
     const ids = messages.map(({ id }) => id);
     chatCall.reset();
-    clearCall.mutate({}, { onSuccess: () => setDeletedIds((previous) => new Set([...previous, ...ids])) });
+    clearCall.mutate(
+      {},
+      { onSuccess: () => setDeletedIds((previous) => new Set([...previous, ...ids])) },
+    );
   }
 
   const pendingInput = chatCall.isPending ? chatCall.variables : undefined;

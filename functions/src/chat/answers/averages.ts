@@ -1,24 +1,46 @@
-import { daysBetween, firstDayOf, isWithin, monthOf, rangeOfMonth, type DayRange } from '@alcorte/domain/day';
+import {
+  daysBetween,
+  firstDayOf,
+  isWithin,
+  monthOf,
+  rangeOfMonth,
+  type DayRange,
+} from '@alcorte/domain/day';
 import { findCompleteMonths } from '@alcorte/domain/ledger/completeMonths';
 import { groupBy } from '@alcorte/domain/lists';
 import { divide, multiply, sum } from '@alcorte/domain/money';
 import { joinSentences, type Answer, type AnswerContext } from './context';
 import { selectRows, type Selection } from './selection';
-import { createAnswerLink, createTotalDetail, formatPeriodLabel, formatRowCount, formatScope, formatTotalSentence, formatVerb } from './wording';
+import {
+  createAnswerLink,
+  createTotalDetail,
+  formatPeriodLabel,
+  formatRowCount,
+  formatScope,
+  formatTotalSentence,
+  formatVerb,
+} from './wording';
 
 /** The complete months inside the selection's periods, oldest first: at most `query.limit`, the newest. */
-export async function listCompleteMonths({ query, loadedRows }: Selection, context: AnswerContext): Promise<DayRange[]> {
+export async function listCompleteMonths(
+  { query, loadedRows }: Selection,
+  context: AnswerContext,
+): Promise<DayRange[]> {
   const rowsByMonth = Object.fromEntries(groupBy(loadedRows, ({ date }) => monthOf(date)));
   const imports = await context.source.readRecords('imports');
   return findCompleteMonths({ ...context, imports, rowsByMonth }, Infinity)
     .map(rangeOfMonth)
-    .filter(({ from, to }) => query.periods.some((period) => isWithin(from, period) && isWithin(to, period)))
+    .filter(({ from, to }) =>
+      query.periods.some((period) => isWithin(from, period) && isWithin(to, period)),
+    )
     .slice(0, query.limit)
     .reverse();
 }
 
 export function formatMonthCount(count: number, { translate }: AnswerContext): string {
-  return count === 1 ? translate('1 mes completo', '1 complete month') : translate(`${count} meses completos`, `${count} complete months`);
+  return count === 1
+    ? translate('1 mes completo', '1 complete month')
+    : translate(`${count} meses completos`, `${count} complete months`);
 }
 
 async function answerMonthlyAverage(selection: Selection, context: AnswerContext): Promise<Answer> {
@@ -29,13 +51,29 @@ async function answerMonthlyAverage(selection: Selection, context: AnswerContext
     selection: selectRows({ ...query, periods: [period] }, loadedRows, context),
   }));
   if (months.length === 0) {
-    const note = translate('Aún no hay un mes completo para sacar un promedio.', 'There is no complete month to average yet.');
-    return { text: joinSentences(note, formatTotalSentence(selection, context)), link: createAnswerLink(selection, context) };
+    const note = translate(
+      'Aún no hay un mes completo para sacar un promedio.',
+      'There is no complete month to average yet.',
+    );
+    return {
+      text: joinSentences(note, formatTotalSentence(selection, context)),
+      link: createAnswerLink(selection, context),
+    };
   }
-  const average = context.formatAmount(divide(sum(months.map((month) => month.selection.total)), months.length), currency);
-  const [verb, scope, monthCount] = [formatVerb(query, context), formatScope(selection, context), formatMonthCount(months.length, context)];
+  const average = context.formatAmount(
+    divide(sum(months.map((month) => month.selection.total)), months.length),
+    currency,
+  );
+  const [verb, scope, monthCount] = [
+    formatVerb(query, context),
+    formatScope(selection, context),
+    formatMonthCount(months.length, context),
+  ];
   return {
-    text: translate(`En promedio ${verb} ${average} al mes${scope}, en ${monthCount}.`, `On average ${verb} ${average} a month${scope}, over ${monthCount}.`),
+    text: translate(
+      `En promedio ${verb} ${average} al mes${scope}, en ${monthCount}.`,
+      `On average ${verb} ${average} a month${scope}, over ${monthCount}.`,
+    ),
     details: months.map((month) => createTotalDetail(month.label, month.selection, context)),
   };
 }
@@ -59,11 +97,17 @@ export async function answerAverage(selection: Selection, context: AnswerContext
     const dayCount = countElapsedDays(selection, context);
     const isWeekly = query.averageUnit === 'week';
     const average = formatAmount(divide(multiply(total, isWeekly ? 7 : 1), dayCount), currency);
-    return translate(`${average} por ${isWeekly ? 'semana' : 'día'}, en ${dayCount} días`, `${average} a ${isWeekly ? 'week' : 'day'}, over ${dayCount} days`);
+    return translate(
+      `${average} por ${isWeekly ? 'semana' : 'día'}, en ${dayCount} días`,
+      `${average} a ${isWeekly ? 'week' : 'day'}, over ${dayCount} days`,
+    );
   }
 
   return {
-    text: joinSentences(formatTotalSentence(selection, context), rows.length > 0 && `${translate('El promedio es', 'The average is')} ${formatAverage()}.`),
+    text: joinSentences(
+      formatTotalSentence(selection, context),
+      rows.length > 0 && `${translate('El promedio es', 'The average is')} ${formatAverage()}.`,
+    ),
     link: createAnswerLink(selection, context),
   };
 }

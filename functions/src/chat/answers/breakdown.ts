@@ -7,7 +7,13 @@ import type { Dimension } from '../query';
 import { formatPercent, joinSentences, type Answer, type AnswerContext } from './context';
 import { narrowSelection, type Selection } from './selection';
 import { getMerchantName } from './subjects';
-import { createAnswerLink, createTotalDetail, formatAccountNames, formatPeriodLabel, formatTotalSentence } from './wording';
+import {
+  createAnswerLink,
+  createTotalDetail,
+  formatAccountNames,
+  formatPeriodLabel,
+  formatTotalSentence,
+} from './wording';
 
 const DIMENSIONS = {
   category: { es: 'La categoría', en: 'category', defaultLimit: 8 },
@@ -33,7 +39,10 @@ function formatGroupLabel(key: string, dimension: Dimension, context: AnswerCont
 /** Largest total first. */
 export function groupSelection(selection: Selection, dimension: Dimension, context: AnswerContext) {
   return [...groupBy(selection.rows, (row) => getGroupKey(row, dimension))]
-    .map(([key, rows]) => ({ label: formatGroupLabel(key, dimension, context), selection: narrowSelection(selection, rows, context) }))
+    .map(([key, rows]) => ({
+      label: formatGroupLabel(key, dimension, context),
+      selection: narrowSelection(selection, rows, context),
+    }))
     .sort((a, b) => compare(b.selection.total, a.selection.total));
 }
 
@@ -51,13 +60,20 @@ export function answerBreakdown(selection: Selection, context: AnswerContext): A
     const { total, currency } = leader.selection;
     const figure = `${leader.label}: ${context.formatAmount(total, currency)} (${formatPercent(ratio(total, selection.total))})`;
     const { es, en } = DIMENSIONS[groupDimension];
-    return context.translate(`${es} con ${ascending ? 'menor' : 'mayor'} monto fue ${figure}.`, `The ${ascending ? 'lowest' : 'top'} ${en} was ${figure}.`);
+    return context.translate(
+      `${es} con ${ascending ? 'menor' : 'mayor'} monto fue ${figure}.`,
+      `The ${ascending ? 'lowest' : 'top'} ${en} was ${figure}.`,
+    );
   }
 
   // "¿Dónde gasté más?" can ask for a merchant or for a category.
   const addsCategory = dimension === 'merchant' && subjects.length === 0 && limit === undefined;
   return {
-    text: joinSentences(formatTotalSentence(selection, context), formatLeader(dimension), addsCategory && formatLeader('category')),
+    text: joinSentences(
+      formatTotalSentence(selection, context),
+      formatLeader(dimension),
+      addsCategory && formatLeader('category'),
+    ),
     details: listGroups(dimension)
       .slice(0, limit ?? DIMENSIONS[dimension].defaultLimit)
       .map((group) => createTotalDetail(group.label, group.selection, context)),

@@ -1,4 +1,9 @@
-import { budgetsProgress, planProgress, progressOf, type Progress } from '@alcorte/domain/budgets/progress';
+import {
+  budgetsProgress,
+  planProgress,
+  progressOf,
+  type Progress,
+} from '@alcorte/domain/budgets/progress';
 import { nameOfCategory } from '@alcorte/domain/categories';
 import { monthOf, rangeOfMonth } from '@alcorte/domain/day';
 import type { ChatDetail } from '@alcorte/domain/entities/chatMessage';
@@ -8,42 +13,87 @@ import { capitalize } from '@alcorte/domain/text';
 import { listCategoryIds, type Query } from '../query';
 import { joinSentences, type Answer, type AnswerContext } from './context';
 import { readRows, selectRows } from './selection';
-import { createAnswerLink, formatCoverageNote, formatOpening, formatTotalSentence } from './wording';
+import {
+  createAnswerLink,
+  formatCoverageNote,
+  formatOpening,
+  formatTotalSentence,
+} from './wording';
 
-function formatRemaining({ remaining }: Progress, { translate, formatAmount }: AnswerContext): string {
+function formatRemaining(
+  { remaining }: Progress,
+  { translate, formatAmount }: AnswerContext,
+): string {
   const amount = formatAmount(abs(remaining));
-  return isNegative(remaining) ? translate(`te pasaste por ${amount}`, `you are ${amount} over`) : translate(`te quedan ${amount}`, `you have ${amount} left`);
+  return isNegative(remaining)
+    ? translate(`te pasaste por ${amount}`, `you are ${amount} over`)
+    : translate(`te quedan ${amount}`, `you have ${amount} left`);
 }
 
 export async function answerBudget(query: Query, context: AnswerContext): Promise<Answer> {
   const { source, translate, formatAmount, formatList } = context;
   const month = monthOf(query.periods[0]?.from ?? context.today);
   const range = rangeOfMonth(month);
-  const [budgets, sharedBudgets, rows] = await Promise.all([source.readRecords('budgets'), source.readRecords('sharedBudgets'), readRows([range], context)]);
+  const [budgets, sharedBudgets, rows] = await Promise.all([
+    source.readRecords('budgets'),
+    source.readRecords('sharedBudgets'),
+    readRows([range], context),
+  ]);
   const categoryIds = listCategoryIds(query.subjects);
-  const isQueried = (budget: { month: string; categoryId: string }) => budget.month === month && (categoryIds.length === 0 || categoryIds.includes(budget.categoryId));
-  const getName = (categoryId: string) => nameOfCategory(categoryId, context.categories, context.language);
+  const isQueried = (budget: { month: string; categoryId: string }) =>
+    budget.month === month && (categoryIds.length === 0 || categoryIds.includes(budget.categoryId));
+  const getName = (categoryId: string) =>
+    nameOfCategory(categoryId, context.categories, context.language);
 
   const personalBudgets = budgets.filter((budget) => isQueried(budget) && budget.familyId === null);
   const lines = [
-    ...budgetsProgress(personalBudgets, totalsOf(rows, context)).map(({ budget: { categoryId }, ...progress }) => ({ ...progress, categoryId, label: getName(categoryId) })),
+    ...budgetsProgress(personalBudgets, totalsOf(rows, context)).map(
+      ({ budget: { categoryId }, ...progress }) => ({
+        ...progress,
+        categoryId,
+        label: getName(categoryId),
+      }),
+    ),
     // A shared budget's `spent` is the family total that the server copied to this user.
-    ...sharedBudgets.filter(isQueried).map(({ categoryId, limit, spent }) => ({ ...progressOf(limit, spent), categoryId, label: `${getName(categoryId)} (${translate('familiar', 'family')})` })),
+    ...sharedBudgets
+      .filter(isQueried)
+      .map(({ categoryId, limit, spent }) => ({
+        ...progressOf(limit, spent),
+        categoryId,
+        label: `${getName(categoryId)} (${translate('familiar', 'family')})`,
+      })),
   ];
   if (lines.length === 0) {
     const selection = selectRows({ ...query, flow: 'spending', periods: [range] }, rows, context);
-    const note = translate('No tienes ese presupuesto para ese mes.', 'You have no such budget for that month.');
-    return { text: joinSentences(note, formatTotalSentence(selection, context)), link: createAnswerLink(selection, context) };
+    const note = translate(
+      'No tienes ese presupuesto para ese mes.',
+      'You have no such budget for that month.',
+    );
+    return {
+      text: joinSentences(note, formatTotalSentence(selection, context)),
+      link: createAnswerLink(selection, context),
+    };
   }
 
   const plan = planProgress(lines);
   const [spent, limit] = [plan.spent, plan.limit].map((amount) => formatAmount(amount));
   const names = formatList(lines.map(({ label }) => label));
-  const exceededNames = formatList(lines.filter(({ remaining }) => isNegative(remaining)).map(({ label }) => label));
-  const usage = lines.length === 1
-    ? translate(`llevas ${spent} de tu presupuesto de ${limit} para ${names}`, `you have spent ${spent} of your ${limit} budget for ${names}`)
-    : translate(`llevas ${spent} de ${limit} presupuestados`, `you have spent ${spent} of ${limit} budgeted`);
-  const verdict = exceededNames ? translate(`Te pasaste en ${exceededNames}.`, `You are over in ${exceededNames}.`) : translate('No te pasaste en ninguno.', 'None is exceeded.');
+  const exceededNames = formatList(
+    lines.filter(({ remaining }) => isNegative(remaining)).map(({ label }) => label),
+  );
+  const usage =
+    lines.length === 1
+      ? translate(
+          `llevas ${spent} de tu presupuesto de ${limit} para ${names}`,
+          `you have spent ${spent} of your ${limit} budget for ${names}`,
+        )
+      : translate(
+          `llevas ${spent} de ${limit} presupuestados`,
+          `you have spent ${spent} of ${limit} budgeted`,
+        );
+  const verdict = exceededNames
+    ? translate(`Te pasaste en ${exceededNames}.`, `You are over in ${exceededNames}.`)
+    : translate('No te pasaste en ninguno.', 'None is exceeded.');
   return {
     text: joinSentences(
       `${formatOpening({ periods: [range] }, context)} ${usage} (${plan.percent}%): ${formatRemaining(plan, context)}.`,
@@ -54,7 +104,16 @@ export async function answerBudget(query: Query, context: AnswerContext): Promis
       label: line.label,
       value: formatAmount(line.spent),
       note: `${line.percent}% ${translate('de', 'of')} ${formatAmount(line.limit)} · ${capitalize(formatRemaining(line, context))}`,
-      link: { route: 'Rows', title: getName(line.categoryId), filter: { ...range, categoryIds: [line.categoryId], flow: 'spending', currency: HOME_CURRENCY } },
+      link: {
+        route: 'Rows',
+        title: getName(line.categoryId),
+        filter: {
+          ...range,
+          categoryIds: [line.categoryId],
+          flow: 'spending',
+          currency: HOME_CURRENCY,
+        },
+      },
     })),
   };
 }

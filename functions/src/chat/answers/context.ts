@@ -27,9 +27,11 @@ export function createContext(userData: UserData) {
   return {
     ...userData,
     translate: (es: string, en: string) => (language === 'es' ? es : en),
-    formatAmount: (amount: Money, currency?: string) => formatMoney(amount, { currency, displayCurrency }),
+    formatAmount: (amount: Money, currency?: string) =>
+      formatMoney(amount, { currency, displayCurrency }),
     formatDate: (day: Day) => formatDay(day, language, 'long'),
-    formatShortDate: (day: Day) => formatDay(day, language, yearOf(day) === yearOf(today) ? 'short' : 'medium'),
+    formatShortDate: (day: Day) =>
+      formatDay(day, language, yearOf(day) === yearOf(today) ? 'short' : 'medium'),
     formatList: (items: readonly string[]) => new Intl.ListFormat(language).format(items),
   };
 }
@@ -40,10 +42,13 @@ export type AnswerContext = ReturnType<typeof createContext>;
 export const joinSentences = (...sentences: (string | false | null | undefined)[]): string =>
   sentences.filter(Boolean).join(' ');
 
-export const formatPercent = (fraction: number): string => `${Number((fraction * 100).toFixed(1))}%`;
+export const formatPercent = (fraction: number): string =>
+  `${Number((fraction * 100).toFixed(1))}%`;
 
 /** The answer as plain text, with one line for each detail. */
 export function formatAnswerText({ text, details = [] }: Answer): string {
-  const lines = details.map(({ label, value, note }) => `• ${label}: ${value}${note ? ` (${note})` : ''}`);
+  const lines = details.map(
+    ({ label, value, note }) => `• ${label}: ${value}${note ? ` (${note})` : ''}`,
+  );
   return [text, ...lines].join('\n');
 }

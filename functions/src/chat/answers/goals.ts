@@ -6,7 +6,10 @@ import { getGoalStatus } from '@alcorte/domain/planning/goals';
 import type { Query } from '../query';
 import { joinSentences, type Answer, type AnswerContext } from './context';
 
-function formatStatus(goal: Goal, { today, translate, formatAmount, formatDate }: AnswerContext): string {
+function formatStatus(
+  goal: Goal,
+  { today, translate, formatAmount, formatDate }: AnswerContext,
+): string {
   const status = getGoalStatus(goal, today);
   if (status.state === 'reached') return translate('Ya la cumpliste.', 'You have reached it.');
   const remaining = formatAmount(status.remaining);
@@ -14,12 +17,20 @@ function formatStatus(goal: Goal, { today, translate, formatAmount, formatDate }
   const monthlyAmount = status.state === 'dated' && formatAmount(status.monthlyAmount);
   return joinSentences(
     translate(`Te faltan ${remaining}.`, `${remaining} to go.`),
-    monthlyAmount && translate(`Aparta ${monthlyAmount} al mes para llegar el ${deadline}.`, `Save ${monthlyAmount} a month to reach it by ${deadline}.`),
-    status.state === 'overdue' && translate(`Su fecha era el ${deadline}.`, `Its deadline was ${deadline}.`),
+    monthlyAmount &&
+      translate(
+        `Aparta ${monthlyAmount} al mes para llegar el ${deadline}.`,
+        `Save ${monthlyAmount} a month to reach it by ${deadline}.`,
+      ),
+    status.state === 'overdue' &&
+      translate(`Su fecha era el ${deadline}.`, `Its deadline was ${deadline}.`),
   );
 }
 
-function formatSaved({ saved, target }: Pick<Goal, 'saved' | 'target'>, { translate, formatAmount }: AnswerContext): string {
+function formatSaved(
+  { saved, target }: Pick<Goal, 'saved' | 'target'>,
+  { translate, formatAmount }: AnswerContext,
+): string {
   return `${translate('Llevas', 'You have saved')} ${formatAmount(saved)} ${translate('de', 'of')} ${formatAmount(target)} (${progressOf(target, saved).percent}%)`;
 }
 
@@ -28,11 +39,21 @@ export async function answerGoal({ goalIds }: Query, context: AnswerContext): Pr
   const link = { route: 'Wealth' } as const;
   const goals = context.goals.filter(({ id }) => goalIds.length === 0 || goalIds.includes(id));
   const [goal, otherGoal] = goals;
-  if (!goal) return { text: translate('Aún no tienes metas de ahorro.', 'You have no savings goals yet.'), link };
+  if (!goal)
+    return {
+      text: translate('Aún no tienes metas de ahorro.', 'You have no savings goals yet.'),
+      link,
+    };
   if (!otherGoal) {
-    return { text: `${formatSaved(goal, context)} ${translate('para', 'for')} ${goal.name}. ${formatStatus(goal, context)}`, link };
+    return {
+      text: `${formatSaved(goal, context)} ${translate('para', 'for')} ${goal.name}. ${formatStatus(goal, context)}`,
+      link,
+    };
   }
-  const totals = { saved: sum(goals.map(({ saved }) => saved)), target: sum(goals.map(({ target }) => target)) };
+  const totals = {
+    saved: sum(goals.map(({ saved }) => saved)),
+    target: sum(goals.map(({ target }) => target)),
+  };
   return {
     text: `${formatSaved(totals, context)} ${translate(`en ${goals.length} metas`, `across ${goals.length} goals`)}.`,
     details: goals.map((listedGoal): ChatDetail => ({

@@ -3,7 +3,12 @@ import { addDays } from '@alcorte/domain/day';
 import type { ChatDetail } from '@alcorte/domain/entities/chatMessage';
 import { dataThrough } from '@alcorte/domain/ledger/coverage';
 import { compare } from '@alcorte/domain/money';
-import { isActiveCharge, listRecurringCharges, sumRecurringCosts, type RecurringCharge } from '@alcorte/domain/recurring/charges';
+import {
+  isActiveCharge,
+  listRecurringCharges,
+  sumRecurringCosts,
+  type RecurringCharge,
+} from '@alcorte/domain/recurring/charges';
 import { detectSeries, RECURRING_MONTHS } from '@alcorte/domain/recurring/series';
 import { listCategoryIds, type Query } from '../query';
 import { joinSentences, type Answer, type AnswerContext } from './context';
@@ -36,35 +41,67 @@ function answerVariableCharge(query: Query, context: AnswerContext): Promise<Ans
 
 export async function answerRecurring(query: Query, context: AnswerContext): Promise<Answer> {
   const { source, today, latestDay, translate, formatAmount, formatList } = context;
-  const isOtherCategory = query.subjects.some((subject) => subject.every(({ kind }) => kind === 'category') && !listCategoryIds([subject]).includes('subscriptions'));
+  const isOtherCategory = query.subjects.some(
+    (subject) =>
+      subject.every(({ kind }) => kind === 'category') &&
+      !listCategoryIds([subject]).includes('subscriptions'),
+  );
   if (isOtherCategory) return answerVariableCharge(query, context);
 
   const periods = [{ from: monthsLater(today, -RECURRING_MONTHS), to: today }];
-  const [rows, answers, imports] = await Promise.all([readRows(periods, context), source.readRecords('recurring'), source.readRecords('imports')]);
+  const [rows, answers, imports] = await Promise.all([
+    readRows(periods, context),
+    source.readRecords('recurring'),
+    source.readRecords('imports'),
+  ]);
   const selection = selectRows({ ...query, periods }, rows, context);
   const selectedRows = new Set(selection.rows);
   const isUnfiltered = query.subjects.length + query.accountGroups.length === 0;
-  const allCharges = listRecurringCharges(detectSeries(rows, context), { ...context, answers, imports, dataThrough: dataThrough([rows], imports, today) });
+  const allCharges = listRecurringCharges(detectSeries(rows, context), {
+    ...context,
+    answers,
+    imports,
+    dataThrough: dataThrough([rows], imports, today),
+  });
   const charges = allCharges
     .filter((charge) => isActiveCharge(charge) && (isUnfiltered || selectedRows.has(charge.last)))
     .sort((a, b) => compare(b.yearlyCost, a.yearlyCost));
-  if (charges.length === 0 && query.subjects.length > 0) return answerVariableCharge(query, context);
+  if (charges.length === 0 && query.subjects.length > 0)
+    return answerVariableCharge(query, context);
   if (charges.length === 0) {
-    return { text: translate('No encontré cargos recurrentes. Hacen falta tres cobros parecidos del mismo comercio.', 'I found no recurring charges. It takes three similar charges from one merchant.') };
+    return {
+      text: translate(
+        'No encontré cargos recurrentes. Hacen falta tres cobros parecidos del mismo comercio.',
+        'I found no recurring charges. It takes three similar charges from one merchant.',
+      ),
+    };
   }
 
   const recurringKeys = new Set(allCharges.map(({ merchantKey }) => merchantKey));
   const recentStart = addDays(monthsLater(latestDay ?? today, -1), 1);
-  const newSubscriptionRows = selection.rows.filter(({ categoryId, date, merchantKey }) => categoryId === 'subscriptions' && date >= recentStart && !recurringKeys.has(merchantKey));
+  const newSubscriptionRows = selection.rows.filter(
+    ({ categoryId, date, merchantKey }) =>
+      categoryId === 'subscriptions' && date >= recentStart && !recurringKeys.has(merchantKey),
+  );
   const costs = sumRecurringCosts(charges).map(({ monthly, yearly, currency }) =>
-    translate(`${formatAmount(monthly, currency)} al mes (${formatAmount(yearly, currency)} al año)`, `${formatAmount(monthly, currency)} a month (${formatAmount(yearly, currency)} a year)`),
+    translate(
+      `${formatAmount(monthly, currency)} al mes (${formatAmount(yearly, currency)} al año)`,
+      `${formatAmount(monthly, currency)} a month (${formatAmount(yearly, currency)} a year)`,
+    ),
   );
   const plural = charges.length === 1 ? '' : 's';
-  const claim = translate(`Tienes ${charges.length} cargo${plural} recurrente${plural}`, `You have ${charges.length} recurring charge${plural}`);
+  const claim = translate(
+    `Tienes ${charges.length} cargo${plural} recurrente${plural}`,
+    `You have ${charges.length} recurring charge${plural}`,
+  );
   return {
     text: joinSentences(
       `${claim}${formatScope(selection, context)}: ${formatList(costs)}.`,
-      newSubscriptionRows.length > 0 && translate('Al final van, sin sumar, las suscripciones recientes que aún no se repiten.', 'Recent subscriptions that do not repeat yet are listed last and not added.'),
+      newSubscriptionRows.length > 0 &&
+        translate(
+          'Al final van, sin sumar, las suscripciones recientes que aún no se repiten.',
+          'Recent subscriptions that do not repeat yet are listed last and not added.',
+        ),
     ),
     details: [
       ...charges.map((charge) => createChargeDetail(charge, context)),

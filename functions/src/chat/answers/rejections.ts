@@ -29,16 +29,27 @@ const MESSAGES = {
 };
 
 export function describeRejection(reason: keyof typeof MESSAGES, context: AnswerContext): Answer {
-  const accountNames = context.formatList(context.accounts.filter(({ archived }) => !archived).map(({ name }) => name));
-  const accountPrompt = context.translate(`Tienes ${accountNames}. ¿De cuál quieres saber?`, `You have ${accountNames}. Which one do you mean?`);
+  const accountNames = context.formatList(
+    context.accounts.filter(({ archived }) => !archived).map(({ name }) => name),
+  );
+  const accountPrompt = context.translate(
+    `Tienes ${accountNames}. ¿De cuál quieres saber?`,
+    `You have ${accountNames}. Which one do you mean?`,
+  );
   return {
-    text: joinSentences(MESSAGES[reason][context.language], reason === 'unknown-account' && accountNames && accountPrompt),
+    text: joinSentences(
+      MESSAGES[reason][context.language],
+      reason === 'unknown-account' && accountNames && accountPrompt,
+    ),
     link: reason === 'afford' ? { route: 'Afford' } : null,
     understood: reason === 'help' || reason === 'no-transactions',
   };
 }
 
-export function describeUnknownWords(words: readonly string[], { translate }: AnswerContext): Answer {
+export function describeUnknownWords(
+  words: readonly string[],
+  { translate }: AnswerContext,
+): Answer {
   const phrase = words.join(' ');
   return {
     text: translate(

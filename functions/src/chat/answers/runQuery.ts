@@ -7,7 +7,10 @@ import { answerGoal } from './goals';
 import { answerRecurring } from './recurring';
 import { answerTransactionQuery, TRANSACTION_ANSWERERS } from './transactions';
 
-const STATUS_ANSWERERS: Record<StatusIntent, (query: Query, context: AnswerContext) => Promise<Answer>> = {
+const STATUS_ANSWERERS: Record<
+  StatusIntent,
+  (query: Query, context: AnswerContext) => Promise<Answer>
+> = {
   balance: answerBalance,
   netWorth: answerBalance,
   debt: answerDebt,
@@ -19,9 +22,12 @@ const STATUS_ANSWERERS: Record<StatusIntent, (query: Query, context: AnswerConte
   goal: answerGoal,
 };
 
-const isTransactionIntent = (intent: Intent): intent is TransactionIntent => intent in TRANSACTION_ANSWERERS;
+const isTransactionIntent = (intent: Intent): intent is TransactionIntent =>
+  intent in TRANSACTION_ANSWERERS;
 
 export function runQuery(query: Query, context: AnswerContext): Promise<Answer> {
   const { intent } = query;
-  return isTransactionIntent(intent) ? answerTransactionQuery({ ...query, intent }, context) : STATUS_ANSWERERS[intent](query, context);
+  return isTransactionIntent(intent)
+    ? answerTransactionQuery({ ...query, intent }, context)
+    : STATUS_ANSWERERS[intent](query, context);
 }

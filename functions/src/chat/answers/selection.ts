@@ -32,15 +32,22 @@ export function resolvePeriods(query: Query, { latestDay, today }: AnswerContext
 }
 
 /** Newest first. */
-export async function readRows(ranges: readonly DayRange[], { source }: AnswerContext): Promise<Transaction[]> {
+export async function readRows(
+  ranges: readonly DayRange[],
+  { source }: AnswerContext,
+): Promise<Transaction[]> {
   const rowLists = await Promise.all(ranges.map((range) => source.readTransactions(range)));
-  return [...indexById(rowLists.flat()).values()].sort((a, b) => compareText(b.date, a.date) || b.createdAt - a.createdAt);
+  return [...indexById(rowLists.flat()).values()].sort(
+    (a, b) => compareText(b.date, a.date) || b.createdAt - a.createdAt,
+  );
 }
 
 /** The currency that the named accounts share, or else pesos. */
 export function chooseCurrency({ accountGroups }: Query, { accounts }: AnswerContext): string {
   const namedAccounts = accounts.filter(({ id }) => accountGroups.flat().includes(id));
-  const [currency = HOME_CURRENCY, otherCurrency] = new Set(namedAccounts.map((account) => account.currency));
+  const [currency = HOME_CURRENCY, otherCurrency] = new Set(
+    namedAccounts.map((account) => account.currency),
+  );
   return otherCurrency ? HOME_CURRENCY : currency;
 }
 
@@ -50,31 +57,48 @@ function dropIncomingHalves(rows: readonly Transaction[]): Transaction[] {
   return rows.filter((row) => {
     if (isNegative(row.amount)) return true;
     const outgoing = [...unmatchedOutgoing].find(
-      ({ id, amount, date }) => id === row.pairId || (abs(amount) === row.amount && Math.abs(daysBetween(date, row.date)) <= MAX_TRANSFER_DAYS),
+      ({ id, amount, date }) =>
+        id === row.pairId ||
+        (abs(amount) === row.amount && Math.abs(daysBetween(date, row.date)) <= MAX_TRANSFER_DAYS),
     );
     return !(outgoing && unmatchedOutgoing.delete(outgoing));
   });
 }
 
 /** A withdrawal is spending or a transfer, depending on whether the user keeps a cash account. */
-const isWithdrawalQuery = ({ subjects }: Query) => listCategoryIds(subjects).join() === 'cash' && subjects.length === 1;
+const isWithdrawalQuery = ({ subjects }: Query) =>
+  listCategoryIds(subjects).join() === 'cash' && subjects.length === 1;
 
-function filterByAccount(rows: Transaction[], query: Query, { accounts }: AnswerContext): Transaction[] {
+function filterByAccount(
+  rows: Transaction[],
+  query: Query,
+  { accounts }: AnswerContext,
+): Transaction[] {
   const accountIds = query.accountGroups.flat();
   if (accountIds.length === 0) return rows;
-  if (query.flow !== 'transfer') return rows.filter(({ accountId }) => accountIds.includes(accountId));
+  if (query.flow !== 'transfer')
+    return rows.filter(({ accountId }) => accountIds.includes(accountId));
   const cardIds = accounts.filter(({ type }) => type === 'credit').map(({ id }) => id);
   const namesEveryCard = cardIds.length > 0 && cardIds.every((id) => accountIds.includes(id));
   return rows.filter(
     ({ accountId, counterAccountId, categoryId }) =>
-      accountIds.includes(accountId) || accountIds.includes(counterAccountId ?? '') || (namesEveryCard && categoryId === 'card-payment'),
+      accountIds.includes(accountId) ||
+      accountIds.includes(counterAccountId ?? '') ||
+      (namesEveryCard && categoryId === 'card-payment'),
   );
 }
 
-function computeTotal(rows: readonly Transaction[], query: Query, currency: string, context: AnswerContext): Money {
-  if (query.deductibleOnly && currency === HOME_CURRENCY) return buildTaxReport(rows, context.accounts).total;
+function computeTotal(
+  rows: readonly Transaction[],
+  query: Query,
+  currency: string,
+  context: AnswerContext,
+): Money {
+  if (query.deductibleOnly && currency === HOME_CURRENCY)
+    return buildTaxReport(rows, context.accounts).total;
   if (query.flow === undefined) return sum(rows.map(({ amount }) => amount));
-  if (query.flow === 'transfer' || isWithdrawalQuery(query)) return sum(rows.map(({ amount }) => abs(amount)));
+  if (query.flow === 'transfer' || isWithdrawalQuery(query))
+    return sum(rows.map(({ amount }) => abs(amount)));
   const { spending, income, refunds } = totalsOf(rows, context, currency);
   return { spending, income, refund: refunds }[query.flow];
 }
@@ -88,9 +112,14 @@ export function selectRows(
   const { periods, subjects, exclusions, minAmount, maxAmount, deductibleOnly } = query;
   const isWithdrawal = isWithdrawalQuery(query);
   const flow = isWithdrawal || deductibleOnly ? undefined : query.flow;
-  const matchesFilter = rowMatcher({ flow, currency, minAmount, maxAmount, deductible: deductibleOnly || undefined }, context);
+  const matchesFilter = rowMatcher(
+    { flow, currency, minAmount, maxAmount, deductible: deductibleOnly || undefined },
+    context,
+  );
   const includedRows = new Set(subjects.flatMap((subject) => filterBySubject(loadedRows, subject)));
-  const excludedRows = new Set(exclusions.flatMap((subject) => filterBySubject(loadedRows, subject)));
+  const excludedRows = new Set(
+    exclusions.flatMap((subject) => filterBySubject(loadedRows, subject)),
+  );
   const matches = loadedRows.filter(
     (row) =>
       periods.some((period) => isWithin(row.date, period)) &&
@@ -105,13 +134,27 @@ export function selectRows(
   return { query, rows, loadedRows, currency, total: computeTotal(rows, query, currency, context) };
 }
 
-export function narrowSelection(selection: Selection, rows: Transaction[], context: AnswerContext): Selection {
-  return { ...selection, rows, total: computeTotal(rows, selection.query, selection.currency, context) };
+export function narrowSelection(
+  selection: Selection,
+  rows: Transaction[],
+  context: AnswerContext,
+): Selection {
+  return {
+    ...selection,
+    rows,
+    total: computeTotal(rows, selection.query, selection.currency, context),
+  };
 }
 
 /** Links to exactly the selected rows, with the shortest filter that matches no other row. */
-export function createRowsLink({ rows, loadedRows, query, currency }: Selection, title: string, context: AnswerContext): ChatLink {
-  const listValues = (field: 'accountId' | 'categoryId' | 'merchantKey' | 'id') => [...new Set(rows.map((row) => row[field]))];
+export function createRowsLink(
+  { rows, loadedRows, query, currency }: Selection,
+  title: string,
+  context: AnswerContext,
+): ChatLink {
+  const listValues = (field: 'accountId' | 'categoryId' | 'merchantKey' | 'id') => [
+    ...new Set(rows.map((row) => row[field])),
+  ];
   const dates = rows.map(({ date }) => date).sort();
   const range = { from: dates[0] ?? context.today, to: dates.at(-1) ?? context.today };
   const { flow, minAmount, maxAmount, deductibleOnly } = query;
@@ -127,10 +170,17 @@ export function createRowsLink({ rows, loadedRows, query, currency }: Selection,
   const accountFilter = { ...categoryFilter, accountIds: listValues('accountId') };
   const merchantFilter = { ...accountFilter, merchantKeys: listValues('merchantKey') };
   // Rows between two separate periods were not loaded, so no range filter can be verified.
-  const isRangeLoaded = query.periods.some((period) => isWithin(range.from, period) && isWithin(range.to, period));
+  const isRangeLoaded = query.periods.some(
+    (period) => isWithin(range.from, period) && isWithin(range.to, period),
+  );
   const filter = [baseFilter, categoryFilter, accountFilter, merchantFilter].find((candidate) => {
     const matchesRow = rowMatcher(candidate, context);
-    return isRangeLoaded && rows.length > 0 && rows.every(matchesRow) && loadedRows.filter(matchesRow).length === rows.length;
+    return (
+      isRangeLoaded &&
+      rows.length > 0 &&
+      rows.every(matchesRow) &&
+      loadedRows.filter(matchesRow).length === rows.length
+    );
   });
   return { route: 'Rows', title, filter: filter ?? { ...range, ids: listValues('id') } };
 }

@@ -7,7 +7,14 @@ import { groupSelection } from './breakdown';
 import { formatPercent, joinSentences, type Answer, type AnswerContext } from './context';
 import { selectRows, type Selection } from './selection';
 import { filterRelatedBrands, formatSubject, getMerchantName } from './subjects';
-import { createAnswerLink, createRowDetail, createTotalDetail, formatAccountNames, formatPeriodLabel, formatTotalSentence } from './wording';
+import {
+  createAnswerLink,
+  createRowDetail,
+  createTotalDetail,
+  formatAccountNames,
+  formatPeriodLabel,
+  formatTotalSentence,
+} from './wording';
 
 const MAX_ITEMIZED_ROWS = 5;
 const TOP_CATEGORY_COUNT = 3;
@@ -19,57 +26,86 @@ function splitSelection({ query, loadedRows, rows }: Selection, context: AnswerC
     selection: selectRows({ ...query, ...fields }, loadedRows, context),
   });
   if (query.periods.length > 1) {
-    return query.periods.map((period) => createSide(formatPeriodLabel(period, context), { periods: [period] }));
+    return query.periods.map((period) =>
+      createSide(formatPeriodLabel(period, context), { periods: [period] }),
+    );
   }
   if (query.subjects.length > 1) {
-    return query.subjects.map((subject) => createSide(formatSubject(subject, rows, context), { subjects: [subject] }));
+    return query.subjects.map((subject) =>
+      createSide(formatSubject(subject, rows, context), { subjects: [subject] }),
+    );
   }
   if (query.accountGroups.length < 2) return [];
-  return query.accountGroups.map((ids) => createSide(formatAccountNames(ids, context), { accountGroups: [ids] }));
+  return query.accountGroups.map((ids) =>
+    createSide(formatAccountNames(ids, context), { accountGroups: [ids] }),
+  );
 }
 
 function listComponentDetails(selection: Selection, context: AnswerContext): ChatDetail[] {
   const { query, rows } = selection;
   const sides = splitSelection(selection, context);
-  if (sides.length > 0) return sides.map((side) => createTotalDetail(side.label, side.selection, context));
+  if (sides.length > 0)
+    return sides.map((side) => createTotalDetail(side.label, side.selection, context));
   if (query.subjects.length > 0) return [];
-  if (rows.length <= MAX_ITEMIZED_ROWS) return rows.map((row) => createRowDetail(row, selection, context));
+  if (rows.length <= MAX_ITEMIZED_ROWS)
+    return rows.map((row) => createRowDetail(row, selection, context));
   return groupSelection(selection, 'category', context)
     .slice(0, TOP_CATEGORY_COUNT)
     .map((group) => createTotalDetail(group.label, group.selection, context));
 }
 
 /** Figures that the total leaves out and the user may have meant to include. */
-function listRelatedDetails({ query, loadedRows, currency, total }: Selection, context: AnswerContext): ChatDetail[] {
+function listRelatedDetails(
+  { query, loadedRows, currency, total }: Selection,
+  context: AnswerContext,
+): ChatDetail[] {
   const { translate } = context;
   const selectVariant = (fields: Partial<Query>, variantCurrency = currency) =>
     selectRows({ ...query, ...fields }, loadedRows, context, variantCurrency);
-  const formatSeparateLabel = (name: string) => translate(`Aparte: ${name}`, `Not included: ${name}`);
-  const relatedNames = new Set(query.subjects.flatMap((subject) => filterRelatedBrands(loadedRows, subject)).map(getMerchantName));
+  const formatSeparateLabel = (name: string) =>
+    translate(`Aparte: ${name}`, `Not included: ${name}`);
+  const relatedNames = new Set(
+    query.subjects
+      .flatMap((subject) => filterRelatedBrands(loadedRows, subject))
+      .map(getMerchantName),
+  );
   const topic = query.subjects.flat().find((criterion) => criterion.kind === 'topic');
 
   const variants: [label: string, selection: Selection][] = currenciesOf(context.accounts)
     .filter((code) => code !== currency)
     .map((code) => [formatSeparateLabel(code), selectVariant({}, code)]);
   if (query.flow === 'spending' && !query.deductibleOnly) {
-    variants.push([formatSeparateLabel(translate('reembolsos', 'refunds')), selectVariant({ flow: 'refund' })]);
+    variants.push([
+      formatSeparateLabel(translate('reembolsos', 'refunds')),
+      selectVariant({ flow: 'refund' }),
+    ]);
   }
   if (query.subjects.length === 1) {
-    for (const name of relatedNames) variants.push([formatSeparateLabel(name), selectVariant({ subjects: [[{ kind: 'brand', name }]] })]);
+    for (const name of relatedNames)
+      variants.push([
+        formatSeparateLabel(name),
+        selectVariant({ subjects: [[{ kind: 'brand', name }]] }),
+      ]);
   }
   if (topic && query.subjects.flat().length === 1) {
     const category: Subject = [{ kind: 'category', categoryId: topic.categoryId }];
     const name = formatSubject(category, [], context);
     const categorySelection = selectVariant({ subjects: [category] });
-    if (categorySelection.total !== total) variants.push([translate(`Toda la categoría ${name}`, `All of ${name}`), categorySelection]);
+    if (categorySelection.total !== total)
+      variants.push([translate(`Toda la categoría ${name}`, `All of ${name}`), categorySelection]);
   }
-  return variants.filter(([, { rows }]) => rows.length > 0).map(([label, selection]) => createTotalDetail(label, selection, context));
+  return variants
+    .filter(([, { rows }]) => rows.length > 0)
+    .map(([label, selection]) => createTotalDetail(label, selection, context));
 }
 
 export function answerTotal(selection: Selection, context: AnswerContext): Answer {
   return {
     text: formatTotalSentence(selection, context),
-    details: [...listComponentDetails(selection, context), ...listRelatedDetails(selection, context)],
+    details: [
+      ...listComponentDetails(selection, context),
+      ...listRelatedDetails(selection, context),
+    ],
     link: createAnswerLink(selection, context),
   };
 }
@@ -79,16 +115,32 @@ export function answerShare(selection: Selection, context: AnswerContext): Answe
   const { query, loadedRows, currency, total } = selection;
   const denominators = (['spending', 'income'] as const)
     .map((flow) => ({
-      label: flow === 'spending' ? translate('tus gastos', 'your spending') : translate('tus ingresos', 'your income'),
-      whole: selectRows(createQuery({ intent: 'total', flow, periods: query.periods }), loadedRows, context, currency),
+      label:
+        flow === 'spending'
+          ? translate('tus gastos', 'your spending')
+          : translate('tus ingresos', 'your income'),
+      whole: selectRows(
+        createQuery({ intent: 'total', flow, periods: query.periods }),
+        loadedRows,
+        context,
+        currency,
+      ),
     }))
     .filter(({ whole }) => isPositive(whole.total));
   const shares = context.formatList(
-    denominators.map(({ label, whole }) => `${formatPercent(ratio(total, whole.total))} ${translate('de', 'of')} ${label}`),
+    denominators.map(
+      ({ label, whole }) =>
+        `${formatPercent(ratio(total, whole.total))} ${translate('de', 'of')} ${label}`,
+    ),
   );
   return {
-    text: joinSentences(formatTotalSentence(selection, context), shares && translate(`Es ${shares}.`, `That is ${shares}.`)),
-    details: denominators.map(({ label, whole }) => createTotalDetail(capitalize(label), whole, context)),
+    text: joinSentences(
+      formatTotalSentence(selection, context),
+      shares && translate(`Es ${shares}.`, `That is ${shares}.`),
+    ),
+    details: denominators.map(({ label, whole }) =>
+      createTotalDetail(capitalize(label), whole, context),
+    ),
     link: createAnswerLink(selection, context),
   };
 }
@@ -96,15 +148,22 @@ export function answerShare(selection: Selection, context: AnswerContext): Answe
 export function answerComparison(selection: Selection, context: AnswerContext): Answer {
   const { translate, formatAmount, today } = context;
   const sides = splitSelection(selection, context);
-  const [highest, runnerUp] = [...sides].sort((a, b) => compare(b.selection.total, a.selection.total));
+  const [highest, runnerUp] = [...sides].sort((a, b) =>
+    compare(b.selection.total, a.selection.total),
+  );
 
   function formatVerdict(): string | null {
     if (!highest || highest.selection.currency !== runnerUp?.selection.currency) return null;
     const difference = subtract(highest.selection.total, runnerUp.selection.total);
     if (isZero(difference)) return translate('No hay diferencia.', 'There is no difference.');
-    const percent = isZero(runnerUp.selection.total) ? '' : ` (${formatPercent(ratio(difference, runnerUp.selection.total))})`;
+    const percent = isZero(runnerUp.selection.total)
+      ? ''
+      : ` (${formatPercent(ratio(difference, runnerUp.selection.total))})`;
     const amount = formatAmount(difference, highest.selection.currency) + percent;
-    return translate(`${highest.label} supera a ${runnerUp.label} por ${amount}.`, `${highest.label} is higher than ${runnerUp.label} by ${amount}.`);
+    return translate(
+      `${highest.label} supera a ${runnerUp.label} por ${amount}.`,
+      `${highest.label} is higher than ${runnerUp.label} by ${amount}.`,
+    );
   }
 
   const { periods } = selection.query;
@@ -113,7 +172,8 @@ export function answerComparison(selection: Selection, context: AnswerContext): 
     text: joinSentences(
       ...sides.map((side) => formatTotalSentence(side.selection, context)),
       formatVerdict(),
-      hasOpenPeriod && translate('El periodo actual aún no termina.', 'The current period has not ended yet.'),
+      hasOpenPeriod &&
+        translate('El periodo actual aún no termina.', 'The current period has not ended yet.'),
     ),
     details: sides.map((side) => createTotalDetail(side.label, side.selection, context)),
   };

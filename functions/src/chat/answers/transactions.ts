@@ -1,6 +1,12 @@
 import type { Transaction } from '@alcorte/domain/entities/transaction';
 import { EARLIEST_DAY, getPreviousPeriod, getUnitPeriod } from '../parsing/calendarUnits';
-import { listSearchWords, type Period, type Query, type Subject, type TransactionIntent } from '../query';
+import {
+  listSearchWords,
+  type Period,
+  type Query,
+  type Subject,
+  type TransactionIntent,
+} from '../query';
 import { answerAverage } from './averages';
 import { answerBreakdown } from './breakdown';
 import { joinSentences, type Answer, type AnswerContext } from './context';
@@ -34,7 +40,11 @@ export const TRANSACTION_ANSWERERS: Record<TransactionIntent, Answerer> = {
   net: answerNet,
 };
 
-async function loadPeriods(query: Query, periods: Period[], context: AnswerContext): Promise<Selection> {
+async function loadPeriods(
+  query: Query,
+  periods: Period[],
+  context: AnswerContext,
+): Promise<Selection> {
   return selectRows({ ...query, periods }, await readRows(periods, context), context);
 }
 
@@ -44,11 +54,19 @@ async function loadSelection(query: Query, context: AnswerContext): Promise<Sele
 
   if (query.periods.length > 0) {
     const isMonthly = (query.averageUnit ?? query.dimension) === 'month';
-    return loadPeriods(query, query.periods.map((period) => (isMonthly && period.finishedMonths) || period), context);
+    return loadPeriods(
+      query,
+      query.periods.map((period) => (isMonthly && period.finishedMonths) || period),
+      context,
+    );
   }
   if (query.intent === 'latest') {
     for (const monthCount of SEARCH_MONTH_COUNTS) {
-      const selection = await loadPeriods(query, [{ from: getMonthStart(-monthCount), to: today }], context);
+      const selection = await loadPeriods(
+        query,
+        [{ from: getMonthStart(-monthCount), to: today }],
+        context,
+      );
       if (selection.rows.length >= (query.limit ?? 1)) return selection;
     }
   }
@@ -56,30 +74,53 @@ async function loadSelection(query: Query, context: AnswerContext): Promise<Sele
     return loadPeriods(query, [{ from: EARLIEST_DAY, to: today }], context);
   }
   if (query.averageUnit) {
-    const period = { from: getMonthStart(-AVERAGE_MONTH_COUNT), to: query.averageUnit === 'month' ? today : (latestDay ?? today) };
+    const period = {
+      from: getMonthStart(-AVERAGE_MONTH_COUNT),
+      to: query.averageUnit === 'month' ? today : (latestDay ?? today),
+    };
     return loadPeriods({ ...query, limit: AVERAGE_MONTH_COUNT }, [period], context);
   }
   return loadPeriods(query, resolvePeriods(query, context), context);
 }
 
 /** The words of the question that name nothing in the user's data. */
-async function findUnknownWords({ query, loadedRows }: Selection, context: AnswerContext): Promise<string[]> {
+async function findUnknownWords(
+  { query, loadedRows }: Selection,
+  context: AnswerContext,
+): Promise<string[]> {
   const filterUnmatched = (subjects: Subject[], rows: readonly Transaction[]) =>
-    subjects.filter((subject) => listSearchWords([subject]).length > 0 && filterBySubject(rows, subject).length === 0);
+    subjects.filter(
+      (subject) =>
+        listSearchWords([subject]).length > 0 && filterBySubject(rows, subject).length === 0,
+    );
   const unmatchedSubjects = filterUnmatched([...query.subjects, ...query.exclusions], loadedRows);
   if (unmatchedSubjects.length === 0) return [];
-  const recentRows = await context.source.readLatestTransactions(context.today, MERCHANT_LOOKUP_ROW_COUNT);
+  const recentRows = await context.source.readLatestTransactions(
+    context.today,
+    MERCHANT_LOOKUP_ROW_COUNT,
+  );
   return listSearchWords(filterUnmatched(unmatchedSubjects, recentRows));
 }
 
 /** The other period that a total may have meant: finished months, or the one before the default. */
-function findAlternativePeriod(query: Query, { query: { periods: [period] } }: Selection): Period | undefined {
+function findAlternativePeriod(
+  query: Query,
+  {
+    query: {
+      periods: [period],
+    },
+  }: Selection,
+): Period | undefined {
   if (query.intent !== 'total' || !period) return undefined;
   return query.periods.length === 0 ? getPreviousPeriod(period) : period.finishedMonths;
 }
 
-export async function answerTransactionQuery(query: Query & { intent: TransactionIntent }, context: AnswerContext): Promise<Answer> {
-  if (query.periods.some(({ from }) => from > context.today)) return describeRejection('future', context);
+export async function answerTransactionQuery(
+  query: Query & { intent: TransactionIntent },
+  context: AnswerContext,
+): Promise<Answer> {
+  if (query.periods.some(({ from }) => from > context.today))
+    return describeRejection('future', context);
   if (context.latestDay === null) return describeRejection('no-transactions', context);
   const selection = await loadSelection(query, context);
   const unknownWords = await findUnknownWords(selection, context);
@@ -90,7 +131,14 @@ export async function answerTransactionQuery(query: Query & { intent: Transactio
   const alternativePeriod = findAlternativePeriod(query, selection);
   if (alternativePeriod) {
     const alternative = await loadPeriods(query, [alternativePeriod], context);
-    if (alternative.rows.length > 0) details.push(createTotalDetail(formatPeriodLabel(alternativePeriod, context), alternative, context));
+    if (alternative.rows.length > 0)
+      details.push(
+        createTotalDetail(formatPeriodLabel(alternativePeriod, context), alternative, context),
+      );
   }
-  return { ...answer, details, text: joinSentences(answer.text, formatCoverageNote(selection.query.periods, context)) };
+  return {
+    ...answer,
+    details,
+    text: joinSentences(answer.text, formatCoverageNote(selection.query.periods, context)),
+  };
 }

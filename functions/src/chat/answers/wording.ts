@@ -1,4 +1,11 @@
-import { daysBetween, firstDayOf, lastDayOf, monthOf, yearOf, type DayRange } from '@alcorte/domain/day';
+import {
+  daysBetween,
+  firstDayOf,
+  lastDayOf,
+  monthOf,
+  yearOf,
+  type DayRange,
+} from '@alcorte/domain/day';
 import { formatMonth, formatRange } from '@alcorte/domain/dayText';
 import type { ChatDetail } from '@alcorte/domain/entities/chatMessage';
 import type { Transaction } from '@alcorte/domain/entities/transaction';
@@ -13,25 +20,34 @@ import { formatSubject } from './subjects';
 /** A shorter gap after the newest row is normal, and is not reported as missing data. */
 const MAX_QUIET_DAYS = 3;
 
-const isWholeMonth = ({ from, to }: DayRange) => from === firstDayOf(monthOf(from)) && to === lastDayOf(monthOf(from));
-const isWholeYear = ({ from, to }: DayRange) => from === `${yearOf(from)}-01-01` && to === `${yearOf(from)}-12-31`;
+const isWholeMonth = ({ from, to }: DayRange) =>
+  from === firstDayOf(monthOf(from)) && to === lastDayOf(monthOf(from));
+const isWholeYear = ({ from, to }: DayRange) =>
+  from === `${yearOf(from)}-01-01` && to === `${yearOf(from)}-12-31`;
 
 /** For a title or a label: "Noviembre 2026". */
 export function formatPeriodLabel(range: DayRange, context: AnswerContext): string {
   if (isWholeMonth(range)) return formatMonth(monthOf(range.from), context.language);
   if (isWholeYear(range)) return String(yearOf(range.from));
   if (range.from === EARLIEST_DAY) return capitalize(formatPeriod(range, context));
-  return range.from === range.to ? context.formatDate(range.from) : formatRange(range, context.language);
+  return range.from === range.to
+    ? context.formatDate(range.from)
+    : formatRange(range, context.language);
 }
 
 /** For a sentence: "en noviembre de 2026". */
-export function formatPeriod(range: DayRange, { translate, formatDate, language }: AnswerContext): string {
+export function formatPeriod(
+  range: DayRange,
+  { translate, formatDate, language }: AnswerContext,
+): string {
   const [from, to, year] = [formatDate(range.from), formatDate(range.to), yearOf(range.from)];
   const month = formatMonth(monthOf(range.from), language, 'name');
   if (isWholeMonth(range)) return translate(`en ${month} de ${year}`, `in ${month} ${year}`);
   if (isWholeYear(range)) return translate(`en ${year}`, `in ${year}`);
   if (range.from === EARLIEST_DAY) return translate(`hasta el ${to}`, `up to ${to}`);
-  return from === to ? translate(`el ${from}`, `on ${from}`) : translate(`del ${from} al ${to}`, `from ${from} to ${to}`);
+  return from === to
+    ? translate(`el ${from}`, `on ${from}`)
+    : translate(`del ${from} al ${to}`, `from ${from} to ${to}`);
 }
 
 /** The opening of a sentence: "En octubre de 2026 y en noviembre de 2026". */
@@ -39,11 +55,17 @@ export function formatOpening({ periods }: Pick<Query, 'periods'>, context: Answ
   return capitalize(context.formatList(periods.map((period) => formatPeriod(period, context))));
 }
 
-export function formatAccountNames(accountIds: readonly string[], { accounts, formatList }: AnswerContext): string {
+export function formatAccountNames(
+  accountIds: readonly string[],
+  { accounts, formatList }: AnswerContext,
+): string {
   return formatList(accounts.filter(({ id }) => accountIds.includes(id)).map(({ name }) => name));
 }
 
-function formatBounds({ minAmount, maxAmount }: Query, { translate, formatAmount }: AnswerContext): string[] {
+function formatBounds(
+  { minAmount, maxAmount }: Query,
+  { translate, formatAmount }: AnswerContext,
+): string[] {
   const lowerBound = minAmount?.endsWith('.01')
     ? `${translate('de más de', 'over')} ${formatAmount(subtract(minAmount, '0.01'))}`
     : minAmount && `${translate('desde', 'from')} ${formatAmount(minAmount)}`;
@@ -55,17 +77,26 @@ function formatBounds({ minAmount, maxAmount }: Query, { translate, formatAmount
 }
 
 /** Every filter of the selection, with a leading space: " en Comida con Nu, sin Rappi". */
-export function formatScope({ query, rows, loadedRows }: Selection, context: AnswerContext): string {
+export function formatScope(
+  { query, rows, loadedRows }: Selection,
+  context: AnswerContext,
+): string {
   const { translate, formatList } = context;
   const isInflow = query.flow === 'income' || query.flow === 'refund';
-  const subjects = formatList(query.subjects.map((subject) => formatSubject(subject, rows, context)));
-  const exclusions = formatList(query.exclusions.map((subject) => formatSubject(subject, loadedRows, context)));
+  const subjects = formatList(
+    query.subjects.map((subject) => formatSubject(subject, rows, context)),
+  );
+  const exclusions = formatList(
+    query.exclusions.map((subject) => formatSubject(subject, loadedRows, context)),
+  );
   const accounts = formatAccountNames(query.accountGroups.flat(), context);
-  const accountPreposition = query.flow === 'spending' ? translate('con', 'with') : translate('en', 'in');
+  const accountPreposition =
+    query.flow === 'spending' ? translate('con', 'with') : translate('en', 'in');
   const qualifiers = [
     exclusions && `${translate('sin contar', 'not counting')} ${exclusions}`,
     ...formatBounds(query, context),
-    query.deductibleOnly && translate('solo lo marcado como deducible', 'only what is marked deductible'),
+    query.deductibleOnly &&
+      translate('solo lo marcado como deducible', 'only what is marked deductible'),
     query.instalmentsOnly && translate('solo mensualidades', 'only instalments'),
   ].filter(Boolean);
   return [
@@ -78,7 +109,9 @@ export function formatScope({ query, rows, loadedRows }: Selection, context: Ans
 export function formatVerb({ flow }: Query, { translate }: AnswerContext): string {
   if (flow === 'income') return translate('recibiste', 'you received');
   if (flow === 'refund') return translate('te reembolsaron', 'you were refunded');
-  return flow === 'transfer' ? translate('moviste', 'you moved') : translate('gastaste', 'you spent');
+  return flow === 'transfer'
+    ? translate('moviste', 'you moved')
+    : translate('gastaste', 'you spent');
 }
 
 export function formatRowCount(count: number, { translate }: AnswerContext): string {
@@ -92,13 +125,27 @@ export function formatTotalSentence(selection: Selection, context: AnswerContext
 }
 
 /** Says where the data ends, so that a missing statement never looks like low spending. */
-export function formatCoverageNote(periods: readonly DayRange[], context: AnswerContext): string | null {
+export function formatCoverageNote(
+  periods: readonly DayRange[],
+  context: AnswerContext,
+): string | null {
   const { latestDay, today, translate, formatDate } = context;
-  if (!latestDay || periods.every(({ to }) => daysBetween(latestDay, to < today ? to : today) <= MAX_QUIET_DAYS)) return null;
-  return translate(`Tus movimientos llegan hasta el ${formatDate(latestDay)}.`, `Your transactions go up to ${formatDate(latestDay)}.`);
+  if (
+    !latestDay ||
+    periods.every(({ to }) => daysBetween(latestDay, to < today ? to : today) <= MAX_QUIET_DAYS)
+  )
+    return null;
+  return translate(
+    `Tus movimientos llegan hasta el ${formatDate(latestDay)}.`,
+    `Your transactions go up to ${formatDate(latestDay)}.`,
+  );
 }
 
-export function createTotalDetail(label: string, selection: Selection, context: AnswerContext): ChatDetail {
+export function createTotalDetail(
+  label: string,
+  selection: Selection,
+  context: AnswerContext,
+): ChatDetail {
   return {
     label,
     value: context.formatAmount(selection.total, selection.currency),
@@ -107,17 +154,27 @@ export function createTotalDetail(label: string, selection: Selection, context: 
   };
 }
 
-export function createRowDetail(row: Transaction, { query, currency }: Selection, context: AnswerContext): ChatDetail {
+export function createRowDetail(
+  row: Transaction,
+  { query, currency }: Selection,
+  context: AnswerContext,
+): ChatDetail {
   return {
     label: row.description,
     value: context.formatAmount(query.flow ? abs(row.amount) : row.amount, currency),
     note: `${context.formatShortDate(row.date)} · ${formatAccountNames([row.accountId], context)}`,
-    link: { route: 'Rows', title: row.description, filter: { from: row.date, to: row.date, ids: [row.id] } },
+    link: {
+      route: 'Rows',
+      title: row.description,
+      filter: { from: row.date, to: row.date, ids: [row.id] },
+    },
   };
 }
 
 /** The link of a whole answer, titled with its period. Null when there is no row to open. */
 export function createAnswerLink(selection: Selection, context: AnswerContext) {
-  const title = context.formatList(selection.query.periods.map((period) => formatPeriodLabel(period, context)));
+  const title = context.formatList(
+    selection.query.periods.map((period) => formatPeriodLabel(period, context)),
+  );
   return selection.rows.length > 0 ? createRowsLink(selection, title, context) : null;
 }

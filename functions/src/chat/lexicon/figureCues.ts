@@ -29,7 +29,10 @@ export const FIGURE_CUES = {
     en: `spend, spends, spending, spendings, expense, expenses, expenditure(|s), outflow(|s)
       outgoings, money out, goes, burn rate, outlay`,
   },
-  paid: { es: 'pag(ue|ado|ados|adas|amos), abon(e|ado), liquide, cubri, (pague|pagado) por', en: 'paid' },
+  paid: {
+    es: 'pag(ue|ado|ados|adas|amos), abon(e|ado), liquide, cubri, (pague|pagado) por',
+    en: 'paid',
+  },
   pay: {
     es: `pag(o|os|a|an|ar|ando|arla|arle|arlo), (me |)cobran, me cobra, cobrando, me cuesta(|n)
       me sale(|n), se me cobra(|n), me (descuentan|quitan|cargan), me esta(|n) costando
@@ -65,7 +68,10 @@ export const FIGURE_CUES = {
     es: 'compra(|s), cargo(|s), cobro(|s), pedidos, ordenes, ticket(|s), visita(|s), consumos, tarjetazo(|s)',
     en: 'purchase(|s), charge(|s), order(|s), visits, ticket',
   },
-  transaction: { es: 'movimiento(|s), transacci(on|ones), operaci(on|ones)', en: 'transaction(|s), activity' },
+  transaction: {
+    es: 'movimiento(|s), transacci(on|ones), operaci(on|ones)',
+    en: 'transaction(|s), activity',
+  },
   net: {
     es: `sobr(o|a|aron|ado|ante), excedente, superavit, deficit, neto, flujo(| de efectivo)
       numeros (rojos|negros), (sali|quede) tablas
@@ -77,14 +83,26 @@ export const FIGURE_CUES = {
       income (minus|less) (my |)(expenses|spending), (end|ended) up with, net savings, profit
       (am i|was i) (positive|negative|ahead), within my means`,
   },
-  summary: { es: `resum(en|e|eme), reporte, finanzas, como me fue, como cerre, situacion(| financiera)
-      panorama, como (estuvo|estuve|sali|quede|termine), financier(o|a|amente)`, en: `summar(y|ize|ise), overview, recap, finances, how did i do, financial(|ly), rundown
-      report, situation, snapshot` },
-  save: { es: `ahorr(e|ado|ados|ar|ando|o|os|amos), junt(e|ado|ar), guard(e|ado|ar), apart(ar|ado)
-      juntado, guardado, ahorritos, aportar, aportado`, en: 'sav(e|ed|ing|ings), (set|put) (aside|away), stash(|ed), contribute' },
-  remaining: { es: 'qued(a|an|o|aron|e), rest(a|an|ante), (puedo|podemos) gastar', en: 'left, remain(|s|ing), can i (still |)spend, left to spend, room' },
-  missing: { es: `falt(a|an|ante), necesito, llegar, alcanzar, completar, cumplir, lograr
-      (me |)hace(|n) falta, terminar, llego, ocupo`, en: 'need(|ed), missing, reach, hit, to go, short, more do i need, away from, finish, complete' },
+  summary: {
+    es: `resum(en|e|eme), reporte, finanzas, como me fue, como cerre, situacion(| financiera)
+      panorama, como (estuvo|estuve|sali|quede|termine), financier(o|a|amente)`,
+    en: `summar(y|ize|ise), overview, recap, finances, how did i do, financial(|ly), rundown
+      report, situation, snapshot`,
+  },
+  save: {
+    es: `ahorr(e|ado|ados|ar|ando|o|os|amos), junt(e|ado|ar), guard(e|ado|ar), apart(ar|ado)
+      juntado, guardado, ahorritos, aportar, aportado`,
+    en: 'sav(e|ed|ing|ings), (set|put) (aside|away), stash(|ed), contribute',
+  },
+  remaining: {
+    es: 'qued(a|an|o|aron|e), rest(a|an|ante), (puedo|podemos) gastar',
+    en: 'left, remain(|s|ing), can i (still |)spend, left to spend, room',
+  },
+  missing: {
+    es: `falt(a|an|ante), necesito, llegar, alcanzar, completar, cumplir, lograr
+      (me |)hace(|n) falta, terminar, llego, ocupo`,
+    en: 'need(|ed), missing, reach, hit, to go, short, more do i need, away from, finish, complete',
+  },
   progress: {
     es: `como (voy|va|van|vamos|ando|anda|andan|estoy), que tal (voy|va|van), avance, progreso
       que tan (cerca|lejos), voy bien, ya llegue, como (esta|estan), que tal ando, como llevo
@@ -92,12 +110,18 @@ export const FIGURE_CUES = {
     en: `progress, on track, how (close|far|far along), how am i, doing, coming along, status
       how (is|are) my, hows my, where am i, (where do i |)stand, looking`,
   },
-  have: { es: `tengo, tenemos, traigo, hay, tiene(|n), cuento, traen, trae, con cuanto cuento, dispongo
-      me queda en`, en: `have i got, do i (still |currently |)have, i have, (is|are) (there |)in, whats in, sitting
-      do i got, i got in` },
+  have: {
+    es: `tengo, tenemos, traigo, hay, tiene(|n), cuento, traen, trae, con cuanto cuento, dispongo
+      me queda en`,
+    en: `have i got, do i (still |currently |)have, i have, (is|are) (there |)in, whats in, sitting
+      do i got, i got in`,
+  },
   balance: { es: 'saldo(|s)', en: 'balance(|s), funds' },
-  debt: { es: `debo, debemos, deuda(|s), adeudo(|s), debiendo, endeudad(o|a), saldo deudor, endrogad(o|a)
-      (le |les |)debo, adeudado, drogas, debe`, en: 'owe(|d), owing, debt(|s), outstanding, liabilities, in the hole' },
+  debt: {
+    es: `debo, debemos, deuda(|s), adeudo(|s), debiendo, endeudad(o|a), saldo deudor, endrogad(o|a)
+      (le |les |)debo, adeudado, drogas, debe`,
+    en: 'owe(|d), owing, debt(|s), outstanding, liabilities, in the hole',
+  },
   available: { es: 'disponible(|s), libre, puedo (usar|ocupar|cargar)', en: 'available, free' },
   creditLine: {
     es: `credito (disponible|libre|usado), cuanto credito, (limite|linea) de credito, linea, cupo
@@ -109,10 +133,13 @@ export const FIGURE_CUES = {
   },
   limit: { es: 'limite(|s), tope', en: 'limit(|s)' },
   use: { es: 'us(e|o|ado|ada|ando), utiliz(e|ado|ando), ocup(e|ado|ando)', en: 'use(|d)' },
-  netWorth: { es: `patrimonio(| neto), valor neto, capital neto, valgo, riqueza, activos
+  netWorth: {
+    es: `patrimonio(| neto), valor neto, capital neto, valgo, riqueza, activos
       (si resto|restando|menos|descontando|quitando|despues de|contando) (mis |las |)deudas
-      (tengo |)menos lo que debo, (restando|descontando|quitando) lo que debo`, en: `net worth, networth, am i worth, wealth, assets
-      (minus|after|less) (my |)(debt|debts|liabilities), (minus|after) what i owe, worth` },
+      (tengo |)menos lo que debo, (restando|descontando|quitando) lo que debo`,
+    en: `net worth, networth, am i worth, wealth, assets
+      (minus|after|less) (my |)(debt|debts|liabilities), (minus|after) what i owe, worth`,
+  },
   due: {
     es: `venc(e|en|er|imiento|imientos), fecha(|s) (limite|de pago), dia (limite |)de pago
       limite de pago, (tengo|hay) que pagar(|le|la), (debo|debo de|toca) pagar(|le|la)
@@ -126,7 +153,10 @@ export const FIGURE_CUES = {
       how many days (until|till|left|do i have), last day to pay, by when, pay by
       payment date(|s), next (card|credit card) payment`,
   },
-  closing: { es: '(fecha |fechas |dia |)(de |)corte, corta(|n), cierra', en: 'closing(| date| day), statement (date|close|closes), close(|s), cut off(| date), cutoff(| date)' },
+  closing: {
+    es: '(fecha |fechas |dia |)(de |)corte, corta(|n), cierra',
+    en: 'closing(| date| day), statement (date|close|closes), close(|s), cut off(| date), cutoff(| date)',
+  },
   recurring: {
     es: `recurrente(|s), domiciliad(o|os), fijos, suscrit(o|a), se repiten, automaticos, renueva
       proximo (cobro|cargo), (que|cosas) (me cobran|pago) (cada mes|mensualmente|al mes)
@@ -143,7 +173,10 @@ export const FIGURE_CUES = {
     en: `overspen(d|t|ding), (go|went|gone|going|am i) over, exceed(|ed), within
       (stay|stayed|stick|stuck), blow through, over the limit, busted`,
   },
-  goal: { es: 'meta(|s)(| de ahorro), objetivo(|s)(| de ahorro)', en: '(saving |savings |)goal(|s), target(|s)' },
+  goal: {
+    es: 'meta(|s)(| de ahorro), objetivo(|s)(| de ahorro)',
+    en: '(saving |savings |)goal(|s), target(|s)',
+  },
   deductible: {
     es: `(deducible|deducibles|deducir)(| de impuestos), deducci(on|ones)(| personales)
       (deducibles|deducir) (para|ante|en) el sat, declaracion(| anual| de impuestos)
@@ -153,5 +186,8 @@ export const FIGURE_CUES = {
       write off`,
   },
   instalment: { es: 'meses sin intereses, msi, a meses, mensualidades', en: 'instal(|l)ment(|s)' },
-  afford: { es: '(me |)alcanza, puedo (comprar|comprarme|permitirme|costear|darme)', en: 'afford, can i buy' },
+  afford: {
+    es: '(me |)alcanza, puedo (comprar|comprarme|permitirme|costear|darme)',
+    en: 'afford, can i buy',
+  },
 } satisfies Record<string, Phrases>;

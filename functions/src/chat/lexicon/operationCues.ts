@@ -2,21 +2,45 @@ import type { Phrases } from './phrases';
 
 /** Phrases that say what to compute from the selected rows, or how the phrases relate. */
 export const OPERATION_CUES = {
-  howMuch: { es: `cuanto, cuanta, que tanto, cuantos (pesos|varos), monto, cantidad, importe, suma(|n|me)
+  howMuch: {
+    es: `cuanto, cuanta, que tanto, cuantos (pesos|varos), monto, cantidad, importe, suma(|n|me)
       asciende(|n), ascendi(o|eron), a cuanto, cuantito, sumaron, sumo
-      cuantos (gastos|ingresos) en total`, en: 'how much, amount, sum, add up, the damage, added up, come to, came to, how big, how bad' },
+      cuantos (gastos|ingresos) en total`,
+    en: 'how much, amount, sum, add up, the damage, added up, come to, came to, how big, how bad',
+  },
   total: { es: 'total(|es), acumulado', en: 'total(|s), overall, altogether, in all' },
   combined: { es: 'junt(os|as), sumando', en: 'combined, together' },
-  count: { es: 'cuant(os|as), veces, numero de, que tan seguido, ocasiones, cada cuanto, frecuencia', en: 'how many, times, number of, count, how often' },
-  average: { es: `promedio, media, normalmente, suelo, usualmente, tipicamente, promedi(e|a)
-      por lo (general|regular), generalmente, regularmente, acostumbro, habitual`, en: 'average, avg, mean, usually, typical(|ly), normally, on avg, usual' },
+  count: {
+    es: 'cuant(os|as), veces, numero de, que tan seguido, ocasiones, cada cuanto, frecuencia',
+    en: 'how many, times, number of, count, how often',
+  },
+  average: {
+    es: `promedio, media, normalmente, suelo, usualmente, tipicamente, promedi(e|a)
+      por lo (general|regular), generalmente, regularmente, acostumbro, habitual`,
+    en: 'average, avg, mean, usually, typical(|ly), normally, on avg, usual',
+  },
   perDay: { es: '(al|por|cada) dia, diari(o|a|os|amente)', en: '(a|per|each|every|by) day, daily' },
-  perWeek: { es: '(a la|por|cada) semana, semanal(|es|mente)', en: '(a|per|each|every|by) week, weekly' },
-  perMonth: { es: '(al|por|cada) mes, mensual(|es|mente), todos los meses, al mes', en: '(a|per|each|every) month, monthly' },
-  perYear: { es: '(al|por|cada) ano, anual(|es|mente)', en: '(a|per|each|every) year, yearly, annual(|ly)' },
-  perPurchase: { es: '(por|cada) (compra|visita|pedido|viaje|vez|ida|carga)', en: '(per|each) (purchase|visit|order|ride|trip|transaction|time)' },
+  perWeek: {
+    es: '(a la|por|cada) semana, semanal(|es|mente)',
+    en: '(a|per|each|every|by) week, weekly',
+  },
+  perMonth: {
+    es: '(al|por|cada) mes, mensual(|es|mente), todos los meses, al mes',
+    en: '(a|per|each|every) month, monthly',
+  },
+  perYear: {
+    es: '(al|por|cada) ano, anual(|es|mente)',
+    en: '(a|per|each|every) year, yearly, annual(|ly)',
+  },
+  perPurchase: {
+    es: '(por|cada) (compra|visita|pedido|viaje|vez|ida|carga)',
+    en: '(per|each) (purchase|visit|order|ride|trip|transaction|time)',
+  },
   when: { es: 'cuando, (que |)fecha, hace cuanto', en: 'when, whens, (what |)date, how long ago' },
-  latest: { es: 'ultim(o|a|os|as)(| vez), (mas |)reciente(|s)', en: 'last(| time), latest, (most |)recent, newest' },
+  latest: {
+    es: 'ultim(o|a|os|as)(| vez), (mas |)reciente(|s)',
+    en: 'last(| time), latest, (most |)recent, newest',
+  },
   earliest: { es: 'primer(|a|o)(| vez)', en: 'first(| time), earliest, oldest' },
   more: { es: 'mas', en: 'more, most, mostly' },
   less: { es: 'menos', en: 'less, least, fewer' },
@@ -28,7 +52,10 @@ export const OPERATION_CUES = {
     en: `biggest, largest, highest, top, most expensive, priciest, costliest, main, max, big, large
       heaviest, greatest, major, maximum, number 1, number one`,
   },
-  smallest: { es: 'mas (chico|chica|chicos|pequeno|pequena|barato|barata|bajo|baja), menor(|es)', en: 'smallest, cheapest, lowest, least expensive' },
+  smallest: {
+    es: 'mas (chico|chica|chicos|pequeno|pequena|barato|barata|bajo|baja), menor(|es)',
+    en: 'smallest, cheapest, lowest, least expensive',
+  },
   byCategory: {
     es: `categoria(|s), rubro(|s), en que, en q, desglos(e|a|ame|ado), distribu(ye|yen|cion)
       repart(e|en|io), en que cosas, a que, tipo de gasto(|s), area(|s), divid(e|en|io)`,
@@ -40,12 +67,24 @@ export const OPERATION_CUES = {
     en: 'merchant(|s), store(|s), shop(|s), place(|s), vendor(|s), retailer(|s), business(|es), who, whom, payee(|s)',
   },
   where: { es: 'donde, adonde', en: 'where, wheres' },
-  byAccount: { es: '(en |)(que|cual|cada|por) (cuenta|banco), cual de mis cuentas', en: '(which|what|each|per|by) (account|bank), which of my accounts' },
-  byCard: { es: '(en |)(que|cual|cada|por) tarjeta(|s), cual de mis tarjetas', en: '(which|what|each|per) (credit |)card, which of my cards' },
-  byMonth: { es: `(en |)(que|cual) mes, mes (a|por|con) mes, mes(| en el| en) que, mes donde, mi mes
-      el mes con, meses`, en: '(which|what|by) month, month (by|to|over) month, month, months' },
+  byAccount: {
+    es: '(en |)(que|cual|cada|por) (cuenta|banco), cual de mis cuentas',
+    en: '(which|what|each|per|by) (account|bank), which of my accounts',
+  },
+  byCard: {
+    es: '(en |)(que|cual|cada|por) tarjeta(|s), cual de mis tarjetas',
+    en: '(which|what|each|per) (credit |)card, which of my cards',
+  },
+  byMonth: {
+    es: `(en |)(que|cual) mes, mes (a|por|con) mes, mes(| en el| en) que, mes donde, mi mes
+      el mes con, meses`,
+    en: '(which|what|by) month, month (by|to|over) month, month, months',
+  },
   byWeek: { es: '(en |)(que|cual) semana', en: '(which|what) week' },
-  byDay: { es: '(en |)(que|cual) dia, dia(| en el| en) que, mi dia, el dia con', en: '(which|what) day' },
+  byDay: {
+    es: '(en |)(que|cual) dia, dia(| en el| en) que, mi dia, el dia con',
+    en: '(which|what) day',
+  },
   compare: {
     es: `compar(a|ame|ar|ado|ada|ados|acion|ativo|ativa|ando|alo|an), diferencia, (con |)respecto
       frente, cambi(o|aron), subi(o|eron|do), baj(o|aron|e|ado), aument(o|aron|e|ado)
@@ -63,12 +102,21 @@ export const OPERATION_CUES = {
     es: 'sin, sin (contar|incluir|considerar|tomar en cuenta), excepto, salvo, quitando, excluyendo, descontando, (aparte|fuera) (de|del), que no (sea|sean|fuera)',
     en: 'without, except, exclud(e|ing), (not|without) (counting|including), besides, other than, (apart|aside) from, minus, leaving out, but',
   },
-  list: { es: `cuales, list(a|ame|ado), enlista, detalle, historial, enumera
-      (que|cuales) (compre|gastos)`, en: 'list, history, details, itemize' },
-  share: { es: 'porcentaje, por ciento, porciento, (que |)(parte|proporcion), tasa', en: 'percent(|age), share, portion, fraction, proportion, rate' },
+  list: {
+    es: `cuales, list(a|ame|ado), enlista, detalle, historial, enumera
+      (que|cuales) (compre|gastos)`,
+    en: 'list, history, details, itemize',
+  },
+  share: {
+    es: 'porcentaje, por ciento, porciento, (que |)(parte|proporcion), tasa',
+    en: 'percent(|age), share, portion, fraction, proportion, rate',
+  },
   past: { es: 'era, eran', en: 'did, whatd, whered' },
   /** Stands for the subject of the previous question. */
-  reference: { es: '(en|de) eso, ahi, alli', en: '(on|at|for) (that|it), (spend|spent|go|buy|shop) there' },
+  reference: {
+    es: '(en|de) eso, ahi, alli',
+    en: '(on|at|for) (that|it), (spend|spent|go|buy|shop) there',
+  },
   followUp: { es: 'que tal, que hay de', en: '(what|how) about, same for' },
   help: {
     es: 'ayuda, que (puedes|sabes) hacer, que (te |)puedo preguntar(|te), quien eres, como funcionas, en que (me |)(puedes ayudar|puedes ayudarme|ayudas)',
@@ -91,4 +139,3 @@ export const OPERATION_CUES = {
       cancel, create, add, set, remove, was my (balance|debt|net worth)`,
   },
 } satisfies Record<string, Phrases>;
-

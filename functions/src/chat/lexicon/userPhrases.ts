@@ -20,7 +20,8 @@ export interface UserMeaning {
 
 const TYPE_PHRASES: Record<AccountType, string> = {
   credit: 'credito, tarjeta(|s) de credito, tdc, tc, credit, credit card(|s), cc',
-  debit: 'debito, tarjeta(|s) de debito, tdd, cuenta de (nomina|cheques), debit, debit card(|s), checking',
+  debit:
+    'debito, tarjeta(|s) de debito, tdd, cuenta de (nomina|cheques), debit, debit card(|s), checking',
   cash: 'efectivo, cartera, cash, wallet',
   savings: 'ahorro(|s), cuenta(|s) de ahorro(|s), savings, savings account(|s)',
   investment: 'inversion(|es), invertido, investment(|s), invested',
@@ -52,7 +53,8 @@ const SYNONYM_GROUPS = [
   'oro, gold',
 ].map(listPhrases);
 
-const NAME_CONNECTIVE = /^(?:\d{1,3}|a|al|con|de|del|el|en|la|las|los|mi|mis|para|por|un|una|for|in|my|of|the|to|dinero|money)$/;
+const NAME_CONNECTIVE =
+  /^(?:\d{1,3}|a|al|con|de|del|el|en|la|las|los|mi|mis|para|por|un|una|for|in|my|of|the|to|dinero|money)$/;
 
 function listNamePhrases(name: string): string[] {
   const key = toPhraseKey(name);
@@ -74,7 +76,10 @@ export function buildUserPhrases({ accounts, categories, goals }: UserNames) {
   function addIds(keys: string[], field: 'accountIds' | 'goalIds', ids: string[]): void {
     for (const key of keys) {
       const meaning = phrases.get(key);
-      phrases.set(key, { ...meaning, [field]: [...new Set([...(meaning?.[field] ?? []), ...ids])] });
+      phrases.set(key, {
+        ...meaning,
+        [field]: [...new Set([...(meaning?.[field] ?? []), ...ids])],
+      });
     }
   }
 
@@ -83,15 +88,34 @@ export function buildUserPhrases({ accounts, categories, goals }: UserNames) {
   }
 
   for (const { id, name, institution, last4s } of accounts) {
-    addIds([...listNamePhrases(name), ...listNamePhrases(institution), ...last4s], 'accountIds', [id]);
+    addIds([...listNamePhrases(name), ...listNamePhrases(institution), ...last4s], 'accountIds', [
+      id,
+    ]);
   }
   for (const [accountType, list] of Object.entries(TYPE_PHRASES)) {
-    addIds(listPhrases(list), 'accountIds', listIds(({ type }) => type === accountType));
+    addIds(
+      listPhrases(list),
+      'accountIds',
+      listIds(({ type }) => type === accountType),
+    );
   }
-  addIds(['dolares', 'dollars', 'dollar', 'usd'], 'accountIds', listIds(({ currency }) => currency === 'USD'));
-  addGenericPhrases(CARD_PHRASES, listIds(({ type }) => type === 'credit'));
-  addGenericPhrases(BANK_ACCOUNT_PHRASES, listIds((account) => !holdsDebt(account)));
-  addGenericPhrases(ALL_ACCOUNT_PHRASES, listIds(() => true));
+  addIds(
+    ['dolares', 'dollars', 'dollar', 'usd'],
+    'accountIds',
+    listIds(({ currency }) => currency === 'USD'),
+  );
+  addGenericPhrases(
+    CARD_PHRASES,
+    listIds(({ type }) => type === 'credit'),
+  );
+  addGenericPhrases(
+    BANK_ACCOUNT_PHRASES,
+    listIds((account) => !holdsDebt(account)),
+  );
+  addGenericPhrases(
+    ALL_ACCOUNT_PHRASES,
+    listIds(() => true),
+  );
   for (const { id, name } of goals) addIds(listNamePhrases(name), 'goalIds', [id]);
   for (const { id, name } of categories) {
     const singular = toPhraseKey(name).replace(/s$/, '');

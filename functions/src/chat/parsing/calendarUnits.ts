@@ -36,8 +36,15 @@ export function getUnitPeriod(unit: CalendarUnit, day: Day, offset = 0): Period 
       : { unit, from: dayInMonth(month, 16), to: lastDayOf(month) };
   }
   const monthCount = MONTH_COUNTS[unit];
-  const firstMonth = addMonths(monthOf(day), offset * monthCount - ((monthNumberOf(day) - 1) % monthCount));
-  return { unit, from: firstDayOf(firstMonth), to: lastDayOf(addMonths(firstMonth, monthCount - 1)) };
+  const firstMonth = addMonths(
+    monthOf(day),
+    offset * monthCount - ((monthNumberOf(day) - 1) % monthCount),
+  );
+  return {
+    unit,
+    from: firstDayOf(firstMonth),
+    to: lastDayOf(addMonths(firstMonth, monthCount - 1)),
+  };
 }
 
 /** The `count` units that end on `today`. Null for weekends, which are not contiguous. */

@@ -11,8 +11,12 @@ const AMOUNT = `(?:los )?${NOT_A_PERIOD}(\\d[\\d,.]*(?: ?k| ?mil| thousand| gran
 const compilePattern = (pattern: string) => new RegExp(`(?<=^| )${pattern}`);
 
 const RANGE = compilePattern(`(?:entre|between) ${AMOUNT} (?:y|and) ${AMOUNT}`);
-const AT_LEAST = compilePattern(`(?:(?:al menos|por lo menos|at least) ${AMOUNT}|${AMOUNT}(?: pesos)? (?:o mas|or more|para arriba))`);
-const AT_MOST = compilePattern(`(?:(?:de hasta|at most|up to) ${AMOUNT}|${AMOUNT}(?: pesos)? (?:o menos|or less))`);
+const AT_LEAST = compilePattern(
+  `(?:(?:al menos|por lo menos|at least) ${AMOUNT}|${AMOUNT}(?: pesos)? (?:o mas|or more|para arriba))`,
+);
+const AT_MOST = compilePattern(
+  `(?:(?:de hasta|at most|up to) ${AMOUNT}|${AMOUNT}(?: pesos)? (?:o menos|or less))`,
+);
 const ABOVE = compilePattern(
   `(?:(?:mas|arriba|encima|mayor(?:es)?|superior(?:es)?|pas(?:an|en|aron)) (?:de|a|que)|super(?:an|en|aron)|over|above|exceeding|(?:more|greater|bigger|larger|higher) than) ${AMOUNT}`,
 );

@@ -5,7 +5,8 @@ import type { Terms } from './terms';
 const CONNECTIVES: Cue[] = ['followUp', 'and', 'exclude', 'past'];
 
 const isFigureCue = (cue: Cue) => cue in FIGURE_CUES;
-const preferCurrent = <Item>(current: Item[], previous: Item[]) => (current.length > 0 ? current : previous);
+const preferCurrent = <Item>(current: Item[], previous: Item[]) =>
+  current.length > 0 ? current : previous;
 
 /** Completes "¿y en octubre?" or "¿cuántas veces?" with the previous question's terms. */
 export function mergeFollowUp(previous: Terms, current: Terms): Terms {
@@ -19,8 +20,15 @@ export function mergeFollowUp(previous: Terms, current: Terms): Terms {
   if (ownCues.some(isFigureCue)) return isMarked ? { ...current, periods } : current;
 
   const { subjects, exclusions, accountGroups, goalIds, bounds } = current;
-  const slotCount = [current.periods, subjects, exclusions, accountGroups, goalIds, Object.keys(bounds), ownCues]
-    .filter(({ length }) => length > 0).length;
+  const slotCount = [
+    current.periods,
+    subjects,
+    exclusions,
+    accountGroups,
+    goalIds,
+    Object.keys(bounds),
+    ownCues,
+  ].filter(({ length }) => length > 0).length;
   if (!isMarked && slotCount !== 1) return current;
   if (slotCount === 0 || current.cues.has('help')) return current;
 
@@ -30,7 +38,9 @@ export function mergeFollowUp(previous: Terms, current: Terms): Terms {
   return {
     ...previous,
     cues: new Set([...inheritedCues.filter((cue) => cue !== 'exclude'), ...current.cues]),
-    periods: current.startsWithBaseline ? [...previous.periods.slice(0, 1), ...current.periods] : periods,
+    periods: current.startsWithBaseline
+      ? [...previous.periods.slice(0, 1), ...current.periods]
+      : periods,
     subjects: preferCurrent(subjects, previous.subjects),
     exclusions: preferCurrent(exclusions, keepsExclusions ? previous.exclusions : []),
     accountGroups: preferCurrent(accountGroups, previous.accountGroups),

@@ -3,7 +3,10 @@ import type { Cue } from '../lexicon/lexicon';
 import type { AverageUnit, Dimension, Query, TransactionIntent } from '../query';
 import { hasAnyCue, type Terms } from './terms';
 
-type Operation = { intent: TransactionIntent } & Pick<Query, 'dimension' | 'averageUnit' | 'ascending'>;
+type Operation = { intent: TransactionIntent } & Pick<
+  Query,
+  'dimension' | 'averageUnit' | 'ascending'
+>;
 
 function chooseDimension(terms: Terms): Dimension | undefined {
   const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
@@ -29,7 +32,8 @@ function chooseAverageUnit(terms: Terms): AverageUnit | undefined {
   if (has('perMonth')) return isWithinOneMonth ? undefined : 'month';
   if (has('perPurchase')) return 'transaction';
   if (!has('average')) return undefined;
-  if (has('purchase', 'transaction') || terms.subjects.some(({ length }) => length > 1)) return 'transaction';
+  if (has('purchase', 'transaction') || terms.subjects.some(({ length }) => length > 1))
+    return 'transaction';
   if (!isWithinOneMonth) return 'month';
   return terms.subjects.length > 0 ? 'transaction' : 'day';
 }
@@ -40,13 +44,20 @@ function chooseSingleOperation(terms: Terms): Operation | null {
   const dimension = chooseDimension(terms);
   const averageUnit = chooseAverageUnit(terms);
 
-  if (dimension) return has('average', 'count', 'latest') ? null : { intent: 'breakdown', dimension, ascending };
-  if (has('largest', 'smallest')) return has('average', 'latest', 'count') ? null : { intent: 'ranking', ascending };
+  if (dimension)
+    return has('average', 'count', 'latest') ? null : { intent: 'breakdown', dimension, ascending };
+  if (has('largest', 'smallest'))
+    return has('average', 'latest', 'count') ? null : { intent: 'ranking', ascending };
   if (has('more', 'less')) {
     if (has('count', 'average', 'howMuch')) return null;
-    return { intent: 'breakdown', dimension: terms.subjects.length > 0 ? 'merchant' : 'category', ascending };
+    return {
+      intent: 'breakdown',
+      dimension: terms.subjects.length > 0 ? 'merchant' : 'category',
+      ascending,
+    };
   }
-  if (has('share')) return terms.subjects.length + terms.accountGroups.length > 0 ? { intent: 'share' } : null;
+  if (has('share'))
+    return terms.subjects.length + terms.accountGroups.length > 0 ? { intent: 'share' } : null;
   if (averageUnit) return has('count', 'latest') ? null : { intent: 'average', averageUnit };
   if (has('earliest')) return { intent: 'earliest' };
   if (has('latest', 'when', 'byDay')) return { intent: 'latest' };
@@ -59,7 +70,9 @@ function chooseSingleOperation(terms: Terms): Operation | null {
 /** Null when the question combines operations that no single answer covers. */
 export function chooseOperation(terms: Terms): Operation | null {
   const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
-  const sideListCount = [terms.periods, terms.subjects, terms.accountGroups].filter(({ length }) => length > 1).length;
+  const sideListCount = [terms.periods, terms.subjects, terms.accountGroups].filter(
+    ({ length }) => length > 1,
+  ).length;
   const isComparison =
     has('compare', 'versus') ||
     (has('more', 'less', 'largest', 'smallest') && sideListCount > 0 && !has('and')) ||
@@ -67,11 +80,14 @@ export function chooseOperation(terms: Terms): Operation | null {
 
   if (isComparison) {
     const needsDimension = chooseDimension(terms) !== undefined && !has('or');
-    const isUnsupported = needsDimension || sideListCount > 1 || has('average', 'count', 'perDay', 'perWeek', 'latest');
+    const isUnsupported =
+      needsDimension || sideListCount > 1 || has('average', 'count', 'perDay', 'perWeek', 'latest');
     return isUnsupported ? null : { intent: 'comparison' };
   }
   const operation = chooseSingleOperation(terms);
-  const usesLimit = ['ranking', 'breakdown', 'latest', 'earliest', 'list'].includes(operation?.intent ?? '');
+  const usesLimit = ['ranking', 'breakdown', 'latest', 'earliest', 'list'].includes(
+    operation?.intent ?? '',
+  );
   if (terms.limit !== undefined && !usesLimit) return null;
   return terms.periods.length > 1 && operation?.intent === 'average' ? null : operation;
 }

@@ -30,15 +30,53 @@ export interface ParsedQuestion {
 }
 
 /** These also occur in questions that are not about money. */
-const WEAK_CUES: Cue[] = ['obtain', 'have', 'missing', 'use', 'send', 'available', 'limit', 'closing', 'progress', 'summary', 'remaining'];
+const WEAK_CUES: Cue[] = [
+  'obtain',
+  'have',
+  'missing',
+  'use',
+  'send',
+  'available',
+  'limit',
+  'closing',
+  'progress',
+  'summary',
+  'remaining',
+];
 
-const QUANTITY_CUES: Cue[] = ['howMuch', 'total', 'count', 'average', 'share', 'compare', 'versus', 'latest', 'largest', 'smallest', 'byCategory', 'list', 'progress', 'summary', 'remaining', 'closing'];
+const QUANTITY_CUES: Cue[] = [
+  'howMuch',
+  'total',
+  'count',
+  'average',
+  'share',
+  'compare',
+  'versus',
+  'latest',
+  'largest',
+  'smallest',
+  'byCategory',
+  'list',
+  'progress',
+  'summary',
+  'remaining',
+  'closing',
+];
 
-function extractTerms(question: string, context: ParseContext, protectedWords: ReadonlySet<string>) {
+function extractTerms(
+  question: string,
+  context: ParseContext,
+  protectedWords: ReadonlySet<string>,
+) {
   const userPhrases = buildUserPhrases(context);
   const userWords = [...userPhrases.keys()].flatMap((phrase) => phrase.split(' '));
   const typedTokens = tokenize(question);
-  const tokens = correctSpelling(typedTokens, detectLanguage(typedTokens, context.language), userWords, protectedWords);
+  const tokens = correctSpelling(
+    typedTokens,
+    detectLanguage(typedTokens, context.language),
+    userWords,
+    protectedWords,
+  );
   const language = detectLanguage(tokens, context.language);
   const amounts = extractAmounts(tokens.join(' '));
   const { text, periods } = extractPeriods(amounts.text, context.today, language);
@@ -56,26 +94,35 @@ function isAboutFinances(terms: Terms): boolean {
   if (figureCues.some((cue) => !WEAK_CUES.includes(cue))) return true;
   const asksForFigure = hasAnyCue(terms, ...QUANTITY_CUES);
   if (listSearchWords(subjects).length > 0) {
-    return periods.length > 0 ? asksForFigure || isAboutOwnData : asksForFigure && (isAboutOwnData || figureCues.length > 0);
+    return periods.length > 0
+      ? asksForFigure || isAboutOwnData
+      : asksForFigure && (isAboutOwnData || figureCues.length > 0);
   }
   if (subjects.length + accountGroups.length + goalIds.length > 0) {
     return asksForFigure || isAboutOwnData || (subjects.length === 0 && figureCues.length > 0);
   }
-  return (asksForFigure || isAboutOwnData) && (figureCues.length > 0 || (asksForFigure && (periods.length > 0 || isAboutOwnData)));
+  return (
+    (asksForFigure || isAboutOwnData) &&
+    (figureCues.length > 0 || (asksForFigure && (periods.length > 0 || isAboutOwnData)))
+  );
 }
 
 function interpretTerms(allTerms: Terms, context: ParseContext): Query | Rejection {
   const isGreeting = allTerms.cues.size + allTerms.subjects.length + allTerms.periods.length === 0;
   if (allTerms.cues.has('afford')) return 'afford';
   if (!isAboutFinances(allTerms)) {
-    return isGreeting || (allTerms.cues.has('help') && allTerms.subjects.length === 0) ? 'help' : 'off-topic';
+    return isGreeting || (allTerms.cues.has('help') && allTerms.subjects.length === 0)
+      ? 'help'
+      : 'off-topic';
   }
   if (hasAnyCue(allTerms, 'unsupported', 'reference')) return 'unclear';
   if (allTerms.cues.has('exclude') && allTerms.exclusions.length === 0) return 'unclear';
   if (allTerms.accountGroups.some(({ length }) => length === 0)) return 'unknown-account';
 
   const statusIntent = chooseStatusIntent(allTerms, context.accounts);
-  const accountGroups = allTerms.accountGroups.filter(({ length }) => length === 1 || length < context.accounts.length);
+  const accountGroups = allTerms.accountGroups.filter(
+    ({ length }) => length === 1 || length < context.accounts.length,
+  );
   const terms = { ...allTerms, accountGroups };
   const query = statusIntent
     ? buildStatusQuery(statusIntent, terms, context.today)
@@ -91,7 +138,8 @@ export function parseQuestion(
   protectedWords: ReadonlySet<string> = new Set(),
 ): ParsedQuestion {
   let previousTerms: Terms | undefined;
-  const resolveTerms = (terms: Terms) => (previousTerms ? mergeFollowUp(previousTerms, terms) : terms);
+  const resolveTerms = (terms: Terms) =>
+    previousTerms ? mergeFollowUp(previousTerms, terms) : terms;
   for (const previousQuestion of previousQuestions) {
     const terms = resolveTerms(extractTerms(previousQuestion, context, protectedWords).terms);
     if (typeof interpretTerms(terms, context) !== 'string') previousTerms = terms;

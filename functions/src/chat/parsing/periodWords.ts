@@ -56,7 +56,9 @@ export const getWeekdayIndex = (name?: string): number =>
   WEEKDAY_NAMES.findIndex((names) => includesName(names, name));
 
 export const getUnit = (name?: string): CalendarUnit =>
-  (Object.keys(UNIT_NAMES) as CalendarUnit[]).find((unit) => includesName(UNIT_NAMES[unit], name)) ?? 'day';
+  (Object.keys(UNIT_NAMES) as CalendarUnit[]).find((unit) =>
+    includesName(UNIT_NAMES[unit], name),
+  ) ?? 'day';
 
 function listWords(languageIndex: 0 | 1, modifiers: string): string[] {
   const names = [...MONTH_NAMES, ...WEEKDAY_NAMES, ...Object.values(UNIT_NAMES)];

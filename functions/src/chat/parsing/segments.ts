@@ -4,7 +4,16 @@ import type { UserMeaning } from '../lexicon/userPhrases';
 import type { Period } from '../query';
 
 const MAX_PHRASE_WORDS = 6;
-const ACCOUNT_CUES: Cue[] = ['balance', 'debt', 'available', 'creditLine', 'limit', 'due', 'closing', 'have'];
+const ACCOUNT_CUES: Cue[] = [
+  'balance',
+  'debt',
+  'available',
+  'creditLine',
+  'limit',
+  'due',
+  'closing',
+  'have',
+];
 const GOAL_CUES: Cue[] = ['goal', 'save', 'missing', 'progress'];
 const FLOW_CUES: Cue[] = ['spend', 'spent', 'paid', 'income', 'budget', 'send'];
 const INSTRUMENT_PREFIX = /(?:^| )(?:con|with|using|usando)(?: (?:la|el|mi|my|the))?$/;
@@ -29,7 +38,7 @@ function matchPhrases(
 ): Candidate[] {
   const meanings = getLexicon().meanings[language];
   const candidates: Candidate[] = [];
-  for (let start = 0; start < tokens.length; ) {
+  for (let start = 0; start < tokens.length;) {
     let wordCount = Math.min(MAX_PHRASE_WORDS, tokens.length - start);
     const getText = () => tokens.slice(start, start + wordCount).join(' ');
     while (wordCount > 1 && !meanings.has(getText()) && !userPhrases.has(getText())) wordCount--;
@@ -42,7 +51,12 @@ function matchPhrases(
 
 /** In Mexico "en gas" is household gas or petrol, so the answer lists both. */
 function expandAmbiguousWords(tokens: readonly string[]): string[] {
-  const text = tokens.join(' ').replace(/(?<=(?:^| )(?:en|(?:eche|puse|cargue|gaste) de) )gas(?! (?:natural|lp|express|de la casa))(?= |$)/, 'gas y gasolina');
+  const text = tokens
+    .join(' ')
+    .replace(
+      /(?<=(?:^| )(?:en|(?:eche|puse|cargue|gaste) de) )gas(?! (?:natural|lp|express|de la casa))(?= |$)/,
+      'gas y gasolina',
+    );
   return text.split(' ').filter(Boolean);
 }
 
@@ -53,13 +67,20 @@ export function buildSegments(
   language: Language,
   userPhrases: ReadonlyMap<string, UserMeaning>,
 ): Segment[] {
-  const candidates = matchPhrases(language === 'es' ? expandAmbiguousWords(tokens) : tokens, language, userPhrases);
-  const hasCue = (cues: Cue[]) => candidates.some(({ meaning }) => meaning?.cue && cues.includes(meaning.cue));
+  const candidates = matchPhrases(
+    language === 'es' ? expandAmbiguousWords(tokens) : tokens,
+    language,
+    userPhrases,
+  );
+  const hasCue = (cues: Cue[]) =>
+    candidates.some(({ meaning }) => meaning?.cue && cues.includes(meaning.cue));
   const isAboutGoals = hasCue(['goal']) || (hasCue(GOAL_CUES) && !hasCue(FLOW_CUES));
   const isAboutAccounts = hasCue(ACCOUNT_CUES) && !hasCue(FLOW_CUES);
   const isAboutWithdrawals = candidates.some(
     ({ meaning, userMeaning }) =>
-      !userMeaning && meaning?.criterion?.kind === 'category' && meaning.criterion.categoryId === 'cash',
+      !userMeaning &&
+      meaning?.criterion?.kind === 'category' &&
+      meaning.criterion.categoryId === 'cash',
   );
 
   function isAccountPhrase({ text, meaning, userMeaning }: Candidate, index: number): boolean {
@@ -71,20 +92,34 @@ export function buildSegments(
     const isBesideAccountPhrase = [candidates[previousIndex], candidates[index + 1]].some(
       (neighbor) => neighbor?.userMeaning?.accountIds && !neighbor.meaning,
     );
-    const prefix = candidates.slice(0, index).map((candidate) => candidate.text).join(' ');
+    const prefix = candidates
+      .slice(0, index)
+      .map((candidate) => candidate.text)
+      .join(' ');
     const isTransferTarget = meaning?.cue === 'save' && hasCue(['send']);
-    return isAboutAccounts || isBesideAccountPhrase || isTransferTarget || INSTRUMENT_PREFIX.test(prefix);
+    return (
+      isAboutAccounts || isBesideAccountPhrase || isTransferTarget || INSTRUMENT_PREFIX.test(prefix)
+    );
   }
 
   return candidates.map((candidate, index): Segment => {
-    const { text, meaning, userMeaning: { accountIds, isGenericAccount, goalIds, categoryId } = {} } = candidate;
+    const {
+      text,
+      meaning,
+      userMeaning: { accountIds, isGenericAccount, goalIds, categoryId } = {},
+    } = candidate;
     const period = text.startsWith('@') ? periods[Number(text.slice(1))] : undefined;
     if (period || text === ',') return { text, period };
     if (goalIds && isAboutGoals) return { text, goalIds };
     if (meaning?.cue === 'byCard') return { text, ...meaning, ...userPhrases.get('tarjeta') };
     if (isAccountPhrase(candidate, index)) return { text, accountIds, isGenericAccount };
     if (categoryId && !meaning?.cue) return { text, criterion: { kind: 'category', categoryId } };
-    if (goalIds && !hasCue([...FLOW_CUES, 'pay']) && (!meaning || (meaning.criterion && periods.length === 0))) return { text, goalIds };
+    if (
+      goalIds &&
+      !hasCue([...FLOW_CUES, 'pay']) &&
+      (!meaning || (meaning.criterion && periods.length === 0))
+    )
+      return { text, goalIds };
     return { text, ...(meaning ?? { criterion: { kind: 'word', word: text } }) };
   });
 }

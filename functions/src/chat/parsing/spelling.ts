@@ -8,14 +8,24 @@ const MIN_LENGTH_FOR_SUBSTITUTION = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 /** From this length a word is unlikely to be one edit away from an unrelated word. */
 const DISTINCTIVE_LENGTH = 7;
-const SUBJECT_PREFIX = /(?:^| )(?:en|de|del|a|al|para|on|at|for|to)(?: (?:el|la|los|las|un|una|mis?|the|my|a))?$/;
+const SUBJECT_PREFIX =
+  /(?:^| )(?:en|de|del|a|al|para|on|at|for|to)(?: (?:el|la|los|las|un|una|mis?|the|my|a))?$/;
 
 const toSoundKey = (word: string) =>
-  toPhoneticText(word.replace(/ll/g, 'y').replace(/(?<!c)h/g, '').replace(/g(?=[ei])/g, 'j').replace(/qua/g, 'cua'));
+  toPhoneticText(
+    word
+      .replace(/ll/g, 'y')
+      .replace(/(?<!c)h/g, '')
+      .replace(/g(?=[ei])/g, 'j')
+      .replace(/qua/g, 'cua'),
+  );
 
 function isTransposition(token: string, word: string): boolean {
   const index = [...token].findIndex((letter, position) => letter !== word[position]);
-  return word === token.slice(0, index) + token.charAt(index + 1) + token.charAt(index) + token.slice(index + 2);
+  return (
+    word ===
+    token.slice(0, index) + token.charAt(index + 1) + token.charAt(index) + token.slice(index + 2)
+  );
 }
 
 /** Lower is more likely. Infinity means that `token` is not a misspelling of `word`. */
@@ -35,7 +45,8 @@ function getEditCost(token: string, word: string, isSubject: boolean): number {
 
 export function detectLanguage(tokens: readonly string[], fallback: Language): Language {
   const { words } = getLexicon();
-  const countWords = (language: Language) => tokens.filter((token) => words[language].has(token)).length;
+  const countWords = (language: Language) =>
+    tokens.filter((token) => words[language].has(token)).length;
   const spanishLead = countWords('es') - countWords('en');
   if (spanishLead === 0) return fallback;
   return spanishLead > 0 ? 'es' : 'en';
@@ -55,13 +66,23 @@ export function correctSpelling(
   const { words, contentWords, cueWords } = getLexicon();
   const isKnown = (token: string) =>
     userWords.includes(token) ||
-    [words.es, words.en, contentWords, protectedWords, GIVEN_NAMES, SURNAMES].some((set) => set.has(token));
+    [words.es, words.en, contentWords, protectedWords, GIVEN_NAMES, SURNAMES].some((set) =>
+      set.has(token),
+    );
 
   function listCandidates(isSubject: boolean): string[] {
     const languageWords = [...words[language]];
-    const subjectWords = [...languageWords.filter((word) => contentWords.has(word)), ...userWords, ...contentWords];
+    const subjectWords = [
+      ...languageWords.filter((word) => contentWords.has(word)),
+      ...userWords,
+      ...contentWords,
+    ];
     return isSubject
-      ? [...subjectWords, 'total', ...languageWords.filter(({ length }) => length >= DISTINCTIVE_LENGTH)]
+      ? [
+          ...subjectWords,
+          'total',
+          ...languageWords.filter(({ length }) => length >= DISTINCTIVE_LENGTH),
+        ]
       : [...languageWords.filter((word) => cueWords.has(word)), ...languageWords, ...subjectWords];
   }
 

@@ -1,56 +1,105 @@
 import { isWithin, monthOf, type Day } from '@alcorte/domain/day';
 import { holdsDebt, type Account } from '@alcorte/domain/entities/account';
 import type { Cue } from '../lexicon/lexicon';
-import { createQuery, listCategoryIds, type AccountIntent, type Query, type StatusIntent } from '../query';
+import {
+  createQuery,
+  listCategoryIds,
+  type AccountIntent,
+  type Query,
+  type StatusIntent,
+} from '../query';
 import { hasAnyCue, type Terms } from './terms';
 
 const PAST_CUES: Cue[] = ['spent', 'paid', 'past', 'latest', 'earliest', 'refund'];
-const FLOW_CUES: Cue[] = ['spend', 'spent', 'paid', 'income', 'send', 'refund', 'purchase', 'transaction', 'deductible'];
+const FLOW_CUES: Cue[] = [
+  'spend',
+  'spent',
+  'paid',
+  'income',
+  'send',
+  'refund',
+  'purchase',
+  'transaction',
+  'deductible',
+];
 
 function isRecurringQuestion(terms: Terms): boolean {
   const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
   const { subjects, periods } = terms;
   if (has('recurring')) return true;
-  if (subjects.length === 0 || has(...PAST_CUES, 'income', 'obtain', 'average', 'share', 'deductible')) return false;
+  if (
+    subjects.length === 0 ||
+    has(...PAST_CUES, 'income', 'obtain', 'average', 'share', 'deductible')
+  )
+    return false;
   if (has('due')) return true;
-  if (periods.length > 0 || has('total', 'versus', 'or') && !listCategoryIds(subjects).includes('subscriptions')) return false;
-  const isAllSubscriptions = subjects.flat().every((criterion) => criterion.kind === 'category' && criterion.categoryId === 'subscriptions');
-  return isAllSubscriptions || (has('pay') && !has('count', 'largest', 'smallest', 'list')) || (has('when') && has('purchase'));
+  if (
+    periods.length > 0 ||
+    (has('total', 'versus', 'or') && !listCategoryIds(subjects).includes('subscriptions'))
+  )
+    return false;
+  const isAllSubscriptions = subjects
+    .flat()
+    .every(
+      (criterion) => criterion.kind === 'category' && criterion.categoryId === 'subscriptions',
+    );
+  return (
+    isAllSubscriptions ||
+    (has('pay') && !has('count', 'largest', 'smallest', 'list')) ||
+    (has('when') && has('purchase'))
+  );
 }
 
 function chooseAccountIntent(terms: Terms, accounts: readonly Account[]): AccountIntent | null {
   const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
   const namedAccounts = accounts.filter(({ id }) => terms.accountGroups.flat().includes(id));
-  const isAboutCards = has('byCard') || (namedAccounts.length > 0 && namedAccounts.every(holdsDebt));
+  const isAboutCards =
+    has('byCard') || (namedAccounts.length > 0 && namedAccounts.every(holdsDebt));
   const hasAccount = terms.accountGroups.length > 0;
   const hasLongPeriod = terms.periods.some(({ unit }) => unit !== 'day');
 
   if (has('netWorth')) return 'netWorth';
   if (has('closing') && !has(...FLOW_CUES)) return has('due', 'pay') ? 'due' : 'closing';
-  if (has('due') || (has('when', 'byDay') && has('pay') && !has(...PAST_CUES, 'income'))) return 'due';
+  if (has('due') || (has('when', 'byDay') && has('pay') && !has(...PAST_CUES, 'income')))
+    return 'due';
   if (has('creditLine') || (has('limit') && !has('spend'))) return 'credit';
   if (has('debt') || (isAboutCards && has('missing', 'remaining') && has('pay'))) return 'debt';
   if (isAboutCards && has('available', 'remaining')) return 'credit';
   if (has(...FLOW_CUES)) return null;
-  if (isAboutCards && has('use', 'share') && !hasLongPeriod && !has('count', 'when', 'latest', 'more')) return 'credit';
+  if (
+    isAboutCards &&
+    has('use', 'share') &&
+    !hasLongPeriod &&
+    !has('count', 'when', 'latest', 'more')
+  )
+    return 'credit';
   if (has('pay') && !has(...PAST_CUES) && terms.subjects.length === 0) {
     return has('have') || (isAboutCards && !hasLongPeriod) ? 'due' : null;
   }
   if (has('net') && !has('balance')) return null;
   if (hasLongPeriod && !hasAccount) return null;
-  const asksForBalance = has('balance', 'available', 'have', 'remaining') || (hasAccount && !has(...PAST_CUES) && !hasLongPeriod);
+  const asksForBalance =
+    has('balance', 'available', 'have', 'remaining') ||
+    (hasAccount && !has(...PAST_CUES) && !hasLongPeriod);
   if (!asksForBalance || terms.subjects.length > 0) return null;
   return isAboutCards ? 'debt' : 'balance';
 }
 
-export function chooseStatusIntent(terms: Terms, accounts: readonly Account[]): StatusIntent | null {
+export function chooseStatusIntent(
+  terms: Terms,
+  accounts: readonly Account[],
+): StatusIntent | null {
   const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
   const hasCategory = listCategoryIds(terms.subjects).length > 0;
   const hasAccount = terms.accountGroups.length > 0;
 
   if (has('goal') || terms.goalIds.length > 0) return 'goal';
   if (has('budget') || (has('overspent') && !hasAccount)) return 'budget';
-  if (!hasAccount && !has('income', 'net', 'exclude', 'past') && !listCategoryIds(terms.subjects).includes('salary')) {
+  if (
+    !hasAccount &&
+    !has('income', 'net', 'exclude', 'past') &&
+    !listCategoryIds(terms.subjects).includes('salary')
+  ) {
     if (hasCategory && has('remaining', 'limit', 'available')) return 'budget';
     if (hasCategory && has('progress') && !has('compare', 'versus')) return 'budget';
   }
@@ -63,7 +112,8 @@ export function chooseStatusIntent(terms: Terms, accounts: readonly Account[]): 
 function supportsTerms(intent: StatusIntent, terms: Terms, today: Day): boolean {
   const { periods, subjects, exclusions, bounds, accountGroups } = terms;
   if (exclusions.length > 0 || Object.keys(bounds).length > 0 || periods.length > 1) return false;
-  if (hasAnyCue(terms, 'compare', 'average', 'instalment', 'deductible', 'refund', 'income')) return false;
+  if (hasAnyCue(terms, 'compare', 'average', 'instalment', 'deductible', 'refund', 'income'))
+    return false;
   const isCurrent = periods.every((period) => isWithin(today, period));
 
   switch (intent) {
@@ -90,5 +140,13 @@ export function buildStatusQuery(intent: StatusIntent, terms: Terms, today: Day)
   if (!supportsTerms(intent, terms, today)) return null;
   const { periods, subjects, accountGroups, goalIds } = terms;
   const averageUnit = terms.cues.has('perMonth') ? 'month' : undefined;
-  return createQuery({ intent, flow: 'spending', periods, subjects, accountGroups, goalIds, averageUnit });
+  return createQuery({
+    intent,
+    flow: 'spending',
+    periods,
+    subjects,
+    accountGroups,
+    goalIds,
+    averageUnit,
+  });
 }

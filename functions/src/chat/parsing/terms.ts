@@ -4,10 +4,20 @@ import type { Segment } from './segments';
 
 const MAX_LIST_LENGTH = 20;
 const SEPARATORS: (Cue | undefined)[] = ['and', 'or', 'versus', 'compare', 'more', 'less'];
-const RANKING_CUES: (Cue | undefined)[] = ['largest', 'smallest', 'latest', 'purchase', 'transaction', 'spend', 'byCategory', 'byMerchant'];
+const RANKING_CUES: (Cue | undefined)[] = [
+  'largest',
+  'smallest',
+  'latest',
+  'purchase',
+  'transaction',
+  'spend',
+  'byCategory',
+  'byMerchant',
+];
 const POSSESSIVE = /\b(?:mi|mis|my|i)\b/;
 const CONNECTIVE = /^(?:,|en|de|del|el|la|y|con|in|on|for|and|with|the)$/;
-const BASELINE_PREFIX = /\b(?:que|than|vs|versus|contra|against|con|with|to|respecto al?|frente al?)(?: (?:en|el|la|al|a|in|the|i did))*$/;
+const BASELINE_PREFIX =
+  /\b(?:que|than|vs|versus|contra|against|con|with|to|respecto al?|frente al?)(?: (?:en|el|la|al|a|in|the|i did))*$/;
 
 /** Everything that a question says, before an intent is chosen. */
 export interface Terms {
@@ -31,7 +41,10 @@ export const hasAnyCue = ({ cues }: Pick<Terms, 'cues'>, ...candidates: Cue[]): 
   candidates.some((cue) => cues.has(cue));
 
 /** Groups the segments that `isMember` accepts, starting a new group after each conjunction. */
-function groupSegments(segments: readonly Segment[], isMember: (segment: Segment) => boolean): Segment[][] {
+function groupSegments(
+  segments: readonly Segment[],
+  isMember: (segment: Segment) => boolean,
+): Segment[][] {
   const isComparison = segments.some(({ cue }) => cue === 'compare');
   const groups: Segment[][] = [[]];
   for (const segment of segments) {
@@ -53,9 +66,13 @@ const listSubjects = (segments: readonly Segment[]): Subject[] =>
 /** "Tarjeta BBVA" is the BBVA credit card or, when there is none, any BBVA account. */
 function intersectAccounts(group: readonly Segment[]): string[] {
   const intersect = (segments: readonly Segment[]) =>
-    (segments[0]?.accountIds ?? []).filter((id) => segments.every(({ accountIds }) => accountIds?.includes(id)));
+    (segments[0]?.accountIds ?? []).filter((id) =>
+      segments.every(({ accountIds }) => accountIds?.includes(id)),
+    );
   const accountIds = intersect(group);
-  return accountIds.length > 0 ? accountIds : intersect(group.filter(({ isGenericAccount }) => !isGenericAccount));
+  return accountIds.length > 0
+    ? accountIds
+    : intersect(group.filter(({ isGenericAccount }) => !isGenericAccount));
 }
 
 /** The segments after "sin" or "excluding", up to the next verb, period or comma. */
@@ -65,7 +82,10 @@ function findExcludedSegments(segments: readonly Segment[]): Segment[] {
   const following = segments.slice(start + 1);
   const end = following.findIndex(({ cue, period, text }, index) => {
     const hasSubject = following.slice(0, index).some(({ criterion }) => criterion);
-    return period !== undefined || (hasSubject && (text === ',' || (cue !== undefined && cue !== 'and' && cue !== 'or')));
+    return (
+      period !== undefined ||
+      (hasSubject && (text === ',' || (cue !== undefined && cue !== 'and' && cue !== 'or')))
+    );
   });
   return end < 0 ? following : following.slice(0, end);
 }
@@ -76,7 +96,10 @@ function findLimitSegment(segments: readonly Segment[]): Segment | undefined {
     ({ text }, index) =>
       /^[1-9]\d?$/.test(text) &&
       Number(text) <= MAX_LIST_LENGTH &&
-      [segments[index - 1], segments[index + 1]].some((neighbor) => RANKING_CUES.includes(neighbor?.cue) || /^(?:cosas|things)$/.test(neighbor?.text ?? '')),
+      [segments[index - 1], segments[index + 1]].some(
+        (neighbor) =>
+          RANKING_CUES.includes(neighbor?.cue) || /^(?:cosas|things)$/.test(neighbor?.text ?? ''),
+      ),
   );
 }
 
@@ -88,7 +111,10 @@ export function collectTerms(allSegments: readonly Segment[], bounds: AmountBoun
   const segments = allSegments.filter((segment) => segment !== limitSegment);
   const excluded = findExcludedSegments(segments);
   const getTextBefore = (predicate: (segment: Segment) => unknown) =>
-    segments.slice(0, Math.max(0, segments.findIndex(predicate))).map(({ text }) => text).join(' ');
+    segments
+      .slice(0, Math.max(0, segments.findIndex(predicate)))
+      .map(({ text }) => text)
+      .join(' ');
   const cues = new Set(segments.flatMap(({ cue }) => cue ?? []));
   if (segments[0]?.cue === 'and') cues.add('followUp');
   if (excluded.some(({ accountIds }) => accountIds)) cues.add('unsupported');
@@ -99,10 +125,15 @@ export function collectTerms(allSegments: readonly Segment[], bounds: AmountBoun
     startsWithBaseline: BASELINE_PREFIX.test(getTextBefore(({ period }) => period)),
     subjects: listSubjects(segments.filter((segment) => !excluded.includes(segment))),
     exclusions: listSubjects(excluded),
-    accountGroups: groupSegments(segments, ({ accountIds }) => accountIds !== undefined).map(intersectAccounts),
-    isPaidWithAccount: /\b(?:con|desde|with|using|from|by)(?: \w+)?$/.test(getTextBefore(({ accountIds }) => accountIds)),
+    accountGroups: groupSegments(segments, ({ accountIds }) => accountIds !== undefined).map(
+      intersectAccounts,
+    ),
+    isPaidWithAccount: /\b(?:con|desde|with|using|from|by)(?: \w+)?$/.test(
+      getTextBefore(({ accountIds }) => accountIds),
+    ),
     goalIds: [...new Set(segments.flatMap(({ goalIds }) => goalIds ?? []))],
-    isAboutOwnData: segments.some(({ text }) => POSSESSIVE.test(text)) || segments.every(isNameOrPeriod),
+    isAboutOwnData:
+      segments.some(({ text }) => POSSESSIVE.test(text)) || segments.every(isNameOrPeriod),
     bounds,
     limit: limitSegment && Number(limitSegment.text),
   };

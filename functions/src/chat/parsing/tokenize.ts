@@ -12,13 +12,18 @@ const ABBREVIATIONS = parsePairs(`q=que, k=que, ke=que, d=de, x=por, xq=porque, 
   movs=movimientos, anio=ano, anios=anos, oy=hoy, hw=how, wat=what, wht=what, wats=whats, mch=much
   yr=year, mo=month, mth=month, wk=week, lst=last, ths=this, w=with, rn=now, acct=account, bal=balance`);
 
-const NUMBERS = parsePairs(`dos=2, tres=3, cuatro=4, cinco=5, seis=6, siete=7, ocho=8, nueve=9, diez=10
+const NUMBERS =
+  parsePairs(`dos=2, tres=3, cuatro=4, cinco=5, seis=6, siete=7, ocho=8, nueve=9, diez=10
   once=11, doce=12, catorce=14, quince=15, veinte=20, treinta=30, cincuenta=50, sesenta=60, noventa=90
   cien=100, doscientos=200, trescientos=300, quinientos=500, two=2, three=3, four=4, five=5, six=6
   seven=7, eight=8, nine=9, ten=10, twelve=12, fourteen=14, fifteen=15, twenty=20, thirty=30, sixty=60, ninety=90`);
 
 function splitTokens(text: string): string[] {
-  return fold(text).replace(/['’´`]/g, '').match(TOKEN_PATTERN) ?? [];
+  return (
+    fold(text)
+      .replace(/['’´`]/g, '')
+      .match(TOKEN_PATTERN) ?? []
+  );
 }
 
 /** The form in which a phrase or a name is looked up. */
