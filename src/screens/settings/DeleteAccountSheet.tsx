@@ -32,13 +32,18 @@ interface DeleteAccountSheetProps {
 
 export function DeleteAccountSheet({ onExport, onClose }: DeleteAccountSheetProps) {
   const { t } = useTranslation(['settings', 'common']);
-  const { firebase } = useServices();
+  const { firebase, identity } = useServices();
   const { eraseLocalData } = useSession();
-  const { plan, familyId } = useUser();
+  const { plan, familyId, authProvider } = useUser();
   const isOnline = useOnline();
 
   const { mutate, isPending, isError } = useMutation({
     async mutationFn(input: z.output<typeof confirmationSchema>) {
+      if (authProvider === 'apple') {
+        // Cancelling Apple's prompt keeps the account. A failed revocation does not block deletion.
+        const isAuthorized = await identity.apple?.revokeAccess?.().catch(() => true);
+        if (isAuthorized === false) return;
+      }
       await callServer(firebase, deleteAccount, input);
       await eraseLocalData();
     },
