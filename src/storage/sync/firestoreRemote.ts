@@ -1,5 +1,4 @@
 import { documentId, type CollectionName } from '@alcorte/domain/collections';
-import { addMonths, monthOf, type Day } from '@alcorte/domain/day';
 import { chunk } from '@alcorte/domain/lists';
 import {
   collection,
@@ -26,6 +25,7 @@ import { createListeners } from './firestoreListeners';
 import type { Remote, RemoteRecord } from './remote';
 
 const PAGE_SIZE = 1000;
+const RECENT_ROW_COUNT = 500;
 const MAX_PARALLEL_READS = 20;
 const READ_TIMEOUT_MS = 60_000;
 const COMMIT_TIMEOUT_MS = 180_000;
@@ -71,10 +71,7 @@ export function createFirestoreRemote(
 
     async readRecentTransactions() {
       const newestFirst = orderBy('date', 'desc');
-      const [newest] = await runQuery('transactions', newestFirst, limit(1));
-      if (!newest) return [];
-      const firstMonth = addMonths(monthOf(newest.get('date') as Day), -1);
-      const recent = await runQuery('transactions', where('date', '>=', firstMonth), newestFirst);
+      const recent = await runQuery('transactions', newestFirst, limit(RECENT_ROW_COUNT));
       return decodeDocuments(userId, recent);
     },
 

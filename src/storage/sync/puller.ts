@@ -66,7 +66,7 @@ export class Puller {
   private async download(collection: CollectionName, replica: Replica): Promise<Download | null> {
     const cursor = replica.cursors[collection];
     const now = Date.now();
-    // A new device reads the dashboard's months before the history.
+    // A new device reads the dashboard's rows before the history.
     const isFirstPull = !replica.initialSyncComplete && !cursor && !this.hasRecentTransactions;
     if (collection === 'transactions' && isFirstPull) {
       const records = await this.remote.readRecentTransactions();

@@ -34,7 +34,7 @@ export type Unsubscribe = () => void;
 /** One account's data on the server. Every request rejects while offline. */
 export interface Remote {
   readPage(collection: CollectionName, after: Position | null): Promise<RemotePage>;
-  /** Reads the transactions of the two latest months. */
+  /** Reads the latest transactions by date. */
   readRecentTransactions(): Promise<RemoteRecord[]>;
   readRecords(keys: readonly RecordKey[]): Promise<RemoteRecord[]>;
   readLastBatchId(replicaId: string): Promise<string | null>;

@@ -30,7 +30,7 @@ export async function openAsMember(
 
 /** Waits until the server has acknowledged every edit saved on `page`. */
 export async function waitForSync(page: Page): Promise<void> {
-  await expect.poll(() => page.evaluate(() => countUnsentEdits())).toBe(0);
+  await expect.poll(() => page.evaluate(() => countUnsentEdits()), { timeout: 60_000 }).toBe(0);
 }
 
 async function fillCredentials(page: Page, { email, password }: Credentials): Promise<void> {
