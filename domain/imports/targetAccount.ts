@@ -2,9 +2,9 @@ import type { Instant } from '../day';
 import { holdsDebt, starterAccount, type Account } from '../entities/account';
 import { NAME_LENGTH } from '../entities/fields';
 import type { AccountReading } from '../entities/statement';
-import type { Review } from '../entities/statementImport';
+import type { Review, StatementImport } from '../entities/statementImport';
 import { capitalize, fold, type Language } from '../text';
-import type { Part } from './unfinished';
+import { partsOf, type Part } from './unfinished';
 
 const KIND_NAMES = {
   debit: { es: 'Débito', en: 'Debit' },
@@ -71,33 +71,39 @@ export function suggestAccountName(
   );
 }
 
-interface Choice {
+interface TargetQuery {
+  upload: StatementImport;
   part: Part;
-  /** What the user chose on Upload, which is for the file's main account. */
-  chosenId: string | null;
-  /** What they chose on Review. */
+  /** The selection made on Review, which overrides `upload.accountId`. */
   target: Review['target'];
   language: Language;
-  createdAt: Instant;
+}
+
+/** `upload.accountId` applies to the file's main account, unless it is one of the file's others. */
+function getMainAccountId(upload: StatementImport, accounts: readonly Account[]): string | null {
+  const isOtherAccount = partsOf(upload).some(
+    (part) => !part.main && matchingAccount(part, accounts)?.id === upload.accountId,
+  );
+  return isOtherAccount ? null : upload.accountId;
 }
 
 /**
  * Returns the account that Confirm would save to: a saved one, or a new one built from the
  * statement. It is not cached, so a second statement finds the account that the first created.
  */
-export function resolveTargetAccount(choice: Choice, accounts: readonly Account[]): Account {
-  const { part, chosenId, target } = choice;
-  if (target && 'name' in target) return { ...buildAccount(choice, accounts), name: target.name };
-  const selectedId = target?.accountId ?? (part.main ? chosenId : null);
+export function resolveTargetAccount(query: TargetQuery, accounts: readonly Account[]): Account {
+  const { upload, part, target } = query;
+  if (target && 'name' in target) return { ...buildAccount(query, accounts), name: target.name };
+  const selectedId = target?.accountId ?? (part.main ? getMainAccountId(upload, accounts) : null);
   return (
     accounts.find(({ id }) => id === selectedId) ??
     matchingAccount(part, accounts) ??
-    buildAccount(choice, accounts)
+    buildAccount(query, accounts)
   );
 }
 
 function buildAccount(
-  { part, language, createdAt }: Choice,
+  { upload: { createdAt }, part, language }: TargetQuery,
   accounts: readonly Account[],
 ): Account {
   const { bank, bankName, accountType, currency, last4 } = part.reading;

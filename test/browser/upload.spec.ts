@@ -125,12 +125,13 @@ test('an unreadable file names its cause, and another can be picked', async ({ p
   expect(await countMediaFiles(page)).toBe(1);
 });
 
-test('declining consent sends nothing', async ({ page }) => {
+test('declining consent sends nothing, and the next upload asks again', async ({ page }) => {
   const requests = recordExtractionRequests(page);
   await openAsGuest(page, [], '/upload');
   await pickFiles(page, [await createStatementFile(DEBIT)]);
   await button(sheet(page), 'Cancelar').click();
-  await expect(button(page, 'Elegir PDF')).toBeVisible();
+  await pickFiles(page, [await createStatementFile(DEBIT)]);
+  await expect(sheet(page)).toContainText('¿Enviar tu estado de cuenta?');
   expect(requests).toEqual([]);
 });
 

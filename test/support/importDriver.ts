@@ -28,7 +28,7 @@ export async function openImportDriver(initialChanges = []) {
     const [part] = openParts(upload, ledger.imports);
     const review = { ...newReview(part.id), ...reviewFields };
     const account = resolveTargetAccount(
-      { part, chosenId: upload.accountId, target: review.target, language: 'es', createdAt: 1 },
+      { upload, part, target: review.target, language: 'es' },
       ledger.accounts,
     );
     const matches = findMatches(part.reading, account.id, ledger);

@@ -8,9 +8,6 @@ import { useRecords } from '../../hooks/useLedger';
 export function useTargetAccount(upload: StatementImport, part: Part, target: Review['target']) {
   const accounts = useRecords('accounts');
   const { language } = useFormat();
-  const account = resolveTargetAccount(
-    { part, target, language, chosenId: upload.accountId, createdAt: upload.createdAt },
-    accounts,
-  );
+  const account = resolveTargetAccount({ upload, part, target, language }, accounts);
   return { account, isNewAccount: !accounts.includes(account) };
 }

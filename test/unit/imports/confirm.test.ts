@@ -158,6 +158,16 @@ test.each([
   expect(driver.reviewUpload(upload).account.name).toBe(expected);
 });
 
+test('selecting the savings pocket on Upload does not send the main account’s rows to it', async () => {
+  const statement = { otherAccounts: [buildStatement({ title: 'APARTADO' })] };
+  const upload = buildReadyUpload(statement);
+  const driver = await openImportDriver();
+  const main = await driver.confirmReview(driver.reviewUpload(upload));
+  const pocket = await driver.confirmReview(driver.reviewUpload(upload));
+  const nextUpload = buildReadyUpload(statement, { accountId: pocket.accountId });
+  expect(driver.reviewUpload(nextUpload).account.id).toBe(main.accountId);
+});
+
 test('the dashboard opens on the month with most rows', () => {
   const rows = ['2026-04-29', '2026-05-02', '2026-05-20'].map((date) => ({ date }));
   expect(busiestMonth(rows)).toBe('2026-05');

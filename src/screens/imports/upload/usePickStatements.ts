@@ -16,7 +16,12 @@ export function usePickStatements(): () => Promise<DocumentPickerAsset[]> {
 
   return async () => {
     const result = await asErrand(() =>
-      getDocumentAsync({ type: 'application/pdf', multiple, base64: false }),
+      getDocumentAsync({
+        type: 'application/pdf',
+        multiple,
+        base64: false,
+        copyToCacheDirectory: true,
+      }),
     ).catch(() => null);
     if (!result) toast(t('pick.failed'));
     if (!result?.assets) return [];
