@@ -92,11 +92,6 @@ export const QUERIES: QueryShape[] = [
     equalityFields: ['userId', 'month'],
   },
   {
-    files: ['functions/src/advice/insightStore.ts'],
-    collections: ['insights'],
-    equalityFields: ['userId', 'deleted'],
-  },
-  {
     files: ['functions/src/advice/adviceLog.ts'],
     collections: ['adviceLog'],
     equalityFields: ['userId'],

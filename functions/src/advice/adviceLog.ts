@@ -4,25 +4,16 @@ import { USER_ID, type User } from '@alcorte/domain/entities/user';
 import { LOG_HISTORY_MS, selectAdvice } from '@alcorte/domain/insights/selectAdvice';
 import { describeInsight } from '@alcorte/domain/insights/text/describeInsight';
 import { includesPro, tierInForce } from '@alcorte/domain/plans';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
-import { envelope, recordRef, toDocument, toRecord } from '../records';
+import { envelope, readRecords, recordRef, toDocument, toRecord } from '../records';
 import { getLocalTime } from './localTime';
 
 export const canReceiveAdvice = (user: User, now: Instant): boolean =>
   user.notifyAdvice && includesPro(tierInForce(user, now));
 
-export async function readAdviceLog(
-  { db, now }: Dependencies,
-  userId: string,
-  transaction?: Transaction,
-): Promise<AdviceLog[]> {
-  const query = db
-    .collection('adviceLog')
-    .where('userId', '==', userId)
-    .where('sentAt', '>=', now() - LOG_HISTORY_MS);
-  const { docs } = await (transaction ? transaction.get(query) : query.get());
-  return docs.flatMap((snapshot) => toRecord('adviceLog', userId, snapshot) ?? []);
+export function readAdviceLog({ db, now }: Dependencies, userId: string): Promise<AdviceLog[]> {
+  return readRecords(db, 'adviceLog', userId, (query) => query.where('sentAt', '>=', now() - LOG_HISTORY_MS));
 }
 
 export function selectUserAdvice(
@@ -36,8 +27,9 @@ export function selectUserAdvice(
 }
 
 /**
- * Selects one of `insights` and writes its log entry, in a transaction that reads the log and the
- * user. This transaction alone enforces the cap. Returns null if nothing may be sent.
+ * Selects one of `insights` and writes its log entry, or returns null if none may be sent. This
+ * enforces the cap: each reservation reads the user's document before the log and then writes it,
+ * so one user's reservations are serialized and each sees the entries of those before it.
  */
 export function reserveAdvice(
   dependencies: Dependencies,
@@ -45,11 +37,11 @@ export function reserveAdvice(
   insights: readonly Insight[],
 ): Promise<{ insight: Insight; user: User } | null> {
   const { db, now } = dependencies;
+  const userRef = recordRef(db, 'users', userId, USER_ID);
   return db.runTransaction(async (transaction) => {
-    const userSnapshot = await transaction.get(recordRef(db, 'users', userId, USER_ID));
-    const user = toRecord('users', userId, userSnapshot);
+    const user = toRecord('users', userId, await transaction.get(userRef));
     if (!user || !canReceiveAdvice(user, now())) return null;
-    const log = await readAdviceLog(dependencies, userId, transaction);
+    const log = await readAdviceLog(dependencies, userId);
     const insight = selectUserAdvice(user, insights, log, now());
     if (!insight) return null;
 
@@ -64,6 +56,7 @@ export function reserveAdvice(
       text: `${body} ${recommendation}`,
     };
     transaction.set(recordRef(db, 'adviceLog', userId, entry.id), toDocument(userId, entry));
+    transaction.update(userRef, envelope(userId));
     return { insight, user };
   });
 }

@@ -8,7 +8,7 @@ import { USER_ID } from '@alcorte/domain/entities/user';
 import { detectInsights } from '@alcorte/domain/insights/detectInsights';
 import type { Finding } from '@alcorte/domain/insights/finding';
 import { indexById } from '@alcorte/domain/lists';
-import type { Firestore, QuerySnapshot, Timestamp } from 'firebase-admin/firestore';
+import type { Firestore, Timestamp, Transaction } from 'firebase-admin/firestore';
 import { envelope, recordRef, tombstone, toDocument, toRecord } from '../records';
 import { serverCollection } from '../serverCollections';
 import { hasSourceChanges, readInsightSources } from './insightSources';
@@ -19,16 +19,23 @@ interface InsightRun {
   day: Day;
   /** Firestore's clock just before the sources were read. */
   startedAt: Timestamp;
+  /** Lets the insights be read without the tombstones of earlier ones. */
+  insightIds: string[];
 }
 
 const getRunRef = (db: Firestore, userId: string) =>
   serverCollection(db, 'insightRuns').doc(userId);
 
-const queryInsights = (db: Firestore, userId: string) =>
-  db.collection('insights').where('userId', '==', userId).where('deleted', '==', false);
-
-const parseInsights = (userId: string, { docs }: QuerySnapshot): Insight[] =>
-  docs.flatMap((snapshot) => toRecord('insights', userId, snapshot) ?? []);
+async function readRunInsights(
+  db: Firestore,
+  userId: string,
+  run: InsightRun | undefined,
+  reader: Pick<Transaction, 'getAll'> = db,
+): Promise<Insight[]> {
+  const refs = (run?.insightIds ?? []).map((id) => recordRef(db, 'insights', userId, id));
+  const snapshots = refs.length > 0 ? await reader.getAll(...refs) : [];
+  return snapshots.flatMap((snapshot) => toRecord('insights', userId, snapshot) ?? []);
+}
 
 /** Returns no insight if a figure overflows the money format, since phones would reject it. */
 function toInsights(userId: string, { key, evidence, validUntil, ...fields }: Finding): Insight[] {
@@ -43,7 +50,7 @@ function toInsights(userId: string, { key, evidence, validUntil, ...fields }: Fi
 }
 
 /** Replaces the stored insights, writing only those that changed. Dismissals are kept. */
-function saveInsights(db: Firestore, userId: string, computed: Insight[], run: InsightRun) {
+function saveInsights(db: Firestore, userId: string, computed: Insight[], run: Omit<InsightRun, 'insightIds'>) {
   const runRef = getRunRef(db, userId);
   return db.runTransaction(async (transaction) => {
     const [user, runSnapshot] = await transaction.getAll(
@@ -51,8 +58,8 @@ function saveInsights(db: Firestore, userId: string, computed: Insight[], run: I
       runRef,
     );
     if (!user?.exists) return [];
-    const stored = parseInsights(userId, await transaction.get(queryInsights(db, userId)));
     const lastRun = runSnapshot?.data() as InsightRun | undefined;
+    const stored = await readRunInsights(db, userId, lastRun, transaction);
     if (lastRun && lastRun.startedAt.toMillis() > run.startedAt.toMillis()) return stored;
 
     const storedById = indexById(stored);
@@ -70,7 +77,7 @@ function saveInsights(db: Firestore, userId: string, computed: Insight[], run: I
       if (insightsById.has(id)) continue;
       transaction.set(recordRef(db, 'insights', userId, id), tombstone(userId));
     }
-    transaction.set(runRef, { ...run, userId, version: DOCUMENT_VERSION });
+    transaction.set(runRef, { ...run, insightIds: [...insightsById.keys()], userId, version: DOCUMENT_VERSION });
     return [...insightsById.values()];
   });
 }
@@ -92,8 +99,7 @@ export async function loadInsights(
     isWithin(lastRun.day, { from: addDays(today, -maxAgeDays), to: today }) &&
     !(await hasSourceChanges(db, userId, lastRun.startedAt));
   if (isFresh) {
-    const insights = parseInsights(userId, await queryInsights(db, userId).get());
-    return { insights, computedOn: lastRun.day };
+    return { insights: await readRunInsights(db, userId, lastRun), computedOn: lastRun.day };
   }
   const findings = detectInsights(await readInsightSources(db, userId, today));
   const computed = findings.flatMap((finding) => toInsights(userId, finding));

@@ -24,7 +24,7 @@ export async function savePushToken(
   target: PushTarget,
 ): Promise<void> {
   const ref = getTokenRef(db, target.token);
-  const evicted = (await transaction.get(queryTokens(db, userId))).docs
+  const evicted = (await queryTokens(db, userId).get()).docs
     .filter(({ id }) => id !== ref.id)
     .sort((a, b) => b.get('registeredAt') - a.get('registeredAt'))
     .slice(MAX_DEVICE_COUNT - 1);
