@@ -5,8 +5,7 @@ import { sumCharges } from './charges';
 const MIN_EXCESS_PESOS = 1000;
 const MIN_EXCESS_RATIO = 0.5;
 const MIN_STANDARD_ERRORS = 4;
-const MIN_RANGE_MONTHS = 3;
-const MIN_RANGE_MULTIPLE = 8;
+const MIN_RANGE_MULTIPLE = 5;
 const MIN_CHARGE_MULTIPLE = 1.5;
 
 const sumNumbers = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
@@ -26,7 +25,6 @@ function getRandomThreshold(total: number, monthTotals: number[], sizes: number[
  * largest charge, so a charge that slips into the next month does not reach it.
  */
 function getSteadyThreshold(monthTotals: number[], sizes: number[]): number {
-  if (monthTotals.length < MIN_RANGE_MONTHS) return Infinity;
   const range = Math.max(...monthTotals) - Math.min(...monthTotals);
   return Math.max(MIN_RANGE_MULTIPLE * range, MIN_CHARGE_MULTIPLE * Math.max(...sizes));
 }

@@ -41,10 +41,15 @@ async function recordPushes(now, task) {
   return messages;
 }
 
-const sendAdvice = (uid) => recordPushes(getDaytime(0), (dependencies) => adviseUser(dependencies, uid));
+const sendAdvice = (uid) =>
+  recordPushes(getDaytime(0), (dependencies) => adviseUser(dependencies, uid));
 
-test('check 10: a Pro user who has had two notifications this week gets no third', async ({ page }) => {
-  const logChanges = [11, 12].map((daysAgo) => put('adviceLog', buildLogEntry({ sentAt: getDaytime(daysAgo) })));
+test('check 10: a Pro user who has had two notifications this week gets no third', async ({
+  page,
+}) => {
+  const logChanges = [11, 12].map((daysAgo) =>
+    put('adviceLog', buildLogEntry({ sentAt: getDaytime(daysAgo) })),
+  );
   const uid = await openWithNotifications(page, logChanges);
   // The job runs in the past, when the users of concurrent tests were not due yet.
   await cloud.db.doc(`adviceSchedules/${uid}`).update({ dueAt: 0 });
@@ -61,7 +66,10 @@ test('a tapped notification opens its insight, and then its rows', async ({ page
   const uid = await openWithNotifications(page);
   await button(page, 'Regresar').click();
   const [{ link }] = await sendAdvice(uid);
-  await page.evaluate((detail) => dispatchEvent(new CustomEvent('notification-tap', { detail })), link);
+  await page.evaluate(
+    (detail) => dispatchEvent(new CustomEvent('notification-tap', { detail })),
+    link,
+  );
 
   await expect(sheet(page).getByText(INSIGHT_TITLE)).toBeVisible();
   await button(sheet(page), 'Ver los 2 movimientos').click();
@@ -78,7 +86,9 @@ test('a muted kind is not sent', async ({ page }) => {
   expect(await sendAdvice(uid)).toEqual([]);
 });
 
-test('a row saved a moment ago yields an insight without the job, and it can be dismissed', async ({ page }) => {
+test('a row saved a moment ago yields an insight without the job, and it can be dismissed', async ({
+  page,
+}) => {
   await openAsMember(page, { user: { plan: 'pro' }, changes: [put('accounts', anAccount())] });
   await button(page, 'Agregar').click();
   await button(sheet(page), 'Agregar movimiento').click();

@@ -5,11 +5,17 @@ import { expect, test, vi } from 'vitest';
 import { buildDoubleChargeChanges, buildLogEntry } from '../../dev/samples/advice';
 import { adviseUser } from '../../functions/src/advice/adviseUser';
 import { HOUR_MS } from '../../functions/src/rateLimit';
-import { buildShortfallChanges, buildTarget, NOON, openAdviceServer } from '../support/adviceServer';
+import {
+  buildShortfallChanges,
+  buildTarget,
+  NOON,
+  openAdviceServer,
+} from '../support/adviceServer';
 
 vi.mock('../../functions/src/logFailure');
 
-const putLogEntries = (...sentTimes) => sentTimes.map((sentAt) => put('adviceLog', buildLogEntry({ sentAt })));
+const putLogEntries = (...sentTimes) =>
+  sentTimes.map((sentAt) => put('adviceLog', buildLogEntry({ sentAt })));
 const runConcurrently = (count, task) => Promise.all(Array.from({ length: count }, () => task()));
 
 test('a notification counts for seven days, and not a millisecond longer', async () => {
@@ -26,9 +32,13 @@ test('a notification counts for seven days, and not a millisecond longer', async
 
 test('20 concurrent runs of the job visit each user once', async () => {
   const server = openAdviceServer();
-  const users = await runConcurrently(3, () => server.addUser({ changes: buildShortfallChanges(5) }));
+  const users = await runConcurrently(3, () =>
+    server.addUser({ changes: buildShortfallChanges(5) }),
+  );
   await runConcurrently(20, server.runJob);
-  expect(server.pushes.map(({ token }) => token).sort()).toEqual(users.map(({ target }) => target.token).sort());
+  expect(server.pushes.map(({ token }) => token).sort()).toEqual(
+    users.map(({ target }) => target.token).sort(),
+  );
 });
 
 test('20 concurrent visits that bypass the lease stop at the cap', async () => {
@@ -86,7 +96,8 @@ test('over 90 days with failing sends, no seven days hold three notifications an
 
   for (let dayIndex = 0; dayIndex < 90; dayIndex++) {
     const today = addDays('2026-05-15', dayIndex);
-    if (dayIndex % 3 === 0) await save(buildDoubleChargeChanges(today, `Tienda ${dayIndex}`, '500.00'));
+    if (dayIndex % 3 === 0)
+      await save(buildDoubleChargeChanges(today, `Tienda ${dayIndex}`, '500.00'));
     if (dayIndex % 20 === 0) await save(buildShortfallChanges(3, today, addDays(today, 7)));
     for (const hours of [0, 6]) await server.runJob(NOON + dayIndex * DAY_MS + hours * HOUR_MS);
   }

@@ -26,7 +26,12 @@ test('an insight whose evidence is deleted becomes a tombstone', async () => {
   const { user, insight, readDocument } = await addUserWithInsight();
   await user.save([remove('transactions', insight.rowIds[0])]);
   await server.call(user, refreshInsights);
-  expect(Object.keys((await readDocument()).data()).sort()).toEqual(['deleted', 'updatedAt', 'userId', 'version']);
+  expect(Object.keys((await readDocument()).data()).sort()).toEqual([
+    'deleted',
+    'updatedAt',
+    'userId',
+    'version',
+  ]);
 });
 
 test('an unchanged insight is not written again', async () => {
@@ -44,6 +49,9 @@ test('a user without Pro is refused', async () => {
 
 test('a user cannot dismiss another user’s insight', async () => {
   const { insight } = await addUserWithInsight();
-  const request = server.call(await server.addUser(), dismissInsight, { insightId: insight.id, dismissed: true });
+  const request = server.call(await server.addUser(), dismissInsight, {
+    insightId: insight.id,
+    dismissed: true,
+  });
   await expect(request).rejects.toThrow('not-found');
 });

@@ -34,7 +34,9 @@ test('a dead token is deleted, and the other device keeps its own', async () => 
   const server = openAdviceServer();
   const user = await server.addUser();
   await server.call(user, registerDevice, { platform: 'ios', token: 'ab'.repeat(32) });
-  vi.spyOn(server.push, 'send').mockImplementation(async ({ platform }) => (platform === 'ios' ? 'dead' : 'sent'));
+  vi.spyOn(server.push, 'send').mockImplementation(async ({ platform }) =>
+    platform === 'ios' ? 'dead' : 'sent',
+  );
   await server.runJob();
   expect(await readPushTargets(server.db, user.uid)).toEqual([user.target]);
 });
@@ -49,12 +51,17 @@ test('an eleventh device evicts the oldest', async () => {
 });
 
 test('a guest cannot register a device', async () => {
-  await expect(openAdviceServer().call(aGuest(), registerDevice, buildTarget())).rejects.toThrow('needs-account');
+  await expect(openAdviceServer().call(aGuest(), registerDevice, buildTarget())).rejects.toThrow(
+    'needs-account',
+  );
 });
 
 test('an APNs token must be hexadecimal', async () => {
   const server = openAdviceServer();
-  const request = server.call(await server.addUser(), registerDevice, { platform: 'ios', token: 'z'.repeat(64) });
+  const request = server.call(await server.addUser(), registerDevice, {
+    platform: 'ios',
+    token: 'z'.repeat(64),
+  });
   await expect(request).rejects.toThrow('invalid-input');
 });
 

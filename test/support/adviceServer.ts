@@ -17,7 +17,10 @@ export const buildShortfallChanges = (cardCount, day = '2026-05-15', dueDate = '
   put('anchors', anAnchor({ day, balance: '0.00' })),
   ...Array.from({ length: cardCount }, (_, index) => `card-${index}`).flatMap((accountId) => [
     put('accounts', anAccount({ id: accountId, type: 'credit' })),
-    put('anchors', anAnchor({ accountId, day, dueDate, balance: '900.00', noInterestPayment: '900.00' })),
+    put(
+      'anchors',
+      anAnchor({ accountId, day, dueDate, balance: '900.00', noInterestPayment: '900.00' }),
+    ),
   ]),
 ];
 
@@ -27,11 +30,18 @@ export function openAdviceServer() {
   server.clock.now = NOON;
 
   /** Adds a Pro user with a registered device. The default `changes` yield one insight. */
-  async function addUser({ user = {}, changes = buildDoubleChargeChanges('2026-05-10', 'Walmart', '842.50') } = {}) {
+  async function addUser({
+    user = {},
+    changes = buildDoubleChargeChanges('2026-05-10', 'Walmart', '842.50'),
+  } = {}) {
     const login = { uid: randomUUID() };
     const target = buildTarget();
     const save = (savedChanges) => writeToCloud(server.db, login.uid, savedChanges);
-    await save([put('users', { ...NEW_USER, plan: 'pro', ...user }), put('accounts', anAccount()), ...changes]);
+    await save([
+      put('users', { ...NEW_USER, plan: 'pro', ...user }),
+      put('accounts', anAccount()),
+      ...changes,
+    ]);
     await server.call(login, registerDevice, target);
     return { ...login, target, save, read: (name) => readRecords(server.db, name, login.uid) };
   }

@@ -7,7 +7,7 @@ import { hasDataOn, type InsightContext } from '../context';
 import type { Finding } from '../finding';
 import { isOutlier } from '../outlier';
 
-const MIN_BASELINE_MONTHS = 2;
+const MIN_BASELINE_MONTHS = 3;
 
 /** Spending that the user cannot simply cut, or that another detector reports. */
 const EXCLUDED_CATEGORIES = createCategorySet(

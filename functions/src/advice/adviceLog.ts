@@ -13,7 +13,9 @@ export const canReceiveAdvice = (user: User, now: Instant): boolean =>
   user.notifyAdvice && includesPro(tierInForce(user, now));
 
 export function readAdviceLog({ db, now }: Dependencies, userId: string): Promise<AdviceLog[]> {
-  return readRecords(db, 'adviceLog', userId, (query) => query.where('sentAt', '>=', now() - LOG_HISTORY_MS));
+  return readRecords(db, 'adviceLog', userId, (query) =>
+    query.where('sentAt', '>=', now() - LOG_HISTORY_MS),
+  );
 }
 
 export function selectUserAdvice(

@@ -50,7 +50,12 @@ function toInsights(userId: string, { key, evidence, validUntil, ...fields }: Fi
 }
 
 /** Replaces the stored insights, writing only those that changed. Dismissals are kept. */
-function saveInsights(db: Firestore, userId: string, computed: Insight[], run: Omit<InsightRun, 'insightIds'>) {
+function saveInsights(
+  db: Firestore,
+  userId: string,
+  computed: Insight[],
+  run: Omit<InsightRun, 'insightIds'>,
+) {
   const runRef = getRunRef(db, userId);
   return db.runTransaction(async (transaction) => {
     const [user, runSnapshot] = await transaction.getAll(
@@ -77,7 +82,12 @@ function saveInsights(db: Firestore, userId: string, computed: Insight[], run: O
       if (insightsById.has(id)) continue;
       transaction.set(recordRef(db, 'insights', userId, id), tombstone(userId));
     }
-    transaction.set(runRef, { ...run, insightIds: [...insightsById.keys()], userId, version: DOCUMENT_VERSION });
+    transaction.set(runRef, {
+      ...run,
+      insightIds: [...insightsById.keys()],
+      userId,
+      version: DOCUMENT_VERSION,
+    });
     return [...insightsById.values()];
   });
 }
