@@ -30,10 +30,11 @@ async function readRunInsights(
   db: Firestore,
   userId: string,
   run: InsightRun | undefined,
-  reader: Pick<Transaction, 'getAll'> = db,
+  transaction?: Transaction,
 ): Promise<Insight[]> {
   const refs = (run?.insightIds ?? []).map((id) => recordRef(db, 'insights', userId, id));
-  const snapshots = refs.length > 0 ? await reader.getAll(...refs) : [];
+  if (refs.length === 0) return [];
+  const snapshots = await (transaction ? transaction.getAll(...refs) : db.getAll(...refs));
   return snapshots.flatMap((snapshot) => toRecord('insights', userId, snapshot) ?? []);
 }
 
