@@ -1,7 +1,7 @@
 import type { StatementDocument } from '../analyzeDocument';
 import { sumBy, type Cents } from '../numbers';
 import { getBalanceFactor } from '../summary/account';
-import { filterFigures, listValues, type Figure, type FigureName } from '../summary/figures';
+import { listValues, type Figure, type FigureName } from '../summary/figures';
 import type { Table } from '../tables/table';
 import { isAfter } from '../text/line';
 

@@ -2,7 +2,7 @@ import type { StatementDocument } from '../analyzeDocument';
 import { countBy } from '../numbers';
 import type { Entry } from '../tables/entries';
 import { dateInstalments } from './dateInstalments';
-import { createPlausibilityTest, resolveEntryDates, type EntryDates } from './resolveDates';
+import { createPlausibilityTest, resolveEntryDates } from './resolveDates';
 import { createRow, type Row } from './row';
 import type { Signing } from './signs';
 import { isRefund } from './wording';

@@ -29,7 +29,7 @@ function measureGap(body: readonly BodyLine[], from: number, to: number): number
 function findAnchors(body: readonly BodyLine[], hasAmount: boolean[]): Anchor[] {
   const anchors: Anchor[] = [];
   body.forEach((bodyLine, index) => {
-    const { dates, line } = bodyLine;
+    const { dates } = bodyLine;
     const amountLine = hasAmount[index] ? bodyLine : null;
     if (!dates && !amountLine) return;
     const anchor = anchors.at(-1);

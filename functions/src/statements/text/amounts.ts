@@ -27,7 +27,7 @@ const FOREIGN_MARKER = /^\(?(us\$|(usd|eur|cad|gbp|jpy|dls|dlls|t\.?c\.?:?)(\b|$
 const DETACHED_GAP = 0.7;
 const MAX_SUFFIX_GAP = 2.5;
 
-export function parseSignMark(text: string): SignMark | null {
+function parseSignMark(text: string): SignMark | null {
   if (text === '') return null;
   if (/cr/i.test(text)) return 'credit';
   if (/d[br]/i.test(text)) return 'debit';
