@@ -16,6 +16,8 @@ export const OPERATION_QUESTIONS = [
   defineGroup([formatCentavos(sumIncome('11') - sumSpending('11'))], `
     ¿Cuánto me sobró el mes pasado?
     cuanto ahorre en noviembre
+    ¿Me sobró algo en noviembre o quedé debiendo?
+    ¿Me alcanzó el dinero en noviembre?
     cuánto me quedó en noviembre después de gastos
     gasté más de lo que gané en noviembre?
     ingresos vs gastos de noviembre
@@ -31,6 +33,7 @@ export const OPERATION_QUESTIONS = [
     ¿gasté más en octubre o en noviembre?
     compara mis gastos de octubre y noviembre
     noviembre vs octubre
+    Was October more expensive than November?
     did I spend more in November than in October?
     diferencia de gasto entre octubre y noviembre
     cuánto más gasté en noviembre que en octubre
@@ -54,6 +57,7 @@ export const OPERATION_QUESTIONS = [
     top 3 categorías de noviembre
     What did I spend the most on last month?
     where did my money go in november
+    Which category ate up the most money in November?
     desglose de gastos por categoría de noviembre
     cuál fue la categoría en la que más gasté en noviembre
     what were my biggest spending categories last month`),

@@ -48,6 +48,11 @@ const UNKNOWN_WORDS = `
   how much did I spend on my birthday
   cuánto me falta para mi meta de la moto
   cuánto gasté en eso
+  cuánto gasté en pasta el mes pasado
+  cuánto le mandé a mi hermano en noviembre
+  how much did I spend on Thai food
+  what is my credit score
+  cuánto efectivo tengo
   cuánto
   ¿y en octubre?
   asdfgh`;

@@ -43,6 +43,7 @@ export const STATUS_QUESTIONS = [
     cuánto crédito me queda en la banamex
     cuanto puedo gastar todavia con la oro
     cuál es el límite de mi Banamex
+    How much can I still put on the Banamex?
     how much room is left on my Banamex card`),
   defineGroup(['Nu', ' 24'], `
     cuándo vence mi tarjeta Nu
@@ -66,6 +67,7 @@ export const STATUS_QUESTIONS = [
     when does my Banamex statement close`),
   defineGroup(['$388.00', 'Netflix', 'Spotify'], `
     ¿Qué suscripciones tengo?
+    ¿A qué servicios estoy suscrito?
     cuánto pago al mes en suscripciones
     What subscriptions do I have?
     what subscriptions am I paying for

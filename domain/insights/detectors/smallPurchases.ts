@@ -4,12 +4,17 @@ import { createCategorySet, findTopMerchant, sumCharges } from '../charges';
 import type { InsightContext } from '../context';
 import type { Finding } from '../finding';
 
-const MAX_AMOUNT = '150.00';
+export const SMALL_PURCHASE_MAX_AMOUNT = '150.00';
 const MIN_PURCHASE_COUNT = 15;
 const MIN_TOTAL = '800.00';
 
 /** Fares and medicines are small too, but they are not optional. */
-const INCLUDED_CATEGORIES = createCategorySet('food', 'groceries', 'shopping', 'entertainment');
+export const SMALL_PURCHASE_CATEGORIES = createCategorySet(
+  'food',
+  'groceries',
+  'shopping',
+  'entertainment',
+);
 
 /** Value: the total of the small purchases ("gastos hormiga") in the latest complete month. */
 export function detectSmallPurchases(context: InsightContext): Finding[] {
@@ -18,9 +23,9 @@ export function detectSmallPurchases(context: InsightContext): Finding[] {
   const purchases = context.charges.filter(
     ({ date, categoryId, instalment, amount }) =>
       monthOf(date) === month &&
-      INCLUDED_CATEGORIES.has(categoryId) &&
+      SMALL_PURCHASE_CATEGORIES.has(categoryId) &&
       instalment === null &&
-      compare(abs(amount), MAX_AMOUNT) <= 0,
+      compare(abs(amount), SMALL_PURCHASE_MAX_AMOUNT) <= 0,
   );
   const total = sumCharges(purchases);
   if (purchases.length < MIN_PURCHASE_COUNT || compare(total, MIN_TOTAL) < 0) return [];
@@ -34,7 +39,7 @@ export function detectSmallPurchases(context: InsightContext): Finding[] {
         kind: 'small-purchases',
         month,
         purchaseCount: purchases.length,
-        maxAmount: MAX_AMOUNT,
+        maxAmount: SMALL_PURCHASE_MAX_AMOUNT,
         yearlyCost: multiply(total, 12),
         ...findTopMerchant(purchases),
       },

@@ -46,6 +46,7 @@ export async function answerQuestion(question: string, options: QuestionOptions)
     typeof result === 'string'
       ? describeRejection(result, context)
       : await runQuery(result, context);
-  if (answer.understood !== false || !languageModel || result === 'afford') return answer;
+  const hasFixedReply = result === 'help' || result === 'afford';
+  if (answer.understood !== false || hasFixedReply || !languageModel) return answer;
   return (await askLanguageModel(languageModel, question, context)) ?? answer;
 }

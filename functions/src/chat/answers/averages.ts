@@ -11,9 +11,8 @@ import { groupBy } from '@alcorte/domain/lists';
 import { divide, multiply, sum } from '@alcorte/domain/money';
 import { joinSentences, type Answer, type AnswerContext } from './context';
 import { selectRows, type Selection } from './selection';
+import { createAnswerLink, createTotalDetail } from './links';
 import {
-  createAnswerLink,
-  createTotalDetail,
   formatPeriodLabel,
   formatRowCount,
   formatScope,

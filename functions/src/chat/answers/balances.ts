@@ -1,70 +1,16 @@
 import { holdsDebt, type Account } from '@alcorte/domain/entities/account';
-import type { ChatDetail } from '@alcorte/domain/entities/chatMessage';
-import { asOfDay, balanceReader, netWorthOf } from '@alcorte/domain/ledger/balances';
 import { currenciesOf } from '@alcorte/domain/ledger/listing';
 import { utilizationOf } from '@alcorte/domain/ledger/utilization';
 import { negate, subtract, sum, ZERO, type Money } from '@alcorte/domain/money';
 import type { Query } from '../query';
+import {
+  createAccountDetail,
+  formatLeader,
+  formatLocation,
+  listQueriedAccounts,
+  loadBalances,
+} from './accounts';
 import { joinSentences, type Answer, type AnswerContext } from './context';
-
-/** The open accounts that the query names, or all of them when it names none. */
-export function listQueriedAccounts(
-  { accountGroups }: Query,
-  { accounts }: AnswerContext,
-): Account[] {
-  const accountIds = accountGroups.flat();
-  return accounts.filter(
-    ({ id, archived }) => !archived && (accountIds.length === 0 || accountIds.includes(id)),
-  );
-}
-
-/** Totals are in the first currency of `accounts`, which is pesos when any account is in pesos. */
-export async function loadBalances(accounts: readonly Account[], context: AnswerContext) {
-  const { source, translate, formatAmount, formatDate } = context;
-  const anchors = await source.readRecords('anchors');
-  const balances = balanceReader(
-    context.accounts,
-    anchors,
-  )([await source.readBalanceTransactions(accounts, anchors)]);
-  const [currency, otherCurrency] = currenciesOf(accounts);
-  const day = asOfDay(accounts, balances);
-  return {
-    currency,
-    netWorth: netWorthOf(accounts, balances, currency),
-    getBalance: ({ id }: Account) => balances.get(id)?.amount ?? ZERO,
-    formatTotal: (amount: Money) => formatAmount(amount, currency),
-    footnote: joinSentences(
-      otherCurrency &&
-        translate(
-          'Las cuentas en otra moneda van aparte.',
-          'Accounts in another currency are not included.',
-        ),
-      day && translate(`Datos al ${formatDate(day)}.`, `As of ${formatDate(day)}.`),
-    ),
-  };
-}
-
-export function createAccountDetail(
-  account: Account,
-  amount: Money,
-  context: AnswerContext,
-  note = '',
-): ChatDetail {
-  return {
-    label: account.name,
-    value: context.formatAmount(amount, account.currency),
-    note,
-    link: { route: 'Account', accountId: account.id },
-  };
-}
-
-const formatLocation = (
-  [account, otherAccount]: readonly Account[],
-  { translate }: AnswerContext,
-) =>
-  account && !otherAccount
-    ? `${translate('en', holdsDebt(account) ? 'on' : 'in')} ${account.name}`
-    : translate('en total', 'in total');
 
 export async function answerBalance(query: Query, context: AnswerContext): Promise<Answer> {
   const { translate } = context;
@@ -75,6 +21,21 @@ export async function answerBalance(query: Query, context: AnswerContext): Promi
   const [assets, debt, total] = [netWorth.assets, netWorth.liabilities, netWorth.total].map(
     formatTotal,
   );
+
+  const assetAccounts = accounts.filter((account) => !holdsDebt(account));
+
+  // "¿Cuánto tengo disponible en BBVA?" can mean the debit account or the card.
+  function formatAvailableCredit(account: Account): string | null {
+    if (account.creditLimit === null) return null;
+    const amount = context.formatAmount(
+      subtract(account.creditLimit, getBalance(account)),
+      account.currency,
+    );
+    return translate(
+      `${account.name} tiene ${amount} de crédito disponible.`,
+      `${account.name} has ${amount} of credit available.`,
+    );
+  }
 
   function formatHeadline(): string {
     if (query.intent === 'netWorth') {
@@ -93,7 +54,12 @@ export async function answerBalance(query: Query, context: AnswerContext): Promi
   }
 
   return {
-    text: joinSentences(formatHeadline(), footnote),
+    text: joinSentences(
+      formatHeadline(),
+      ...(query.accountGroups.length > 0 ? accounts.map(formatAvailableCredit) : []),
+      formatLeader(query, assetAccounts, getBalance, context),
+      footnote,
+    ),
     details: accounts.map((account) =>
       createAccountDetail(
         account,
@@ -115,9 +81,17 @@ export async function answerDebt(query: Query, context: AnswerContext): Promise<
       ),
     };
   const { netWorth, getBalance, formatTotal, footnote } = await loadBalances(accounts, context);
+  const cards = accounts.filter(
+    (account) => account.type === 'credit' && account.currency === currenciesOf(accounts)[0],
+  );
+  const hasCardsAndLoans = cards.length > 0 && accounts.some(({ type }) => type === 'loan');
+  const cardDebt = formatTotal(sum(cards.map(getBalance)));
   return {
     text: joinSentences(
       `${translate('Debes', 'You owe')} ${formatTotal(netWorth.liabilities)} ${formatLocation(accounts, context)}.`,
+      hasCardsAndLoans &&
+        translate(`De eso, ${cardDebt} es de tarjetas.`, `Of that, ${cardDebt} is on cards.`),
+      formatLeader(query, accounts, getBalance, context),
       footnote,
     ),
     details: accounts.map((account) => createAccountDetail(account, getBalance(account), context)),
@@ -146,6 +120,7 @@ export async function answerCredit(query: Query, context: AnswerContext): Promis
     context,
   );
   const getLimit = ({ creditLimit }: Account) => creditLimit ?? ZERO;
+  const getAvailable = (card: Account) => subtract(getLimit(card), getBalance(card));
   const totalLimit = sum(cards.filter((card) => card.currency === currency).map(getLimit));
   const available = formatTotal(subtract(totalLimit, netWorth.liabilities));
   const location = formatLocation(cards, context);
@@ -168,13 +143,14 @@ export async function answerCredit(query: Query, context: AnswerContext): Promis
         `You have ${available} of credit available ${location}.`,
       ),
       `${formatUsage(netWorth.liabilities, totalLimit, currency)}.`,
+      formatLeader(query, cards, getAvailable, context),
       limitNote,
       footnote,
     ),
     details: cards.map((card) => {
       const note =
         cards.length > 1 ? formatUsage(getBalance(card), getLimit(card), card.currency) : '';
-      return createAccountDetail(card, subtract(getLimit(card), getBalance(card)), context, note);
+      return createAccountDetail(card, getAvailable(card), context, note);
     }),
   };
 }

@@ -7,13 +7,8 @@ import type { Dimension } from '../query';
 import { formatPercent, joinSentences, type Answer, type AnswerContext } from './context';
 import { narrowSelection, type Selection } from './selection';
 import { getMerchantName } from './subjects';
-import {
-  createAnswerLink,
-  createTotalDetail,
-  formatAccountNames,
-  formatPeriodLabel,
-  formatTotalSentence,
-} from './wording';
+import { createAnswerLink, createTotalDetail } from './links';
+import { formatAccountNames, formatPeriodLabel, formatTotalSentence } from './wording';
 
 const DIMENSIONS = {
   category: { es: 'La categoría', en: 'category', defaultLimit: 8 },

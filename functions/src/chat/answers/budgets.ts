@@ -5,7 +5,7 @@ import {
   type Progress,
 } from '@alcorte/domain/budgets/progress';
 import { nameOfCategory } from '@alcorte/domain/categories';
-import { monthOf, rangeOfMonth } from '@alcorte/domain/day';
+import { monthOf, rangeOfMonth, type Month } from '@alcorte/domain/day';
 import type { ChatDetail } from '@alcorte/domain/entities/chatMessage';
 import { totalsOf } from '@alcorte/domain/ledger/totals';
 import { abs, HOME_CURRENCY, isNegative } from '@alcorte/domain/money';
@@ -13,12 +13,8 @@ import { capitalize } from '@alcorte/domain/text';
 import { listCategoryIds, type Query } from '../query';
 import { joinSentences, type Answer, type AnswerContext } from './context';
 import { readRows, selectRows } from './selection';
-import {
-  createAnswerLink,
-  formatCoverageNote,
-  formatOpening,
-  formatTotalSentence,
-} from './wording';
+import { createAnswerLink } from './links';
+import { formatCoverageNote, formatOpening, formatTotalSentence } from './wording';
 
 function formatRemaining(
   { remaining }: Progress,
@@ -30,15 +26,26 @@ function formatRemaining(
     : translate(`te quedan ${amount}`, `you have ${amount} left`);
 }
 
+/** The month that the query names, or else the latest one with budgets that has begun. */
+function chooseMonth(
+  { periods: [period] }: Query,
+  budgets: readonly { month: Month }[],
+  currentMonth: Month,
+): Month {
+  if (period) return monthOf(period.from);
+  const months = budgets.map(({ month }) => month).filter((month) => month <= currentMonth);
+  return months.sort().at(-1) ?? currentMonth;
+}
+
 export async function answerBudget(query: Query, context: AnswerContext): Promise<Answer> {
   const { source, translate, formatAmount, formatList } = context;
-  const month = monthOf(query.periods[0]?.from ?? context.today);
-  const range = rangeOfMonth(month);
-  const [budgets, sharedBudgets, rows] = await Promise.all([
+  const [budgets, sharedBudgets] = await Promise.all([
     source.readRecords('budgets'),
     source.readRecords('sharedBudgets'),
-    readRows([range], context),
   ]);
+  const month = chooseMonth(query, [...budgets, ...sharedBudgets], monthOf(context.today));
+  const range = rangeOfMonth(month);
+  const rows = await readRows([range], context);
   const categoryIds = listCategoryIds(query.subjects);
   const isQueried = (budget: { month: string; categoryId: string }) =>
     budget.month === month && (categoryIds.length === 0 || categoryIds.includes(budget.categoryId));
@@ -55,13 +62,11 @@ export async function answerBudget(query: Query, context: AnswerContext): Promis
       }),
     ),
     // A shared budget's `spent` is the family total that the server copied to this user.
-    ...sharedBudgets
-      .filter(isQueried)
-      .map(({ categoryId, limit, spent }) => ({
-        ...progressOf(limit, spent),
-        categoryId,
-        label: `${getName(categoryId)} (${translate('familiar', 'family')})`,
-      })),
+    ...sharedBudgets.filter(isQueried).map(({ categoryId, limit, spent }) => ({
+      ...progressOf(limit, spent),
+      categoryId,
+      label: `${getName(categoryId)} (${translate('familiar', 'family')})`,
+    })),
   ];
   if (lines.length === 0) {
     const selection = selectRows({ ...query, flow: 'spending', periods: [range] }, rows, context);

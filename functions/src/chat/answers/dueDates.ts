@@ -5,7 +5,7 @@ import { isWithin, type DayRange } from '@alcorte/domain/day';
 import { compareText, groupBy } from '@alcorte/domain/lists';
 import type { Money } from '@alcorte/domain/money';
 import type { Query } from '../query';
-import { listQueriedAccounts, loadBalances } from './balances';
+import { listQueriedAccounts, loadBalances } from './accounts';
 import { joinSentences, type Answer, type AnswerContext } from './context';
 import { formatOpening } from './wording';
 

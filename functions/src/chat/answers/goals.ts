@@ -4,6 +4,7 @@ import { progressOf } from '@alcorte/domain/budgets/progress';
 import { sum } from '@alcorte/domain/money';
 import { getGoalStatus } from '@alcorte/domain/planning/goals';
 import type { Query } from '../query';
+import { listQueriedAccounts, loadBalances } from './accounts';
 import { joinSentences, type Answer, type AnswerContext } from './context';
 
 function formatStatus(
@@ -34,7 +35,7 @@ function formatSaved(
   return `${translate('Llevas', 'You have saved')} ${formatAmount(saved)} ${translate('de', 'of')} ${formatAmount(target)} (${progressOf(target, saved).percent}%)`;
 }
 
-export async function answerGoal({ goalIds }: Query, context: AnswerContext): Promise<Answer> {
+function describeGoals({ goalIds }: Query, context: AnswerContext): Answer {
   const { translate, formatAmount } = context;
   const link = { route: 'Wealth' } as const;
   const goals = context.goals.filter(({ id }) => goalIds.length === 0 || goalIds.includes(id));
@@ -62,5 +63,26 @@ export async function answerGoal({ goalIds }: Query, context: AnswerContext): Pr
       note: `${translate('Meta', 'Target')}: ${formatAmount(listedGoal.target)}. ${formatStatus(listedGoal, context)}`,
       link,
     })),
+  };
+}
+
+/** "¿Cuánto tengo ahorrado?" can mean goals or savings accounts, so a general question gets both. */
+export async function answerGoal(query: Query, context: AnswerContext): Promise<Answer> {
+  const answer = describeGoals(query, context);
+  const savingsAccounts = listQueriedAccounts(query, context).filter(
+    ({ type }) => type === 'savings',
+  );
+  if (query.goalIds.length > 0 || savingsAccounts.length === 0) return answer;
+  const { netWorth, formatTotal } = await loadBalances(savingsAccounts, context);
+  const [names, total] = [
+    context.formatList(savingsAccounts.map(({ name }) => name)),
+    formatTotal(netWorth.assets),
+  ];
+  return {
+    ...answer,
+    text: joinSentences(
+      answer.text,
+      context.translate(`En ${names} tienes ${total}.`, `You have ${total} in ${names}.`),
+    ),
   };
 }

@@ -13,7 +13,8 @@ import {
 import { formatMonthCount, listCompleteMonths } from './averages';
 import { formatPercent, joinSentences, type Answer, type AnswerContext } from './context';
 import { selectRows, type Selection } from './selection';
-import { createTotalDetail, formatOpening, formatPeriodLabel, formatScope } from './wording';
+import { createTotalDetail } from './links';
+import { formatOpening, formatPeriodLabel, formatScope } from './wording';
 
 function computeNet({ query, loadedRows }: Selection, period: DayRange, context: AnswerContext) {
   const income = selectRows({ ...query, periods: [period], flow: 'income' }, loadedRows, context);

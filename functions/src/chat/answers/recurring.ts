@@ -1,5 +1,5 @@
 import { monthsLater } from '@alcorte/domain/calendar/cycle';
-import { addDays } from '@alcorte/domain/day';
+import { addDays, type DayRange } from '@alcorte/domain/day';
 import type { ChatDetail } from '@alcorte/domain/entities/chatMessage';
 import { dataThrough } from '@alcorte/domain/ledger/coverage';
 import { compare } from '@alcorte/domain/money';
@@ -14,7 +14,8 @@ import { listCategoryIds, type Query } from '../query';
 import { joinSentences, type Answer, type AnswerContext } from './context';
 import { readRows, selectRows } from './selection';
 import { answerTransactionQuery } from './transactions';
-import { createRowDetail, formatScope } from './wording';
+import { createRowDetail } from './links';
+import { formatScope } from './wording';
 
 const MAX_LISTED_CHARGES = 20;
 const CADENCE_LABELS = {
@@ -32,8 +33,19 @@ function createChargeDetail(charge: RecurringCharge, context: AnswerContext): Ch
   };
 }
 
+function getLatestMonthOfData({ latestDay, today }: AnswerContext): DayRange {
+  const to = latestDay ?? today;
+  return { from: addDays(monthsLater(to, -1), 1), to };
+}
+
 /** "¿Cuánto pago de luz?" has no fixed charge behind it, so its last bill or its average answers. */
 function answerVariableCharge(query: Query, context: AnswerContext): Promise<Answer> {
+  if (listCategoryIds(query.subjects).includes('subscriptions')) {
+    return answerTransactionQuery(
+      { ...query, intent: 'list', periods: [getLatestMonthOfData(context)] },
+      context,
+    );
+  }
   const isWholeCategory = query.subjects.flat().every(({ kind }) => kind === 'category');
   const intent = isWholeCategory || query.averageUnit ? 'average' : 'latest';
   return answerTransactionQuery({ ...query, intent, periods: [], averageUnit: 'month' }, context);
@@ -78,7 +90,7 @@ export async function answerRecurring(query: Query, context: AnswerContext): Pro
   }
 
   const recurringKeys = new Set(allCharges.map(({ merchantKey }) => merchantKey));
-  const recentStart = addDays(monthsLater(latestDay ?? today, -1), 1);
+  const recentStart = getLatestMonthOfData(context).from;
   const newSubscriptionRows = selection.rows.filter(
     ({ categoryId, date, merchantKey }) =>
       categoryId === 'subscriptions' && date >= recentStart && !recurringKeys.has(merchantKey),

@@ -5,6 +5,7 @@ const MESSAGES = {
     es: 'Respondo con tus propios datos: gastos, ingresos, saldos, deudas, fechas de pago, suscripciones, presupuestos y metas. Prueba con “¿Cuánto gasté en comida el mes pasado?”.',
     en: 'I answer from your own data: spending, income, balances, debt, due dates, subscriptions, budgets and goals. Try “How much did I spend on food last month?”',
   },
+  thanks: { es: 'Con gusto.', en: 'You are welcome.' },
   'off-topic': {
     es: 'Solo puedo responder sobre tus finanzas en Alcorte. ¿Quieres saber algo de tus gastos, saldos, pagos, presupuestos o metas?',
     en: 'I can only answer about your finances in Alcorte. Would you like to know about your spending, balances, payments, budgets or goals?',
@@ -42,7 +43,7 @@ export function describeRejection(reason: keyof typeof MESSAGES, context: Answer
       reason === 'unknown-account' && accountNames && accountPrompt,
     ),
     link: reason === 'afford' ? { route: 'Afford' } : null,
-    understood: reason === 'help' || reason === 'no-transactions',
+    understood: reason === 'thanks' || reason === 'no-transactions',
   };
 }
 

@@ -3,13 +3,8 @@ import { abs, compare } from '@alcorte/domain/money';
 import type { Query } from '../query';
 import type { Answer, AnswerContext } from './context';
 import type { Selection } from './selection';
-import {
-  createAnswerLink,
-  createRowDetail,
-  formatOpening,
-  formatRowCount,
-  formatScope,
-} from './wording';
+import { createAnswerLink, createRowDetail } from './links';
+import { formatOpening, formatRowCount, formatScope } from './wording';
 
 const DEFAULT_LIST_LENGTH = 10;
 const DEFAULT_RANKING_LENGTH = 5;

@@ -1,7 +1,6 @@
 import { daysBetween, isWithin, type DayRange } from '@alcorte/domain/day';
-import type { ChatLink } from '@alcorte/domain/entities/chatMessage';
 import type { Transaction } from '@alcorte/domain/entities/transaction';
-import { rowMatcher, type RowFilter } from '@alcorte/domain/ledger/filter';
+import { rowMatcher } from '@alcorte/domain/ledger/filter';
 import { totalsOf } from '@alcorte/domain/ledger/totals';
 import { compareText, indexById } from '@alcorte/domain/lists';
 import { abs, HOME_CURRENCY, isNegative, sum, type Money } from '@alcorte/domain/money';
@@ -66,8 +65,8 @@ function dropIncomingHalves(rows: readonly Transaction[]): Transaction[] {
 }
 
 /** A withdrawal is spending or a transfer, depending on whether the user keeps a cash account. */
-const isWithdrawalQuery = ({ subjects }: Query) =>
-  listCategoryIds(subjects).join() === 'cash' && subjects.length === 1;
+export const isWithdrawalQuery = ({ subjects, flow }: Query) =>
+  flow === 'spending' && listCategoryIds(subjects).join() === 'cash' && subjects.length === 1;
 
 function filterByAccount(
   rows: Transaction[],
@@ -144,43 +143,4 @@ export function narrowSelection(
     rows,
     total: computeTotal(rows, selection.query, selection.currency, context),
   };
-}
-
-/** Links to exactly the selected rows, with the shortest filter that matches no other row. */
-export function createRowsLink(
-  { rows, loadedRows, query, currency }: Selection,
-  title: string,
-  context: AnswerContext,
-): ChatLink {
-  const listValues = (field: 'accountId' | 'categoryId' | 'merchantKey' | 'id') => [
-    ...new Set(rows.map((row) => row[field])),
-  ];
-  const dates = rows.map(({ date }) => date).sort();
-  const range = { from: dates[0] ?? context.today, to: dates.at(-1) ?? context.today };
-  const { flow, minAmount, maxAmount, deductibleOnly } = query;
-  const baseFilter: RowFilter = {
-    ...range,
-    currency,
-    ...(flow && { flow }),
-    ...(minAmount && { minAmount }),
-    ...(maxAmount && { maxAmount }),
-    ...(deductibleOnly && { deductible: true }),
-  };
-  const categoryFilter = { ...baseFilter, categoryIds: listValues('categoryId') };
-  const accountFilter = { ...categoryFilter, accountIds: listValues('accountId') };
-  const merchantFilter = { ...accountFilter, merchantKeys: listValues('merchantKey') };
-  // Rows between two separate periods were not loaded, so no range filter can be verified.
-  const isRangeLoaded = query.periods.some(
-    (period) => isWithin(range.from, period) && isWithin(range.to, period),
-  );
-  const filter = [baseFilter, categoryFilter, accountFilter, merchantFilter].find((candidate) => {
-    const matchesRow = rowMatcher(candidate, context);
-    return (
-      isRangeLoaded &&
-      rows.length > 0 &&
-      rows.every(matchesRow) &&
-      loadedRows.filter(matchesRow).length === rows.length
-    );
-  });
-  return { route: 'Rows', title, filter: filter ?? { ...range, ids: listValues('id') } };
 }

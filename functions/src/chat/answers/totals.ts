@@ -7,14 +7,8 @@ import { groupSelection } from './breakdown';
 import { formatPercent, joinSentences, type Answer, type AnswerContext } from './context';
 import { selectRows, type Selection } from './selection';
 import { filterRelatedBrands, formatSubject, getMerchantName } from './subjects';
-import {
-  createAnswerLink,
-  createRowDetail,
-  createTotalDetail,
-  formatAccountNames,
-  formatPeriodLabel,
-  formatTotalSentence,
-} from './wording';
+import { createAnswerLink, createRowDetail, createTotalDetail } from './links';
+import { formatAccountNames, formatPeriodLabel, formatTotalSentence } from './wording';
 
 const MAX_ITEMIZED_ROWS = 5;
 const TOP_CATEGORY_COUNT = 3;

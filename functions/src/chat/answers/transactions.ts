@@ -16,7 +16,8 @@ import { answerCount, answerList, answerOccurrence, answerRanking } from './rowL
 import { readRows, resolvePeriods, selectRows, type Selection } from './selection';
 import { filterBySubject } from './subjects';
 import { answerComparison, answerShare, answerTotal } from './totals';
-import { createTotalDetail, formatCoverageNote, formatPeriodLabel } from './wording';
+import { createTotalDetail } from './links';
+import { formatCoverageNote, formatPeriodLabel, formatTotalSentence } from './wording';
 
 const AVERAGE_MONTH_COUNT = 3;
 /** How many recent rows are searched to tell an unknown word from a merchant with no row in the period. */
@@ -127,18 +128,19 @@ export async function answerTransactionQuery(
   if (unknownWords.length > 0) return describeUnknownWords(unknownWords, context);
 
   const answer = await TRANSACTION_ANSWERERS[query.intent](selection, context);
-  const details = [...(answer.details ?? [])];
   const alternativePeriod = findAlternativePeriod(query, selection);
-  if (alternativePeriod) {
-    const alternative = await loadPeriods(query, [alternativePeriod], context);
-    if (alternative.rows.length > 0)
-      details.push(
-        createTotalDetail(formatPeriodLabel(alternativePeriod, context), alternative, context),
-      );
-  }
+  const alternative = alternativePeriod && (await loadPeriods(query, [alternativePeriod], context));
+  const coverageNote = formatCoverageNote(selection.query.periods, context);
+  if (!alternativePeriod || !alternative?.rows.length)
+    return { ...answer, text: joinSentences(answer.text, coverageNote) };
+  const alternativeDetail = createTotalDetail(
+    formatPeriodLabel(alternativePeriod, context),
+    alternative,
+    context,
+  );
   return {
     ...answer,
-    details,
-    text: joinSentences(answer.text, formatCoverageNote(selection.query.periods, context)),
+    text: joinSentences(answer.text, formatTotalSentence(alternative, context), coverageNote),
+    details: [...(answer.details ?? []), alternativeDetail],
   };
 }

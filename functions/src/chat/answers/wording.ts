@@ -7,14 +7,12 @@ import {
   type DayRange,
 } from '@alcorte/domain/day';
 import { formatMonth, formatRange } from '@alcorte/domain/dayText';
-import type { ChatDetail } from '@alcorte/domain/entities/chatMessage';
-import type { Transaction } from '@alcorte/domain/entities/transaction';
-import { abs, add, subtract } from '@alcorte/domain/money';
+import { add, subtract } from '@alcorte/domain/money';
 import { capitalize } from '@alcorte/domain/text';
 import { EARLIEST_DAY } from '../parsing/calendarUnits';
-import type { Query } from '../query';
+import { listCategoryIds, type Query } from '../query';
 import type { AnswerContext } from './context';
-import { createRowsLink, type Selection } from './selection';
+import { isWithdrawalQuery, type Selection } from './selection';
 import { formatSubject } from './subjects';
 
 /** A shorter gap after the newest row is normal, and is not reported as missing data. */
@@ -24,6 +22,8 @@ const isWholeMonth = ({ from, to }: DayRange) =>
   from === firstDayOf(monthOf(from)) && to === lastDayOf(monthOf(from));
 const isWholeYear = ({ from, to }: DayRange) =>
   from === `${yearOf(from)}-01-01` && to === `${yearOf(from)}-12-31`;
+
+const isCardPayment = ({ subjects }: Query) => listCategoryIds(subjects).join() === 'card-payment';
 
 /** For a title or a label: "Noviembre 2026". */
 export function formatPeriodLabel(range: DayRange, context: AnswerContext): string {
@@ -101,12 +101,16 @@ export function formatScope(
   ].filter(Boolean);
   return [
     subjects && ` ${isInflow ? translate('de', 'from') : translate('en', 'on')} ${subjects}`,
-    accounts && ` ${accountPreposition} ${accounts}`,
+    accounts &&
+      (query.flow === 'transfer' ? ` (${accounts})` : ` ${accountPreposition} ${accounts}`),
     qualifiers.length > 0 ? ` (${qualifiers.join('; ')})` : '',
   ].join('');
 }
 
-export function formatVerb({ flow }: Query, { translate }: AnswerContext): string {
+export function formatVerb(query: Query, { translate }: AnswerContext): string {
+  const { flow } = query;
+  if (isWithdrawalQuery(query)) return translate('retiraste', 'you withdrew');
+  if (isCardPayment(query)) return translate('pagaste', 'you paid');
   if (flow === 'income') return translate('recibiste', 'you received');
   if (flow === 'refund') return translate('te reembolsaron', 'you were refunded');
   return flow === 'transfer'
@@ -139,42 +143,4 @@ export function formatCoverageNote(
     `Tus movimientos llegan hasta el ${formatDate(latestDay)}.`,
     `Your transactions go up to ${formatDate(latestDay)}.`,
   );
-}
-
-export function createTotalDetail(
-  label: string,
-  selection: Selection,
-  context: AnswerContext,
-): ChatDetail {
-  return {
-    label,
-    value: context.formatAmount(selection.total, selection.currency),
-    note: formatRowCount(selection.rows.length, context),
-    link: createRowsLink(selection, label, context),
-  };
-}
-
-export function createRowDetail(
-  row: Transaction,
-  { query, currency }: Selection,
-  context: AnswerContext,
-): ChatDetail {
-  return {
-    label: row.description,
-    value: context.formatAmount(query.flow ? abs(row.amount) : row.amount, currency),
-    note: `${context.formatShortDate(row.date)} · ${formatAccountNames([row.accountId], context)}`,
-    link: {
-      route: 'Rows',
-      title: row.description,
-      filter: { from: row.date, to: row.date, ids: [row.id] },
-    },
-  };
-}
-
-/** The link of a whole answer, titled with its period. Null when there is no row to open. */
-export function createAnswerLink(selection: Selection, context: AnswerContext) {
-  const title = context.formatList(
-    selection.query.periods.map((period) => formatPeriodLabel(period, context)),
-  );
-  return selection.rows.length > 0 ? createRowsLink(selection, title, context) : null;
 }

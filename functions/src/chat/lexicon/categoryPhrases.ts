@@ -7,7 +7,7 @@ export const CATEGORY_PHRASES: Partial<Record<SystemCategoryId, Phrases>> = {
     es: `supermercado(|s), supers, despensa, (el|en|de|del) mandado, abarrotes, viveres
       compras (del|de|en el) (super|supermercado|mandado)
       (hacer|haciendo) (el|la) (super|despensa|mandado), super mercado, comestibles
-      autoservicio(|s)`,
+      autoservicio(|s), (en|de) compras (del|de) (super|supermercado|mandado)`,
     en: 'grocery(| store| stores| shopping), supermarket(|s), food shopping',
   },
   food: {
@@ -16,7 +16,7 @@ export const CATEGORY_PHRASES: Partial<Record<SystemCategoryId, Phrases>> = {
       comer, comiendo, salir a (comer|cenar), salidas a comer, restaurante(|s), restoran(|es)
       alimentos, alimentacion, tragadera, tragar, comidita, (comida|comidas) y bebida(|s)
       antojos, antojitos, restaurant, comedera, (comer|comida) en restaurantes, cenas, cenar`,
-    en: `restaurant(|s), (eating|eat|ate|dining|dine) out, dining, eating, meals
+    en: `restaurant(|s), (eating|eat|ate|dining|dine) out, dining, meals
       food and drink(|s), dinner(|s) out, out to eat`,
   },
   transport: {
@@ -35,8 +35,9 @@ export const CATEGORY_PHRASES: Partial<Record<SystemCategoryId, Phrases>> = {
     en: 'utility(| bill| bills), (on|in|household) bills',
   },
   subscriptions: {
-    es: 'suscripcion, subscripci(on|ones), membresia(|s)',
-    en: 'subscription, subs, membership(|s)',
+    es: `suscripcion, subscripci(on|ones), membresia(|s), (suscripciones|servicios) de suscripcion
+      suscrit(o|a)`,
+    en: 'subscription, subs, membership(|s), subscription services, subscribed',
   },
   shopping: { es: '(en|de|categoria) compras', en: '' },
   health: {

@@ -14,18 +14,20 @@ export const FIGURE_CUES = {
       (cuanto|cuanta) (se |)(me |)va, (le |)(he |)puesto, cenado, comido, desayune, viaje en
       viajado en, (han|ha) cobrado, cobrado, me (han |ha )(costado|salido|quitado), ha salido
       gastao, me clavaron, me ensartaron, pase a, pase por, fuimos, dimos, derrochado, soltado
-      tronado, chutado, aventado, me bajaron`,
+      tronado, chutado, aventado, me bajaron, chingue, chingado, mame, bebi, trague, atasque
+      eche, volaron, (se |)me (acabo|fue yendo), fundi, bailaron, sangraron, desperdicie
+      destine, destinado, dedique, regal(e|ado) al banco`,
     en: `spent, blew, blow, blown, drop, dropped, burn(|ed|t), (shell|shelled|fork|forked) out
       wast(e|ed), splurg(e|ed), buy, bought, charged, ordered, (go|went|gone|going)(| out), put
       visit(|ed), shop(ped|) at, purchased, (take|took), (run|ran) me, set me back
       (rack|racked) up, throw away, threw away, sink, sank, lost, lose, ate, eat
       (eats|eating) up, (been|stopped) (to|at|by), ordering, buying, splash(|ed)
-      (cough|coughed) up, hit up, ring up`,
+      (cough|coughed) up, hit up, ring up, whats eating, is eating`,
   },
   spend: {
     es: `gast(o|os|ando|ar|adera|ito|itos|azo|ote), se (me |nos |)(va|van), se (me |)esta yendo
       egresos, salidas de dinero, consumo, compro, (se |)(lleva|come), fuga(|s) de dinero
-      desembolso(|s), erogaciones, gastas, gasta, gastan`,
+      desembolso(|s), erogaciones, gastas, gasta, gastan, destino, dedico`,
     en: `spend, spends, spending, spendings, expense, expenses, expenditure(|s), outflow(|s)
       outgoings, money out, goes, burn rate, outlay`,
   },
@@ -36,7 +38,7 @@ export const FIGURE_CUES = {
   pay: {
     es: `pag(o|os|a|an|ar|ando|arla|arle|arlo), (me |)cobran, me cobra, cobrando, me cuesta(|n)
       me sale(|n), se me cobra(|n), me (descuentan|quitan|cargan), me esta(|n) costando
-      costando`,
+      costando, se paga(|n)`,
     en: 'pay, paying, payment(|s), cost(|s|ing), charging, billed',
   },
   income: {
@@ -49,10 +51,10 @@ export const FIGURE_CUES = {
       me (ha|han) (entrado|caido|llegado|generado|transferido|enviado), (me |)abonaron, entrada
       percibo, ganancia, percibido, me (estan|esta) pagando
       me rindi(o|eron), facture`,
-    en: `income, earn(|ed|ing|ings), receiv(e|ed), (came|come|comes|coming) in(|to), money in
-      inflow(|s), (get|got|been) paid, (paid|pay|sent|send) me, (bring|brought) (in|home)
-      (take|took) home, deposit(|s|ed), revenue, pull(|ed) in, (take|took) in, was i paid
-      i was paid, hit my account, landed`,
+    en: `income, earn(|ed|ing|ings), receiv(e|ed), (came|come|comes|coming) in(|to), inflow(|s)
+      (get|got|been) paid, (paid|pay|sent|send) me, (bring|brought) (in|home), (take|took) home
+      deposit(|s|ed), revenue, pull(|ed) in, was i paid, i was paid, hit my account, landed
+      money in (vs|versus|and)`,
   },
   /** Income only when nothing else is asked: "how much did I make", not "purchases I made". */
   obtain: { es: '', en: 'make, made, making, get, got, gotten' },
@@ -76,7 +78,8 @@ export const FIGURE_CUES = {
     es: `sobr(o|a|aron|ado|ante), excedente, superavit, deficit, neto, flujo(| de efectivo)
       numeros (rojos|negros), (sali|quede) tablas
       despues de (mis |los |todos mis |todos los |)gastos, ingresos menos (gastos|egresos)
-      saldo (a favor|neto), balance (del mes|neto), utilidad, en (positivo|negativo)`,
+      saldo (a favor|neto), balance (del mes|neto), utilidad, en (positivo|negativo), me alcanzo
+      despues de (pagar|gastar)(| todo), (sobro|quedo|sobra|queda) a fin de mes`,
     en: `left over, leftover(|s), surplus, net, net income, cash flow, cashflow, (break|broke) even
       keep, kept, in the (red|black), (come|came) out ahead
       after (my |all |all my |)(expenses|spending|bills)
@@ -91,7 +94,7 @@ export const FIGURE_CUES = {
   },
   save: {
     es: `ahorr(e|ado|ados|ar|ando|o|os|amos), junt(e|ado|ar), guard(e|ado|ar), apart(ar|ado)
-      juntado, guardado, ahorritos, aportar, aportado`,
+      juntado, guardado, ahorritos, aportar, aportado, junto, juntando`,
     en: 'sav(e|ed|ing|ings), (set|put) (aside|away), stash(|ed), contribute',
   },
   remaining: {
@@ -122,7 +125,10 @@ export const FIGURE_CUES = {
       (le |les |)debo, adeudado, drogas, debe`,
     en: 'owe(|d), owing, debt(|s), outstanding, liabilities, in the hole',
   },
-  available: { es: 'disponible(|s), libre, puedo (usar|ocupar|cargar)', en: 'available, free' },
+  available: {
+    es: 'disponible(|s), libre, puedo (usar|ocupar|cargar)',
+    en: 'available, free, can i (still |)(put|charge|use)',
+  },
   creditLine: {
     es: `credito (disponible|libre|usado), cuanto credito, (limite|linea) de credito, linea, cupo
       utilizacion, (queda|tengo) de credito, al tope, credito (me queda|tengo|he usado)
@@ -147,21 +153,22 @@ export const FIGURE_CUES = {
       proximo(|s) pago(|s), siguiente(|s) pago(|s), pagos (proximos|pendientes), pendiente(|s)
       por pagar, (se |)vienen, hasta cuando, cuantos dias (me |)(faltan|quedan|tengo)
       se (me |)vence(|n), ultimo dia (para|de) (pagar|pago), fecha (maxima|de vencimiento)
-      que (se |)viene, limite para pagar, debo (depositar|abonar), sigue(|n)`,
+      que (se |)viene, limite para pagar, debo (depositar|abonar), sigue(|n), (lo |)minimo
+      (pago|saldo) (para|al) (no generar|corte)`,
     en: `due, due date(|s), deadline, (have|need) to pay, (should|must) i pay, minimum payment
       upcoming, coming up, next (payment|payments|bill|bills), to avoid interest
       how many days (until|till|left|do i have), last day to pay, by when, pay by
-      payment date(|s), next (card|credit card) payment`,
+      payment date(|s), next (card|credit card) payment, minimum`,
   },
   closing: {
     es: '(fecha |fechas |dia |)(de |)corte, corta(|n), cierra',
     en: 'closing(| date| day), statement (date|close|closes), close(|s), cut off(| date), cutoff(| date)',
   },
   recurring: {
-    es: `recurrente(|s), domiciliad(o|os), fijos, suscrit(o|a), se repiten, automaticos, renueva
+    es: `recurrente(|s), domiciliad(o|os), fijos, se repiten, automaticos, renueva
       proximo (cobro|cargo), (que|cosas) (me cobran|pago) (cada mes|mensualmente|al mes)
       (cargos|cobros|pagos) mensuales, periodicos, domiciliaciones, renuevan, recurrentemente`,
-    en: `recurring, subscribed, fixed, repeating, renew(|s|al), next charge
+    en: `recurring, fixed, repeating, renew(|s|al), next charge
       monthly (charges|bills|payments), auto(| )pay, automatic, regular`,
   },
   budget: { es: 'presupuest(o|os|e|ado), presu, ppto', en: 'budget(|s|ed)' },
@@ -169,9 +176,11 @@ export const FIGURE_CUES = {
     es: `(me|nos) (pase|pasamos|excedi), me (he pasado|estoy pasando), rebas(e|ado|ados)
       exced(i|ido|idos), dentro, respete, cumpli, me estoy (excediendo|saliendo), me sali del
       sobrepas(e|ado), me he excedido, ya me (acabe|termine), voy pasado, pasarme, me vole
-      (por |)(encima|arriba) del`,
+      (por |)(encima|arriba) del, (por |)(acabarse|agotarse|terminarse), (se me |)esta acabando
+      en riesgo`,
     en: `overspen(d|t|ding), (go|went|gone|going|am i) over, exceed(|ed), within
-      (stay|stayed|stick|stuck), blow through, over the limit, busted`,
+      (stay|stayed|stick|stuck), blow through, over the limit, busted, running (out|low)
+      close to, at risk`,
   },
   goal: {
     es: 'meta(|s)(| de ahorro), objetivo(|s)(| de ahorro)',
@@ -186,6 +195,10 @@ export const FIGURE_CUES = {
       write off`,
   },
   instalment: { es: 'meses sin intereses, msi, a meses, mensualidades', en: 'instal(|l)ment(|s)' },
+  smallPurchase: {
+    es: '(gasto|gastos|compras) hormiga',
+    en: '(small|little) (purchases|expenses)',
+  },
   afford: {
     es: '(me |)alcanza, puedo (comprar|comprarme|permitirme|costear|darme)',
     en: 'afford, can i buy',

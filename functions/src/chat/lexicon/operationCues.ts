@@ -42,8 +42,8 @@ export const OPERATION_CUES = {
     en: 'last(| time), latest, (most |)recent, newest',
   },
   earliest: { es: 'primer(|a|o)(| vez)', en: 'first(| time), earliest, oldest' },
-  more: { es: 'mas', en: 'more, most, mostly' },
-  less: { es: 'menos', en: 'less, least, fewer' },
+  more: { es: 'mas', en: 'more, most, mostly, more expensive, pricier' },
+  less: { es: 'menos', en: 'less, least, fewer, less expensive, cheaper' },
   largest: {
     es: `mas (grande|grandes|caro|cara|caros|caras|fuerte|fuertes|alto|alta|altos|altas|pesado|pesados|costoso|costosa|gordo|choncho|elevado|importantes)
       mayor(|es), mayor parte, principal(|es), maximo
@@ -88,7 +88,7 @@ export const OPERATION_CUES = {
   compare: {
     es: `compar(a|ame|ar|ado|ada|ados|acion|ativo|ativa|ando|alo|an), diferencia, (con |)respecto
       frente, cambi(o|aron), subi(o|eron|do), baj(o|aron|e|ado), aument(o|aron|e|ado)
-      disminuy(o|eron), crecio, vario, a comparacion, en relacion, mas caro que
+      disminuy(o|eron), crecio, vario, a comparacion, en relacion
       (he |)(aumentado|bajado|cambiado|disminuido|reducido), reduje, variacion, incremento
       comparan`,
     en: `compar(e|ed|es|ing|ison), difference, chang(e|ed), increas(e|ed), decreas(e|ed), higher
@@ -104,7 +104,7 @@ export const OPERATION_CUES = {
   },
   list: {
     es: `cuales, list(a|ame|ado), enlista, detalle, historial, enumera
-      (que|cuales) (compre|gastos)`,
+      (que|cuales) (compre|gastos), (a |)que (servicios|plataformas) estoy`,
     en: 'list, history, details, itemize',
   },
   share: {
@@ -118,6 +118,7 @@ export const OPERATION_CUES = {
     en: '(on|at|for) (that|it), (spend|spent|go|buy|shop) there',
   },
   followUp: { es: 'que tal, que hay de', en: '(what|how) about, same for' },
+  thanks: { es: '(muchas |mil |)gracias', en: 'thanks, thank you, thx' },
   help: {
     es: 'ayuda, que (puedes|sabes) hacer, que (te |)puedo preguntar(|te), quien eres, como funcionas, en que (me |)(puedes ayudar|puedes ayudarme|ayudas)',
     en: 'help, what can (you do|i ask), who are you, how does this work',
@@ -132,10 +133,12 @@ export const OPERATION_CUES = {
       precio, mejor, invertir, invierto, transfiere(|le), borra(|r), elimina(|r), cancela(|r)
       crea(|r|me), agrega(|r), registra(|r), pon, ponme, hazme, paga (mi|la|el)
       (era|fue) (mi|el) saldo, los (lunes|martes|miercoles|jueves|viernes|sabados|domingos)
-      mueve, bloquea, cambia`,
+      mueve, bloquea, cambia, me gusta(|n), gaste al final (de|del), tasa de interes, buro
+      pronostico, proyeccion`,
     en: `why, should, recommend, advice, advise, suggest, tip(|s), not, never, didnt, dont, if
       would, how (can|do|could) i, how to, will i, going to (spend|earn|have|save), forecast
       predict, did i have in, (what is|whats) (a|an), explain, price, best, invest, delete
-      cancel, create, add, set, remove, was my (balance|debt|net worth)`,
+      cancel, create, add, set, remove, was my (balance|debt|net worth), score, interest rate
+      apr`,
   },
 } satisfies Record<string, Phrases>;

@@ -19,7 +19,7 @@ export interface UserMeaning {
 }
 
 const TYPE_PHRASES: Record<AccountType, string> = {
-  credit: 'credito, tarjeta(|s) de credito, tdc, tc, credit, credit card(|s), cc',
+  credit: 'tarjeta(|s) de credito, tdc, tc, credit card(|s), cc',
   debit:
     'debito, tarjeta(|s) de debito, tdd, cuenta de (nomina|cheques), debit, debit card(|s), checking',
   cash: 'efectivo, cartera, cash, wallet',
@@ -27,7 +27,7 @@ const TYPE_PHRASES: Record<AccountType, string> = {
   investment: 'inversion(|es), invertido, investment(|s), invested',
   loan: 'prestamo(|s), loan(|s)',
 };
-const CARD_PHRASES = 'tarjeta(|s), plastico, card(|s)';
+const CARD_PHRASES = 'tarjeta(|s), plastico, credito, card(|s), credit';
 const BANK_ACCOUNT_PHRASES = 'cuenta, account';
 const ALL_ACCOUNT_PHRASES = 'cuentas, banco(|s), accounts, bank(|s)';
 
@@ -40,7 +40,8 @@ const SYNONYM_GROUPS = [
   'emergencia, emergencias, emergency',
   'fondo, fund',
   'viaje, vacaciones, trip, vacation, travel',
-  'auto, coche, carro, car',
+  'auto, automotriz, coche, carro, car',
+  'hipoteca, hipotecario, mortgage',
   'casa, depa, departamento, house, home, apartment',
   'enganche, down payment',
   'boda, wedding',

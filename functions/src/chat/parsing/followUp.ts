@@ -2,7 +2,7 @@ import { FIGURE_CUES } from '../lexicon/figureCues';
 import type { Cue } from '../lexicon/lexicon';
 import type { Terms } from './terms';
 
-const CONNECTIVES: Cue[] = ['followUp', 'and', 'exclude', 'past'];
+const CONNECTIVES: Cue[] = ['followUp', 'and', 'exclude', 'past', 'thanks'];
 
 const isFigureCue = (cue: Cue) => cue in FIGURE_CUES;
 const preferCurrent = <Item>(current: Item[], previous: Item[]) =>
@@ -34,15 +34,15 @@ export function mergeFollowUp(previous: Terms, current: Terms): Terms {
 
   const hasOwnOperation = ownCues.some((cue) => cue !== 'howMuch');
   const inheritedCues = [...previous.cues].filter((cue) => !hasOwnOperation || isFigureCue(cue));
-  const keepsExclusions = subjects.length === 0;
+  const keepsSubjects = subjects.length === 0 && ownCues.join() !== 'total';
   return {
     ...previous,
     cues: new Set([...inheritedCues.filter((cue) => cue !== 'exclude'), ...current.cues]),
     periods: current.startsWithBaseline
       ? [...previous.periods.slice(0, 1), ...current.periods]
       : periods,
-    subjects: preferCurrent(subjects, previous.subjects),
-    exclusions: preferCurrent(exclusions, keepsExclusions ? previous.exclusions : []),
+    subjects: keepsSubjects ? previous.subjects : subjects,
+    exclusions: preferCurrent(exclusions, keepsSubjects ? previous.exclusions : []),
     accountGroups: preferCurrent(accountGroups, previous.accountGroups),
     isPaidWithAccount: current.isPaidWithAccount || previous.isPaidWithAccount,
     goalIds: preferCurrent(goalIds, previous.goalIds),

@@ -1,4 +1,5 @@
 import type { Day } from '@alcorte/domain/day';
+import { holdsDebt } from '@alcorte/domain/entities/account';
 import type { Language } from '@alcorte/domain/text';
 import { FIGURE_CUES } from '../lexicon/figureCues';
 import type { Cue } from '../lexicon/lexicon';
@@ -14,7 +15,7 @@ import { collectTerms, hasAnyCue, type Terms } from './terms';
 import { tokenize } from './tokenize';
 import { buildTransactionQuery } from './transactionQuery';
 
-export type Rejection = 'help' | 'off-topic' | 'afford' | 'unknown-account' | 'unclear';
+export type Rejection = 'help' | 'thanks' | 'off-topic' | 'afford' | 'unknown-account' | 'unclear';
 
 export interface ParseContext extends UserNames {
   today: Day;
@@ -111,6 +112,7 @@ function interpretTerms(allTerms: Terms, context: ParseContext): Query | Rejecti
   const isGreeting = allTerms.cues.size + allTerms.subjects.length + allTerms.periods.length === 0;
   if (allTerms.cues.has('afford')) return 'afford';
   if (!isAboutFinances(allTerms)) {
+    if (allTerms.cues.has('thanks') && allTerms.subjects.length === 0) return 'thanks';
     return isGreeting || (allTerms.cues.has('help') && allTerms.subjects.length === 0)
       ? 'help'
       : 'off-topic';
@@ -120,8 +122,9 @@ function interpretTerms(allTerms: Terms, context: ParseContext): Query | Rejecti
   if (allTerms.accountGroups.some(({ length }) => length === 0)) return 'unknown-account';
 
   const statusIntent = chooseStatusIntent(allTerms, context.accounts);
+  // "Mis cuentas" filters nothing.
   const accountGroups = allTerms.accountGroups.filter(
-    ({ length }) => length === 1 || length < context.accounts.length,
+    ({ length }) => length < context.accounts.length || context.accounts.every(holdsDebt),
   );
   const terms = { ...allTerms, accountGroups };
   const query = statusIntent

@@ -1,18 +1,23 @@
-import {
-  addDays,
-  addMonths,
-  makeDay,
-  monthNumberOf,
-  monthOf,
-  yearOf,
-  type Day,
-} from '@alcorte/domain/day';
+import { addDays, type Day } from '@alcorte/domain/day';
 import type { Language } from '@alcorte/domain/text';
-import type { CalendarUnit, Period } from '../query';
+import type { Period } from '../query';
 import { EARLIEST_DAY, getRollingPeriod, getUnitPeriod } from './calendarUnits';
-import { getMonthNumber, getUnit, getWeekdayIndex, MONTH, UNIT, WEEKDAY } from './periodWords';
+import {
+  getLatestWeekend,
+  parseCount,
+  parseOrdinalIndex,
+  resolveDateRange,
+  resolveDay,
+  resolveMonthPart,
+  resolveNumericDate,
+  resolveWeekday,
+  resolveYearPart,
+  toPeriod,
+  toUnitPeriod,
+  type Groups,
+} from './periodResolvers';
+import { getUnit, MONTH, UNIT, WEEKDAY } from './periodWords';
 
-type Groups = (string | undefined)[];
 /** `resolve` returns null when the matched text names no valid period, such as 31 November. */
 type PeriodRule = [
   pattern: string,
@@ -27,75 +32,6 @@ const RANGE_START = '(?:(?:del|desde|entre|from|between) )?(?:(?:el|the) )?(?:di
 const COUNT = '(\\d{1,3}|un par de|(?:a )?couple(?: of)?|una?|a|one)';
 const ORDINAL =
   '(primera?|1r?a|1era?|first|1st|segund[oa]|2d?a|2do|second|2nd|tercera?|3er|third|3rd|cuart[oa]|fourth|4th|ultim[oa]|last)';
-const ORDINAL_PREFIXES = [/^(?:pri|fir|1)/, /^(?:se|2)/, /^(?:t|3)/, /^(?:cu|fo|4)/];
-
-const parseCount = (text = '') => Number(text) || (/par|couple/.test(text) ? 2 : 1);
-/** -1 for "last". */
-const parseOrdinalIndex = (text = '') => ORDINAL_PREFIXES.findIndex((prefix) => prefix.test(text));
-const toPeriod = (from: Day | null, to: Day | null) =>
-  from && to && from <= to ? { from, to } : null;
-const toUnitPeriod = (unit: CalendarUnit, day: Day | null) =>
-  day ? getUnitPeriod(unit, day) : null;
-
-function parseYear(text: string, today: Day): number {
-  if (/^\d+$/.test(text)) return 2000 + (Number(text) % 100);
-  return yearOf(today) - (/pasado|last/.test(text) ? 1 : 0);
-}
-
-/** Without `year`, the latest such month that has begun. Without `month`, the latest such date. */
-function resolveDay(today: Day, date = '1', month?: string, year?: string): Day | null {
-  const dayNumber = Number(date) || 1;
-  if (month === undefined) {
-    const latestMonth = addMonths(monthOf(today), dayNumber > Number(today.slice(8)) ? -1 : 0);
-    return makeDay(yearOf(latestMonth), monthNumberOf(latestMonth), dayNumber);
-  }
-  const monthNumber = Number(month) || getMonthNumber(month);
-  const defaultYear = yearOf(today) - (monthNumber > monthNumberOf(today) ? 1 : 0);
-  return makeDay(year ? parseYear(year, today) : defaultYear, monthNumber, dayNumber);
-}
-
-/** Spanish puts the day first. English allows both orders, so 11/03 is ambiguous and yields null. */
-function resolveNumericDate(
-  [first, second, year]: Groups,
-  today: Day,
-  language: Language,
-): Period | null {
-  const dayFirst = resolveDay(today, first, second, year);
-  const monthFirst = language === 'en' ? resolveDay(today, second, first, year) : null;
-  const isAmbiguous = dayFirst !== null && monthFirst !== null && dayFirst !== monthFirst;
-  return isAmbiguous ? null : toUnitPeriod('day', dayFirst ?? monthFirst);
-}
-
-function resolveDateRange(today: Day, [firstDate, lastDate, month, year]: Groups): Period | null {
-  const from = resolveDay(today, firstDate, month, year);
-  return toPeriod(from, from && makeDay(yearOf(from), monthNumberOf(from), Number(lastDate)));
-}
-
-function resolveMonthPart([ordinal, part = '', month, year]: Groups, today: Day): Period | null {
-  const firstDay = resolveDay(today, '1', month, year);
-  if (!firstDay) return null;
-  const index = parseOrdinalIndex(ordinal);
-  if (!/semana|week/.test(part))
-    return index > 1 ? null : getUnitPeriod('halfMonth', firstDay, Math.abs(index));
-  const from =
-    index < 0 ? addDays(getUnitPeriod('month', firstDay).to, -6) : addDays(firstDay, 7 * index);
-  return { from, to: addDays(from, 6) };
-}
-
-function resolveYearPart(unit: CalendarUnit, index: number, year: string | undefined, today: Day) {
-  return index < 0 ? null : getUnitPeriod(unit, `${parseYear(year ?? '', today)}-01-01`, index);
-}
-
-function resolveWeekday([prefix, name, suffix]: Groups, today: Day): Period {
-  const day = addDays(getUnitPeriod('week', today).from, getWeekdayIndex(name));
-  const isInLastWeek = day > today || (day === today && (prefix ?? suffix) !== undefined);
-  return getUnitPeriod('day', day, isInLastWeek ? -7 : 0);
-}
-
-function getLatestWeekend(today: Day): Period {
-  const weekend = getUnitPeriod('weekend', today);
-  return weekend.from <= today ? weekend : getUnitPeriod('weekend', today, -1);
-}
 
 /** Applied in order, so a rule must precede any rule that matches a part of its text. */
 export const PERIOD_RULES: PeriodRule[] = [
@@ -170,7 +106,7 @@ export const PERIOD_RULES: PeriodRule[] = [
   [`del ${DATE} al ${DATE}`, (groups, today) => resolveDateRange(today, groups)],
   // Julio and Abril are also payees.
   [
-    `(?<!(?:mande|envie|pague|transferi|deposite|di) a )(?:mes de |month of |este |this |last |pasado )?(${MONTH})s?(?: pasado)?${YEAR}`,
+    `(?<!(?:mande|envie|pague|transferi|deposite|di) a )(?:mes de |month of |este |this |last |pasado )?(?!may i )(${MONTH})s?(?: pasado)?${YEAR}`,
     ([month, year], today) => toUnitPeriod('month', resolveDay(today, '1', month, year)),
   ],
   [`(?<!los )(?:(last|pasado) )?(${WEEKDAY})( pasado)?`, resolveWeekday],

@@ -4,7 +4,10 @@ import { distance } from 'fastest-levenshtein';
 import { toPhoneticText } from '../../categories/phoneticText';
 import { getLexicon } from '../lexicon/lexicon';
 
-const MIN_LENGTH_FOR_SUBSTITUTION = 6;
+const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
+/** Any other edit costs 1. */
+const TRANSPOSITION_COST = 0.5;
+const OMISSION_COST = 0.8;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 /** From this length a word is unlikely to be one edit away from an unrelated word. */
 const DISTINCTIVE_LENGTH = 7;
@@ -20,8 +23,20 @@ const toSoundKey = (word: string) =>
       .replace(/qua/g, 'cua'),
   );
 
+const findFirstDifference = (token: string, word: string) =>
+  [...token].findIndex((letter, index) => letter !== word[index]);
+
+function isAdjacentKeySlip(token: string, word: string): boolean {
+  const index = findFirstDifference(token, word);
+  return (
+    Math.abs(
+      KEYBOARD_ROWS.indexOf(token.charAt(index)) - KEYBOARD_ROWS.indexOf(word.charAt(index)),
+    ) === 1
+  );
+}
+
 function isTransposition(token: string, word: string): boolean {
-  const index = [...token].findIndex((letter, position) => letter !== word[position]);
+  const index = findFirstDifference(token, word);
   return (
     word ===
     token.slice(0, index) + token.charAt(index + 1) + token.charAt(index) + token.slice(index + 2)
@@ -31,16 +46,18 @@ function isTransposition(token: string, word: string): boolean {
 /** Lower is more likely. Infinity means that `token` is not a misspelling of `word`. */
 function getEditCost(token: string, word: string, isSubject: boolean): number {
   if (Math.abs(token.length - word.length) > 2) return Infinity;
-  if (isTransposition(token, word)) return 0.5;
+  if (isTransposition(token, word)) return TRANSPOSITION_COST;
   const editCount = distance(token, word);
   if (editCount > 3) return Infinity;
   if (toSoundKey(token) === toSoundKey(word)) return 0;
   if (token[0] !== word[0] && token.length < DISTINCTIVE_LENGTH) return Infinity;
   if (editCount === 2 && token.length >= MIN_LENGTH_FOR_TWO_EDITS) return 2;
   if (editCount > 1) return Infinity;
-  if (word.length > token.length && word.length >= (isSubject ? 5 : 4)) return 0.8;
-  const minLength = isSubject && word.length === token.length ? MIN_LENGTH_FOR_SUBSTITUTION : 4;
-  return word.length >= minLength ? 1 : Infinity;
+  if (word.length > token.length)
+    return word.length >= (isSubject ? 5 : 4) ? OMISSION_COST : Infinity;
+  if (word.length < token.length) return word.length >= 4 ? 1 : Infinity;
+  if (token.length >= DISTINCTIVE_LENGTH) return 1;
+  return token.length >= (isSubject ? 6 : 4) && isAdjacentKeySlip(token, word) ? 1 : Infinity;
 }
 
 export function detectLanguage(tokens: readonly string[], fallback: Language): Language {
@@ -63,38 +80,45 @@ export function correctSpelling(
   userWords: readonly string[],
   protectedWords: ReadonlySet<string>,
 ): string[] {
-  const { words, contentWords, cueWords } = getLexicon();
+  const { meanings, words, contentWords, cueWords } = getLexicon();
   const isKnown = (token: string) =>
     userWords.includes(token) ||
     [words.es, words.en, contentWords, protectedWords, GIVEN_NAMES, SURNAMES].some((set) =>
       set.has(token),
     );
 
-  function listCandidates(isSubject: boolean): string[] {
+  function findNearestWord(token: string, isSubject: boolean): string | undefined {
     const languageWords = [...words[language]];
-    const subjectWords = [
-      ...languageWords.filter((word) => contentWords.has(word)),
-      ...userWords,
-      ...contentWords,
-    ];
-    return isSubject
-      ? [
-          ...subjectWords,
-          'total',
-          ...languageWords.filter(({ length }) => length >= DISTINCTIVE_LENGTH),
-        ]
-      : [...languageWords.filter((word) => cueWords.has(word)), ...languageWords, ...subjectWords];
+    const likelyWords = languageWords.filter((word) =>
+      (isSubject ? contentWords : cueWords).has(word),
+    );
+    let nearest: { word: string; cost: number } | undefined;
+    for (const word of [...likelyWords, ...userWords, ...languageWords, ...contentWords]) {
+      const cost = getEditCost(token, word, isSubject);
+      if (cost >= (nearest?.cost ?? Infinity)) continue;
+      const canNameSubject = contentWords.has(word) || userWords.includes(word) || word === 'total';
+      if (
+        !isSubject ||
+        canNameSubject ||
+        cost <= TRANSPOSITION_COST ||
+        word.length >= DISTINCTIVE_LENGTH
+      )
+        nearest = { word, cost };
+    }
+    return nearest?.word;
   }
 
   return tokens.flatMap((token, index) => {
     if (token.length < 3 || /\d/.test(token) || isKnown(token)) return token;
-    const isSubject = SUBJECT_PREFIX.test(tokens.slice(0, index).join(' '));
-    let best = { word: token, cost: Infinity };
-    for (const word of listCandidates(isSubject)) {
-      const cost = getEditCost(token, word, isSubject);
-      if (cost < best.cost) best = { word, cost };
-    }
-    return best.cost < Infinity || isSubject ? best.word : splitJoinedWords(token, words[language]);
+    const isSubject =
+      SUBJECT_PREFIX.test(tokens.slice(0, index).join(' ')) ||
+      [tokens[index - 1], tokens[index + 1]].some(
+        (neighbor = '') => meanings[language].get(neighbor)?.criterion,
+      );
+    return (
+      findNearestWord(token, isSubject) ??
+      (isSubject ? token : splitJoinedWords(token, words[language]))
+    );
   });
 }
 

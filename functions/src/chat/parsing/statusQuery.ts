@@ -21,6 +21,7 @@ const FLOW_CUES: Cue[] = [
   'purchase',
   'transaction',
   'deductible',
+  'smallPurchase',
 ];
 
 function isRecurringQuestion(terms: Terms): boolean {
@@ -32,7 +33,12 @@ function isRecurringQuestion(terms: Terms): boolean {
     has(...PAST_CUES, 'income', 'obtain', 'average', 'share', 'deductible')
   )
     return false;
-  if (has('due')) return true;
+  if (has('due'))
+    return subjects
+      .flat()
+      .some(
+        (criterion) => criterion.kind !== 'category' || criterion.categoryId === 'subscriptions',
+      );
   if (
     periods.length > 0 ||
     (has('total', 'versus', 'or') && !listCategoryIds(subjects).includes('subscriptions'))
@@ -59,12 +65,15 @@ function chooseAccountIntent(terms: Terms, accounts: readonly Account[]): Accoun
   const hasLongPeriod = terms.periods.some(({ unit }) => unit !== 'day');
 
   if (has('netWorth')) return 'netWorth';
+  if (has('net') && !isAboutCards && (hasLongPeriod || !has('balance', 'debt'))) return null;
   if (has('closing') && !has(...FLOW_CUES)) return has('due', 'pay') ? 'due' : 'closing';
   if (has('due') || (has('when', 'byDay') && has('pay') && !has(...PAST_CUES, 'income')))
     return 'due';
   if (has('creditLine') || (has('limit') && !has('spend'))) return 'credit';
   if (has('debt') || (isAboutCards && has('missing', 'remaining') && has('pay'))) return 'debt';
-  if (isAboutCards && has('available', 'remaining')) return 'credit';
+  if (isAboutCards && has('available', 'remaining')) {
+    return namedAccounts.some(({ type }) => type === 'credit') ? 'credit' : 'debt';
+  }
   if (has(...FLOW_CUES)) return null;
   if (
     isAboutCards &&
@@ -76,7 +85,6 @@ function chooseAccountIntent(terms: Terms, accounts: readonly Account[]): Accoun
   if (has('pay') && !has(...PAST_CUES) && terms.subjects.length === 0) {
     return has('have') || (isAboutCards && !hasLongPeriod) ? 'due' : null;
   }
-  if (has('net') && !has('balance')) return null;
   if (hasLongPeriod && !hasAccount) return null;
   const asksForBalance =
     has('balance', 'available', 'have', 'remaining') ||
@@ -112,7 +120,19 @@ export function chooseStatusIntent(
 function supportsTerms(intent: StatusIntent, terms: Terms, today: Day): boolean {
   const { periods, subjects, exclusions, bounds, accountGroups } = terms;
   if (exclusions.length > 0 || Object.keys(bounds).length > 0 || periods.length > 1) return false;
-  if (hasAnyCue(terms, 'compare', 'average', 'instalment', 'deductible', 'refund', 'income'))
+  if (
+    hasAnyCue(
+      terms,
+      'compare',
+      'average',
+      'instalment',
+      'deductible',
+      'refund',
+      'income',
+      'byMonth',
+      'byWeek',
+    )
+  )
     return false;
   const isCurrent = periods.every((period) => isWithin(today, period));
 
@@ -131,7 +151,11 @@ function supportsTerms(intent: StatusIntent, terms: Terms, today: Day): boolean 
     case 'goal':
       return subjects.length === 0 && periods.every(({ from }) => from === today);
     default:
-      return subjects.length === 0 && isCurrent && !hasAnyCue(terms, 'paid', 'when', 'spend');
+      return (
+        subjects.length === 0 &&
+        isCurrent &&
+        !hasAnyCue(terms, 'paid', 'when', 'spend', 'byMerchant', 'earliest')
+      );
   }
 }
 
@@ -139,6 +163,10 @@ function supportsTerms(intent: StatusIntent, terms: Terms, today: Day): boolean 
 export function buildStatusQuery(intent: StatusIntent, terms: Terms, today: Day): Query | null {
   if (!supportsTerms(intent, terms, today)) return null;
   const { periods, subjects, accountGroups, goalIds } = terms;
+  // Cards are ranked by available credit only; their details show each limit and its use.
+  const ranksAccounts =
+    hasAnyCue(terms, 'more', 'less', 'largest', 'smallest') &&
+    !hasAnyCue(terms, 'use', 'limit', 'share');
   const averageUnit = terms.cues.has('perMonth') ? 'month' : undefined;
   return createQuery({
     intent,
@@ -148,5 +176,7 @@ export function buildStatusQuery(intent: StatusIntent, terms: Terms, today: Day)
     accountGroups,
     goalIds,
     averageUnit,
+    dimension: ranksAccounts ? 'account' : undefined,
+    ascending: hasAnyCue(terms, 'less', 'smallest'),
   });
 }

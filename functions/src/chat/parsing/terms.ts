@@ -14,8 +14,8 @@ const RANKING_CUES: (Cue | undefined)[] = [
   'byCategory',
   'byMerchant',
 ];
-const POSSESSIVE = /\b(?:mi|mis|my|i)\b/;
-const CONNECTIVE = /^(?:,|en|de|del|el|la|y|con|in|on|for|and|with|the)$/;
+const POSSESSIVE = /\b(?:mi|mis|tengo|llevo|my|i)\b/;
+const CONNECTIVE = /^(?:,|en|de|del|el|la|y|con|in|on|for|and|with|the|bills?|recibos?)$/;
 const BASELINE_PREFIX =
   /\b(?:que|than|vs|versus|contra|against|con|with|to|respecto al?|frente al?)(?: (?:en|el|la|al|a|in|the|i did))*$/;
 

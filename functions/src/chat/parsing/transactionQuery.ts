@@ -1,6 +1,5 @@
-import { kindOfCategory } from '@alcorte/domain/categories';
 import { isWithin, type Day } from '@alcorte/domain/day';
-import type { Books, Flow } from '@alcorte/domain/ledger/totals';
+import type { Books } from '@alcorte/domain/ledger/totals';
 import type { Cue } from '../lexicon/lexicon';
 import {
   createQuery,
@@ -10,70 +9,10 @@ import {
   type Query,
   type Subject,
 } from '../query';
-import { getPreviousPeriod, getUnitPeriod } from './calendarUnits';
+import { EARLIEST_DAY, getPreviousPeriod, getUnitPeriod } from './calendarUnits';
+import { addImpliedSubjects, chooseFlow, SPENDING_CUES } from './flow';
 import { chooseOperation } from './operation';
 import { hasAnyCue, type Terms } from './terms';
-
-const SPENDING_CUES: Cue[] = [
-  'spend',
-  'spent',
-  'pay',
-  'paid',
-  'purchase',
-  'deductible',
-  'instalment',
-];
-
-const createCategorySubject = (categoryId: string): Subject => [{ kind: 'category', categoryId }];
-
-const asksForIncome = (terms: Terms) =>
-  terms.cues.has('income') ||
-  (terms.cues.has('obtain') &&
-    !hasAnyCue(terms, ...SPENDING_CUES, 'transaction', 'count', 'when') &&
-    !(terms.cues.has('send') && !terms.cues.has('howMuch')));
-
-/** Adds the category that a verb implies, as in "¿cuánto le pagué a la tarjeta?". */
-function resolveSubjects(terms: Terms, { accounts }: Books): Subject[] {
-  const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
-  if (terms.subjects.length > 0) {
-    const isInterestIncome = (subject: Subject) =>
-      asksForIncome(terms) &&
-      subject.some((criterion) => criterion.kind === 'topic' && criterion.categoryId === 'fees');
-    return terms.subjects.map((subject) =>
-      isInterestIncome(subject) ? createCategorySubject('interest') : subject,
-    );
-  }
-  const targetAccounts = terms.isPaidWithAccount
-    ? []
-    : accounts.filter(({ id }) => terms.accountGroups.flat().includes(id));
-  const isCardTarget =
-    targetAccounts.length > 0 && targetAccounts.every(({ type }) => type === 'credit');
-  if (isCardTarget && has('pay', 'paid', 'send')) return [createCategorySubject('card-payment')];
-  if (!has('send')) return [];
-  if (asksForIncome(terms)) return [createCategorySubject('received')];
-  return [createCategorySubject(targetAccounts.length > 0 ? 'own-transfer' : 'sent')];
-}
-
-/** Null when the verb and the categories contradict each other. Undefined means every flow. */
-function chooseFlow(
-  terms: Terms,
-  subjects: Subject[],
-  { categories }: Books,
-): Flow | undefined | null {
-  const [kind, otherKind] = new Set(
-    listCategoryIds(subjects).map((id) => kindOfCategory(id, categories)),
-  );
-  if (otherKind) return null;
-  if (terms.cues.has('refund')) return hasAnyCue(terms, 'spend', 'spent') ? null : 'refund';
-  if (kind === 'transfer') return 'transfer';
-  if (kind === 'income') return hasAnyCue(terms, 'spend', 'spent') ? null : 'income';
-  // "¿Cuánto me llegó de luz?" asks about a bill.
-  if (asksForIncome(terms) && kind === 'expense')
-    return listCategoryIds(subjects).includes('utilities') ? 'spending' : null;
-  if (asksForIncome(terms)) return 'income';
-  const isAnyFlow = terms.cues.has('transaction') && !kind && !hasAnyCue(terms, ...SPENDING_CUES);
-  return isAnyFlow ? undefined : 'spending';
-}
 
 /** A comparison that names one period is with the current one, or with the one before it. */
 function completePeriods({ periods, startsWithBaseline }: Terms, today: Day): Period[] {
@@ -82,6 +21,13 @@ function completePeriods({ periods, startsWithBaseline }: Terms, today: Day): Pe
   return startsWithBaseline && period.unit && !isWithin(today, period)
     ? [getUnitPeriod(period.unit, today), period]
     : [period, getPreviousPeriod(period)];
+}
+
+/** Without a period, "al año" is this year, and a subject's "total" covers every row. */
+function listImpliedPeriods({ periods, cues, subjects }: Terms, today: Day): Period[] {
+  if (periods.length > 0 || cues.has('deductible')) return periods;
+  if (cues.has('perYear')) return [getUnitPeriod('year', today)];
+  return cues.has('total') && subjects.length > 0 ? [{ from: EARLIEST_DAY, to: today }] : [];
 }
 
 /** In "¿qué parte de mi sueldo se va en renta?", the salary is the denominator, not a subject. */
@@ -147,12 +93,21 @@ function buildNetQuery(terms: Terms, today: Day): Query | null {
 /** Null when the terms do not form one question about transactions. */
 export function buildTransactionQuery(allTerms: Terms, books: Books, today: Day): Query | null {
   if (isNetQuestion(allTerms)) return buildNetQuery(allTerms, today);
-  const terms = allTerms.cues.has('share') ? removeIncomeTerms(allTerms) : allTerms;
+  const terms = addImpliedSubjects(
+    allTerms.cues.has('share') ? removeIncomeTerms(allTerms) : allTerms,
+    books,
+  );
   if (hasAnyCue(terms, 'missing', 'closing', 'limit', 'available', 'overspent')) return null;
 
-  const subjects = resolveSubjects(terms, books);
-  const flow = chooseFlow(terms, subjects, books);
-  const operation = chooseOperation({ ...terms, subjects });
+  const asksForPastBalance =
+    terms.cues.has('have') &&
+    terms.subjects.length === 0 &&
+    !hasAnyCue(terms, ...SPENDING_CUES, 'income', 'transaction', 'refund');
+  if (asksForPastBalance) return null;
+
+  const { subjects } = terms;
+  const flow = chooseFlow(terms, books);
+  const operation = chooseOperation(terms);
   const mixesCategories = (subject: Subject) =>
     listCategoryIds([subject]).length > 1 &&
     subject.every((criterion) => 'categoryId' in criterion);
@@ -161,15 +116,11 @@ export function buildTransactionQuery(allTerms: Terms, books: Books, today: Day)
   const comparesPeriods =
     operation.intent === 'comparison' && subjects.length < 2 && terms.accountGroups.length < 2;
   const needsFlow = !['count', 'list', 'latest', 'earliest'].includes(operation.intent);
-  const yearPeriods =
-    terms.cues.has('perYear') && terms.periods.length === 0
-      ? [getUnitPeriod('year', today)]
-      : terms.periods;
   return createQuery({
     ...operation,
     ...terms.bounds,
     flow: flow ?? (needsFlow ? 'spending' : undefined),
-    periods: comparesPeriods ? completePeriods(terms, today) : yearPeriods,
+    periods: comparesPeriods ? completePeriods(terms, today) : listImpliedPeriods(terms, today),
     subjects,
     exclusions: terms.exclusions,
     accountGroups: terms.accountGroups,
