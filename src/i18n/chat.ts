@@ -19,6 +19,7 @@ export const chat = strings(
     placeholder: 'Escribe tu pregunta',
     send: 'Enviar',
     answering: 'Revisando tus datos…',
+    showMore: 'Ver {{hiddenCount}} más',
     modelReply: 'Redactado por un modelo de lenguaje. Puede equivocarse.',
     links: {
       Rows: 'Ver movimientos',
@@ -52,6 +53,7 @@ export const chat = strings(
     placeholder: 'Type your question',
     send: 'Send',
     answering: 'Checking your data…',
+    showMore: 'Show {{hiddenCount}} more',
     modelReply: 'Written by a language model. It can be wrong.',
     links: {
       Rows: 'See transactions',

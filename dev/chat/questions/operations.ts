@@ -33,6 +33,7 @@ export const OPERATION_QUESTIONS = [
     ¿gasté más en octubre o en noviembre?
     compara mis gastos de octubre y noviembre
     noviembre vs octubre
+    entre octubre y noviembre, ¿en cuál gasté más?
     Was October more expensive than November?
     did I spend more in November than in October?
     diferencia de gasto entre octubre y noviembre
@@ -49,6 +50,7 @@ export const OPERATION_QUESTIONS = [
   defineGroup([formatSpending('11', 'food'), formatSpending('11', 'groceries')], `
     gasté más en comida o en súper en noviembre
     groceries vs restaurants last month
+    entre comida y súper, ¿en qué gasté más en noviembre?
     en qué gasté más el mes pasado, en super o en restaurantes?
     gaste mas en super que en comida en noviembre?`),
   defineGroup(listLargestGroups(3, listCharges('11'), (row) => row.categoryId), `
@@ -57,6 +59,7 @@ export const OPERATION_QUESTIONS = [
     top 3 categorías de noviembre
     What did I spend the most on last month?
     where did my money go in november
+    a dónde se fue mi sueldo de noviembre
     Which category ate up the most money in November?
     desglose de gastos por categoría de noviembre
     cuál fue la categoría en la que más gasté en noviembre

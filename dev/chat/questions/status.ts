@@ -95,6 +95,7 @@ export const STATUS_QUESTIONS = [
   defineGroup(['$19,500.00', formatSpending('12', 'transport')], `
     ¿Cómo voy con mi presupuesto?
     How is my budget doing?
+    How much do I have left to spend this month?
     me pasé de algún presupuesto?
     am I on track with my budgets this month`),
   defineGroup(['$19,500.00', formatSpending('11', 'food')], `

@@ -9,6 +9,7 @@ export const TOTAL_QUESTIONS = [
     cuanta lana se me fue en nov
     ¿Cuál fue mi gasto total de noviembre de 2026?
     total de gastos noviembre
+    en 2026, ¿cuánto gasté en noviembre?
     oye, ¿me dices cuánto me gasté en todo noviembre porfa?
     cuantogaste el mespasado
     a cuánto ascendieron mis gastos en el mes de noviembre
@@ -35,6 +36,8 @@ export const TOTAL_QUESTIONS = [
     cuanto me gaste comiendo fuera en noviembre
     How much did I blow on eating out last month?
     food spending november
+    Siento que gasto mucho en comida, ¿cuánto fue en noviembre?
+    cuánto de mi sueldo se fue en comida en noviembre
     cuanto gaste en comdia el mes anterior
     en noviembre, ¿cuánto fue de comida?
     cuánto gasté en restaurantes y cafés en noviembre`),
@@ -153,6 +156,7 @@ export const TOTAL_QUESTIONS = [
   defineGroup([formatSpending('11', '!rent')], `
     cuánto gasté en noviembre sin contar la renta
     sin la renta, cuanto gaste el mes pasado
+    cuánto gasté en noviembre en todo menos renta
     spending last month excluding rent`),
   defineGroup([formatSpending('11', 'uber|didi')], `
     cuánto gasté en uber y didi en noviembre
@@ -174,6 +178,8 @@ export const TOTAL_QUESTIONS = [
   defineGroup([formatIncome('10', 'julia')], `
     cuánto me mandó Julia en octubre
     how much did Julia send me in October`),
+  defineGroup([formatSpending('11', 'food|groceries|shopping|entertainment', ({ centavos }) => centavos >= -15000)], `
+    cuánto se me fue en gastos hormiga en noviembre`),
   defineGroup(['$199.90'], `
     cuánto me devolvió amazon en noviembre
     did I get any refunds last month`),

@@ -1,9 +1,10 @@
-import type { ChatLink, ChatMessage } from '@alcorte/domain/entities/chatMessage';
+import type { ChatDetail, ChatLink, ChatMessage } from '@alcorte/domain/entities/chatMessage';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -11,6 +12,9 @@ import { gradients, radius, space, TARGET, themedStyles, useColors } from '../..
 
 /** The capture group makes `split` return the amounts at its odd indexes. */
 const AMOUNT_PATTERN = /(−?[$€£¥][\d,]+\.\d\d)/;
+
+/** Keeps an answer's opening sentence in view on a small phone. */
+const COLLAPSED_DETAIL_COUNT = 4;
 
 export function QuestionBubble({ text }: { text: string }) {
   const styles = useStyles();
@@ -45,6 +49,8 @@ export function AnswerBubble({
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const navigation = useNavigation();
+  const [isExpanded, setExpanded] = useState(details.length <= COLLAPSED_DETAIL_COUNT + 1);
+  const visibleDetails = isExpanded ? details : details.slice(0, COLLAPSED_DETAIL_COUNT);
 
   function openLink(target: ChatLink) {
     if (target.route === 'Rows')
@@ -74,39 +80,68 @@ export function AnswerBubble({
           </Text>
         )}
       </Column>
-      {details.map((detail, index) => (
-        <Touchable key={index} onPress={() => openLink(detail.link)} style={styles.linkRow}>
-          <Column fill>
-            <Row spread>
-              <Text numberOfLines={2} style={styles.label}>
-                {detail.label}
-              </Text>
-              <Text variant="strong" style={styles.value}>
-                {detail.value}
-              </Text>
-            </Row>
-            {detail.note !== '' && (
-              <Text variant="caption" color="muted">
-                {detail.note}
-              </Text>
-            )}
-          </Column>
-          <Icon name="chevron-right" size={20} color="muted" />
-        </Touchable>
+      {visibleDetails.map((detail, index) => (
+        <DetailButton key={index} detail={detail} onPress={() => openLink(detail.link)} />
       ))}
+      {visibleDetails.length < details.length && (
+        <LinkButton
+          icon="chevron-down"
+          label={t('showMore', { hiddenCount: details.length - visibleDetails.length })}
+          onPress={() => setExpanded(true)}
+        />
+      )}
       {link && (
-        <Touchable
-          aria-label={t(`links.${link.route}`)}
+        <LinkButton
+          icon="chevron-right"
+          label={t(`links.${link.route}`)}
           onPress={() => openLink(link)}
-          style={styles.linkRow}
-        >
-          <Text variant="strong" color="brandText" style={styles.label}>
-            {t(`links.${link.route}`)}
-          </Text>
-          <Icon name="chevron-right" size={20} color="brandText" />
-        </Touchable>
+        />
       )}
     </Card>
+  );
+}
+
+function DetailButton({ detail, onPress }: { detail: ChatDetail; onPress: () => void }) {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.linkRow}>
+      <Column fill>
+        <Row spread>
+          <Text numberOfLines={2} style={styles.label}>
+            {detail.label}
+          </Text>
+          <Text variant="strong" style={styles.value}>
+            {detail.value}
+          </Text>
+        </Row>
+        {!!detail.note && (
+          <Text variant="caption" color="muted">
+            {detail.note}
+          </Text>
+        )}
+      </Column>
+      <Icon name="chevron-right" size={20} color="muted" />
+    </Touchable>
+  );
+}
+
+function LinkButton({
+  label,
+  icon,
+  onPress,
+}: {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.linkRow}>
+      <Text variant="strong" color="brandText" style={styles.label}>
+        {label}
+      </Text>
+      <Icon name={icon} size={20} color="brandText" />
+    </Touchable>
   );
 }
 

@@ -1,6 +1,6 @@
 import { MAX_QUESTION_LENGTH } from '@alcorte/domain/calls/chat';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { TextBox } from '../../components/fields/TextField';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -25,7 +25,10 @@ export function Composer({ value, onChange, onSubmit, canSend }: ComposerProps) 
   const isDisabled = !canSend || question === '' || error !== undefined;
 
   function submitQuestion() {
-    if (!isDisabled) onSubmit(question);
+    if (isDisabled) return;
+    // An answer with details is taller than the space above the keyboard.
+    Keyboard.dismiss();
+    onSubmit(question);
   }
 
   return (

@@ -41,13 +41,14 @@ export function formatPeriod(
   { translate, formatDate, language }: AnswerContext,
 ): string {
   const [from, to, year] = [formatDate(range.from), formatDate(range.to), yearOf(range.from)];
+  const start = year === yearOf(range.to) ? from.replace(/(?: de|,) \d{4}$/, '') : from;
   const month = formatMonth(monthOf(range.from), language, 'name');
   if (isWholeMonth(range)) return translate(`en ${month} de ${year}`, `in ${month} ${year}`);
   if (isWholeYear(range)) return translate(`en ${year}`, `in ${year}`);
   if (range.from === EARLIEST_DAY) return translate(`hasta el ${to}`, `up to ${to}`);
   return from === to
     ? translate(`el ${from}`, `on ${from}`)
-    : translate(`del ${from} al ${to}`, `from ${from} to ${to}`);
+    : translate(`del ${start} al ${to}`, `from ${start} to ${to}`);
 }
 
 /** The opening of a sentence: "En octubre de 2026 y en noviembre de 2026". */
@@ -90,6 +91,7 @@ export function formatScope(
     query.exclusions.map((subject) => formatSubject(subject, loadedRows, context)),
   );
   const accounts = formatAccountNames(query.accountGroups.flat(), context);
+  const subjectPreposition = isInflow ? translate('de', 'from') : translate('en', 'on');
   const accountPreposition =
     query.flow === 'spending' ? translate('con', 'with') : translate('en', 'in');
   const qualifiers = [
@@ -100,7 +102,9 @@ export function formatScope(
     query.instalmentsOnly && translate('solo mensualidades', 'only instalments'),
   ].filter(Boolean);
   return [
-    subjects && ` ${isInflow ? translate('de', 'from') : translate('en', 'on')} ${subjects}`,
+    isCardPayment(query)
+      ? translate(' a tus tarjetas', ' to your cards')
+      : subjects && ` ${subjectPreposition} ${subjects}`,
     accounts &&
       (query.flow === 'transfer' ? ` (${accounts})` : ` ${accountPreposition} ${accounts}`),
     qualifiers.length > 0 ? ` (${qualifiers.join('; ')})` : '',

@@ -16,13 +16,14 @@ export const FIGURE_CUES = {
       gastao, me clavaron, me ensartaron, pase a, pase por, fuimos, dimos, derrochado, soltado
       tronado, chutado, aventado, me bajaron, chingue, chingado, mame, bebi, trague, atasque
       eche, volaron, (se |)me (acabo|fue yendo), fundi, bailaron, sangraron, desperdicie
-      destine, destinado, dedique, regal(e|ado) al banco`,
+      destine, destinado, dedique, regal(e|ado) al banco, (que |)tan car(o|a)
+      me (clavo|quito|bajo|desconto|cargo|ensarto)`,
     en: `spent, blew, blow, blown, drop, dropped, burn(|ed|t), (shell|shelled|fork|forked) out
       wast(e|ed), splurg(e|ed), buy, bought, charged, ordered, (go|went|gone|going)(| out), put
       visit(|ed), shop(ped|) at, purchased, (take|took), (run|ran) me, set me back
       (rack|racked) up, throw away, threw away, sink, sank, lost, lose, ate, eat
       (eats|eating) up, (been|stopped) (to|at|by), ordering, buying, splash(|ed)
-      (cough|coughed) up, hit up, ring up, whats eating, is eating`,
+      (cough|coughed) up, hit up, ring up, whats eating, is eating, how (expensive|pricey)`,
   },
   spend: {
     es: `gast(o|os|ando|ar|adera|ito|itos|azo|ote), se (me |nos |)(va|van), se (me |)esta yendo
@@ -49,12 +50,12 @@ export const FIGURE_CUES = {
       deposito(|s), cobre, me (mand|envi)(o|aron), abonos, me transfiri(o|eron), me (dio|dieron)
       gener(e|o|aron|ado), obtuve
       me (ha|han) (entrado|caido|llegado|generado|transferido|enviado), (me |)abonaron, entrada
-      percibo, ganancia, percibido, me (estan|esta) pagando
-      me rindi(o|eron), facture`,
+      percibo, ganancia, percibido, me (estan|esta) pagando, me rindi(o|eron), facture
+      me (dejaron|dejo|han dejado), fuente(|s) de ingreso(|s)`,
     en: `income, earn(|ed|ing|ings), receiv(e|ed), (came|come|comes|coming) in(|to), inflow(|s)
       (get|got|been) paid, (paid|pay|sent|send) me, (bring|brought) (in|home), (take|took) home
       deposit(|s|ed), revenue, pull(|ed) in, was i paid, i was paid, hit my account, landed
-      money in (vs|versus|and)`,
+      money in (vs|versus|and), income sources, sources of income`,
   },
   /** Income only when nothing else is asked: "how much did I make", not "purchases I made". */
   obtain: { es: '', en: 'make, made, making, get, got, gotten' },
@@ -67,7 +68,7 @@ export const FIGURE_CUES = {
     en: 'send, sent, transfer(|s|red), wire(|d), move(|d)',
   },
   purchase: {
-    es: 'compra(|s), cargo(|s), cobro(|s), pedidos, ordenes, ticket(|s), visita(|s), consumos, tarjetazo(|s)',
+    es: 'compra(|s), cargo(|s), cobro(|s), pedidos, ordenes, ticket, visita(|s), consumos, tarjetazo(|s)',
     en: 'purchase(|s), charge(|s), order(|s), visits, ticket',
   },
   transaction: {
@@ -98,8 +99,13 @@ export const FIGURE_CUES = {
     en: 'sav(e|ed|ing|ings), (set|put) (aside|away), stash(|ed), contribute',
   },
   remaining: {
-    es: 'qued(a|an|o|aron|e), rest(a|an|ante), (puedo|podemos) gastar',
-    en: 'left, remain(|s|ing), can i (still |)spend, left to spend, room',
+    es: 'qued(a|an|o|aron|e), rest(a|an|ante)',
+    en: 'left, remain(|s|ing), room',
+  },
+  /** A budget's remainder, or an account's when the question names one. */
+  spendable: {
+    es: '(puedo|podemos) gastar, (queda|quedan|tengo) (para|por) gastar',
+    en: 'can i (still |)spend, left to spend',
   },
   missing: {
     es: `falt(a|an|ante), necesito, llegar, alcanzar, completar, cumplir, lograr
@@ -123,11 +129,12 @@ export const FIGURE_CUES = {
   debt: {
     es: `debo, debemos, deuda(|s), adeudo(|s), debiendo, endeudad(o|a), saldo deudor, endrogad(o|a)
       (le |les |)debo, adeudado, drogas, debe`,
-    en: 'owe(|d), owing, debt(|s), outstanding, liabilities, in the hole',
+    en: `owe(|d), owing, debt(|s), outstanding, liabilities, in the hole, paid off
+      (left|need) to pay off`,
   },
   available: {
-    es: 'disponible(|s), libre, puedo (usar|ocupar|cargar)',
-    en: 'available, free, can i (still |)(put|charge|use)',
+    es: 'disponible(|s), libre, puedo (usar|ocupar|cargar), disponible para (gastar|usar|comprar)',
+    en: 'available, free, can i (still |)(put|charge|use), available to spend',
   },
   creditLine: {
     es: `credito (disponible|libre|usado), cuanto credito, (limite|linea) de credito, linea, cupo

@@ -37,7 +37,12 @@ export const FILLERS: Phrases = {
     (por|de) (ahora|momento), hoy en dia, apenas, siquiera, acaso, luego, pero, aunque, ademas
     incluso, igual, otra vez, de nuevo, pronto, siguiente, vigente(|s), personal(|es)
     bancari(o|a|os|as), tema, cuestion, relacionad(o|os|as), acerca, hacia, tipo, ir, ir a
-    pedir, comprar, usar, ante, mediante, via, a traves, pesos mexicanos, casi`,
+    pedir, comprar, usar, ante, mediante, via, a traves, pesos mexicanos, casi, siento, creo
+    parece, pienso, supongo, urge, urgente, interesa, preocupa, olvide, olvido, acuerdas
+    recuerdas, pregunto, preguntaba, confirma(|r|me), dices si, decir si, checa si, sabes si
+    ver si, ando (corto|corta|quebrado|quebrada), honestamente, sinceramente, en serio
+    literal, basicamente, tengo (una |)(duda|pregunta|curiosidad), con (exactitud|precision)
+    vinieron, viene, provienen`,
   en: `a, an, the, i, im, ive, id, me, my, mine, we, our, you, u, it, its, is, are, was, were, be
     been, am, do, does, has, have, had, of, in, on, at, to, for, from, with, by, into
     toward(|s), via, using, through, across, during, about, around, over, under, as, up, out
@@ -58,5 +63,7 @@ export const FILLERS: Phrases = {
     soon, presently, at this point, as of, right, today so far, anymore, logged, recorded
     flagged, tagged, signed up, related, personal, kind(|s), sort, regarding, towards, onto
     inside, throughout, per, service(|s), cent(|s), worth of, when it comes to, in terms of
-    may i, mexican pesos, almost`,
+    may i, mexican pesos, almost, r, feel, feels, think, seems, guess, forgot, remember
+    wondering, worried, confirm, (know|check|see|wondering|tell me) if, whether
+    i have a question, help me (see|find|check), figure out, come, came, comes`,
 };

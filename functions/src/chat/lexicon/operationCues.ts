@@ -99,7 +99,8 @@ export const OPERATION_CUES = {
   or: { es: 'o, u', en: 'or' },
   and: { es: 'y, e, ni', en: 'and, plus, nor' },
   exclude: {
-    es: 'sin, sin (contar|incluir|considerar|tomar en cuenta), excepto, salvo, quitando, excluyendo, descontando, (aparte|fuera) (de|del), que no (sea|sean|fuera)',
+    es: `sin, sin (contar|incluir|considerar|tomar en cuenta), excepto, salvo, quitando, excluyendo
+      descontando, (aparte|fuera) (de|del), que no (sea|sean|fuera), todo menos`,
     en: 'without, except, exclud(e|ing), (not|without) (counting|including), besides, other than, (apart|aside) from, minus, leaving out, but',
   },
   list: {
@@ -134,7 +135,7 @@ export const OPERATION_CUES = {
       crea(|r|me), agrega(|r), registra(|r), pon, ponme, hazme, paga (mi|la|el)
       (era|fue) (mi|el) saldo, los (lunes|martes|miercoles|jueves|viernes|sabados|domingos)
       mueve, bloquea, cambia, me gusta(|n), gaste al final (de|del), tasa de interes, buro
-      pronostico, proyeccion`,
+      pronostico, proyeccion, en linea, por internet`,
     en: `why, should, recommend, advice, advise, suggest, tip(|s), not, never, didnt, dont, if
       would, how (can|do|could) i, how to, will i, going to (spend|earn|have|save), forecast
       predict, did i have in, (what is|whats) (a|an), explain, price, best, invest, delete

@@ -1,4 +1,4 @@
-import { add, multiply, subtract, type Money } from '@alcorte/domain/money';
+import { add, MONEY_PATTERN, multiply, subtract, type Money } from '@alcorte/domain/money';
 import { parseMoney } from '@alcorte/domain/moneyText';
 import type { AmountBounds } from '../query';
 import { MONTH, UNIT } from './periodWords';
@@ -26,7 +26,8 @@ const BELOW = compilePattern(
 
 function parseAmount(text: string): Money | null {
   const parsed = parseMoney(/^[\d,.]+/.exec(text)?.[0] ?? '1');
-  return parsed.ok ? multiply(parsed.amount, /[a-z]/.test(text) ? 1000 : 1) : null;
+  const amount = parsed.ok ? multiply(parsed.amount, /[a-z]/.test(text) ? 1000 : 1) : '';
+  return MONEY_PATTERN.test(amount) ? amount : null;
 }
 
 const RULES: [RegExp, (amount: Money, secondAmount: Money) => AmountBounds][] = [

@@ -32,7 +32,7 @@ const OPEN_RANGE = compilePattern(
   `(desde|since|a partir del?|despues del?|after|antes del?|before|hasta|until)${PERIOD_START} @(\\d+)|@(\\d+) (?:para aca|pa aca|en adelante|onwards?|@now)`,
 );
 const COMPARISON_WORD =
-  /\b(?:compar|diferencia|difference|cambi|change|subi|bajo|bajaron|aument|increase|decrease|go up|go down)/;
+  /\b(?:en cual gast|which one|compar|diferencia|difference|cambi|change|subi|bajo|bajaron|aument|increase|decrease|go up|go down)/;
 const RELATIVE_TO_OTHER = /anterior|previous|prior|before$/;
 
 /** Rewrites phrases that depend on another part of the text as explicit ones. */

@@ -73,13 +73,19 @@ export function chooseOperation(terms: Terms): Operation | null {
   const sideListCount = [terms.periods, terms.subjects, terms.accountGroups].filter(
     ({ length }) => length > 1,
   ).length;
+  // "¿En qué gasté más en octubre y noviembre?" ranks the rows of both months together.
+  const ranksAcrossSides =
+    has('and') &&
+    (has('largest', 'smallest') ||
+      (terms.periods.length > 1 && chooseDimension(terms) !== undefined));
   const isComparison =
     has('compare', 'versus') ||
-    (has('more', 'less', 'largest', 'smallest') && sideListCount > 0 && !has('and')) ||
+    (has('more', 'less', 'largest', 'smallest') && sideListCount > 0 && !ranksAcrossSides) ||
     (has('more', 'less') && terms.startsWithBaseline);
 
   if (isComparison) {
-    const needsDimension = chooseDimension(terms) !== undefined && !has('or');
+    const needsDimension =
+      chooseDimension(terms) !== undefined && !has('or') && terms.subjects.length < 2;
     const isUnsupported =
       needsDimension || sideListCount > 1 || has('average', 'count', 'perDay', 'perWeek', 'latest');
     return isUnsupported ? null : { intent: 'comparison' };

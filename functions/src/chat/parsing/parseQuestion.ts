@@ -56,6 +56,8 @@ const QUANTITY_CUES: Cue[] = [
   'latest',
   'largest',
   'smallest',
+  'more',
+  'less',
   'byCategory',
   'list',
   'progress',

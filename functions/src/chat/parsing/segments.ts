@@ -73,7 +73,7 @@ function expandAmbiguousWords(tokens: readonly string[]): string[] {
   return text.split(' ').filter(Boolean);
 }
 
-/** A filler is a name where it is all that follows "en": "en pasta", "a mi hermano". */
+/** A common word is a name where it is all that follows "en": "en pasta", "en la tienda". */
 function restoreSubjectWord(
   segment: Segment,
   index: number,
@@ -87,11 +87,11 @@ function restoreSubjectWord(
     .map(({ text }) => text)
     .join(' ');
   const isName =
-    !hasMeaning(segment) &&
+    (!hasMeaning(segment) || segment.cue === 'byMerchant') &&
     OBJECT_PREFIX.test(prefix) &&
     !NEUTRAL_OBJECT.test(segment.text) &&
     !segments.slice(index + 1, index + 4).some(namesData);
-  return isName ? { ...segment, criterion: { kind: 'word', word: segment.text } } : segment;
+  return isName ? { text: segment.text, criterion: { kind: 'word', word: segment.text } } : segment;
 }
 
 /** Gives each phrase one meaning: "Liverpool" can be a shop or a card, and "viaje" a category or a goal. */

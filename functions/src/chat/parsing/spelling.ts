@@ -20,7 +20,7 @@ const toSoundKey = (word: string) =>
       .replace(/ll/g, 'y')
       .replace(/(?<!c)h/g, '')
       .replace(/g(?=[ei])/g, 'j')
-      .replace(/qua/g, 'cua'),
+      .replace(/qu?a/g, 'cua'),
   );
 
 const findFirstDifference = (token: string, word: string) =>

@@ -71,7 +71,7 @@ function chooseAccountIntent(terms: Terms, accounts: readonly Account[]): Accoun
     return 'due';
   if (has('creditLine') || (has('limit') && !has('spend'))) return 'credit';
   if (has('debt') || (isAboutCards && has('missing', 'remaining') && has('pay'))) return 'debt';
-  if (isAboutCards && has('available', 'remaining')) {
+  if (isAboutCards && has('available', 'remaining', 'spendable')) {
     return namedAccounts.some(({ type }) => type === 'credit') ? 'credit' : 'debt';
   }
   if (has(...FLOW_CUES)) return null;
@@ -87,7 +87,7 @@ function chooseAccountIntent(terms: Terms, accounts: readonly Account[]): Accoun
   }
   if (hasLongPeriod && !hasAccount) return null;
   const asksForBalance =
-    has('balance', 'available', 'have', 'remaining') ||
+    has('balance', 'available', 'have', 'remaining', 'spendable') ||
     (hasAccount && !has(...PAST_CUES) && !hasLongPeriod);
   if (!asksForBalance || terms.subjects.length > 0) return null;
   return isAboutCards ? 'debt' : 'balance';
@@ -102,7 +102,7 @@ export function chooseStatusIntent(
   const hasAccount = terms.accountGroups.length > 0;
 
   if (has('goal') || terms.goalIds.length > 0) return 'goal';
-  if (has('budget') || (has('overspent') && !hasAccount)) return 'budget';
+  if (has('budget') || (has('overspent', 'spendable') && !hasAccount)) return 'budget';
   if (
     !hasAccount &&
     !has('income', 'net', 'exclude', 'past') &&

@@ -90,6 +90,16 @@ function findExcludedSegments(segments: readonly Segment[]): Segment[] {
   return end < 0 ? following : following.slice(0, end);
 }
 
+/** In "en 2026, ¿cuánto gasté en octubre?", the wider period only locates the narrower one. */
+function listPeriods(segments: readonly Segment[]): Period[] {
+  const periods = segments.flatMap(({ period }) => period ?? []);
+  if (segments.some(({ cue }) => SEPARATORS.includes(cue))) return periods;
+  const innermost = periods.find((inner) =>
+    periods.every(({ from, to }) => from <= inner.from && inner.to <= to),
+  );
+  return innermost ? [innermost] : periods;
+}
+
 /** The number in "top 5" or "mis 3 compras más grandes". */
 function findLimitSegment(segments: readonly Segment[]): Segment | undefined {
   return segments.find(
@@ -121,7 +131,7 @@ export function collectTerms(allSegments: readonly Segment[], bounds: AmountBoun
 
   return {
     cues,
-    periods: segments.flatMap(({ period }) => period ?? []),
+    periods: listPeriods(segments),
     startsWithBaseline: BASELINE_PREFIX.test(getTextBefore(({ period }) => period)),
     subjects: listSubjects(segments.filter((segment) => !excluded.includes(segment))),
     exclusions: listSubjects(excluded),

@@ -37,6 +37,7 @@ export const toPhraseKey = (text: string): string =>
 export function tokenize(question: string): string[] {
   const text = question
     .normalize('NFKC')
+    .replace(/(?<=\d) k\b/gi, 'k')
     .replace(/%/g, ' porcentaje ')
     .replace(/ [&+] /g, ' , ')
     .replace(/>/g, ' arriba de ')

@@ -50,7 +50,7 @@ function isNetQuestion(terms: Terms): boolean {
   return (
     has('income', 'obtain') &&
     has('spend', 'spent') &&
-    !has('largest', 'smallest') &&
+    !has('largest', 'smallest', 'where', 'byCategory') &&
     removeIncomeTerms(terms).subjects.length === 0
   );
 }
@@ -93,11 +93,17 @@ function buildNetQuery(terms: Terms, today: Day): Query | null {
 /** Null when the terms do not form one question about transactions. */
 export function buildTransactionQuery(allTerms: Terms, books: Books, today: Day): Query | null {
   if (isNetQuestion(allTerms)) return buildNetQuery(allTerms, today);
+  const asksWhereIncomeGoes =
+    allTerms.cues.has('share') ||
+    (hasAnyCue(allTerms, 'spend', 'spent') &&
+      (hasAnyCue(allTerms, 'where', 'byCategory') ||
+        listCategoryIds(allTerms.subjects).length > 1));
   const terms = addImpliedSubjects(
-    allTerms.cues.has('share') ? removeIncomeTerms(allTerms) : allTerms,
+    asksWhereIncomeGoes ? removeIncomeTerms(allTerms) : allTerms,
     books,
   );
-  if (hasAnyCue(terms, 'missing', 'closing', 'limit', 'available', 'overspent')) return null;
+  if (hasAnyCue(terms, 'missing', 'closing', 'limit', 'available', 'overspent', 'spendable'))
+    return null;
 
   const asksForPastBalance =
     terms.cues.has('have') &&
