@@ -1,3 +1,4 @@
+import { COLLOQUIAL_QUESTIONS } from './colloquial';
 import { OPERATION_QUESTIONS } from './operations';
 import { REFUSED_QUESTIONS } from './refusals';
 import { STATUS_QUESTIONS } from './status';
@@ -8,5 +9,6 @@ export const DEVELOPMENT_QUESTIONS = [
   ...TOTAL_QUESTIONS,
   ...OPERATION_QUESTIONS,
   ...STATUS_QUESTIONS,
+  ...COLLOQUIAL_QUESTIONS,
   ...REFUSED_QUESTIONS,
 ];

@@ -59,6 +59,7 @@ export const OPERATION_QUESTIONS = [
     top 3 categorías de noviembre
     What did I spend the most on last month?
     where did my money go in november
+    ¿Qué es en lo que más gasté en noviembre?
     a dónde se fue mi sueldo de noviembre
     Which category ate up the most money in November?
     desglose de gastos por categoría de noviembre

@@ -104,6 +104,7 @@ export const STATUS_QUESTIONS = [
   defineGroup(['$37,500.00', '$22,500.00', '$3,750.00'], `
     cuánto me falta para mi viaje a Japón
     cómo va mi meta de japon
+    How much should I save each month for Japan?
     how close am I to my Japan trip goal
     cuánto tengo que ahorrar al mes para el viaje
     cuánto debo ahorrar cada mes para llegar a mi meta de Japón`),

@@ -9,6 +9,7 @@ export const TOTAL_QUESTIONS = [
     cuanta lana se me fue en nov
     ¿Cuál fue mi gasto total de noviembre de 2026?
     total de gastos noviembre
+    sácame la cuenta de cuánto gasté en noviembre
     en 2026, ¿cuánto gasté en noviembre?
     oye, ¿me dices cuánto me gasté en todo noviembre porfa?
     cuantogaste el mespasado
@@ -36,6 +37,7 @@ export const TOTAL_QUESTIONS = [
     cuanto me gaste comiendo fuera en noviembre
     How much did I blow on eating out last month?
     food spending november
+    how much cash did I blow on food in November
     Siento que gasto mucho en comida, ¿cuánto fue en noviembre?
     cuánto de mi sueldo se fue en comida en noviembre
     cuanto gaste en comdia el mes anterior

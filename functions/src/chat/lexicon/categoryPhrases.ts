@@ -75,7 +75,7 @@ export const CATEGORY_PHRASES: Partial<Record<SystemCategoryId, Phrases>> = {
   loans: { es: 'prestamo, creditos', en: 'loan' },
   cash: {
     es: `retir(o|os|e|ado), saque, sacado, cajero(|s)(| automatico| automaticos), disposiciones
-      retiros de efectivo, dispuse, saco`,
+      retiros de efectivo, dispuse`,
     en: 'withdraw(|n|al|als), withdrew, atm(|s), (take|took|taken|pull|pulled) out',
   },
   sent: { es: 'otras personas, terceros', en: 'other people, others, people' },

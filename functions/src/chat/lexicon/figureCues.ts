@@ -11,13 +11,13 @@ export const FIGURE_CUES = {
       me (ha |han )cobrado, me cobro, ped(i|ido), firme, tarjetee, fui, (he |)ido, visite, comi
       cene, tome, me (descontaron|quitaron), se (llevo|llevaron), (se |)me (esfumo|fugo|escapo)
       (llevo|he|tengo) gastado, quemando, malgaste, dilapide, afloje, apoquine, invertido en
-      (cuanto|cuanta) (se |)(me |)va, (le |)(he |)puesto, cenado, comido, desayune, viaje en
-      viajado en, (han|ha) cobrado, cobrado, me (han |ha )(costado|salido|quitado), ha salido
-      gastao, me clavaron, me ensartaron, pase a, pase por, fuimos, dimos, derrochado, soltado
-      tronado, chutado, aventado, me bajaron, chingue, chingado, mame, bebi, trague, atasque
-      eche, volaron, (se |)me (acabo|fue yendo), fundi, bailaron, sangraron, desperdicie
-      destine, destinado, dedique, regal(e|ado) al banco, (que |)tan car(o|a)
-      me (clavo|quito|bajo|desconto|cargo|ensarto)`,
+      (le |)(he |)puesto, cenado, comido, desayune, viaje en, viajado en, (han|ha) cobrado
+      me (han |ha )(costado|salido|quitado), ha salido, gastao, me clavaron, me ensartaron
+      pase a, pase por, fuimos, dimos, derrochado, soltado, tronado, chutado, aventado
+      me bajaron, chingue, chingado, mame, bebi, trague, atasque, eche, volaron
+      (se |)me (acabo|fue yendo), fundi, bailaron, sangraron, desperdicie, destine, destinado
+      dedique, regal(e|ado) al banco, (que |)tan car(o|a)
+      me (clavo|quito|bajo|desconto|cargo|ensarto), cuanto va, me (ha |han |)(sacado|sacaron)`,
     en: `spent, blew, blow, blown, drop, dropped, burn(|ed|t), (shell|shelled|fork|forked) out
       wast(e|ed), splurg(e|ed), buy, bought, charged, ordered, (go|went|gone|going)(| out), put
       visit(|ed), shop(ped|) at, purchased, (take|took), (run|ran) me, set me back
@@ -28,7 +28,8 @@ export const FIGURE_CUES = {
   spend: {
     es: `gast(o|os|ando|ar|adera|ito|itos|azo|ote), se (me |nos |)(va|van), se (me |)esta yendo
       egresos, salidas de dinero, consumo, compro, (se |)(lleva|come), fuga(|s) de dinero
-      desembolso(|s), erogaciones, gastas, gasta, gastan, destino, dedico`,
+      desembolso(|s), erogaciones, gastas, gasta, gastan, destino, dedico, sablazo(|s), golpe
+      trancazo(|s), chistecito, costo total`,
     en: `spend, spends, spending, spendings, expense, expenses, expenditure(|s), outflow(|s)
       outgoings, money out, goes, burn rate, outlay`,
   },
@@ -51,7 +52,7 @@ export const FIGURE_CUES = {
       gener(e|o|aron|ado), obtuve
       me (ha|han) (entrado|caido|llegado|generado|transferido|enviado), (me |)abonaron, entrada
       percibo, ganancia, percibido, me (estan|esta) pagando, me rindi(o|eron), facture
-      me (dejaron|dejo|han dejado), fuente(|s) de ingreso(|s)`,
+      me (dejaron|dejo|han dejado), fuente(|s) de ingreso(|s), he cobrado`,
     en: `income, earn(|ed|ing|ings), receiv(e|ed), (came|come|comes|coming) in(|to), inflow(|s)
       (get|got|been) paid, (paid|pay|sent|send) me, (bring|brought) (in|home), (take|took) home
       deposit(|s|ed), revenue, pull(|ed) in, was i paid, i was paid, hit my account, landed
@@ -80,12 +81,15 @@ export const FIGURE_CUES = {
       numeros (rojos|negros), (sali|quede) tablas
       despues de (mis |los |todos mis |todos los |)gastos, ingresos menos (gastos|egresos)
       saldo (a favor|neto), balance (del mes|neto), utilidad, en (positivo|negativo), me alcanzo
-      despues de (pagar|gastar)(| todo), (sobro|quedo|sobra|queda) a fin de mes`,
+      despues de (pagar|gastar)(| todo), (sobro|quedo|sobra|queda) a fin de mes
+      sali (ganando|perdiendo)(| o perdiendo), (gane|ganando) o (perdi|perdiendo), perdida(|s)
+      (quedo|sobro|quedaba) al (final|cierre|terminar), a favor o en contra`,
     en: `left over, leftover(|s), surplus, net, net income, cash flow, cashflow, (break|broke) even
       keep, kept, in the (red|black), (come|came) out ahead
       after (my |all |all my |)(expenses|spending|bills)
       income (minus|less) (my |)(expenses|spending), (end|ended) up with, net savings, profit
-      (am i|was i) (positive|negative|ahead), within my means`,
+      (am i|was i) (positive|negative|ahead), within my means, left (at|by) the end
+      (gain|make|made) or (lose|lost), ahead or behind`,
   },
   summary: {
     es: `resum(en|e|eme), reporte, finanzas, como me fue, como cerre, situacion(| financiera)
@@ -95,8 +99,10 @@ export const FIGURE_CUES = {
   },
   save: {
     es: `ahorr(e|ado|ados|ar|ando|o|os|amos), junt(e|ado|ar), guard(e|ado|ar), apart(ar|ado)
-      juntado, guardado, ahorritos, aportar, aportado, junto, juntando`,
-    en: 'sav(e|ed|ing|ings), (set|put) (aside|away), stash(|ed), contribute',
+      juntado, guardado, ahorritos, aportar, aportado, junto, juntando
+      deberia (ahorrar|apartar|guardar)`,
+    en: `sav(e|ed|ing|ings), (set|put) (aside|away), stash(|ed), contribute
+      should i (save|set aside|put aside|be saving)`,
   },
   remaining: {
     es: 'qued(a|an|o|aron|e), rest(a|an|ante)',
@@ -109,8 +115,8 @@ export const FIGURE_CUES = {
   },
   missing: {
     es: `falt(a|an|ante), necesito, llegar, alcanzar, completar, cumplir, lograr
-      (me |)hace(|n) falta, terminar, llego, ocupo`,
-    en: 'need(|ed), missing, reach, hit, to go, short, more do i need, away from, finish, complete',
+      (me |)hace(|n) falta, llego, ocupo`,
+    en: 'need(|ed), missing, reach, to go, short, more do i need, away from, finish, complete',
   },
   progress: {
     es: `como (voy|va|van|vamos|ando|anda|andan|estoy), que tal (voy|va|van), avance, progreso
@@ -151,7 +157,8 @@ export const FIGURE_CUES = {
       (si resto|restando|menos|descontando|quitando|despues de|contando) (mis |las |)deudas
       (tengo |)menos lo que debo, (restando|descontando|quitando) lo que debo`,
     en: `net worth, networth, am i worth, wealth, assets
-      (minus|after|less) (my |)(debt|debts|liabilities), (minus|after) what i owe, worth`,
+      (minus|after|less) (my |)(debt|debts|liabilities), (minus|after) what i owe, worth
+      once (you|i) (subtract|remove|take out)`,
   },
   due: {
     es: `venc(e|en|er|imiento|imientos), fecha(|s) (limite|de pago), dia (limite |)de pago
@@ -165,7 +172,7 @@ export const FIGURE_CUES = {
     en: `due, due date(|s), deadline, (have|need) to pay, (should|must) i pay, minimum payment
       upcoming, coming up, next (payment|payments|bill|bills), to avoid interest
       how many days (until|till|left|do i have), last day to pay, by when, pay by
-      payment date(|s), next (card|credit card) payment, minimum`,
+      payment date(|s), next (card|credit card) payment, minimum, (need|have) to make`,
   },
   closing: {
     es: '(fecha |fechas |dia |)(de |)corte, corta(|n), cierra',
@@ -184,7 +191,7 @@ export const FIGURE_CUES = {
       exced(i|ido|idos), dentro, respete, cumpli, me estoy (excediendo|saliendo), me sali del
       sobrepas(e|ado), me he excedido, ya me (acabe|termine), voy pasado, pasarme, me vole
       (por |)(encima|arriba) del, (por |)(acabarse|agotarse|terminarse), (se me |)esta acabando
-      en riesgo`,
+      en riesgo, no me (pase|he pasado|excedi)`,
     en: `overspen(d|t|ding), (go|went|gone|going|am i) over, exceed(|ed), within
       (stay|stayed|stick|stuck), blow through, over the limit, busted, running (out|low)
       close to, at risk`,

@@ -42,7 +42,12 @@ export const FILLERS: Phrases = {
     recuerdas, pregunto, preguntaba, confirma(|r|me), dices si, decir si, checa si, sabes si
     ver si, ando (corto|corta|quebrado|quebrada), honestamente, sinceramente, en serio
     literal, basicamente, tengo (una |)(duda|pregunta|curiosidad), con (exactitud|precision)
-    vinieron, viene, provienen`,
+    vinieron, viene, provienen, alla, aca, atras, ultimadamente, justo, precisamente
+    especificamente, unicamente, principalmente, finalmente, practicamente, seguido, cerca de
+    alrededor, en (concreto|especifico|particular|realidad|resumidas cuentas)
+    a fin de cuentas, fuerte, grande, alto, alta, grave, feo, duro, canon, cabron, chingo
+    monton, buen rato, que es (en |)lo, echame, avientame, mandame, hazme, ponme, tirame
+    sueltame`,
   en: `a, an, the, i, im, ive, id, me, my, mine, we, our, you, u, it, its, is, are, was, were, be
     been, am, do, does, has, have, had, of, in, on, at, to, for, from, with, by, into
     toward(|s), via, using, through, across, during, about, around, over, under, as, up, out
@@ -65,5 +70,9 @@ export const FILLERS: Phrases = {
     inside, throughout, per, service(|s), cent(|s), worth of, when it comes to, in terms of
     may i, mexican pesos, almost, r, feel, feels, think, seems, guess, forgot, remember
     wondering, worried, confirm, (know|check|see|wondering|tell me) if, whether
-    i have a question, help me (see|find|check), figure out, come, came, comes`,
+    i have a question, help me (see|find|check), figure out, come, came, comes, back, down
+    deep, badly, hard, big time, way, away, along, ahead of, specifically, particular(|ly)
+    precisely, mainly, purely, simply, finally, actual, alone, itself, high, heavy, huge
+    pretty, quite, rather, maybe, perhaps, tied up, parked
+    stored, held`,
 };

@@ -7,6 +7,7 @@ import type { Criterion } from '../query';
 import { CATEGORY_PHRASES } from './categoryPhrases';
 import { FIGURE_CUES } from './figureCues';
 import { FILLERS } from './fillers';
+import { listLightVerbs } from './lightVerbs';
 import { OPERATION_CUES } from './operationCues';
 import { listPhrases } from './phrases';
 import { TOPICS } from './topics';
@@ -59,9 +60,15 @@ function buildLexicon() {
   const brands = listBrandEntries();
   const [es, en] = [listEntries('es'), listEntries('en')];
   const periodWords = LANGUAGES.flatMap((language) => PERIOD_WORDS[language]);
+  const verbs = listLightVerbs()
+    .filter((verb) => !periodWords.includes(verb))
+    .map((verb): Entry => [verb, {}]);
   return {
     /** People mix both languages, so each map has every phrase, and its own language has priority. */
-    meanings: { es: new Map([...brands, ...en, ...es]), en: new Map([...brands, ...es, ...en]) },
+    meanings: {
+      es: new Map([...verbs, ...brands, ...en, ...es]),
+      en: new Map([...verbs, ...brands, ...es, ...en]),
+    },
     words: {
       es: new Set([...listWords(es), ...PERIOD_WORDS.es]),
       en: new Set([...listWords(en), ...PERIOD_WORDS.en]),

@@ -5,8 +5,10 @@ export const OPERATION_CUES = {
   howMuch: {
     es: `cuanto, cuanta, que tanto, cuantos (pesos|varos), monto, cantidad, importe, suma(|n|me)
       asciende(|n), ascendi(o|eron), a cuanto, cuantito, sumaron, sumo
-      cuantos (gastos|ingresos) en total`,
-    en: 'how much, amount, sum, add up, the damage, added up, come to, came to, how big, how bad',
+      cuantos (gastos|ingresos) en total
+      (hazme|haz|sacame|saca|echame|hacer|sacar) (la cuenta|las cuentas|cuentas|la suma)`,
+    en: `how much, amount, sum, add up, the damage, added up, come to, came to, how big, how bad
+      how much cash did i (blow|drop|burn|waste)`,
   },
   total: { es: 'total(|es), acumulado', en: 'total(|s), overall, altogether, in all' },
   combined: { es: 'junt(os|as), sumando', en: 'combined, together' },
@@ -17,7 +19,8 @@ export const OPERATION_CUES = {
   average: {
     es: `promedio, media, normalmente, suelo, usualmente, tipicamente, promedi(e|a)
       por lo (general|regular), generalmente, regularmente, acostumbro, habitual`,
-    en: 'average, avg, mean, usually, typical(|ly), normally, on avg, usual',
+    en: `average, avg, mean, usually, typical(|ly), normally, on avg, usual
+      (what is a |whats a |)(typical|normal|average) month`,
   },
   perDay: { es: '(al|por|cada) dia, diari(o|a|os|amente)', en: '(a|per|each|every|by) day, daily' },
   perWeek: {
@@ -42,7 +45,7 @@ export const OPERATION_CUES = {
     en: 'last(| time), latest, (most |)recent, newest',
   },
   earliest: { es: 'primer(|a|o)(| vez)', en: 'first(| time), earliest, oldest' },
-  more: { es: 'mas', en: 'more, most, mostly, more expensive, pricier' },
+  more: { es: 'mas', en: 'more, most, mostly, more expensive, pricier, (most|more) cash' },
   less: { es: 'menos', en: 'less, least, fewer, less expensive, cheaper' },
   largest: {
     es: `mas (grande|grandes|caro|cara|caros|caras|fuerte|fuertes|alto|alta|altos|altas|pesado|pesados|costoso|costosa|gordo|choncho|elevado|importantes)
@@ -132,14 +135,15 @@ export const OPERATION_CUES = {
       (voy|vas|va|vamos) a (gastar|ganar|tener|ahorrar|sobrar|quedar), gastare, ganare, tendre
       tenia, debia, que (es|son|significa), a (como|cuanto) esta, cuanto (cuesta|cuestan|vale)
       precio, mejor, invertir, invierto, transfiere(|le), borra(|r), elimina(|r), cancela(|r)
-      crea(|r|me), agrega(|r), registra(|r), pon, ponme, hazme, paga (mi|la|el)
-      (era|fue) (mi|el) saldo, los (lunes|martes|miercoles|jueves|viernes|sabados|domingos)
-      mueve, bloquea, cambia, me gusta(|n), gaste al final (de|del), tasa de interes, buro
-      pronostico, proyeccion, en linea, por internet`,
+      crea(|r|me), agrega(|r), registra(|r), pon, paga (mi|la|el), (era|fue) (mi|el) saldo
+      los (lunes|martes|miercoles|jueves|viernes|sabados|domingos), mueve, bloquea, cambia
+      me gusta(|n), gaste al final (de|del), tasa de interes, buro, pronostico, proyeccion
+      en linea, por internet, buena idea, vale la pena, ponme un
+      hazme (un presupuesto|una meta|una transferencia|un plan)`,
     en: `why, should, recommend, advice, advise, suggest, tip(|s), not, never, didnt, dont, if
       would, how (can|do|could) i, how to, will i, going to (spend|earn|have|save), forecast
-      predict, did i have in, (what is|whats) (a|an), explain, price, best, invest, delete
-      cancel, create, add, set, remove, was my (balance|debt|net worth), score, interest rate
-      apr`,
+      predict, did i have in, (what is|whats) (a|an), explain, best, invest, delete, cancel
+      create, add, set, remove, was my (balance|debt|net worth), score, interest rate, apr
+      good idea, worth it`,
   },
 } satisfies Record<string, Phrases>;

@@ -111,7 +111,11 @@ function isAboutFinances(terms: Terms): boolean {
 }
 
 function interpretTerms(allTerms: Terms, context: ParseContext): Query | Rejection {
-  const isGreeting = allTerms.cues.size + allTerms.subjects.length + allTerms.periods.length === 0;
+  const isGreeting =
+    allTerms.cues.size === 0 &&
+    [allTerms.subjects, allTerms.periods, allTerms.accountGroups].every(
+      ({ length }) => length === 0,
+    );
   if (allTerms.cues.has('afford')) return 'afford';
   if (!isAboutFinances(allTerms)) {
     if (allTerms.cues.has('thanks') && allTerms.subjects.length === 0) return 'thanks';

@@ -83,9 +83,15 @@ export function correctSpelling(
   const { meanings, words, contentWords, cueWords } = getLexicon();
   const isKnown = (token: string) =>
     userWords.includes(token) ||
-    [words.es, words.en, contentWords, protectedWords, GIVEN_NAMES, SURNAMES].some((set) =>
-      set.has(token),
-    );
+    [
+      meanings[language],
+      words.es,
+      words.en,
+      contentWords,
+      protectedWords,
+      GIVEN_NAMES,
+      SURNAMES,
+    ].some((set) => set.has(token));
 
   function findNearestWord(token: string, isSubject: boolean): string | undefined {
     const languageWords = [...words[language]];

@@ -17,7 +17,7 @@ const RANKING_CUES: (Cue | undefined)[] = [
 const POSSESSIVE = /\b(?:mi|mis|tengo|llevo|my|i)\b/;
 const CONNECTIVE = /^(?:,|en|de|del|el|la|y|con|in|on|for|and|with|the|bills?|recibos?)$/;
 const BASELINE_PREFIX =
-  /\b(?:que|than|vs|versus|contra|against|con|with|to|respecto al?|frente al?)(?: (?:en|el|la|al|a|in|the|i did))*$/;
+  /\b(?:que|than|vs|versus|contra|against|compar\w+(?: \w+)? (?:con|with|to|al?)|relative to|respecto al?|frente al?)(?: (?:en|el|la|al|a|in|the|i did))*$/;
 
 /** Everything that a question says, before an intent is chosen. */
 export interface Terms {
