@@ -1,6 +1,7 @@
 import { chat, clearChat } from '@alcorte/domain/calls/chat';
 import { dayAt } from '@alcorte/domain/day';
 import { chatMessageSchema } from '@alcorte/domain/entities/chatMessage';
+import { hasActiveFamily } from '@alcorte/domain/groups/familyPlan';
 import { callable } from '../callable';
 import type { Dependencies } from '../dependencies';
 import { HOUR_MS, spendTry, type RateLimit } from '../rateLimit';
@@ -24,6 +25,7 @@ export function chatFunctions(dependencies: Dependencies) {
           today: dayAt(createdAt, user.timeZone),
           language: user.language,
           displayCurrency: user.displayCurrency,
+          isFamilyActive: hasActiveFamily(user, createdAt),
           previousQuestions,
           languageModel,
         });

@@ -80,7 +80,8 @@ test('a due date comes with the statement’s payments', async () => {
   );
 });
 
-test('a shared budget reports the family’s total', async () => {
+describe('a shared budget', () => {
+  const question = 'presupuesto de comida de noviembre';
   const budget = {
     id: 'food',
     month: '2026-11',
@@ -89,8 +90,16 @@ test('a shared budget reports the family’s total', async () => {
     familyId: 'family',
   };
   const records = { budgets: [budget], sharedBudgets: [{ ...budget, spent: '2100.00' }] };
-  const { text } = await askQuestion('presupuesto de comida de noviembre', ROWS, { records });
-  expect(text).toContain('$2,100.00 de tu presupuesto de $3,000.00 para Comida (familiar)');
+
+  test('reports the family’s total', async () => {
+    const { text } = await askQuestion(question, ROWS, { records, isFamilyActive: true });
+    expect(text).toContain('$2,100.00 de tu presupuesto de $3,000.00 para Comida (familiar)');
+  });
+
+  test('counts as personal while the family is paused', async () => {
+    const { text } = await askQuestion(question, ROWS, { records, isFamilyActive: false });
+    expect(text).toContain('$650.00 de tu presupuesto de $3,000.00 para Comida (21%)');
+  });
 });
 
 test.each([

@@ -1,8 +1,5 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
-import { describe, expect, onTestFinished, test } from 'vitest';
-import { languageModelFrom } from '../../../functions/src/languageModel';
+import { describe, expect, test } from 'vitest';
+import { startModelServer } from '../../support/modelServer';
 import {
   createDebitCover,
   DEBIT_ROWS,
@@ -24,21 +21,6 @@ const ANSWER_ROWS = [
 
 const formatAnswer = (...changes) =>
   JSON.stringify({ rows: ANSWER_ROWS.map((row, index) => ({ ...row, ...changes[index] })) });
-
-/** A chat-completions server on loopback. It never responds when `content` is null. */
-async function startModelServer(content) {
-  const requests = [];
-  const server = createServer(async (request, response) => {
-    requests.push(await text(request));
-    if (content === null) return;
-    response.setHeader('content-type', 'application/json');
-    response.end(JSON.stringify({ choices: [{ message: { content } }] }));
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
-  const url = `http://127.0.0.1:${server.address().port}`;
-  return { requests, languageModel: languageModelFrom({ LANGUAGE_MODEL_URL: url }) };
-}
 
 describe('the second try with a language model', () => {
   test('takes rows that are on the page and pass the check', async () => {

@@ -41,7 +41,8 @@ export async function answerBudget(query: Query, context: AnswerContext): Promis
   const { source, translate, formatAmount, formatList } = context;
   const [budgets, sharedBudgets] = await Promise.all([
     source.readRecords('budgets'),
-    source.readRecords('sharedBudgets'),
+    // A paused family's totals are stale, so its budgets count as personal.
+    context.isFamilyActive ? source.readRecords('sharedBudgets') : [],
   ]);
   const month = chooseMonth(query, [...budgets, ...sharedBudgets], monthOf(context.today));
   const range = rangeOfMonth(month);
@@ -52,7 +53,9 @@ export async function answerBudget(query: Query, context: AnswerContext): Promis
   const getName = (categoryId: string) =>
     nameOfCategory(categoryId, context.categories, context.language);
 
-  const personalBudgets = budgets.filter((budget) => isQueried(budget) && budget.familyId === null);
+  const personalBudgets = budgets.filter(
+    (budget) => isQueried(budget) && (budget.familyId === null || !context.isFamilyActive),
+  );
   const lines = [
     ...budgetsProgress(personalBudgets, totalsOf(rows, context)).map(
       ({ budget: { categoryId }, ...progress }) => ({

@@ -18,6 +18,7 @@ export interface Answer {
 interface UserData extends ParseContext {
   source: LedgerSource;
   displayCurrency?: string;
+  isFamilyActive?: boolean;
   /** The date of the newest transaction up to today. */
   latestDay: Day | null;
 }

@@ -22,7 +22,7 @@ const STATUS_ANSWERERS: Record<
   goal: answerGoal,
 };
 
-const isTransactionIntent = (intent: Intent): intent is TransactionIntent =>
+export const isTransactionIntent = (intent: Intent): intent is TransactionIntent =>
   intent in TRANSACTION_ANSWERERS;
 
 export function runQuery(query: Query, context: AnswerContext): Promise<Answer> {
