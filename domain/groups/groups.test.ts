@@ -4,15 +4,24 @@ import { buildUserData } from '../../dev/samples/userData';
 import { getExportRecords } from '../export/userData';
 import { countRemainingDays } from './challenge';
 import { mergeTotals, summarizeTotals } from './household';
-import { normalizeCode } from './inviteCode';
+import { extractCode } from './inviteCode';
 import { computeAlertState, INITIAL_ALERT_STATE } from './sharedAlerts';
 
-test.each(['k7m2qx', ' K7M 2QX\n', 'k7m-2qx', '“K7M2QX”.', 'K7M\u00a02QX\u200b', 'Ｋ７Ｍ２ＱＸ'])(
-  'normalizeCode reads %j',
-  (text) => {
-    expect(normalizeCode(text)).toBe('K7M2QX');
-  },
-);
+test.each([
+  'k7m2qx',
+  ' K7M 2QX\n',
+  'k7m-2qx',
+  '“K7M2QX”.',
+  'K7M\u00a02QX\u200b',
+  'Ｋ７Ｍ２ＱＸ',
+  'Únete a mi reto y escribe el código K7M2QX ',
+])('extractCode reads %j', (text) => {
+  expect(extractCode(text, 6)).toBe('K7M2QX');
+});
+
+test.each(['', 'K7M2Q', 'K7M2 QXAB'])('extractCode finds no six-character code in %j', (text) => {
+  expect(extractCode(text, 6)).toBeNull();
+});
 
 test.each([
   ['2026-03-30T12:00:00-06:00', 2],

@@ -12,6 +12,12 @@ export const normalizeCode = (text: string): string =>
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, '');
 
+/** Returns the code in `text`, which is the code alone or a pasted invitation that ends with it. */
+export function extractCode(text: string, codeLength: number): string | null {
+  const lastWord = text.trim().split(/\s+/).at(-1) ?? '';
+  return [text, lastWord].map(normalizeCode).find(({ length }) => length === codeLength) ?? null;
+}
+
 /** Splits `code` into two halves for display. */
 export const formatCode = (code: string): string =>
   `${code.slice(0, code.length / 2)} ${code.slice(code.length / 2)}`;

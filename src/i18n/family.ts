@@ -35,6 +35,7 @@ export const family = strings(
     },
     household: {
       balance: 'Saldo actual del hogar',
+      shortBalance: 'Saldo actual',
       assets: 'Tienen',
       liabilities: 'Deben',
       income: 'Ingresos',
@@ -130,8 +131,9 @@ export const family = strings(
     },
     household: {
       balance: 'Current household balance',
-      assets: 'You have',
-      liabilities: 'You owe',
+      shortBalance: 'Balance',
+      assets: 'Assets',
+      liabilities: 'Debts',
       income: 'Income',
       spending: 'Spending',
       customCategories: 'Custom categories',

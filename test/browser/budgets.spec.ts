@@ -12,6 +12,7 @@ import {
   shown,
   today,
 } from './support/app';
+import { addFoodExpense, chooseFoodCategory, getAlertTitles } from './support/budgets';
 import { openAsMember, signIn, waitForSync } from './support/member';
 import { denyNotifications } from './support/notificationPermission';
 import { expect, test } from './support/test';
@@ -29,23 +30,6 @@ const createBudgetChanges = (month = '2026-03') => [
   put('budgets', newBudget(month, 'food', '1000.00')),
   putFoodExpense(`${month}-01`, '-790.00'),
 ];
-
-const getAlertTitles = async (page) =>
-  (await notifications(page, 'shown')).map(({ title }) => title);
-
-async function chooseFoodCategory(page) {
-  await button(sheet(page), /^Categoría: /).click();
-  await page.getByRole('radio', { name: 'Comida' }).click();
-}
-
-async function addFoodExpense(page, amount) {
-  await button(page, 'Agregar').click();
-  await button(sheet(page), 'Agregar movimiento').click();
-  await input(page, 'Monto').fill(amount);
-  await input(page, 'Descripción').fill('Tacos');
-  await chooseFoodCategory(page);
-  await button(page, 'Guardar').click();
-}
 
 test.describe('as a guest', () => {
   test.beforeEach(({ page }) => page.clock.install({ time: NOW }));

@@ -1,18 +1,12 @@
 import { readFile } from 'node:fs/promises';
+import { newBudget } from '@alcorte/domain/budgets/planning';
 import { put } from '@alcorte/domain/changes';
 import { monthOf } from '@alcorte/domain/day';
 import { createSampleFamily } from '../../dev/samples/family';
+import { writeToCloud } from '../../dev/samples/members';
 import { anAccount, aTransaction } from '../../dev/samples/records';
-import {
-  button,
-  input,
-  notifications,
-  openAsGuest,
-  openTab,
-  sheet,
-  shown,
-  today,
-} from './support/app';
+import { button, input, openAsGuest, openTab, sheet, shown, today } from './support/app';
+import { addFoodExpense, getAlertTitles } from './support/budgets';
 import { cloud } from './support/cloud';
 import { openAsMember, signIn } from './support/member';
 import { expect, test } from './support/test';
@@ -26,8 +20,6 @@ const createLedger = (amount, name = 'Nómina') => [
 ];
 
 const readCode = (page) => shown(page, /^[A-Z2-9]{3,4} [A-Z2-9]{3,4}$/).innerText();
-const getAlertTitles = async (page) =>
-  (await notifications(page, 'shown')).map(({ title }) => title);
 
 async function submitCode(page, code) {
   await button(page, 'Tengo un código').click();
@@ -114,6 +106,23 @@ test('a shared budget counts both members and alerts each of them', async ({ pag
       .poll(() => getAlertTitles(phone))
       .toEqual(['Comida llegó al 80% del presupuesto familiar']);
   }
+});
+
+test('a member’s new expense updates a shared budget', async ({ page }) => {
+  const { family, owner, members } = await createSampleFamily(
+    cloud,
+    { changes: createLedger('-500.00') },
+    [{ changes: createLedger('-100.00') }],
+  );
+  const budget = { ...newBudget(monthOf(today()), 'food', '1000.00'), familyId: family.id };
+  await writeToCloud(cloud.db, owner.uid, [put('budgets', budget)]);
+  await signIn(page, members[0], '/budgets');
+  await expect(shown(page, '$600.00 de $1,000.00')).toBeVisible();
+
+  await openTab(page, 'Inicio');
+  await addFoodExpense(page, '20');
+  await openTab(page, 'Presupuesto');
+  await expect(shown(page, '$620.00 de $1,000.00')).toBeVisible();
 });
 
 test('another member’s account name reaches neither the screens nor the export', async ({

@@ -1,4 +1,4 @@
-import { normalizeCode } from '@alcorte/domain/groups/inviteCode';
+import { extractCode } from '@alcorte/domain/groups/inviteCode';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -28,17 +28,19 @@ export function JoinSheet({
   const schema = z.object({
     code: z
       .string()
-      .transform(normalizeCode)
-      .refine((code) => code.length === codeLength, t('code.wrongLength', { length: codeLength })),
+      .transform((text) => extractCode(text, codeLength))
+      .pipe(z.string(t('code.wrongLength', { length: codeLength }))),
   });
   const form = useForm(schema, { code: '' }, ({ code }) => onJoin(code));
 
   return (
     <FormSheet form={form} title={title} submitLabel={t('acceptAndJoin')} onClose={onClose}>
+      <Notice tone="info" icon="eye-outline">
+        {disclosure}
+      </Notice>
       <form.AppField name="code">
         {(field) => (
           <field.Text
-            autoFocus
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
@@ -47,9 +49,6 @@ export function JoinSheet({
         )}
       </form.AppField>
       {errorMessage && <Notice tone="danger">{errorMessage}</Notice>}
-      <Notice tone="info" icon="eye-outline">
-        {disclosure}
-      </Notice>
     </FormSheet>
   );
 }

@@ -68,7 +68,11 @@ export function BudgetSheet({ month, budget, initialCategoryId, onClose }: Budge
     },
   );
   const categoryId = useStore(form.store, ({ values }) => values.categoryId);
-  const suggestion = useSuggestedLimits().limits.find((limit) => limit.categoryId === categoryId);
+  const isShared = useStore(form.store, ({ values }) => values.isShared);
+  // A suggestion averages only this user's spending, so it does not apply to a shared budget.
+  const suggestion = useSuggestedLimits().limits.find(
+    (limit) => !isShared && limit.categoryId === categoryId,
+  );
 
   async function deleteBudget(target: Budget) {
     if (!(await save([remove('budgets', target.id)]))) return;

@@ -23,9 +23,14 @@ export function FamilyOverview({ family }: { family: FamilyMembership }) {
   const plansAction = { label: t('common:seePlans'), onPress: () => navigation.navigate('Plans') };
   const openBudgets = () =>
     navigation.navigate('Tabs', { screen: 'Budgets', params: { month } }, { pop: true });
+  const hasOtherMembers = family.members.length > 1;
+  const invite = family.inviteCode !== null && (
+    <FamilyInvite code={family.inviteCode} memberCount={family.members.length} />
+  );
 
   return (
     <>
+      {!hasOtherMembers && invite}
       {isActive ? (
         <>
           <HouseholdSummary query={householdQuery} month={month} onMonthChange={setMonth} />
@@ -47,9 +52,7 @@ export function FamilyOverview({ family }: { family: FamilyMembership }) {
         </Notice>
       )}
       <MemberList family={family} household={isActive ? householdQuery.data : undefined} />
-      {family.inviteCode !== null && (
-        <FamilyInvite code={family.inviteCode} memberCount={family.members.length} />
-      )}
+      {hasOtherMembers && invite}
       <ExitFamilyButton role={family.role} />
     </>
   );

@@ -70,7 +70,12 @@ export function HouseholdSummary({ query, month, onMonthChange }: HouseholdSumma
         .filter(({ currency }) => currency !== HOME_CURRENCY)
         .map(({ currency, total }) => (
           <Card key={currency} title={t('household.otherCurrency', { currency })}>
-            <AmountRow strong label={t('household.balance')} amount={total} currency={currency} />
+            <AmountRow
+              strong
+              label={t('household.shortBalance')}
+              amount={total}
+              currency={currency}
+            />
             {isMonthLoaded && <FlowRows household={household} currency={currency} />}
           </Card>
         ))}
