@@ -2,16 +2,7 @@ import { newBudget } from '@alcorte/domain/budgets/planning';
 import { put } from '@alcorte/domain/changes';
 import { monthOf } from '@alcorte/domain/day';
 import { anAccount, aTransaction } from '../../dev/samples/records';
-import {
-  button,
-  input,
-  notifications,
-  openAsGuest,
-  openTab,
-  sheet,
-  shown,
-  today,
-} from './support/app';
+import { button, input, notifications, openAsGuest, openTab, shown, today } from './support/app';
 import { addFoodExpense, chooseFoodCategory, getAlertTitles } from './support/budgets';
 import { openAsMember, signIn, waitForSync } from './support/member';
 import { denyNotifications } from './support/notificationPermission';

@@ -49,11 +49,12 @@ async function detachMembers(
     transaction.set(recordRef(db, 'familyMemberships', userId, familyId), tombstone(userId));
   }
   for (const budget of budgets.docs) {
-    const { userId } = budget.data();
+    const userId = field.id.parse(budget.get('userId'));
     if (users.has(userId)) transaction.update(budget.ref, { familyId: null, ...envelope(userId) });
   }
   for (const copy of copies.docs) {
-    const { userId, ownerId } = copy.data();
+    const userId = field.id.parse(copy.get('userId'));
+    const ownerId = field.id.parse(copy.get('ownerId'));
     if (userIds.includes(userId) || userIds.includes(ownerId)) {
       transaction.set(copy.ref, tombstone(userId));
     }

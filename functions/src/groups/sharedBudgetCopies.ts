@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { RecordOf } from '@alcorte/domain/collections';
 import type { Day, Month } from '@alcorte/domain/day';
 import type { SharedBudget } from '@alcorte/domain/entities/family';
+import * as field from '@alcorte/domain/entities/fields';
 import type { CurrencyTotals } from '@alcorte/domain/groups/household';
 import {
   computeAlertState,
@@ -33,7 +34,7 @@ export async function readFamilyBudgets<Name extends BudgetCollection>(
     db.collection(collection).where('familyId', '==', familyId).where('month', '==', month),
   );
   return docs.flatMap((snapshot) => {
-    const userId: string = snapshot.get('userId');
+    const userId = field.id.parse(snapshot.get('userId'));
     const record = toRecord(collection, userId, snapshot);
     return record ? [{ userId, record }] : [];
   });

@@ -6,7 +6,7 @@ import { getUserRef } from './users';
 /** Each sync commit replaces its device's `batchId`, so the ids identify the state of the ledger. */
 async function readLedgerRevision(db: Firestore, userId: string): Promise<string> {
   const { docs } = await getUserRef(db, userId).collection('replicas').get();
-  return docs.map((replica) => replica.get('batchId')).join();
+  return docs.map((replica) => String(replica.get('batchId'))).join();
 }
 
 /** Returns the cached result of `compute` for `key`, unless `userId` has synced an edit since. */
