@@ -36,7 +36,7 @@ export const QUERIES: QueryShape[] = [
     equalityFields: ['familyId', 'month'],
   },
   {
-    files: ['functions/src/groups/sharedBudgets.ts'],
+    files: ['functions/src/groups/budgetAlerts.ts'],
     collections: ['sharedBudgets'],
     equalityFields: ['userId', 'hasPendingAlert'],
   },
