@@ -52,7 +52,7 @@ function answerVariableCharge(query: Query, context: AnswerContext): Promise<Ans
 }
 
 export async function answerRecurring(query: Query, context: AnswerContext): Promise<Answer> {
-  const { source, today, latestDay, translate, formatAmount, formatList } = context;
+  const { source, today, translate, formatAmount, formatList } = context;
   const isOtherCategory = query.subjects.some(
     (subject) =>
       subject.every(({ kind }) => kind === 'category') &&

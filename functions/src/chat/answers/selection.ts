@@ -42,7 +42,7 @@ export async function readRows(
 }
 
 /** The currency that the named accounts share, or else pesos. */
-export function chooseCurrency({ accountGroups }: Query, { accounts }: AnswerContext): string {
+function chooseCurrency({ accountGroups }: Query, { accounts }: AnswerContext): string {
   const namedAccounts = accounts.filter(({ id }) => accountGroups.flat().includes(id));
   const [currency = HOME_CURRENCY, otherCurrency] = new Set(
     namedAccounts.map((account) => account.currency),

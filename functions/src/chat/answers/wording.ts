@@ -36,10 +36,7 @@ export function formatPeriodLabel(range: DayRange, context: AnswerContext): stri
 }
 
 /** For a sentence: "en noviembre de 2026". */
-export function formatPeriod(
-  range: DayRange,
-  { translate, formatDate, language }: AnswerContext,
-): string {
+function formatPeriod(range: DayRange, { translate, formatDate, language }: AnswerContext): string {
   const [from, to, year] = [formatDate(range.from), formatDate(range.to), yearOf(range.from)];
   const start = year === yearOf(range.to) ? from.replace(/(?: de|,) \d{4}$/, '') : from;
   const month = formatMonth(monthOf(range.from), language, 'name');
