@@ -1,54 +1,55 @@
-import { buffer } from 'node:stream/consumers';
-import PdfDocument from 'pdfkit';
+import type { Cell } from './template';
 
-/** Text at an x position: its left edge, or its right edge with `'right'`. */
-export type Cell = [text: string, x: number, align?: 'right'];
-
-export interface Sheet {
-  line(...cells: Cell[]): void;
-  skip(lines?: number): void;
-  /** Sets what is drawn at the top of every later page. */
-  onNewPage(draw: () => void): void;
+export interface Line {
+  /** Points below the top of the page's body. */
+  y: number;
+  cells: Cell[];
+  /** The index in the spec of the row that this line prints. */
+  rowIndex?: number;
 }
 
-const TOP = 40;
-const BOTTOM = 735;
-const LINE = 11;
+/** The lines that close a full page and open the next one. */
+type PageBreakHandler = () => { before: Cell[][]; after: Cell[][] };
 
-/** Prints lines of text down letter-size pages, each with the bank's legal footer. */
-export function printPdf(
-  { footer, password }: { footer: string; password?: string },
-  draw: (sheet: Sheet) => void,
-): Promise<Uint8Array> {
-  // A fixed date makes the same statement the same bytes.
-  const pdf = new PdfDocument({
-    size: 'LETTER',
-    margin: 0,
-    userPassword: password,
-    info: { CreationDate: new Date(0) },
-  });
-  let y = TOP;
-  let pageHead = () => {};
+/** Distributes lines over pages. */
+export class Sheet {
+  readonly pages: Line[][] = [[]];
+  onPageBreak: PageBreakHandler | null = null;
+  private y = 0;
 
-  function write([text, x, align]: Cell, at: number) {
-    pdf.fontSize(8).text(text, align ? x - pdf.widthOfString(text) : x, at, { lineBreak: false });
+  constructor(
+    readonly lineHeight: number,
+    private readonly bodyHeight: number,
+  ) {}
+
+  /** Adds `lines` to one page, breaking before them if they don't fit. */
+  addBlock(lines: Cell[][], rowIndex?: number): void {
+    this.reserveLines(lines.length);
+    this.appendLines(lines, rowIndex);
   }
 
-  write([footer, 16], 765);
-  draw({
-    line(...cells) {
-      if (y > BOTTOM) {
-        pdf.addPage();
-        write([footer, 16], 765);
-        y = TOP;
-        pageHead();
-      }
-      for (const cell of cells) write(cell, y);
-      y += LINE;
-    },
-    skip: (lines = 1) => void (y += lines * LINE),
-    onNewPage: (head) => void (pageHead = head),
-  });
-  pdf.end();
-  return buffer(pdf);
+  reserveLines(lineCount: number): void {
+    const overflows = this.y + lineCount * this.lineHeight > this.bodyHeight;
+    if (lineCount > 0 && overflows) this.breakPage();
+  }
+
+  addGap(points: number): void {
+    this.y += points;
+  }
+
+  breakPage(): void {
+    if (this.y === 0) return;
+    const { before = [], after = [] } = this.onPageBreak?.() ?? {};
+    this.appendLines(before);
+    this.pages.push([]);
+    this.y = 0;
+    this.appendLines(after);
+  }
+
+  private appendLines(lines: Cell[][], rowIndex?: number): void {
+    for (const cells of lines) {
+      this.pages.at(-1)?.push({ y: this.y, cells, rowIndex });
+      this.y += this.lineHeight;
+    }
+  }
 }

@@ -1,7 +1,28 @@
 import { addDays, daysBetween, rangeOfMonth, type Day, type Month } from '@alcorte/domain/day';
 import { compareText } from '@alcorte/domain/lists';
-import { abs, isNegative, sum, toMoney, type Money } from '@alcorte/domain/money';
+import { toMoney, type Money } from '@alcorte/domain/money';
 import { seededRandom } from '../random';
+
+/** Rows that are printed but do not change the balance. */
+const UNCOUNTED_KINDS = ['fullPrice', 'promotion', 'conversion', 'pocket'] as const;
+
+export type RowKind =
+  | 'purchase'
+  | 'foreign'
+  | 'refund'
+  | 'sent'
+  | 'received'
+  | 'salary'
+  | 'cash'
+  | 'fee'
+  | 'feeTax'
+  | 'yield'
+  | 'payment'
+  | 'interest'
+  | 'interestTax'
+  | 'instalment'
+  | 'firstInstalment'
+  | (typeof UNCOUNTED_KINDS)[number];
 
 export interface PrintedRow {
   date: Day;
@@ -10,6 +31,8 @@ export interface PrintedRow {
   amount: Money;
   /** Lines under the description. */
   details?: string[];
+  kind?: RowKind;
+  instalment?: { merchant: string; number: number; count: number };
 }
 
 export interface StatementSpec {
@@ -23,29 +46,24 @@ export interface StatementSpec {
   password?: string;
 }
 
-/** Unsigned totals and counts of the money out and in. */
-export function sidesOf(rows: PrintedRow[]) {
-  const side = (out: boolean) => {
-    const amounts = rows.map(({ amount }) => amount).filter((amount) => isNegative(amount) === out);
-    return { count: amounts.length, total: abs(sum(amounts)) };
-  };
-  return { charges: side(true), credits: side(false) };
-}
+export const isCounted = (row: PrintedRow): boolean =>
+  !UNCOUNTED_KINDS.some((kind) => kind === row.kind);
 
-const PURCHASES = [
-  ['OXXO SAN ANGEL', 220],
-  ['WAL MART UNIVERSIDAD', 1900],
-  ['SORIANA MIXCOAC', 1300],
-  ['UBER TRIP', 240],
-  ['UBER EATS', 420],
-  ['STARBUCKS INSURGENTES', 170],
-  ['MERPAGO*TACOS DON BETO', 310],
-  ['CLIP MX*REST LA MILPA', 780],
-  ['GASOL SERVICIO TLALPAN', 950],
-  ['FARM SAN PABLO', 560],
-  ['AMAZON MX', 1200],
-  ['CINEPOLIS OASIS', 360],
-  ['COMERCIAL RIMEX', 700],
+/** Each merchant's printed name, maximum price in pesos and category id. */
+export const PURCHASES = [
+  ['OXXO SAN ANGEL', 220, 'groceries'],
+  ['WAL MART UNIVERSIDAD', 1900, 'groceries'],
+  ['SORIANA MIXCOAC', 1300, 'groceries'],
+  ['UBER TRIP', 240, 'transport'],
+  ['UBER EATS', 420, 'food'],
+  ['STARBUCKS INSURGENTES', 170, 'food'],
+  ['MERPAGO*TACOS DON BETO', 310, 'food'],
+  ['CLIP MX*REST LA MILPA', 780, 'food'],
+  ['GASOL SERVICIO TLALPAN', 950, 'fuel'],
+  ['FARM SAN PABLO', 560, 'health'],
+  ['AMAZON MX', 1200, 'shopping'],
+  ['CINEPOLIS OASIS', 360, 'entertainment'],
+  ['COMERCIAL RIMEX', 700, null],
 ] as const;
 
 /** An invented month of `count` rows. About 30 debit rows fill a page. */
