@@ -96,7 +96,7 @@ function generateRow(kind: RowKind, wording: string, period: Period, random: Ran
   });
   const [description = '', ...details] = text?.split('\n') ?? [];
   const printedName = Object.entries(names).find(([name]) => wording.includes(`{${name}}`));
-  const keyword = printedName?.[1] ?? description.replace(/ .*/, '');
+  const keyword = printedName?.[1] ?? description.replace(/.* /, '');
   const categoryId = kind === 'purchase' ? shopCategoryId : (rule.categoryId ?? null);
   return { kind, date, description, details, amount, instalment, keyword, categoryId };
 }

@@ -59,7 +59,7 @@ export const MERCADO_PAGO_DEBIT: SampleLayout = {
     yield: 'Ganancia',
   },
   pageFooter: `
-    42 Fecha de generación: {due:dd-MM-yyyy} | 403> {page}/{pageCount}
+    42 Fecha de generación: {nextEnd:dd-MM-yyyy} | 403> {page}/{pageCount}
     42 Mercado Pago, S.A. de C.V., Institución de Fondos de Pago Electrónico`,
   body: [
     `403> ESTADO DE SALDOS Y MOVIMIENTOS

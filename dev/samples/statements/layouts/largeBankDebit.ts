@@ -13,7 +13,7 @@ export const BANORTE_DEBIT: SampleLayout = {
     received: 'SPEI RECIBIDO, BCO:0014 SANTANDER HR LIQ: 09:10:11 DEL CLIENTE {person} DE LA CLABE {digits:18} CON RFC XAXX010101000 CONCEPTO: {concept} REFERENCIA: {digits:7}',
     fee: 'COMISION POR MEMBRESIA',
     feeTax: 'I.V.A. COMISION',
-    yield: 'LIQ.INT.BRUTOS LIQ {date:yyyy-MM-dd}',
+    yield: 'LIQ {date:yyyy-MM-dd} LIQ.INT.BRUTOS',
   },
   pageHeader: '551> ESTADO DE CUENTA / ENLACE PERSONAL',
   pageFooter: `
