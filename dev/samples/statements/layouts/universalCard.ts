@@ -23,7 +23,7 @@ const PAYMENT_BOX = `
   24 Número de tarjeta: 415231000000{last4} | 310 TU PAGO REQUERIDO ESTE PERIODO
   24 RFC: XAXX010101000 | 310 Periodo: | 591> {start:dd-mmm-yyyy} al {end:dd-mmm-yyyy}
   24 Número de cliente: 41775500 | 310 Fecha de corte: | 591> {end:dd-mmm-yyyy}
-  24 CLABE: 012975000000000003 | 310 Número de días en el periodo: | 591> 31 días
+  24 Sucursal: 0417 | 310 Número de días en el periodo: | 591> 31 días
   310 Fecha límite de pago: | 402@-3 1 | 591>@-3 {due:eeee, dd-mmm-yyyy}
   310 Pago para no generar intereses: | 445@-3 2 | 591>@-3 {$noInterest}
   310 Pago mínimo + compras y cargos diferidos a meses:3 | 591> $2,871.40
