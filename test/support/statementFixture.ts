@@ -4,8 +4,11 @@ import { seededRandom } from '../../dev/samples/random';
 import { generateSpec, type GeneratedRow } from '../../dev/samples/statements/generateSpec';
 import type { SampleLayout } from '../../dev/samples/statements/layout';
 import { generateStyle } from '../../dev/samples/statements/printStyle';
+import { renderStatement, type RenderOptions } from '../../dev/samples/statements/renderStatement';
 import { isCounted } from '../../dev/samples/statements/spec';
 import { computeSummary } from '../../dev/samples/statements/values';
+import { createCategorizer } from '../../functions/src/categories/categorizer';
+import { readStatement } from '../../functions/src/statements/readStatement';
 
 /** Invented data and a print style for `layout`. The same options give the same fixture. */
 export function createFixture(
@@ -17,6 +20,11 @@ export function createFixture(
   return { layout, spec, style: generateStyle(random) };
 }
 export type Fixture = ReturnType<typeof createFixture>;
+
+export async function readFixture({ layout, spec, style }: Fixture, options: RenderOptions = {}) {
+  const bytes = await renderStatement(layout, spec, { style, ...options });
+  return readStatement(bytes, { categorize: await createCategorizer({ smart: false }) });
+}
 
 /** A field is undefined where the layout does not print it. */
 function getExpectedHeader({ layout, spec }: Fixture): Partial<Statement> {

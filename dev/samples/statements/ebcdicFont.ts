@@ -13,6 +13,13 @@ const CODES = new Map(
 );
 const SPACE_CODE = 0x40;
 
+/** A Type 3 font has no ascent, so a reader sees each glyph's own height. */
+function getGlyphHeight(character: string): number {
+  if (character === ' ') return 0;
+  if ('.,-'.includes(character)) return 110;
+  return /[a-z]/.test(character) ? 520 : 720;
+}
+
 /** Adds a Type 3 font of solid boxes to `pdf`, and returns a function that draws text in it. */
 export function createEbcdicWriter(pdf: PDFKit.PDFDocument) {
   const widths = Array<number>(256).fill(0);
@@ -20,15 +27,15 @@ export function createEbcdicWriter(pdf: PDFKit.PDFDocument) {
   for (const [character, code] of CODES) {
     const width = Math.round(pdf.fontSize(1000).widthOfString(character));
     const glyph = pdf.ref({});
-    const shape = code === SPACE_CODE ? '' : `40 0 ${width - 80} 700 re f`;
-    glyph.end(`${width} 0 0 0 ${width} 700 d1 ${shape}`);
+    const height = getGlyphHeight(character);
+    glyph.end(`${width} 0 80 0 ${width - 80} ${height} d1 80 0 ${width - 160} ${height} re f`);
     widths[code] = width;
     glyphs[`C${code}`] = glyph;
   }
   const font = pdf.ref({
     Type: 'Font',
     Subtype: 'Type3',
-    FontBBox: [0, 0, 1000, 700],
+    FontBBox: [0, 0, 0, 0],
     FontMatrix: [0.001, 0, 0, 0.001, 0, 0],
     FirstChar: 0,
     LastChar: 255,

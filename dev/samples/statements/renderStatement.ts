@@ -11,6 +11,7 @@ import { getStatementValues } from './values';
 
 export interface RenderOptions {
   style?: PrintStyle;
+  compress?: boolean;
   /** Changes the finished pages, for example to remove one. */
   editPages?: (pages: Line[][]) => Line[][];
 }
@@ -35,7 +36,7 @@ function drawBody(layout: SampleLayout, context: DrawContext): void {
 export function renderStatement(
   layout: SampleLayout,
   spec: StatementSpec,
-  { style = DEFAULT_STYLE, editPages = (pages) => pages }: RenderOptions = {},
+  { style = DEFAULT_STYLE, compress = true, editPages = (pages) => pages }: RenderOptions = {},
 ): Promise<Uint8Array> {
   const { pageSize = LETTER_SIZE, pageHeader = '', pageFooter, ebcdic = false } = layout;
   const { lineHeight, pageFill } = style;
@@ -43,6 +44,7 @@ export function renderStatement(
     size: pageSize,
     margin: 0,
     autoFirstPage: false,
+    compress,
     userPassword: spec.password,
     // A fixed date makes the same statement the same bytes.
     info: { CreationDate: new Date(0) },

@@ -2,6 +2,8 @@ import type { SampleLayout } from '../layout';
 import * as banamexDebit from './banamexDebit';
 import * as bbvaDebit from './bbvaDebit';
 import * as fintechDebit from './fintechDebit';
+import * as inventedCards from './inventedCards';
+import * as inventedDebit from './inventedDebit';
 import * as largeBankDebit from './largeBankDebit';
 import * as olderCards from './olderCards';
 import * as proprietaryCards from './proprietaryCards';
@@ -23,3 +25,6 @@ export const BANK_LAYOUTS: Record<string, SampleLayout> = {
   ...proprietaryCards,
   ...olderCards,
 };
+
+/** Layouts of no real issuer, each with features that the banks' layouts lack. */
+export const INVENTED_LAYOUTS: Record<string, SampleLayout> = { ...inventedDebit, ...inventedCards };
