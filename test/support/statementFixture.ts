@@ -86,7 +86,9 @@ function listRowErrors(statement: Statement, { layout, spec }: Fixture): string[
     unmatchedRows.delete(expected);
     if (!row.fromSummary) errors.push(...listDescriptionErrors(row.description, expected, layout));
     if (expected.categoryId && row.suggestedCategoryId !== expected.categoryId) {
-      errors.push(`category ${row.suggestedCategoryId}, expected ${expected.categoryId}: ${row.description}`);
+      errors.push(
+        `category ${row.suggestedCategoryId}, expected ${expected.categoryId}: ${row.description}`,
+      );
     }
   }
   for (const { date, amount, description } of unmatchedRows) {

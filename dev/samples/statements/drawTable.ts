@@ -69,13 +69,19 @@ export function drawTable(table: TableLayout, context: DrawContext): void {
   const header = fillTemplate(table.header, values);
   const tableRows = listTableRows(table, context);
   // Carried-forward lines print the balance of the last row before the page break.
-  let carriedValues: Values = { ...values, balance: (pattern) => values.opening?.(pattern) ?? null };
+  let carriedValues: Values = {
+    ...values,
+    balance: (pattern) => values.opening?.(pattern) ?? null,
+  };
 
   sheet.reserveLines(header.length + 2);
   sheet.addBlock([...header, ...fillTemplate(table.beforeRows, values)]);
   sheet.onPageBreak = () => ({
     before: fillTemplate(table.beforePageBreak, carriedValues),
-    after: [...(table.headerOnce ? [] : header), ...fillTemplate(table.afterPageBreak, carriedValues)],
+    after: [
+      ...(table.headerOnce ? [] : header),
+      ...fillTemplate(table.afterPageBreak, carriedValues),
+    ],
   });
   for (const { row, startsDay, endsDay, rowValues } of tableRows) {
     const textLines = [row.description, ...(row.details ?? [])].flatMap((text) =>

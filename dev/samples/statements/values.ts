@@ -12,7 +12,9 @@ export function selectRows(rows: PrintedRow[], selector: RowSelector = 'all'): P
   return rows.filter((row) => {
     const tags = ['all', row.kind ?? 'purchase'];
     if (isCounted(row)) tags.push(isNegative(row.amount) ? 'out' : 'in');
-    return tags.some((tag) => terms.includes(tag)) && !tags.some((tag) => terms.includes(`!${tag}`));
+    return (
+      tags.some((tag) => terms.includes(tag)) && !tags.some((tag) => terms.includes(`!${tag}`))
+    );
   });
 }
 

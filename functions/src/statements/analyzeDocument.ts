@@ -2,7 +2,7 @@ import { yearOf } from '@alcorte/domain/day';
 import { MAX_STATEMENT_ROWS } from '@alcorte/domain/entities/statement';
 import type { Layout } from './layouts/layout';
 import { ReadError } from './readError';
-import { findAccountType, type AccountType } from './summary/account';
+import { findAccountType, hasSeveralCardTerms, type AccountType } from './summary/account';
 import { findFigures, type Figure } from './summary/figures';
 import { identifyIssuer } from './summary/issuer';
 import { findStatementDates, type StatementDates } from './summary/period';
@@ -12,6 +12,7 @@ import { readPlans, type Plan } from './tables/plans';
 import { unfoldSideBySideTables } from './tables/sideBySide';
 import type { Table } from './tables/table';
 import { getTitleLabel } from './tables/titles';
+import { hasLetterMark, toAccountSign } from './text/amounts';
 import type { Line } from './text/line';
 import { findMarginLines } from './text/pageMargins';
 import { repairDates } from './text/repairDates';
@@ -20,6 +21,8 @@ import { repairDates } from './text/repairDates';
 export interface StatementDocument {
   layout: Layout | null;
   accountType: AccountType;
+  /** The summary prints several of a card's terms, such as its limit and its due date. */
+  hasCardTerms: boolean;
   dates: StatementDates;
   /** Tables of movements, of every account in the file. */
   tables: Table[];
@@ -55,10 +58,11 @@ function partitionLines(lines: Line[], marginLines: Set<Line>, layout: Layout | 
   };
 }
 
-export function analyzeDocument(pageLines: Line[], layouts: readonly Layout[]): StatementDocument {
-  const dates = findStatementDates(pageLines);
-  const years = [dates.periodStart, dates.reference].flatMap((day) => (day ? yearOf(day) : []));
-  const lines = repairDates(unfoldSideBySideTables(pageLines), years);
+function analyzeLines(
+  lines: Line[],
+  dates: StatementDates,
+  layouts: readonly Layout[],
+): StatementDocument {
   const marginLines = findMarginLines(lines);
 
   // The issuer is named outside the tables, and its declaration can then rule some of them out.
@@ -79,6 +83,19 @@ export function analyzeDocument(pageLines: Line[], layouts: readonly Layout[]): 
     dates,
     figures,
     accountType: findAccountType(figures, parts.coverLines),
+    hasCardTerms: hasSeveralCardTerms(figures, dates.dueDate),
     contentLines: lines.filter((line) => !marginLines.has(line)),
   };
+}
+
+export function analyzeDocument(pageLines: Line[], layouts: readonly Layout[]): StatementDocument {
+  const dates = findStatementDates(pageLines);
+  const years = [dates.periodStart, dates.reference].flatMap((day) => (day ? yearOf(day) : []));
+  const lines = repairDates(unfoldSideBySideTables(pageLines), years);
+  const document = analyzeLines(lines, dates, layouts);
+  const hasAccountMarks =
+    document.accountType === 'debit' && lines.some(({ amounts }) => amounts.some(hasLetterMark));
+  if (!hasAccountMarks) return document;
+  const signedLines = lines.map((line) => ({ ...line, amounts: line.amounts.map(toAccountSign) }));
+  return analyzeLines(signedLines, dates, layouts);
 }

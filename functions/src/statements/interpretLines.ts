@@ -3,6 +3,9 @@ import { generateAdjustments } from './check/adjustments';
 import { collectEvidence, type Evidence } from './check/evidence';
 import { reconcile, selectBest, type Reconciliation } from './check/reconcile';
 import type { Layout } from './layouts/layout';
+import { sumBy } from './numbers';
+import type { Row } from './rows/row';
+import { getWordingDirection } from './rows/wording';
 import { groupAccounts, listSelections } from './tables/accounts';
 import type { Line } from './text/line';
 
@@ -47,6 +50,22 @@ function reconcileMainAccount(document: StatementDocument): Interpretation {
   };
 }
 
+/** The other account type with every sign reversed also adds up, so the rows must confirm it. */
+function confirmsAccountType(
+  { document, main }: Interpretation,
+  original: Reconciliation,
+): boolean {
+  const rows = main?.rows ?? [];
+  const measureAgreement = (row: Row) =>
+    Math.sign(row.cents) * getWordingDirection(row, document.accountType);
+  const hasBalanceOrDeposit = rows.some(
+    (row) => row.balance !== null || (row.cents > 0 && measureAgreement(row) > 0),
+  );
+  if (document.hasCardTerms && !hasBalanceOrDeposit) return false;
+  const originalAmounts = new Set(original.rows.map(({ cents }) => cents));
+  return sumBy(rows, measureAgreement) > 0 || rows.every(({ cents }) => originalAmounts.has(cents));
+}
+
 export function interpretLines(lines: Line[], layouts: readonly Layout[]): Interpretation {
   const document = analyzeDocument(lines, layouts);
   const interpretation = reconcileMainAccount(document);
@@ -56,9 +75,8 @@ export function interpretLines(lines: Line[], layouts: readonly Layout[]): Inter
   // An account's statement can advertise a card, and a card's can omit the usual figures.
   const accountType = document.accountType === 'debit' ? 'credit' : 'debit';
   const alternative = reconcileMainAccount({ ...document, accountType });
-  if (isMatch(alternative) && alternative.main?.verdict.proof === 'labelled-balances') {
-    return alternative;
-  }
+  const isProven = isMatch(alternative) && alternative.main?.verdict.proof === 'labelled-balances';
+  if (isProven && confirmsAccountType(alternative, main)) return alternative;
   return isBankDocument(document) ? interpretation : { document, main: null };
 }
 

@@ -39,13 +39,31 @@ const MUTATIONS = {
     return source.slice(0, offset) + source.slice(offset + random.between(-3000, 3000));
   },
   'random bytes': (source, random) =>
-    replaceRandomly(source, /./gs, 0.001, () => String.fromCharCode(random.between(0, 255)), random),
+    replaceRandomly(
+      source,
+      /./gs,
+      0.001,
+      () => String.fromCharCode(random.between(0, 255)),
+      random,
+    ),
   'extreme numbers': (source, random) =>
-    replaceRandomly(source, /(?<= )[\d.]+(?= )/g, 0.02, () => random.pick(['0', '-1', '2147483647', '0.00001']), random),
+    replaceRandomly(
+      source,
+      /(?<= )[\d.]+(?= )/g,
+      0.02,
+      () => random.pick(['0', '-1', '2147483647', '0.00001']),
+      random,
+    ),
   'wrong object references': (source, random) =>
     replaceRandomly(source, /\d+(?= 0 R)/g, 0.1, () => random.between(1, 20), random),
   'wrong characters': (source, random) =>
-    replaceRandomly(source, /3\d(?=([\da-f]{2})*>)/g, 0.05, () => random.between(0x20, 0x3f).toString(16), random),
+    replaceRandomly(
+      source,
+      /3\d(?=([\da-f]{2})*>)/g,
+      0.05,
+      () => random.between(0x20, 0x3f).toString(16),
+      random,
+    ),
 };
 
 const readSource = (source) => readStatement(Buffer.from(source, 'latin1'), { categorize });

@@ -27,6 +27,17 @@ describe('dates', () => {
     ]);
   });
 
+  test('reads a month-first period that would span eleven months day first', async () => {
+    const table = `${HEADER}
+12/05     12/05     CAFE                         10.00
+01/02     01/02     PAN                          20.00`;
+
+    expect(await readDates('12/04/2025 al 01/03/2026', table)).toEqual([
+      '2025-12-05',
+      '2026-01-02',
+    ]);
+  });
+
   test('dates a December row in the previous year when the period ends in February', async () => {
     const table = `${HEADER}\n30/DIC    05/ENE    CAFE                         30.00`;
 

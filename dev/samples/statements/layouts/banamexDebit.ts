@@ -18,7 +18,8 @@ export const BANAMEX_BUSINESS: SampleLayout = {
   wording: {
     purchase: '{merchant}\nCAJA 0071 AUT {digits:8}\nHORA 09:14 SUC 0870',
     sent: 'PAGO INTERBANCARIO A BBVA MEXICO AL BENEF. {person} CTA.BENEFICIARIO {digits:18} CLAVE RASTREO 085{digits:12} {concept}\n\nCAJA 0078 AUT {digits:8}\nHORA 11:02 SUC 0870',
-    received: 'PAGO RECIBIDO DE BBVA MEXICO POR ORDEN DE {person} CTA.ORDENANTE {digits:18} REF.{digits:7} {concept}\nCAJA 0078 AUT {digits:8}\nHORA 09:00 SUC 0859',
+    received:
+      'PAGO RECIBIDO DE BBVA MEXICO POR ORDEN DE {person} CTA.ORDENANTE {digits:18} REF.{digits:7} {concept}\nCAJA 0078 AUT {digits:8}\nHORA 09:00 SUC 0859',
     fee: 'COMISION {digits:6} MENSUALIDAD\nCAJA 0071 AUT 00000000 HORA 23:59',
     feeTax: 'IVA COMISION {digits:6}',
   },

@@ -34,4 +34,3 @@ export const CARD_SUMMARY = `
   30 Pago mínimo | 290> {$minimum} | 320 Pagos y abonos | 580> {$sum:in}
   30 Pago para no generar intereses | 290> {$noInterest} | 320 Saldo al corte | 580> {$closing}
   30 Límite de crédito | 290> {$limit} | 320 Crédito disponible | 580> {$available}`;
-

@@ -1,7 +1,8 @@
 import { PAGE_BREAK, type SampleLayout } from '../layout';
 import { HOLDER, LEGAL_TEXT } from './boilerplate';
 
-const NU_HEADER = '56 FECHA | 135 DEL {start:dd} AL {end:dd MMM yyyy} ({end:d} DÍAS) | 539> MONTO EN PESOS MEXICANOS';
+const NU_HEADER =
+  '56 FECHA | 135 DEL {start:dd} AL {end:dd MMM yyyy} ({end:d} DÍAS) | 539> MONTO EN PESOS MEXICANOS';
 
 export const NU_DEBIT: SampleLayout = {
   bank: 'nu',
@@ -68,7 +69,8 @@ export const MERCADO_PAGO_DEBIT: SampleLayout = {
      42 Saldo inicial: $ {opening} | 403> Saldo final: $ {closing}
      170 Salidas: $ -{sum:out}`,
     {
-      header: '42 DETALLE DE MOVIMIENTOS\n42 Fecha | 92 Descripción | 212 ID de la operación | 338> Valor | 403> Saldo',
+      header:
+        '42 DETALLE DE MOVIMIENTOS\n42 Fecha | 92 Descripción | 212 ID de la operación | 338> Valor | 403> Saldo',
       row: '42 {date:dd-MM-yyyy} | 92 {text} | 212 {reference:12} | 338> $ {amount} | 403> $ {balance}',
       textWidth: 95,
       rowGap: 12,

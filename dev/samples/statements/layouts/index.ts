@@ -27,4 +27,7 @@ export const BANK_LAYOUTS: Record<string, SampleLayout> = {
 };
 
 /** Layouts of no real issuer, each with features that the banks' layouts lack. */
-export const INVENTED_LAYOUTS: Record<string, SampleLayout> = { ...inventedDebit, ...inventedCards };
+export const INVENTED_LAYOUTS: Record<string, SampleLayout> = {
+  ...inventedDebit,
+  ...inventedCards,
+};

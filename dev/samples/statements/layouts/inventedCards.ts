@@ -41,7 +41,8 @@ export const NEGATIVE_PURCHASES = createCardLayout({
 
 export const FOREIGN_CURRENCY_COLUMNS: SampleLayout = {
   ...createCardLayout({
-    header: '30 Fecha de registro | 115 Fecha de compra | 200 Comercio | 460 Moneda | 580> Monto origen | 670> Tipo de cambio | 760> Monto MXN',
+    header:
+      '30 Fecha de registro | 115 Fecha de compra | 200 Comercio | 460 Moneda | 580> Monto origen | 670> Tipo de cambio | 760> Monto MXN',
     row: '30 {postedDate} | 115 {date} | 200 {text} | 460 {currency} | 580> {originalAmount} | 670> {rate} | 760> {amount:#;(#)}',
     textWidth: 240,
   }),

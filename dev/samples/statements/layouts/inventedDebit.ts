@@ -77,3 +77,27 @@ export const PENDING_ROWS_AND_A_TYPE_COLUMN = createAccountLayout(
     alignment: 'middle',
   },
 );
+
+export const POSTING_DATE_FIRST = createAccountLayout({
+  header: '30 Liquidación | 100 Operación | 170 Concepto | 580> Importe',
+  row: '30 {postedDate} | 100 {date} | 170 {text} | 580> {amount:#;-#}',
+  textWidth: 300,
+});
+
+export const OPERATION_DATE_AFTER_THE_DESCRIPTION = createAccountLayout({
+  header: '30 Fecha de cargo | 110 Concepto | 380 Fecha de operación | 580> Importe',
+  row: '30 {postedDate} | 110 {text} | 380 {date} | 580> {amount}',
+  textWidth: 250,
+});
+
+export const DATES_IN_THE_PAGE_MARGINS: SampleLayout = {
+  ...createAccountLayout({
+    header: '30 FECHA | 110 CONCEPTO | 480> DEPÓSITO | 580> RETIRO',
+    row: '30 {dateOncePerDay} | 110 {text} | 480> {in} | 580> {out}',
+    textWidth: 220,
+    rowGap: 6,
+    headerOnce: true,
+  }),
+  pageHeader: '30 {start} al {end} | 300 Saldo final {$closing}',
+  pageFooter: '30 {end} | 300 Financiera Ejemplo, S.F.P. | 580> Folio 88{page}1',
+};

@@ -10,10 +10,11 @@ export const BANORTE_DEBIT: SampleLayout = {
   wording: {
     purchase: '{merchant} RFC:DEM 010101AB1',
     sent: 'COMPRA ORDEN DE PAGO SPEI {digits:7} =REFERENCIA CTA/CLABE: {digits:18}, BXI SPEI BCO:012 BENEF:{person} (DATO NO VERIF POR ESTA INST), {concept} CVE RASTREO: 8846APR{digits:14} RFC: XAXX010101000 IVA:00000000.00 BBVA MEXICO HORA LIQ: 10:22:31',
-    received: 'SPEI RECIBIDO, BCO:0014 SANTANDER HR LIQ: 09:10:11 DEL CLIENTE {person} DE LA CLABE {digits:18} CON RFC XAXX010101000 CONCEPTO: {concept} REFERENCIA: {digits:7}',
+    received:
+      'SPEI RECIBIDO, BCO:0014 SANTANDER HR LIQ: 09:10:11 DEL CLIENTE {person} DE LA CLABE {digits:18} CON RFC XAXX010101000 CONCEPTO: {concept} REFERENCIA: {digits:7}',
     fee: 'COMISION POR MEMBRESIA',
     feeTax: 'I.V.A. COMISION',
-    yield: 'LIQ {date:yyyy-MM-dd} LIQ.INT.BRUTOS',
+    yield: 'LIQ.INT.BRUTOS LIQ {date:yyyy-MM-dd}',
   },
   pageHeader: '551> ESTADO DE CUENTA / ENLACE PERSONAL',
   pageFooter: `
@@ -57,7 +58,8 @@ export const HSBC_DEBIT: SampleLayout = {
   ebcdic: true,
   wording: { sent: 'CGO SPEI {concept}', received: '{concept}' },
   pageHeader: '43 CUENTA FLEXIBLE | 565> Estado de Cuenta',
-  pageFooter: '43 Emitido por: HSBC México S.A. Institución de Banca Múltiple | 565> Pág. {page} de {pageCount}',
+  pageFooter:
+    '43 Emitido por: HSBC México S.A. Institución de Banca Múltiple | 565> Pág. {page} de {pageCount}',
   body: [
     HOLDER,
     `350 RESUMEN DE CUENTAS

@@ -130,8 +130,10 @@ export const NU_OLD_CARD: SampleLayout = {
      60 Abonos y devoluciones | 550> - {$sum:refund}
      60 Saldo total del periodo | 550> {$closing}`,
     {
-      header: '60 TRANSACCIONES | 171 DE {start:dd MMM yyyy} A {end:dd MMM yyyy} (31 DÍAS) | 550> MONTOS EN PESOS MEXICANOS',
-      beforeRows: '97 {start:dd MMM} | 262 Aumentaste tu límite de crédito con garantía | 550> $1,000.00',
+      header:
+        '60 TRANSACCIONES | 171 DE {start:dd MMM yyyy} A {end:dd MMM yyyy} (31 DÍAS) | 550> MONTOS EN PESOS MEXICANOS',
+      beforeRows:
+        '97 {start:dd MMM} | 262 Aumentaste tu límite de crédito con garantía | 550> $1,000.00',
       row: '97 {date:dd MMM} | 171 {amount:Otros;} | 262 {text} | 550> {amount:$#;- $#}',
       textWidth: 220,
       rowGap: 12,

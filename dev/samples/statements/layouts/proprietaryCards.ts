@@ -72,7 +72,8 @@ export const MERCADO_PAGO_CARD: SampleLayout = {
      40 Saldo total del periodo | 300> $ {closing}`,
     {
       header: '40 Movimientos\n560> MXN$',
-      beforeRows: '40 {previousEnd:dd/MM} | 90 Saldo al corte del periodo anterior | 560> $ {opening}',
+      beforeRows:
+        '40 {previousEnd:dd/MM} | 90 Saldo al corte del periodo anterior | 560> $ {opening}',
       row: '40 {purchaseDate:dd/MM} | 90 {text} | 350 {counter} | 470> US$ {dollars} | 560> {amount:$ #;- $ #}',
       textWidth: 240,
       rowGap: 8,

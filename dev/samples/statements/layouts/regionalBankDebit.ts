@@ -12,9 +12,11 @@ export const AZTECA_DEBIT: SampleLayout = {
   accountType: 'debit',
   wording: {
     sent: 'ORDEN DE TRANSFERENCIA SPEI\nRECEPTOR: BBVA MEXICO\nNOM BENEF: {person}\nCONCEPTO: {concept}',
-    received: 'TRANSFERENCIA SPEI A SU FAVOR\nEMISOR: BANORTE\nCUENTA: {digits:18}\nNOM ORIGI: {person}\nRASTREO: {digits:14}\nCONCEPTO: {concept}',
+    received:
+      'TRANSFERENCIA SPEI A SU FAVOR\nEMISOR: BANORTE\nCUENTA: {digits:18}\nNOM ORIGI: {person}\nRASTREO: {digits:14}\nCONCEPTO: {concept}',
   },
-  pageFooter: '40 Continúa en la siguiente hoja\n40 Banco Azteca, S.A., Institución de Banca Múltiple',
+  pageFooter:
+    '40 Continúa en la siguiente hoja\n40 Banco Azteca, S.A., Institución de Banca Múltiple',
   body: [
     HOLDER,
     `40 No. Cuenta: 0172130012{last4}
@@ -40,15 +42,18 @@ export const BANCOPPEL_DEBIT: SampleLayout = {
   bank: 'bancoppel',
   accountType: 'debit',
   wording: {
-    received: 'ABONO SPEI\nBANCO EMISOR: BANORTE\nORDENANTE: {person}\nFECHA TRANSFERENCIA: {date}\nCONCEPTO: {concept}',
+    received:
+      'ABONO SPEI\nBANCO EMISOR: BANORTE\nORDENANTE: {person}\nFECHA TRANSFERENCIA: {date}\nCONCEPTO: {concept}',
     yield: 'PAGO DE INTERESES',
   },
-  pageFooter: '41 BanCoppel, S. A., Institución de Banca Múltiple | 575> Hoja {page} de {pageCount}',
+  pageFooter:
+    '41 BanCoppel, S. A., Institución de Banca Múltiple | 575> Hoja {page} de {pageCount}',
   body: [
     HOLDER,
     '41 Número de Cuenta: 1004120{last4} | 330 Período: {start:dd/MMM./yyyy} AL {end:dd/MMM./yyyy}',
     {
-      header: '41 Detalle de Movimientos\n41 Fecha | 80 Descripción | 420> Retiros | 500> Depósitos | 533 Saldo',
+      header:
+        '41 Detalle de Movimientos\n41 Fecha | 80 Descripción | 420> Retiros | 500> Depósitos | 533 Saldo',
       row: '41 {date:MM/dd} | 80 {text} | 420> {out} | 500> {in} | 533 {balance}',
       textWidth: 260,
     },
@@ -68,7 +73,10 @@ export const BANCOPPEL_DEBIT: SampleLayout = {
 export const INBURSA_DEBIT: SampleLayout = {
   bank: 'inbursa',
   accountType: 'debit',
-  wording: { received: 'DEPOSITO SPEI\n{person}\nBANAMEX {digits:18}\n{concept}', yield: 'INTERESES GANADOS' },
+  wording: {
+    received: 'DEPOSITO SPEI\n{person}\nBANAMEX {digits:18}\n{concept}',
+    yield: 'INTERESES GANADOS',
+  },
   pageHeader: '11 Cliente Inbursa: 41775500 | 562> Página: {page} de {pageCount}',
   pageFooter: '11 BANCO INBURSA, S.A., INSTITUCION DE BANCA MULTIPLE',
   body: [
@@ -95,9 +103,14 @@ export const BANREGIO_DEBIT: SampleLayout = {
   bank: 'banregio',
   accountType: 'debit',
   calendarMonth: true,
-  wording: { purchase: '{digits:7}-{merchant}', fee: 'Comisión por transferencia', feeTax: 'IVA de comisión' },
+  wording: {
+    purchase: '{digits:7}-{merchant}',
+    fee: 'Comisión por transferencia',
+    feeTax: 'IVA de comisión',
+  },
   pageHeader: '572> del {start:dd} al {end:dd de MMMM yyyy}',
-  pageFooter: '35 Banco Regional, S.A., Banregio Grupo Financiero | 572> Page {page} of {pageCount}',
+  pageFooter:
+    '35 Banco Regional, S.A., Banregio Grupo Financiero | 572> Page {page} of {pageCount}',
   body: [
     HOLDER,
     '35 CUENTA NARANJA | 200 No. de cuenta 06504120{last4}',
@@ -127,7 +140,8 @@ export const HEY_DEBIT: SampleLayout = {
 export const BANBAJIO_DEBIT: SampleLayout = {
   bank: 'banbajio',
   accountType: 'debit',
-  pageFooter: '220 CONTINUA EN LA SIGUIENTE PAGINA\n21 BANCO DEL BAJIO, S.A., INSTITUCION DE BANCA MULTIPLE',
+  pageFooter:
+    '220 CONTINUA EN LA SIGUIENTE PAGINA\n21 BANCO DEL BAJIO, S.A., INSTITUCION DE BANCA MULTIPLE',
   body: [
     HOLDER,
     `330 PERIODO: {start:d DE MMMM} AL {end:d DE MMMM DE yyyy}
@@ -148,7 +162,8 @@ export const BANBAJIO_DEBIT: SampleLayout = {
 export const AFIRME_DEBIT: SampleLayout = {
   bank: 'afirme',
   accountType: 'debit',
-  pageFooter: '30 Banca Afirme, S.A., Institución de Banca Múltiple | 580> Página {page} de {pageCount}',
+  pageFooter:
+    '30 Banca Afirme, S.A., Institución de Banca Múltiple | 580> Página {page} de {pageCount}',
   body: [
     HOLDER,
     `330 Período de | 580> {start:dd MMM yyyy} AL {end:dd MMM yyyy}
@@ -158,9 +173,10 @@ export const AFIRME_DEBIT: SampleLayout = {
      30 Retiros | 190 $ | 270> {sum:out}
      30 Saldo al corte | 190 $ | 270> {closing}`,
     {
-      header: '30 Día | 130 Descripción | 290 Referencia | 395^ Depósitos | 470^ Retiros | 548^ Saldo',
+      header:
+        '30 Día | 130 Descripción | 290 Referencia | 395^ Depósitos | 470^ Retiros | 548^ Saldo',
       row: '32 {date:dd} | 55 {text} | 290 {reference} | 430> {$in} | 505> {$out} | 514 $ | 580> {balance}',
-      textWidth: 225,
+      textWidth: 215,
     },
     LEGAL_TEXT,
     TAX_RECEIPT,

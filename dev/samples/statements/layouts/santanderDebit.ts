@@ -7,14 +7,16 @@ export const SANTANDER_DEBIT: SampleLayout = {
   wording: {
     purchase: 'CONSUMO LOCAL AJENO TERMINACION 0417 {date:ddMMMyy}\nDEM 010101AB1 {merchant}',
     sent: 'PAGO TRANSFERENCIA SPEI HORA 11:20:05\nENVIADO A BBVA MEXICO\nA LA CUENTA {digits:18}\nAL CLIENTE {person} (1)\n(1) DATO NO VERIFICADO POR ESTA INSTITUCION\nCLAVE DE RASTREO 40014BMOV{digits:12}\nREF {digits:7}\nCONCEPTO {concept}',
-    received: 'ABONO TRANSFERENCIA SPEI HORA 09:00:00\nRECIBIDO DE BBVA MEXICO\nDE LA CUENTA {digits:18}\nDEL CLIENTE {person}\nCLAVE DE RASTREO MBAN{digits:20}\nREF {digits:7}\nCONCEPTO {concept}\nRFC XAXX010101000',
+    received:
+      'ABONO TRANSFERENCIA SPEI HORA 09:00:00\nRECIBIDO DE BBVA MEXICO\nDE LA CUENTA {digits:18}\nDEL CLIENTE {person}\nCLAVE DE RASTREO MBAN{digits:20}\nREF {digits:7}\nCONCEPTO {concept}\nRFC XAXX010101000',
     cash: 'DISP ATM PROPIO TARJ DEB X90417 TERMINACION 0417',
   },
   pageHeader: `
     580> ESTADO DE CUENTA
     33 PERSONA DE EJEMPLO | 380 CODIGO DE CLIENTE NO. 41775500
     380 PERIODO | 580> DEL {start:dd-MMM-yyyy} AL {end:dd-MMM-yyyy}`,
-  pageFooter: '33 Banco Santander México, S.A., Institución de Banca Múltiple | 580> Página {page} de {pageCount}.',
+  pageFooter:
+    '33 Banco Santander México, S.A., Institución de Banca Múltiple | 580> Página {page} de {pageCount}.',
   body: [
     HOLDER,
     `380 CORTE AL | 580> {end:dd-MMM-yyyy}
@@ -75,8 +77,10 @@ export const SANTANDER_OLD_DEBIT: SampleLayout = {
      18 DIAS DEL PERIODO | 280> 31 | 320 = SALDO ACTUAL | 574> {closing}`,
     '18 DETALLE DE MOVIMIENTOS CUENTA DE CHEQUES',
     {
-      header: '18 F E C H A | 70 FOLIO | 106 DESCRIPCION | 412> DEPOSITOS | 493> RETIROS | 574> SALDO',
-      beforeRows: '16 {previousEnd:dd-MMM-yyyy} | 106 SALDO FINAL DEL PERIODO ANTERIOR | 574> {opening}',
+      header:
+        '18 F E C H A | 70 FOLIO | 106 DESCRIPCION | 412> DEPOSITOS | 493> RETIROS | 574> SALDO',
+      beforeRows:
+        '16 {previousEnd:dd-MMM-yyyy} | 106 SALDO FINAL DEL PERIODO ANTERIOR | 574> {opening}',
       row: '16 {date:dd-MMM-yyyy} | 70 {reference} | 106 {text} | 412> {in} | 493> {out} | 574> {balance}',
       textWidth: 250,
     },

@@ -9,7 +9,8 @@ export const BBVA_CARD = createUniversalCard({
   title: 'CARGOS,COMPRAS Y ABONOS REGULARES(NO A MESES)',
   wording: {
     ...INTEREST,
-    payment: 'BMOVIL.PAGO TDC\nIVA :$ 0.00 Interes: $ 0.00 Comisiones:$0.00 Capital:{$pesos}\nCapital de promoción:$0.00 Pago excedente:$0.00',
+    payment:
+      'BMOVIL.PAGO TDC\nIVA :$ 0.00 Interes: $ 0.00 Comisiones:$0.00 Capital:{$pesos}\nCapital de promoción:$0.00 Pago excedente:$0.00',
     foreign: '{merchant} ; Tarjeta Digital ***0417\nUSD {$dollars} TIPO DE CAMBIO $18.25',
     instalment: '03 DE 06 {merchant}',
     firstInstalment: '01 DE 03 {merchant}',
@@ -27,7 +28,8 @@ const OTHER_DIALECTS: Dialect[] = [
     datePattern: 'dd-mmm-yyyy',
     wording: {
       ...INTEREST,
-      payment: 'PAGO INTERBANCARIO\nPAGO RECIBIDO DE: BBVA MEXICO\nPOR ORDEN DE: PERSONA DE EJEMPLO\nCLAVE DE RASTREO: MBAN{digits:20}\nCONCEPTO: tarjeta\nREFERENCIA: {digits:7}',
+      payment:
+        'PAGO INTERBANCARIO\nPAGO RECIBIDO DE: BBVA MEXICO\nPOR ORDEN DE: PERSONA DE EJEMPLO\nCLAVE DE RASTREO: MBAN{digits:20}\nCONCEPTO: tarjeta\nREFERENCIA: {digits:7}',
       instalment: '{merchant} 003 de 006',
     },
     table: { alignment: 'amount-last' },
@@ -43,7 +45,11 @@ const OTHER_DIALECTS: Dialect[] = [
     bank: 'santander',
     legalName: 'Banco Santander México, S.A.',
     datePattern: 'dd-Mmm-yyyy',
-    wording: { payment: 'PAGO POR TRANSFERENCIA', foreign: '{merchant} {dollars} USD TC 18.2500', instalment: '{merchant}' },
+    wording: {
+      payment: 'PAGO POR TRANSFERENCIA',
+      foreign: '{merchant} {dollars} USD TC 18.2500',
+      instalment: '{merchant}',
+    },
     unlisted: '!instalment',
     totalled: 'out',
   },
@@ -76,9 +82,14 @@ const OTHER_DIALECTS: Dialect[] = [
   },
   {
     bank: 'rappicard',
-    legalName: 'RappiCard es emitida por Tarjetas del Futuro, S.A.P.I. de C.V., Grupo Financiero Banorte',
+    legalName:
+      'RappiCard es emitida por Tarjetas del Futuro, S.A.P.I. de C.V., Grupo Financiero Banorte',
     datePattern: 'yyyy-MM-dd',
-    wording: { purchase: '{merchant}; RFC: DEM010101AB1', payment: 'PAGO POR SPEI', instalment: '{merchant}' },
+    wording: {
+      purchase: '{merchant}; RFC: DEM010101AB1',
+      payment: 'PAGO POR SPEI',
+      instalment: '{merchant}',
+    },
     unlisted: '!instalment',
   },
   {
@@ -92,7 +103,11 @@ const OTHER_DIALECTS: Dialect[] = [
     bank: 'openbank',
     legalName: 'Openbank México, S.A., Grupo Financiero Santander México',
     datePattern: 'dd-MM-yyyy',
-    wording: { purchase: '{merchant}\nCIUDAD DE MEXICO', payment: 'Pago de tarjeta de crédito', instalment: '{merchant}' },
+    wording: {
+      purchase: '{merchant}\nCIUDAD DE MEXICO',
+      payment: 'Pago de tarjeta de crédito',
+      instalment: '{merchant}',
+    },
     unlisted: '!instalment',
     totalled: 'out',
     amountCells: '591> {amount:- $ #;+ $ #}',
@@ -111,7 +126,8 @@ const OTHER_DIALECTS: Dialect[] = [
     datePattern: 'dd-mmm-yyyy',
     title: 'Cargos, abonos y compras regulares (no a meses)',
     wording: { purchase: '0417 {merchant}', foreign: '0417 {merchant}' },
-    amountCells: '470> {amount:+;-} {originalAmount} {currency} | 510> {rate:1.00} | 591> {amount:+ $#;- $#}',
+    amountCells:
+      '470> {amount:+;-} {originalAmount} {currency} | 510> {rate:1.00} | 591> {amount:+ $#;- $#}',
     table: { textWidth: 180 },
   },
 ];

@@ -45,14 +45,14 @@ function* generateReadings(
 ): Generator<Reconciliation> {
   const openings = evidence.openings.length > 0 ? evidence.openings : evidence.printed;
   let triedRowCount = 0;
-  let likeliestEntries: Entry[] | undefined;
+  const likeliestEntries: Entry[][] = [];
   for (const reading of TABLE_READINGS) {
-    for (const tables of selections) {
-      if (triedRowCount > MAX_ROWS_TRIED && tables !== selections[0]) break;
+    for (const [index, tables] of selections.entries()) {
+      if (triedRowCount > MAX_ROWS_TRIED && index > 0) break;
       const entries = readEntries(tables, reading);
-      likeliestEntries ??= entries;
-      if (discardsColumns(entries, likeliestEntries)) continue;
-      for (const signing of listSignings(entries, document.accountType, openings)) {
+      likeliestEntries[index] ??= entries;
+      if (discardsColumns(entries, likeliestEntries[index])) continue;
+      for (const signing of listSignings(entries, document, openings)) {
         if (triedRowCount > MAX_ROWS_TRIED && signing.isFromWording) continue;
         const rows = buildRows(entries, signing, document);
         triedRowCount += rows.length;

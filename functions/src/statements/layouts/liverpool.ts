@@ -5,5 +5,6 @@ export const liverpool: Layout = {
   bankName: 'Liverpool',
   issuer: /liverpoolpcsa|distribuidoraliverpool|elpuertodeliverpool/,
   brand: /\bliverpool\b/,
+  ignoredTitles: /^resumendeplanes/,
   descriptionPrefix: /^\d{3}( |$)/,
 };

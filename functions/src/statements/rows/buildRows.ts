@@ -64,8 +64,8 @@ export function buildRows(
     // An old charge that posts now may be an instalment whose counter wasn't recognised.
     if (row.doubt && (entry.date.year === null || isCardCharge)) row.isGuess = true;
     if (!date || (line.isRecognized && !isUsual(date))) markDateGuess(row);
-    // With no period, the year comes from whichever full date the file prints first.
-    if (!dates.periodEnd && entry.date.year === null) row.isGuess = true;
+    // With no period or issue date, the year comes from whichever full date the file prints first.
+    if (!dates.periodEnd && !dates.issueDate && entry.date.year === null) row.isGuess = true;
     if (signing.isContradicted) row.isGuess = true;
     return row;
   });

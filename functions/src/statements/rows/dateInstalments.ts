@@ -35,7 +35,9 @@ export function dateInstalments(
       isOld ||
       (operation ?? '') < (dates.periodStart ?? '') ||
       isSameDay(date, plan?.purchaseDate?.day, plan?.purchaseDate?.month);
-    return { ...plain, instalment, hasPurchaseDate };
+    // With no plan, `10/12` on a row of this period may be a branch, so it must not move the date.
+    const keepsDate = !plan && !hasPurchaseDate && instalment.number > 1;
+    return { operation, posting: keepsDate ? operation : posting, instalment, hasPurchaseDate };
   });
 
   // A later instalment that shows its purchase date says that the first ones do too.

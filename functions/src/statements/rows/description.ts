@@ -20,8 +20,10 @@ const BANK_CODES = new RegExp(
   'gi',
 );
 
-/** A cell that holds only a folio, a masked card, a zero, a currency or a sign. */
-const CODE_CELL = /^([\d*]{5,}|CR|USD|\$?0\.00|\W)$/;
+/** A cell that holds only a folio, a masked card, a date, a zero, a currency or a sign. */
+const CODE_CELL = /^([\d*]{5,}|\d\d[-/]\w{2,3}[-/]\d{2,4}|CR|USD|\$?0\.00|\W)$/;
+/** A row number, a branch or an id in a column before the description. */
+const LEADING_CODE = /^[A-Z#*]{0,2}\d+$/;
 /** A seven-digit folio or SPEI reference that touches the text after it. */
 const LEADING_REFERENCE = /^\d{7} ?(?=\p{L})/u;
 
@@ -35,8 +37,10 @@ export function maskIdentifiers(text: string): string {
 
 /** The merchant or payee and the concept, from every line of the row. */
 export function buildDescription(cells: readonly string[], prefix?: RegExp): string {
+  const firstTextIndex = cells.findIndex((cell) => !LEADING_CODE.test(cell));
   const text = cells
     .map((cell, index) => (prefix && index === 0 ? cell.replace(prefix, '') : cell))
+    .filter((_, index) => index >= firstTextIndex)
     .filter((cell) => !CODE_CELL.test(cell))
     .map((cell) => cell.replace(LEADING_REFERENCE, ''))
     .join(' ')

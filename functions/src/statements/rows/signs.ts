@@ -1,3 +1,4 @@
+import type { StatementDocument } from '../analyzeDocument';
 import type { Cents } from '../numbers';
 import { getBalanceFactor, type AccountType } from '../summary/account';
 import type { Entry } from '../tables/entries';
@@ -92,9 +93,15 @@ function listBalanceSignings(
 /** For amounts with no sign and no column: by their table's title, then by wording alone. */
 function listUnmarkedSignings(entries: readonly Entry[], wordings: number[]): Signing[] {
   const byTitles = entries.map(({ titleDirection }) => titleDirection ?? -1);
-  return [...(byTitles.includes(1) ? [byTitles] : []), entries.map(() => 0)].map((directions) =>
-    fillByWording(directions, entries, wordings),
+  const byWording = fillByWording(
+    entries.map(() => 0),
+    entries,
+    wordings,
   );
+  if (!byTitles.includes(1)) return [byWording];
+  const titleSigning = { directions: byTitles, isFromWording: false };
+  // A title that makes every row money in is more likely a line of the summary.
+  return byTitles.includes(-1) ? [titleSigning, byWording] : [byWording, titleSigning];
 }
 
 /**
@@ -103,7 +110,7 @@ function listUnmarkedSignings(entries: readonly Entry[], wordings: number[]): Si
  */
 export function listSignings(
   entries: readonly Entry[],
-  accountType: AccountType,
+  { accountType, hasCardTerms }: StatementDocument,
   openings: Cents[],
 ): Signing[] {
   const usual = signByMarks(entries, getBalanceFactor(accountType));
@@ -119,7 +126,7 @@ export function listSignings(
       0,
     );
   const reversed = usual.map((direction) => -direction);
-  // An account's minus is always money out. A card's can be either, but most of its rows are spending.
+  // An account's minus is nearly always money out. A card's can be either, but most of its rows are spending.
   const mayBeReversed = columnEntries.length > 0 || accountType === 'credit';
   const marked = (mayBeReversed ? [usual, reversed] : [usual])
     .filter((directions) => directions.some(Boolean))
@@ -134,12 +141,14 @@ export function listSignings(
       ? []
       : listBalanceSignings(entries, accountType, openings, wordings)),
     ...(marked.length > 0 ? [] : listUnmarkedSignings(entries, wordings)),
+    ...(mayBeReversed || marked.length === 0 ? [] : completeSigning(reversed, entries, wordings)),
   ];
-  // Only the likeliest signing may go unsupported by the wording.
-  const plausible = signings.filter(
-    ({ directions }, index) =>
-      measureAgreement(directions, 0) > (index === 0 ? -MIN_CONTRADICTIONS : 0),
-  );
+  // Where the account type is in doubt, only the likeliest signing may lack the wording's support.
+  const plausible = signings.filter(({ directions }, index) => {
+    const agreement = measureAgreement(directions, 0);
+    const needsSupport = index > 0 && !(accountType === 'credit' && hasCardTerms);
+    return agreement > (needsSupport ? 0 : -MIN_CONTRADICTIONS);
+  });
   return plausible.length > 0
     ? plausible
     : signings.slice(0, 1).map((signing) => ({ ...signing, isContradicted: true }));

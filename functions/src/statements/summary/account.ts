@@ -1,8 +1,10 @@
+import type { Day } from '@alcorte/domain/day';
 import type { AccountReading } from '@alcorte/domain/entities/statement';
 import { HOME_CURRENCY } from '@alcorte/domain/money';
+import { countBy } from '../numbers';
 import { getWordIndex } from '../text/dates';
 import { toLabel, type Line } from '../text/line';
-import { listValues, type Figure } from './figures';
+import { listValues, type Figure, type FigureName } from './figures';
 import { filterByLabel, findLabels } from './labels';
 
 export type AccountType = AccountReading['accountType'];
@@ -12,14 +14,18 @@ const CARD_NUMBER = /^([\d*x•·]{11,12}|\d*[*x•·]{2,})\d{4}$/;
 const ACCOUNT_NUMBER = /^(\d{7,17}|\d{19,20}|\d*[*x•·]{2,}\d{4,})$/;
 const CARD_ENDING = /(?:terminacion|terminada en|termina en|ending in):?\s[*x•]*(\d{4})\b/;
 const NOT_AN_ACCOUNT = /clabe|cliente|tarjeta|telefono|tel$|rfc|sucursal|folio/;
+const ACCOUNT_NUMBER_LABEL = /^((numero|no|num|n)(de)?(cuenta|cta)|account(number|no))/;
 
 /** From the most explicit label to the least. */
-const ACCOUNT_LABELS = [
-  /^((numero|no|num|n)(de)?(cuenta|cta)|account(number|no))/,
-  /^(?!estadodecuenta$).*(cuenta|account)/,
-  /contrato/,
-];
+const ACCOUNT_LABELS = [ACCOUNT_NUMBER_LABEL, /^(?!estadodecuenta$).*(cuenta|account)/, /contrato/];
 const CARD_LABELS = [/^(numero|no|num)(de)?(la)?tarjeta/, /tarjeta|card/, /cuenta/, /^/];
+
+const CARD_FIGURES: FigureName[] = [
+  'minimumPayment',
+  'noInterestPayment',
+  'creditLimit',
+  'totalDebt',
+];
 
 const CURRENCIES: [code: string, pattern: RegExp][] = [
   [
@@ -37,19 +43,19 @@ const CURRENCIES: [code: string, pattern: RegExp][] = [
 export const getBalanceFactor = (accountType: AccountType): 1 | -1 =>
   accountType === 'debit' ? 1 : -1;
 
+/** An advert on an account's statement may quote one of a card's terms, but not several. */
+export function hasSeveralCardTerms(figures: readonly Figure[], dueDate: Day | null): boolean {
+  const figureCount = countBy(CARD_FIGURES, (name) => listValues(figures, name).length);
+  return figureCount + (dueDate ? 1 : 0) >= 2;
+}
+
 export function findAccountType(
   figures: readonly Figure[],
   coverLines: readonly Line[],
 ): AccountType {
-  const cardFigures = listValues(
-    figures,
-    'minimumPayment',
-    'noInterestPayment',
-    'creditLimit',
-    'totalDebt',
-  );
+  const cardFigures = listValues(figures, ...CARD_FIGURES);
   const hasCardText = coverLines.some(({ folded }) =>
-    /(^|\t)(fecha limite de pago|payment due date|(estado de cuenta (de )?)?tarjeta de credito)/.test(
+    /(^|\t)(fecha limite de pago|payment due date|(estado de cuenta (de )?)?(tu )?tarjeta de credito)/.test(
       folded,
     ),
   );
@@ -80,19 +86,23 @@ export function findLast4(
 ): string | null {
   const isCard = accountType === 'credit';
   const allNumbers = findNumbers(lines);
-  const numbers = allNumbers.filter(({ digits, labels }) =>
-    isCard
-      ? CARD_NUMBER.test(digits)
-      : ACCOUNT_NUMBER.test(digits) && !NOT_AN_ACCOUNT.test(labels[0] || (labels[2] ?? '')),
+  const accountNumbers = allNumbers.filter(
+    ({ digits, labels }) =>
+      ACCOUNT_NUMBER.test(digits) && !NOT_AN_ACCOUNT.test(labels[0] || (labels[2] ?? '')),
   );
+  const numbers = isCard
+    ? allNumbers.filter(({ digits }) => CARD_NUMBER.test(digits))
+    : accountNumbers;
   const [number] = [
     ...numbers.filter(({ text }) => accountShape?.test(text)),
     ...(isCard ? CARD_LABELS : ACCOUNT_LABELS).flatMap((label) => filterByLabel(numbers, label)),
   ];
   const ending = lines.map(({ folded }) => CARD_ENDING.exec(folded)?.[1]).find(Boolean);
-  // A CLABE holds the account number, followed by a check digit.
-  const clabe = isCard ? undefined : allNumbers.find(({ digits }) => /^\d{18}$/.test(digits));
-  return number?.digits.slice(-4) ?? ending ?? clabe?.digits.slice(-5, -1) ?? null;
+  // A store card may have only an account number. A CLABE holds one, followed by a check digit.
+  const fallback = isCard
+    ? filterByLabel(accountNumbers, ACCOUNT_NUMBER_LABEL)[0]?.digits.slice(-4)
+    : allNumbers.find(({ digits }) => /^\d{18}$/.test(digits))?.digits.slice(-5, -1);
+  return number?.digits.slice(-4) ?? ending ?? fallback ?? null;
 }
 
 /** The first currency that the lines declare. */

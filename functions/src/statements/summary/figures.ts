@@ -1,6 +1,6 @@
 import type { Cents } from '../numbers';
 import { INFLOW, OUTFLOW } from '../tables/columnRoles';
-import { CLOSING_BALANCE, OPENING_BALANCE } from '../tables/titles';
+import { CLOSING_BALANCE, INTERIM_TOTAL, OPENING_BALANCE } from '../tables/titles';
 import { toSignedCents } from '../text/amounts';
 import { MONTH } from '../text/dates';
 import { toLabel, type Line } from '../text/line';
@@ -35,7 +35,7 @@ const FIGURE_LABELS = {
   noInterestPayment:
     /^((pago|monto|paga)?(total|requerido|minimo)?parano(generar|pagar)(interes|$)|pagosininteres|paymenttoavoidinterest)/,
   minimumPayment:
-    /^((tu)?pagominimo(requerido|mensual|apagar|delperiodo)?|(monto)?minimoapagar|minimumpayment(due)?)$/,
+    /^((tu)?pagominimo(requerido|mensual|apagar|delperiodo)?|(monto)?minimoapagar|minimumpayment(due)?)$|tupagominimoes(de)?$/,
   inflowTotal: new RegExp(
     `^(mas)?(total|suma)?(importe|de)?(${INFLOW}|pagosyabonos)+${IN_PERIOD}$`,
   ),
@@ -59,10 +59,22 @@ const SIMULATION_ROW = /^pago .*\t\d+ mes(es)?(\t|$)/;
 /** Summaries hold a few hundred amounts at most; more than this is a table that wasn't found. */
 const MAX_FIGURES = 2000;
 
+/** A negative balance that demands a minimum payment is a debt, which the reader keeps positive. */
+function normalizeDebtSigns(figures: Figure[]): Figure[] {
+  const [closing = 0] = listValues(figures, 'closing');
+  if (closing >= 0 || !listValues(figures, 'minimumPayment')[0]) return figures;
+  const balances = [...filterFigures(figures, 'opening'), ...filterFigures(figures, 'closing')];
+  if (balances.some(({ cents }) => cents > 0)) return figures;
+  return figures.map((figure) =>
+    balances.includes(figure) ? { ...figure, cents: Math.abs(figure.cents) } : figure,
+  );
+}
+
 export function findFigures(summaryLines: readonly Line[]): Figure[] {
   const figures: Figure[] = [];
   summaryLines.forEach((line, index) => {
-    if (SIMULATION_ROW.test(line.folded)) return;
+    if (line.amounts.length === 0 || SIMULATION_ROW.test(line.folded)) return;
+    if (INTERIM_TOTAL.test(toLabel(line.folded))) return;
     for (const amount of line.amounts) {
       if (figures.length === MAX_FIGURES) return;
       const labelTexts = findLabels(summaryLines, index, amount);
@@ -74,7 +86,7 @@ export function findFigures(summaryLines: readonly Line[]): Figure[] {
       });
     }
   });
-  return figures;
+  return normalizeDebtSigns(figures);
 }
 
 export function filterFigures(figures: readonly Figure[], name: FigureName): Figure[] {

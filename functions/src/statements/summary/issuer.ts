@@ -32,7 +32,9 @@ export function identifyIssuer(
   const coverTexts = coverLines.map(({ folded }) => folded);
   const legalTexts = texts.filter((text) => LEGAL_FORM.test(text));
   const letterheadTexts = summaryLines
-    .filter(({ y }) => y < LETTERHEAD_POINTS || y > FOOTER_POINTS)
+    .filter(
+      ({ y, amounts }) => amounts.length === 0 && (y < LETTERHEAD_POINTS || y > FOOTER_POINTS),
+    )
     .map(({ folded }) => folded);
   const issuer =
     findFirstMatch([...new Set(texts)].map(toLabel), layouts, ({ issuer }, label) =>

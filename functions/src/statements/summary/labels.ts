@@ -35,7 +35,7 @@ function findLeftLabel(lines: readonly Line[], index: number, value: Span) {
     const cell = listLabelCells(line, value.left).at(-1);
     if (!cell || [line, valueLine].some((l) => hasAmountBetween(l, cell.right, value.left)))
       continue;
-    if (!nearest || cell.right > nearest.cell.right) nearest = { cell, index: lineIndex };
+    if (!nearest || cell.left > nearest.cell.right) nearest = { cell, index: lineIndex };
   }
   return nearest;
 }

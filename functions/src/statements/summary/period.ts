@@ -18,13 +18,16 @@ export interface StatementDates {
   periodStart: Day | null;
   periodEnd: Day | null;
   dueDate: Day | null;
-  /** The period's end or, failing that, the first full date. Rows take their year from it. */
+  /** The day on which the file was issued or downloaded. */
+  issueDate: Day | null;
+  /** `periodEnd`, `issueDate` or else the first full date. Rows take their year from it. */
   reference: Day | null;
 }
 
 interface LabelledDate extends Labelled, DateMatch {}
 
 const MAX_PERIOD_DAYS = 370;
+const QUARTER_DAYS = 92;
 const MAX_SCANNED_LINES = 150;
 const RANGE_SEPARATOR = /^[\s,]*(al?|hasta|y|to|through|-|\/)( el)?:?\s*$/;
 const DAY_ONLY_START = /(?:^|[\s:])(\d\d?)\s?(?:al?|-)\s?$/;
@@ -34,6 +37,7 @@ const END_LABEL =
   /^((fecha|dia)?(de)?(corte|cierre)(al)?|al|hasta|(fecha)?(de)?(fin|final)(del?periodo)?|estadodecuentaal|(closing|statement)date)$/;
 const DUE_LABEL =
   /fechalimite|limitedepago|^fechadepago$|pag(a|ar|ue)(antesdel?|hastael)|^(fechade)?vencimiento$|^vence(el)?$|duedate/;
+const ISSUE_LABEL = /^fecha(yhora)?de(emision|consulta|impresion|generacion|descarga)$/;
 const WHOLE_MONTH = new RegExp(
   `(?:periodo|mes|estado de cuenta)(?: de)?[:\\s-]+(${MONTH})\\.?(?: del?)?[ /-](20\\d\\d)`,
 );
@@ -57,7 +61,16 @@ function resolveRange(start: PrintedDate, end: PrintedDate, reference: Day | nul
   const from = to && resolveDate({ ...start, month: start.month ?? end.month }, to);
   if (!from || !to) return null;
   const dayCount = daysBetween(from, to);
-  return dayCount > 0 && dayCount <= MAX_PERIOD_DAYS ? { from, to } : null;
+  return dayCount > 0 && dayCount <= MAX_PERIOD_DAYS ? { from, to, dayCount } : null;
+}
+
+/** Day first, unless that spans many months and month first spans one: `12/04/2025 - 01/03/2026`. */
+function resolveRangeInEitherOrder(start: PrintedDate, end: PrintedDate, reference: Day | null) {
+  const dayFirst = resolveRange(start, end, reference);
+  const monthFirst = resolveRange(swapDayAndMonth(start), swapDayAndMonth(end), reference);
+  if (!dayFirst || !monthFirst) return dayFirst ?? monthFirst;
+  const isOneMonth = monthFirst.dayCount >= 27 && monthFirst.dayCount <= 31;
+  return isOneMonth && dayFirst.dayCount > QUARTER_DAYS ? monthFirst : dayFirst;
 }
 
 function findRange(dates: LabelledDate[], reference: Day | null, closingDate: Day | null) {
@@ -68,9 +81,7 @@ function findRange(dates: LabelledDate[], reference: Day | null, closingDate: Da
     const day = Number(DAY_ONLY_START.exec(line.folded.slice(0, offset))?.[1]);
     if (!followsDate && !day) return [];
     const start = followsDate ? previous.date : { ...end, day };
-    const range =
-      resolveRange(start, end, reference) ??
-      resolveRange(swapDayAndMonth(start), swapDayAndMonth(end), reference);
+    const range = resolveRangeInEitherOrder(start, end, reference);
     const context = [line.folded, ...labels].join(' ');
     if (!range || /vigen|valid[ao]|promoci/.test(line.folded)) return [];
     return { ...range, isLabelled: context.includes('period') };
@@ -104,13 +115,15 @@ function readDates(lines: readonly Line[]): StatementDates {
     (isWholeMonth ? wholeMonth : undefined);
   const periodEnd = range?.to ?? closingDate;
   const periodStart = range?.from ?? listDays(START_LABEL, periodEnd)[0];
-  const reference = periodEnd ?? firstFullDate;
+  const issueDate = listDays(ISSUE_LABEL, null)[0] ?? null;
+  const reference = periodEnd ?? issueDate ?? firstFullDate;
   const isSoonAfterPeriod = (day: Day) =>
     !periodEnd || (day >= periodEnd && daysBetween(periodEnd, day) <= MAX_DAYS_TO_PAY);
   return {
     periodStart: periodStart && periodEnd && periodStart < periodEnd ? periodStart : null,
     periodEnd,
     dueDate: listDays(DUE_LABEL, reference).find(isSoonAfterPeriod) ?? null,
+    issueDate,
     reference,
   };
 }

@@ -27,7 +27,7 @@ const AMOUNT = 'montos?|importes?|valor|cantidad|amount|pesos|mxn|total';
 const DESCRIPTION =
   'descripcion|description|conceptos?|detalles?|details|establecimiento|comercio|movimientos?|transaccion(?:es)?|merchant';
 const DATE =
-  /^(?!.*(corte|limite|vencim))(fecha|dia$|diames|f?oper$|liq$|f(oper|aplic|cargo|valor))|date$/;
+  /^(?!.*(corte|limite|vencim))(fecha|dia$|diames|f?oper$|liq$|f(oper|aplic|cargo|valor|proc|consumo|compra|liq|regis|mov|trans))|date$/;
 
 /** Patterns over a heading's label. The first that matches gives the role. */
 export const MOVEMENT_ROLES: [ColumnRole, RegExp][] = [
@@ -37,7 +37,7 @@ export const MOVEMENT_ROLES: [ColumnRole, RegExp][] = [
   ['balance', /saldo|balance/],
   ['amount', new RegExp(`(${OUTFLOW}).*(${INFLOW})|(${INFLOW}).*(${OUTFLOW})`)],
   ['outflow', new RegExp(`${OUTFLOW}|^sal(e|io)$`)],
-  ['inflow', new RegExp(`${INFLOW}|^pagos?$|^payments|^entr[ao]$`)],
+  ['inflow', new RegExp(`${INFLOW}|^pagos?$|^dispersion|^payments|^entr[ao]$`)],
   ['amount', new RegExp(`^(${AMOUNT})`)],
   ['description', new RegExp(`${DESCRIPTION}|^operacion(es)?$`)],
 ];

@@ -1,4 +1,4 @@
-import { hasAmountCell, measureLeading, type Line, type Span } from '../text/line';
+import { groupCells, hasAmountCell, measureLeading, type Line, type Span } from '../text/line';
 import type { RowDates } from './rowDates';
 
 // Distances between baselines, in type heights.
@@ -8,18 +8,36 @@ const TITLE_LEADING = 2.6;
 const MAX_TEXT_LEADING = 4;
 const MAX_ROW_LEADING = 5.5;
 
+const MIN_PARAGRAPH_LENGTH = 70;
+
+const getCentre = ({ left, right }: Span) => (left + right) / 2;
+
+const isCentredUnder = (above: Line, line: Line) =>
+  groupCells(above.words, above.size).some(
+    (cell) => /\p{L}{4}/u.test(cell.text) && Math.abs(getCentre(cell) - getCentre(line)) < 1,
+  );
+
+/** `above` holds the text and the amount of a row whose date stands alone on `dateLine`. */
+export const isRowAboveDate = (above: Line, dateLine: Line): boolean =>
+  hasAmountCell(above) &&
+  !dateLine.folded.includes('\t') &&
+  Math.abs(above.left - dateLine.left) < 1.5 &&
+  measureLeading(above, dateLine) < TIGHT_LEADING;
+
 /** The geometry of an open table's lines, which tells whether an undated line continues it. */
 export class ContinuationTracker {
   lastLine: Line | null = null;
   /** The last row has its date and no amount yet. */
   awaitsAmount = false;
   private dateSpan: Span | null = null;
+  private tableLeft = Infinity;
   /** Where the table's text cells start, rounded to points. */
   private readonly textLefts = new Set<number>();
 
   addLine(line: Line, dates: RowDates | null): void {
     this.lastLine = line;
     this.dateSpan = dates ?? this.dateSpan;
+    this.tableLeft = Math.min(this.tableLeft, line.left);
     this.awaitsAmount = (this.awaitsAmount || dates !== null) && !hasAmountCell(line);
     const firstText = dates?.firstWord === 0 ? dates.lastWord + 1 : 0;
     // A folio or a code can stand between the date and the description.
@@ -58,13 +76,31 @@ export class ContinuationTracker {
     if (lastLine?.page !== line.page) return this.isAligned(line) || line.folded === 'cr';
     if (isInterrupted) return this.awaitsAmount && this.isAligned(line);
     const leading = measureLeading(lastLine, line);
-    const isAligned = this.isAligned(line);
-    const isIndented = !dateSpan || line.left > (dateSpan.left + dateSpan.right) / 2;
+    const isIndented = !dateSpan || line.left > getCentre(dateSpan);
+    const isAligned = this.isAligned(line) || (isIndented && isCentredUnder(lastLine, line));
     if (hasAmountCell(line) && (isIndented || isAligned)) return leading < MAX_ROW_LEADING;
     if (isIndented) return leading < (isAligned ? MAX_TEXT_LEADING : UNALIGNED_LEADING);
     // A row whose date can't be read starts with a digit, and a summary's line with its label.
     const mayBeRow = this.awaitsAmount || (hasAmountCell(line) && /^\S*\d/.test(line.folded));
-    if (isAligned || mayBeRow) return leading < MAX_TEXT_LEADING;
-    return leading < TIGHT_LEADING && line.left > dateSpan.left - 1.5;
+    if (mayBeRow) return leading < MAX_TEXT_LEADING;
+    // Where the description is the first column, a paragraph after the table is aligned with it.
+    if (isAligned) return leading < MAX_TEXT_LEADING && line.folded.length < MIN_PARAGRAPH_LENGTH;
+    // A time or a year can wrap under the date.
+    return /^\d/.test(line.folded) && this.areTightlyStacked([line]);
+  }
+
+  /** `lines` follow the last line with no gap, and none starts left of the table. */
+  areTightlyStacked(lines: readonly Line[]): boolean {
+    return lines.every((line, index) => {
+      const above = lines[index - 1] ?? this.lastLine;
+      return (
+        above && measureLeading(above, line) < TIGHT_LEADING && line.left > this.tableLeft - 1.5
+      );
+    });
+  }
+
+  /** With no date heading, only its position tells that a date is part of a description. */
+  isDateInDescription(line: Line): boolean {
+    return this.isAligned(line) && line.left > (this.dateSpan?.left ?? Infinity) + line.size;
   }
 }

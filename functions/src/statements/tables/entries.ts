@@ -1,13 +1,13 @@
-import { fold } from '@alcorte/domain/text';
 import { countBy, type Cents } from '../numbers';
-import { omitWords, toSignedCents, type Amount, type SignMark } from '../text/amounts';
+import { toSignedCents, type Amount, type SignMark } from '../text/amounts';
 import type { PrintedDate } from '../text/dates';
-import { groupCells, type Line } from '../text/line';
-import { INFLOW, OUTFLOW } from './columnRoles';
-import { groupRows, type RowGroup } from './groupRows';
+import type { Line } from '../text/line';
+import { groupRows } from './groupRows';
 import { assignRolesByHeader, inferRoles, type AmountRoles } from './moneyColumns';
 import type { RowDates } from './rowDates';
+import { applyReversals, applyTypeColumn, findRowMark, omitEmptyCellDash } from './signMarks';
 import type { BodyLine, Direction, Table } from './table';
+import { listTextCells, orderCellTexts } from './textCells';
 
 /** A printed row, before its sign and its year are settled. */
 export interface Entry {
@@ -25,7 +25,6 @@ export interface Entry {
   /** No heading says which column is which, so `columnDirection` may be reversed. */
   hasInferredColumns: boolean;
   balance: Cents | null;
-  /** The text cells in reading order. */
   cells: string[];
   line: Line;
 }
@@ -39,55 +38,8 @@ export interface TableReading {
   allowsUndatedRows: boolean;
 }
 
-const CREDIT_CELL = new RegExp(`^(${INFLOW}|a|ab|cr|h|pago)$`);
-const DEBIT_CELL = new RegExp(`^(${OUTFLOW}|d|db|dr|compra)$`);
-/** "C" is "cargo" beside "A" and "crédito" beside "D", so it gives no mark. */
-const TYPE_CELL = new RegExp(`^c$|${CREDIT_CELL.source}|${DEBIT_CELL.source}`);
 const MIN_DATED_SHARE = 0.7;
 const MOVEMENT_ROLE = /outflow|inflow|amount/;
-
-export function listTextCells(
-  { lines }: RowGroup,
-  isColumn: (amount: Amount) => boolean,
-): string[] {
-  const cells: string[] = [];
-  for (const { line, dates } of lines) {
-    const taken = [...line.amounts.filter(isColumn), ...(dates ? [dates] : [])];
-    const words = taken.length > 0 ? omitWords(line.words, taken) : line.words;
-    for (const { text } of groupCells(words, line.size)) cells.push(text);
-  }
-  return cells;
-}
-
-/** Where most rows have a cell such as "Cargo" or "Abono", that cell is the row's sign. */
-function applyTypeColumn(entries: Entry[]): void {
-  if (entries.some(({ mark, columnDirection }) => mark ?? columnDirection)) return;
-  const typeIndexes = entries.map(({ cells }) =>
-    cells.findLastIndex((cell) => TYPE_CELL.test(fold(cell))),
-  );
-  if (countBy(typeIndexes, (index) => index >= 0) < entries.length * 0.9) return;
-  entries.forEach((entry, index) => {
-    const typeIndex = typeIndexes[index] ?? -1;
-    const type = fold(entry.cells[typeIndex] ?? '');
-    if (CREDIT_CELL.test(type)) entry.mark = 'credit';
-    if (DEBIT_CELL.test(type)) entry.mark = 'debit';
-    if (type && entry.cells.length > 1) entry.cells.splice(typeIndex, 1);
-  });
-}
-
-/** A minus reverses a row, unless its column prints one on most rows. */
-function applyReversals(entries: Entry[]): void {
-  const reversals = [1, -1].flatMap((direction) => {
-    const column = entries.filter((entry) => entry.columnDirection === direction);
-    const negatives = column.filter(({ mark }) => mark === 'minus');
-    return negatives.length * 2 <= column.length ? negatives : [];
-  });
-  for (const entry of reversals) entry.columnDirection = entry.columnDirection === 1 ? -1 : 1;
-}
-
-function hasCreditMarkBelow({ lines }: RowGroup, amount: Amount): boolean {
-  return lines.some(({ line }) => line.right > amount.left && /(^|\t)cr$/.test(line.folded));
-}
 
 function readTable(table: Table, roles: AmountRoles, reading: TableReading): Entry[] {
   function findMovement({ line, dates }: BodyLine): Amount | undefined {
@@ -103,6 +55,9 @@ function readTable(table: Table, roles: AmountRoles, reading: TableReading): Ent
   const groups = groupRows(table.body, (bodyLine) => !!findMovement(bodyLine));
   const datesEveryRow =
     countBy(groups, (group) => group.amountLine?.dates) > groups.length * MIN_DATED_SHARE;
+  const rowTexts = orderCellTexts(
+    groups.map((group) => listTextCells(group, (amount) => roles.has(amount))),
+  );
   const entries: Entry[] = [];
   let dates: RowDates | null = null;
   for (const [index, group] of groups.entries()) {
@@ -114,7 +69,7 @@ function readTable(table: Table, roles: AmountRoles, reading: TableReading): Ent
     const balance = group.lines
       .flatMap((bodyLine) => bodyLine.line.amounts)
       .find((candidate) => roles.get(candidate) === 'balance');
-    const cells = listTextCells(group, (candidate) => roles.has(candidate));
+    const cells = rowTexts[index] ?? [];
     const isDayHeading = group.dates && cells.length === 0 && groups[index + 1]?.dates === null;
     if (isDayHeading) continue;
     const hasTextForDate = line.left < (dates.left + dates.right) / 2 && dates.firstWord === 0;
@@ -127,12 +82,12 @@ function readTable(table: Table, roles: AmountRoles, reading: TableReading): Ent
         (line.isRecognized || (hasTextForDate && /^\S*\d/.test(line.folded))),
       isDateUncertain: dates.isUncertain,
       magnitude: amount?.cents ?? null,
-      mark: amount && hasCreditMarkBelow(group, amount) ? 'credit' : (amount?.mark ?? null),
+      mark: amount ? findRowMark(group, omitEmptyCellDash(amount, table)) : null,
       columnDirection: role === 'inflow' ? 1 : role === 'outflow' ? -1 : null,
       titleDirection: table.direction,
       hasInferredColumns: reading.columns === 'inferred',
-      balance: balance ? toSignedCents(balance) : null,
-      cells: listTextCells(group, (candidate) => roles.has(candidate)),
+      balance: balance ? toSignedCents(omitEmptyCellDash(balance, table)) : null,
+      cells,
       line,
     });
   }

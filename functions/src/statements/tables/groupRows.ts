@@ -19,6 +19,7 @@ interface Anchor extends Omit<RowGroup, 'lines'> {
 const GAP_TOLERANCE_POINTS = 1.5;
 const OCR_GAP_TOLERANCE_POINTS = 3.5;
 const MIN_CENTRED_SHARE = 0.35;
+const MIN_STACKED_DATE_ROWS = 3;
 
 /** In points. NaN across a page break. */
 function measureGap(body: readonly BodyLine[], from: number, to: number): number {
@@ -56,6 +57,12 @@ function selectAnchors(body: readonly BodyLine[], hasAmount: boolean[]): Anchor[
     anchors.every(({ dates, amountLine }) => dates && amountLine);
   const dateFirst = findAnchors(body, hasAmount);
   if (isComplete(dateFirst)) return dateFirst;
+  // A posting date can be printed under each row's operation date.
+  const hasStackedDates =
+    dateFirst.length % 2 === 0 &&
+    dateFirst.length >= 2 * MIN_STACKED_DATE_ROWS &&
+    dateFirst.every(({ dates, amountLine }, index) => dates && !amountLine === (index % 2 === 1));
+  if (hasStackedDates) return dateFirst.filter(({ amountLine }) => amountLine);
   const amountFirst = findAmountFirstAnchors(body, hasAmount);
   return isComplete(amountFirst) ? amountFirst : dateFirst;
 }
@@ -65,6 +72,7 @@ function selectAnchors(body: readonly BodyLine[], hasAmount: boolean[]): Anchor[
  * its rows vertically: then the widest gap between two anchors separates their rows.
  */
 function findRowStarts(body: readonly BodyLine[], anchors: Anchor[]): number[] {
+  if (anchors.length === 1) return [0];
   const intervals = anchors.map(({ first }, index) => {
     const from = anchors[index - 1]?.last ?? first;
     const gaps: number[] = [];

@@ -9,6 +9,7 @@ import {
   PLAN_ROLES,
   type ColumnRole,
 } from './columnRoles';
+import { findDateColumn } from './dateColumn';
 
 export interface Column extends Cell {
   role: ColumnRole;
@@ -32,7 +33,10 @@ const MAX_HEADING_LENGTH = 48;
 const MIN_COLUMN_GAP = 6;
 const HEADER_HINT =
   /fecha|\bdia\b|date|descrip|concepto|detalle|monto|importe|cargo|retiro|saldo|original/;
-const POSTING_DATE = /cargo|aplic|liq|registro|valor|post|proceso|contab/;
+/** A horizontal summary has a date heading and money headings too. */
+const SUMMARY_HEADING = /pago minimo|fecha limite|(limite|linea) de credito|saldo anterior/;
+const QUALIFIED_HEADING = /^(fecha (cargo|valor|oper)|(importe|monto) |saldo (oper|liq))/;
+const SEPARATE_HEADINGS = /^(fecha|dia) (concepto|descripcion|folio|referencia)/;
 
 /** Like cells, but two column keywords are separate headings even when they nearly touch. */
 function splitHeadings({ words, size }: Line): Cell[] {
@@ -41,11 +45,10 @@ function splitHeadings({ words, size }: Line): Cell[] {
   for (const { text, left, right } of words) {
     const heading = headings.at(-1);
     const isKeyword = COLUMN_KEYWORD.test(toLabel(text));
-    const maxGap = size * (isKeyword && followsKeyword ? 0.36 : 0.75);
-    const isQualifier = /^(fecha (cargo|valor|oper)|(importe|monto) |saldo (oper|liq))/.test(
-      fold(`${heading?.text} ${text}`),
-    );
-    if (heading && left - heading.right <= (isQualifier ? size * 0.75 : maxGap)) {
+    const joinedText = fold(`${heading?.text} ${text}`);
+    const areKeywords = isKeyword && followsKeyword && !QUALIFIED_HEADING.test(joinedText);
+    const maxGap = size * (areKeywords ? 0.36 : 0.75);
+    if (heading && left - heading.right <= maxGap && !SEPARATE_HEADINGS.test(joinedText)) {
       heading.text += ` ${text}`;
       heading.right = right;
     } else headings.push({ text, left, right });
@@ -117,21 +120,20 @@ function parseHeader(lines: readonly Line[], index: number, line: Line): TableHe
   const isMovementTable = roles.includes('date')
     ? hasMoney || (hasDescription && columns.length > 2)
     : hasMoney && hasDescription && roles.length * 2 >= columns.length && isSpreadOut(mainLine);
-  if (!isPlanTable && !isMovementTable) return null;
+  const isSummary =
+    !hasDescription && headings.some(({ text }) => SUMMARY_HEADING.test(fold(text)));
+  if (!isPlanTable && (!isMovementTable || isSummary)) return null;
 
   const [firstColumn] = columns;
   if (!isPlanTable && !roles.includes('date') && firstColumn?.role === 'other')
     firstColumn.role = 'date';
-  const [dateColumn, secondDateColumn] = columns.filter(({ role }) => role === 'date');
-  const isPosting = (column?: Column) => POSTING_DATE.test(toLabel(column?.text ?? ''));
   return {
     lines: band,
     columns,
     planColumns,
-    dateColumn,
+    ...findDateColumn(columns),
     signature: [...new Set(roles.filter((role) => role !== 'description'))].join(),
     isPlanTable,
-    isPostingDateFirst: !!secondDateColumn && isPosting(dateColumn) && !isPosting(secondDateColumn),
   };
 }
 

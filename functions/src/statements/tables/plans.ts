@@ -3,10 +3,10 @@ import { countBy, maxBy, sumBy, type Cents } from '../numbers';
 import type { Amount } from '../text/amounts';
 import type { PrintedDate } from '../text/dates';
 import type { ColumnRole } from './columnRoles';
-import { listTextCells } from './entries';
 import { groupRows, type RowGroup } from './groupRows';
 import { assignRolesByHeader, type AmountRoles } from './moneyColumns';
 import type { BodyLine, Table, TableKind } from './table';
+import { listTextCells } from './textCells';
 
 /** A purchase that is billed in monthly instalments. */
 export interface Plan {
@@ -59,7 +59,7 @@ function selectAmounts(amounts: Amount[], roles: AmountRoles) {
 
 function readPlan(group: RowGroup, { header }: Table, roles: AmountRoles): Plan {
   const amounts = group.lines.flatMap(({ line }) => line.amounts);
-  const cells = listTextCells(group, () => true);
+  const cells = listTextCells(group, () => true).map(({ text }) => text);
   const counter = findCounter(cells.join('\t'));
   const labelled = selectAmounts(amounts, roles);
   const countsRemaining = header?.columns.some(({ text }) => /faltan|restantes/i.test(text));

@@ -23,7 +23,10 @@ export interface RowDates extends Span {
 const MIN_CERTAIN_CONFIDENCE = 0.9;
 const WEEKDAY =
   /(lun(es)?|martes|mar(?=\.?,? \d\d?[-/ ](de |[a-z]{3}\b|\d))|mie(rcoles)?|jue(ves)?|vie(rnes)?|sab(ado)?|dom(ingo)?|(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?)\.?,?\s/y;
-const TIME = /,?\s(- )?\d\d?:\d\d(:\d\d)?( ?(hrs?|h|[ap]\.? ?m)\b\.?)?/y;
+const TIME = /,?[\st](- )?\d\d?:\d\d(:\d\d)?( ?(hrs?|h|[ap]\.? ?m)\b\.?)?/y;
+const PERIOD_SEPARATOR = /\s(al?|hasta)\s/y;
+/** Starts a day's heading, such as `Fecha: 03/03/2026`. */
+const DATE_LABEL = /^fecha:? (?=[^\t]*$)/y;
 const DAY_ONLY = /(0?[1-9]|[12]\d|3[01])(?=\s)(?! de \d)/y;
 
 /** The offset after `pattern` if it matches at `offset`, and otherwise `offset`. */
@@ -38,14 +41,21 @@ function matchDayOnly(folded: string, start: number): DateMatch | null {
   return end > start ? { date, start, end } : null;
 }
 
+function startsPeriod(folded: string, { end }: DateMatch): boolean {
+  const next = skipPattern(PERIOD_SEPARATOR, folded, end);
+  return next > end && matchDate(folded, next) !== null;
+}
+
 function matchFirstDate(line: Line, offset: number, word: Span, header: TableHeader | null) {
-  const start = skipPattern(WEEKDAY, line.folded, offset);
   const column = header?.dateColumn;
   const isInColumn = column && measureOverlap(word, column) >= -line.size / 2;
+  const afterLabel = isInColumn ? skipPattern(DATE_LABEL, line.folded, offset) : offset;
+  const start = skipPattern(WEEKDAY, line.folded, afterLabel);
   const formats = isInColumn ? DATE_COLUMN_FORMATS : undefined;
   const match = matchDate(line.folded, start, formats) ?? matchDate(line.folded, offset, formats);
   if (!isInColumn) return match;
-  const isDayColumn = /^d.a$/i.test(column.text);
+  const isDayColumn =
+    /^d.a$/i.test(column.text) && !header.columns.some(({ text }) => /^mes$/i.test(text));
   // Beside a day column, a description such as "ABRIL GARCIA" is not the month.
   if (match && !(isDayColumn && line.folded.slice(start, match.end).includes('\t'))) return match;
   return isDayColumn || line.amounts.length > 0 ? matchDayOnly(line.folded, start) : null;
@@ -63,9 +73,13 @@ export function findRowDates(line: Line, header: TableHeader | null): RowDates |
     offset += word.text.length + 1;
     if (!first) continue;
     const right = words[getWordIndex(folded, first.end)]?.right ?? word.right;
+    const startsInsideCell = folded[first.start - 1] === ' ' && firstWord > 0;
+    const isLeftOfColumn =
+      column && (startsInsideCell ? word.right : right) < column.left - size * 2;
     // A row with its date further left belongs to a table that has no header of its own.
-    if (column && right < column.left - size * 2 && (firstWord > 0 || !hasAmountCell(line)))
-      continue;
+    const mayLackHeader = firstWord === 0 && hasAmountCell(line) && !header?.isPostingDateFirst;
+    if (isLeftOfColumn && !mayLackHeader) continue;
+    if (startsPeriod(folded, first)) return null;
 
     const firstEnd = skipPattern(TIME, folded, first.end);
     const next = matchDate(folded, firstEnd + 1);

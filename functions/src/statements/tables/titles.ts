@@ -1,6 +1,8 @@
 import type { Layout } from '../layouts/layout';
-import { toLabel, type Line } from '../text/line';
+import { omitWords } from '../text/amounts';
+import { groupCells, toLabel, type Line } from '../text/line';
 import { INFLOW, OUTFLOW } from './columnRoles';
+import type { RowDates } from './rowDates';
 import type { Direction, TableKind } from './table';
 
 // Every pattern here is matched against a label: lower-case letters only.
@@ -11,7 +13,7 @@ const IGNORED_TITLE = new RegExp(
     '^(detallede|relacionde)?(cargos|abonos|movimientos|operaciones|transacciones|compras)' +
       '(noreconocid|objetad|en(procesode)?aclaracion|endisputa|pendientes|enproceso|entransito|poraplicar|programad|retenid)',
     '^(detalle|resumen|programas?|movimientos).*(beneficios|puntos|recompensas)',
-    '^(aclaraciones|proximos(pagos|cargos)|promociones|glosario|notasaclaratorias|cuadroresumen)',
+    '^(aclaraciones|(tus)?proximos(pagos|cargos)|promociones|glosario|notasaclaratorias|cuadroresumen)',
     '^(comprobantefiscal|informacionfiscal|pendingtransactions|disputed)',
   ].join('|'),
 );
@@ -39,6 +41,28 @@ export const POCKET_TITLE =
   /^(detalle|movimientos|tus|mis).*(cajita|apartado|bolsillo|metas|sobres|alcancia|inversion)/;
 export const TOTAL_LINE =
   /^((sub|gran)?total(?!play|gas|pass|energ)|sumas?(de|total|$)|saldo(al|del|promedio|minimo|disponible|global|$))/;
+
+const BALANCE_OR_TOTAL_HINT = /saldo|total|balance|deud|suma|pasa|viene/;
+const BLANK_TOTAL = /^total[a-z ]*:$/;
+
+/** What a line that prints a balance or a total is. Null for any other line. */
+export function classifyBalanceLine(
+  line: Line,
+  dates: RowDates | null,
+): 'opening' | 'interim' | 'closing' | null {
+  if (line.amounts.length === 0) return BLANK_TOTAL.test(line.folded) ? 'closing' : null;
+  if (!BALANCE_OR_TOTAL_HINT.test(line.folded)) return null;
+  const cellLabels = groupCells(omitWords(line.words, dates ? [dates] : []), line.size)
+    .map(({ text }) => toLabel(text))
+    .filter(Boolean);
+  const label = cellLabels.join('');
+  if (INTERIM_TOTAL.test(label) || (dates && label === 'saldo')) return 'interim';
+  if (OPENING_BALANCE.test(label)) return 'opening';
+  if (CLOSING_BALANCE.test(label) || (!dates && TOTAL_LINE.test(label))) return 'closing';
+  // An account's name can precede its opening balance.
+  const isAccountTitle = !dates && line.amounts.length === 1;
+  return isAccountTitle && OPENING_BALANCE.test(cellLabels.at(-1) ?? '') ? 'opening' : null;
+}
 
 export const getTitleLabel = ({ folded }: Line): string =>
   toLabel(folded.split('\t')[0] ?? '').replace(/continuacion$/, '');

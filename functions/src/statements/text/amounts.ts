@@ -9,6 +9,8 @@ export interface Amount extends Span {
   /** Unsigned. */
   cents: Cents;
   mark: SignMark | null;
+  /** A dash stands a cell's gap before it: either its sign or an empty cell. */
+  followsDistantDash: boolean;
   /** Indexes of the line's words that it takes, with its sign and currency symbol. */
   firstWord: number;
   lastWord: number;
@@ -76,6 +78,12 @@ export function findAmounts(words: readonly Word[], size: number): Amount[] {
     amounts.push({
       cents: number.cents,
       mark: parseSignMark(marks),
+      followsDistantDash: words
+        .slice(firstWord, index)
+        .some(
+          ({ text }, offset) =>
+            text.endsWith('-') && getGapBefore(firstWord + offset + 1) > DETACHED_GAP,
+        ),
       left: word.left,
       right: word.right,
       firstWord,
@@ -93,6 +101,14 @@ export function findAmounts(words: readonly Word[], size: number): Amount[] {
 /** A balance's value: a minus or `CR` makes it negative. */
 export const toSignedCents = ({ cents, mark }: Amount): Cents =>
   cents !== 0 && (mark === 'minus' || mark === 'credit') ? -cents : cents;
+
+export const hasLetterMark = ({ mark }: Amount): boolean => mark === 'credit' || mark === 'debit';
+
+/** On a debit account `CR` is a plus and `DB` a minus, beside a balance too. */
+export function toAccountSign(amount: Amount): Amount {
+  if (!hasLetterMark(amount)) return amount;
+  return { ...amount, mark: amount.mark === 'credit' ? 'plus' : 'minus' };
+}
 
 /** The words that none of `ranges` takes. */
 export function omitWords(

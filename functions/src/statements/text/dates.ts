@@ -40,7 +40,7 @@ const YEAR = '(?:19|20)\\d\\d';
 const LONG_YEAR = `(?:[-/.]|,? ?| del? ?| [-/] )(?<year>${YEAR})`;
 // After a space, two digits that a month or a counter follows begin the next field.
 const SHORT_YEAR = `(?:[-/.']?| (?!\\d\\d(?:[-/]| (?:de|${MONTH})\\b)))(?<shortYear>\\d\\d)`;
-const END = '(?![a-z\\d]|[.,:]\\d)';
+const END = '(?:(?=t\\d\\d:)|(?![a-z\\d]|[.,:]\\d))';
 
 const compileFormat = (format: string) => new RegExp(format + END, 'y');
 

@@ -10,6 +10,14 @@ const PAGE_NUMBER =
 const getRepeatKey = ({ y, folded, page }: Line) =>
   `${Math.round(y / 4)} ${folded.replace(PAGE_NUMBER, (number) => `#${Number(number) - page}`)}`;
 
+/** Every page's last line, if they differ only in their digits, as a serial number does. */
+function findNumberedFooters(pages: Line[][]): Line[] {
+  const lastLines = pages.flatMap((page) => page.slice(-1));
+  const keys = lastLines.map(({ y, folded }) => `${Math.round(y)} ${folded.replace(/\d+/g, '#')}`);
+  const isRepeated = pages.length > 1 && new Set(keys).size === 1;
+  return isRepeated ? lastLines.filter(({ amounts }) => amounts.length === 0) : [];
+}
+
 /** Running headers and footers: lines at a page's edge that repeat in place on other pages. */
 export function findMarginLines(lines: readonly Line[]): Set<Line> {
   const pages = [...groupBy(lines, (line) => line.page).values()];
@@ -23,7 +31,7 @@ export function findMarginLines(lines: readonly Line[]): Set<Line> {
       .filter((group) => group.length >= minPageCount)
       .flat(),
   );
-  const marginLines = new Set<Line>();
+  const marginLines = new Set(findNumberedFooters(pages));
   for (const edge of edges) {
     for (const line of edge) {
       if (line.amounts.length > 0 || line.folded === 'cr' || !repeated.has(line)) break;
