@@ -12,15 +12,15 @@ function markDateGuess(row: Row): void {
   row.isGuess = true;
 }
 
-/** No sum checks a date, so one that was illegible or that OCR read out of order is a guess. */
+/** No sum checks a date, so one that was borrowed or that OCR read out of order is a guess. */
 function flagUnreadDates(rows: Row[], entries: readonly Entry[]): void {
   const precedesPrevious = rows.map(({ date }, index) => date < (rows[index - 1]?.date ?? ''));
   const isChronological = countBy(precedesPrevious, Boolean) <= rows.length / 10;
   rows.forEach((row, index) => {
     const [entry, previous, next] = [entries[index], rows[index - 1], rows[index + 1]];
     const isBetweenEqualDates =
-      previous?.date === next?.date && !entries[index + 1]?.isDateIllegible;
-    if (entry?.isDateIllegible && !isBetweenEqualDates) markDateGuess(row);
+      previous?.date === next?.date && !entries[index + 1]?.isDateBorrowed;
+    if (entry?.isDateBorrowed && !isBetweenEqualDates) markDateGuess(row);
     const isOrdered =
       isChronological &&
       row.balance !== null &&

@@ -80,11 +80,11 @@ export class ContinuationTracker {
     const isAligned = this.isAligned(line) || (isIndented && isCentredUnder(lastLine, line));
     if (hasAmountCell(line) && (isIndented || isAligned)) return leading < MAX_ROW_LEADING;
     if (isIndented) return leading < (isAligned ? MAX_TEXT_LEADING : UNALIGNED_LEADING);
+    // Where the description is the first column, a paragraph after the table is aligned with it.
+    if (!hasAmountCell(line) && line.folded.length >= MIN_PARAGRAPH_LENGTH) return false;
     // A row whose date can't be read starts with a digit, and a summary's line with its label.
     const mayBeRow = this.awaitsAmount || (hasAmountCell(line) && /^\S*\d/.test(line.folded));
-    if (mayBeRow) return leading < MAX_TEXT_LEADING;
-    // Where the description is the first column, a paragraph after the table is aligned with it.
-    if (isAligned) return leading < MAX_TEXT_LEADING && line.folded.length < MIN_PARAGRAPH_LENGTH;
+    if (isAligned || mayBeRow) return leading < MAX_TEXT_LEADING;
     // A time or a year can wrap under the date.
     return /^\d/.test(line.folded) && this.areTightlyStacked([line]);
   }

@@ -2,7 +2,7 @@ import { countBy, type Cents } from '../numbers';
 import { toSignedCents, type Amount, type SignMark } from '../text/amounts';
 import type { PrintedDate } from '../text/dates';
 import type { Line } from '../text/line';
-import { groupRows } from './groupRows';
+import { groupRows, type RowGroup } from './groupRows';
 import { assignRolesByHeader, inferRoles, type AmountRoles } from './moneyColumns';
 import type { RowDates } from './rowDates';
 import { applyReversals, applyTypeColumn, findRowMark, omitEmptyCellDash } from './signMarks';
@@ -13,8 +13,8 @@ import { listTextCells, orderCellTexts } from './textCells';
 export interface Entry {
   date: PrintedDate;
   postingDate: PrintedDate | null;
-  /** Its date column holds something that isn't a date, so `date` is the previous row's. */
-  isDateIllegible: boolean;
+  /** `date` comes from another line, which the table's design doesn't explain. */
+  isDateBorrowed: boolean;
   /** OCR read the date, and wasn't sure of it. */
   isDateUncertain: boolean;
   /** Unsigned. Null for a dated row with no amount. */
@@ -39,7 +39,24 @@ export interface TableReading {
 }
 
 const MIN_DATED_SHARE = 0.7;
+const MIN_LEVEL_DATE_SHARE = 0.9;
 const MOVEMENT_ROLE = /outflow|inflow|amount/;
+
+function createBorrowedDateTest(groups: readonly RowGroup[]) {
+  const datedAmountCount = countBy(groups, (group) => group.amountLine?.dates);
+  const datesEveryRow = datedAmountCount > groups.length * MIN_DATED_SHARE;
+  const datesFirstRowOfDay =
+    !datesEveryRow && datedAmountCount > countBy(groups, ({ dates }) => dates) * MIN_LEVEL_DATE_SHARE;
+  const startsPage = (group: RowGroup) =>
+    (groups[groups.indexOf(group) - 1]?.lines[0]?.line.page ?? Infinity) < (group.lines[0]?.line.page ?? 0);
+
+  return (group: RowGroup, line: Line, dates: RowDates): boolean => {
+    // A dated notice at the top of a page would give its date to the undated row under it.
+    if (group.dates) return datesFirstRowOfDay && !group.amountLine?.dates && startsPage(group);
+    const hasTextForDate = line.left < (dates.left + dates.right) / 2 && dates.firstWord === 0;
+    return datesEveryRow && (line.isRecognized || (hasTextForDate && /^\S*\d/.test(line.folded)));
+  };
+}
 
 function readTable(table: Table, roles: AmountRoles, reading: TableReading): Entry[] {
   function findMovement({ line, dates }: BodyLine): Amount | undefined {
@@ -53,8 +70,7 @@ function readTable(table: Table, roles: AmountRoles, reading: TableReading): Ent
   }
 
   const groups = groupRows(table.body, (bodyLine) => !!findMovement(bodyLine));
-  const datesEveryRow =
-    countBy(groups, (group) => group.amountLine?.dates) > groups.length * MIN_DATED_SHARE;
+  const isDateBorrowed = createBorrowedDateTest(groups);
   const rowTexts = orderCellTexts(
     groups.map((group) => listTextCells(group, (amount) => roles.has(amount))),
   );
@@ -72,14 +88,10 @@ function readTable(table: Table, roles: AmountRoles, reading: TableReading): Ent
     const cells = rowTexts[index] ?? [];
     const isDayHeading = group.dates && cells.length === 0 && groups[index + 1]?.dates === null;
     if (isDayHeading) continue;
-    const hasTextForDate = line.left < (dates.left + dates.right) / 2 && dates.firstWord === 0;
     entries.push({
       date: dates.operation,
       postingDate: dates.posting,
-      isDateIllegible:
-        !group.dates &&
-        datesEveryRow &&
-        (line.isRecognized || (hasTextForDate && /^\S*\d/.test(line.folded))),
+      isDateBorrowed: isDateBorrowed(group, line, dates),
       isDateUncertain: dates.isUncertain,
       magnitude: amount?.cents ?? null,
       mark: amount ? findRowMark(group, omitEmptyCellDash(amount, table)) : null,
