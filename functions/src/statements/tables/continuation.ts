@@ -9,8 +9,13 @@ const MAX_TEXT_LEADING = 4;
 const MAX_ROW_LEADING = 5.5;
 
 const MIN_PARAGRAPH_LENGTH = 70;
+const MAX_WORD_GAP = 1.2;
 
 const getCentre = ({ left, right }: Span) => (left + right) / 2;
+
+const isParagraph = ({ folded, words, size }: Line) =>
+  folded.length >= MIN_PARAGRAPH_LENGTH &&
+  words.every(({ left }, index) => left - (words[index - 1]?.right ?? left) < size * MAX_WORD_GAP);
 
 const isCentredUnder = (above: Line, line: Line) =>
   groupCells(above.words, above.size).some(
@@ -73,15 +78,15 @@ export class ContinuationTracker {
   /** `isInterrupted` says that other text lies between the table's last line and this one. */
   isContinuation(line: Line, isInterrupted: boolean): boolean {
     const { lastLine, dateSpan } = this;
+    const isIndented = !dateSpan || line.left > getCentre(dateSpan);
+    // Where the description is the first column, a paragraph after the table is aligned with it.
+    if (!isIndented && isParagraph(line)) return false;
     if (lastLine?.page !== line.page) return this.isAligned(line) || line.folded === 'cr';
     if (isInterrupted) return this.awaitsAmount && this.isAligned(line);
     const leading = measureLeading(lastLine, line);
-    const isIndented = !dateSpan || line.left > getCentre(dateSpan);
     const isAligned = this.isAligned(line) || (isIndented && isCentredUnder(lastLine, line));
     if (hasAmountCell(line) && (isIndented || isAligned)) return leading < MAX_ROW_LEADING;
     if (isIndented) return leading < (isAligned ? MAX_TEXT_LEADING : UNALIGNED_LEADING);
-    // Where the description is the first column, a paragraph after the table is aligned with it.
-    if (!hasAmountCell(line) && line.folded.length >= MIN_PARAGRAPH_LENGTH) return false;
     // A row whose date can't be read starts with a digit, and a summary's line with its label.
     const mayBeRow = this.awaitsAmount || (hasAmountCell(line) && /^\S*\d/.test(line.folded));
     if (isAligned || mayBeRow) return leading < MAX_TEXT_LEADING;

@@ -46,9 +46,11 @@ function createBorrowedDateTest(groups: readonly RowGroup[]) {
   const datedAmountCount = countBy(groups, (group) => group.amountLine?.dates);
   const datesEveryRow = datedAmountCount > groups.length * MIN_DATED_SHARE;
   const datesFirstRowOfDay =
-    !datesEveryRow && datedAmountCount > countBy(groups, ({ dates }) => dates) * MIN_LEVEL_DATE_SHARE;
+    !datesEveryRow &&
+    datedAmountCount > countBy(groups, ({ dates }) => dates) * MIN_LEVEL_DATE_SHARE;
   const startsPage = (group: RowGroup) =>
-    (groups[groups.indexOf(group) - 1]?.lines[0]?.line.page ?? Infinity) < (group.lines[0]?.line.page ?? 0);
+    (groups[groups.indexOf(group) - 1]?.lines[0]?.line.page ?? Infinity) <
+    (group.lines[0]?.line.page ?? 0);
 
   return (group: RowGroup, line: Line, dates: RowDates): boolean => {
     // A dated notice at the top of a page would give its date to the undated row under it.

@@ -106,10 +106,10 @@ export class TableScanner {
     const label = getTitleLabel(line);
     const kind = classifyTitle(label, this.layout);
     if (!kind) return false;
-    this.preamble.push(line);
     const isRepeat =
       this.table?.titleLabel === label || this.table?.preamble.map(getTitleLabel).at(-1) === label;
     if (isRepeat && this.isOnNewPage(line)) return true;
+    this.preamble.push(line);
     this.title = { kind, label, line };
     this.table = null;
     this.followsHeader = false;
