@@ -1,4 +1,3 @@
-import type { Instant } from '../day';
 import { holdsDebt, starterAccount, type Account } from '../entities/account';
 import { NAME_LENGTH } from '../entities/fields';
 import type { AccountReading } from '../entities/statement';
