@@ -2,13 +2,10 @@ import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { extractStatement } from '@alcorte/domain/calls/imports';
-import { initializeApp } from 'firebase/app';
-import { connectAuthEmulator, getAuth, signInAnonymously } from 'firebase/auth';
-import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 import { bundleFunctions } from '../../../functions/bundle';
-import { LOOPBACK, PROJECT_ID } from '../../ports';
 import { statementPdf } from '../../samples/statementPdf';
 import { sampleStatement } from '../../samples/statements/spec';
+import { connectClient } from '../emulatorClient';
 import { startEmulators } from '../emulators';
 import { requireFreePorts } from '../prerequisites';
 import { ROOT, run, SetupError, stop } from '../processes';
@@ -28,21 +25,13 @@ async function installFunctions(functionsDirectory: string): Promise<void> {
 }
 
 async function uploadSampleAsGuest() {
-  const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'demo' });
-  const auth = getAuth(app);
-  const functions = getFunctions(app);
-  connectAuthEmulator(auth, `http://${LOOPBACK}:${TEST_PORTS.auth}`, { disableWarnings: true });
-  connectFunctionsEmulator(functions, LOOPBACK, TEST_PORTS.functions);
-  await signInAnonymously(auth);
-
   const pdf = await statementPdf(sampleStatement({ month: '2026-11', count: SAMPLE_ROW_COUNT }));
-  const input = {
+  const guest = await connectClient();
+  return guest.callFunction(extractStatement, {
     importId: 'release-check',
     fileName: 'sample.pdf',
     pdf: Buffer.from(pdf).toString('base64'),
-  };
-  const { data } = await httpsCallable(functions, extractStatement.name)(input);
-  return extractStatement.output.parse(data);
+  });
 }
 
 /** Installs the functions outside the repository, as a deployment does, and reads a PDF there. */
