@@ -62,6 +62,33 @@ test('the guest’s note and photo move to the member’s copy of a row', () => 
   ]);
 });
 
+test('different notes on the same row are both kept', () => {
+  const guest = buildStatement('guest', { row: { note: 'Tacos' } });
+  const member = buildStatement('member', { row: { note: 'Con Beto' } });
+  expect(merge(guest, member)).toEqual([
+    patch('transactions', 'member', { note: 'Con Beto\nTacos' }),
+  ]);
+});
+
+/** Merges a guest's statement into an account that has a receipt of the same amount on `date`. */
+function mergeOverReceipt(date) {
+  const receipt = aTransaction({ id: 'receipt', accountId: 'member', date, amount: '-80.00' });
+  const member = { accounts: buildStatement('member').accounts, transactions: [receipt] };
+  return merge(buildStatement('guest'), member).filter(
+    ({ collection }) => collection === 'transactions',
+  );
+}
+
+test('a statement line that the member logged as a receipt is linked, not added again', () => {
+  expect(mergeOverReceipt('2026-03-09')).toMatchObject([
+    { op: 'patch', id: 'receipt', fields: { importId: 'guest' } },
+  ]);
+});
+
+test('a receipt two days from a statement line is a separate charge', () => {
+  expect(mergeOverReceipt('2026-03-08')).toMatchObject([{ op: 'put', id: 'guest' }]);
+});
+
 test('another month of the same bank account joins the member’s account', () => {
   const changes = merge(buildStatement('guest', { month: '2026-04' }), buildStatement('member'));
   expect(changes.map(({ collection, fields }) => [collection, fields.accountId])).toEqual([

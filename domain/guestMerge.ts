@@ -1,9 +1,14 @@
 import { patchChanged, put, type Change } from './changes';
 import { COLLECTION_NAMES, type CollectionName, type RecordOf } from './collections';
+import { daysBetween } from './day';
 import type { Account } from './entities/account';
+import { NOTE_LENGTH } from './entities/fields';
 import type { StatementImport } from './entities/statementImport';
 import type { Transaction } from './entities/transaction';
+import { bestMatches } from './imports/bestMatches';
 import { groupBy } from './lists';
+
+const MAX_DUPLICATE_DAYS_APART = 1;
 
 export type RecordSet = { [Name in CollectionName]: readonly RecordOf<Name>[] };
 
@@ -73,7 +78,7 @@ const getPrintedKey = ({ accountId, printed }: Transaction) =>
   printed && JSON.stringify([accountId, printed.date, printed.amount, printed.text]);
 
 /** Maps each guest row to the member's row from the same statement line, one to one. */
-function matchRows(guest: RecordSet, member: RecordSet): Map<Transaction, Transaction> {
+function matchStatementLines(guest: RecordSet, member: RecordSet): Map<Transaction, Transaction> {
   const candidates = groupBy(member.transactions, getPrintedKey);
   const matches = new Map<Transaction, Transaction>();
   for (const row of guest.transactions) {
@@ -83,12 +88,48 @@ function matchRows(guest: RecordSet, member: RecordSet): Map<Transaction, Transa
   return matches;
 }
 
-/** Keeps what the guest added to a duplicate row, wherever the member's row has nothing. */
-function copyAnnotations(guestRow: Transaction, memberRow: Transaction): Change[] {
+/** Maps statement lines in `guestRows` to the member's typed rows and receipts, as Review would. */
+function matchTypedRows(
+  guestRows: readonly Transaction[],
+  member: RecordSet,
+): Map<Transaction, Transaction> {
+  const candidates = groupBy(
+    member.transactions.filter(({ importId }) => importId === null),
+    ({ accountId, amount }) => `${accountId} ${amount}`,
+  );
+  const pairs = guestRows.flatMap((left) => {
+    const { accountId, printed } = left;
+    if (!printed) return [];
+    return (candidates.get(`${accountId} ${printed.amount}`) ?? []).map((right) => ({
+      left,
+      right,
+      distance: Math.abs(daysBetween(printed.date, right.date)),
+    }));
+  });
+  return bestMatches(pairs.filter(({ distance }) => distance <= MAX_DUPLICATE_DAYS_APART));
+}
+
+/** Keeps both notes, unless together they exceed NOTE_LENGTH. */
+function mergeNotes(memberNote: string, guestNote: string): string {
+  if (memberNote.includes(guestNote)) return memberNote;
+  const mergedNote = `${memberNote}\n${guestNote}`.trim();
+  return mergedNote.length <= NOTE_LENGTH ? mergedNote : memberNote || guestNote;
+}
+
+/** Patches `memberRow` with what the guest added to its duplicate. */
+function mergeDuplicateRow(
+  guestRow: Transaction,
+  memberRow: Transaction,
+  addedImports: readonly StatementImport[],
+): Change[] {
+  const { importId, printed } = guestRow;
+  // A typed row is linked to the statement that lists it, so that it matches no other line later.
+  const shouldLink = !memberRow.importId && addedImports.some(({ id }) => id === importId);
   return patchChanged('transactions', memberRow, {
-    note: memberRow.note || guestRow.note,
+    note: mergeNotes(memberRow.note, guestRow.note),
     receiptPath: memberRow.receiptPath ?? guestRow.receiptPath,
     deductible: memberRow.deductible || guestRow.deductible,
+    ...(shouldLink && { importId, printed }),
   });
 }
 
@@ -121,11 +162,13 @@ function dropDuplicateStatements(guest: RecordSet, member: RecordSet): RecordSet
 
 /**
  * Returns the changes that add a guest's records to a member's. Where both have the same bank
- * account, statement, statement line or record id, the member's copy is kept.
+ * account, statement, transaction or record id, the member's copy is kept.
  */
 export function mergeGuestRecords(guest: RecordSet, member: RecordSet): Change[] {
   const reassigned = reassignAccounts(guest, matchAccounts(guest, member));
-  const rowMatches = matchRows(reassigned, member);
+  const lineMatches = matchStatementLines(reassigned, member);
+  const unmatchedRows = reassigned.transactions.filter((row) => !lineMatches.has(row));
+  const rowMatches = new Map([...lineMatches, ...matchTypedRows(unmatchedRows, member)]);
   const additions = dropDuplicateStatements(dropDuplicateRows(reassigned, rowMatches), member);
   const puts = COLLECTION_NAMES.flatMap((name) => {
     const existingIds = new Set(member[name].map(({ id }) => id));
@@ -134,7 +177,7 @@ export function mergeGuestRecords(guest: RecordSet, member: RecordSet): Change[]
     );
   });
   const patches = [...rowMatches].flatMap(([guestRow, memberRow]) =>
-    copyAnnotations(guestRow, memberRow),
+    mergeDuplicateRow(guestRow, memberRow, additions.imports),
   );
   return [...puts, ...patches];
 }
