@@ -16,6 +16,10 @@ test('the evening of 31 March in Mexico City is in March', () => {
   expect(dayAt(Date.parse('2026-04-01T01:30:00Z'), 'America/Mexico_City')).toBe('2026-03-31');
 });
 
+test('an unknown time zone falls back to Mexico City', () => {
+  expect(dayAt(Date.parse('2026-04-01T01:30:00Z'), 'GMT-06:00')).toBe('2026-03-31');
+});
+
 test('day 31 falls on the last day of a shorter month', () => {
   const months = ['2026-01', '2026-02', '2028-02', '2026-04'];
   expect(months.map((month) => dayInMonth(month, 31))).toEqual([

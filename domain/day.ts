@@ -80,16 +80,25 @@ export function monthsThrough(first: Month, last: Month): Month[] {
 
 export const isWithin = (day: Day, { from, to }: DayRange): boolean => day >= from && day <= to;
 
-/** The day and hour on a wall clock in that time zone. */
-export function wallClock(instant: Instant, timeZone: string): { day: Day; hour: number } {
-  const text = new Intl.DateTimeFormat('en-US', {
-    timeZone,
+function createClockFormat(timeZone: string): Intl.DateTimeFormat {
+  const options = {
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',
     hour: '2-digit',
     hour12: false,
-  }).format(instant);
+  } as const;
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+  } catch {
+    // One phone writes the zone, and an older phone or the server may not know its name.
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone: DEFAULT_TIME_ZONE });
+  }
+}
+
+/** The local day and hour in `timeZone`, or in DEFAULT_TIME_ZONE if that zone is unknown. */
+export function wallClock(instant: Instant, timeZone: string): { day: Day; hour: number } {
+  const text = createClockFormat(timeZone).format(instant);
   const [month, date, year, hour] = text.match(/\d+/g) ?? [];
   return { day: `${year}-${month}-${date}`, hour: Number(hour) % 24 };
 }

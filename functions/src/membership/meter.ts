@@ -16,20 +16,15 @@ type Period = NonNullable<Meter['period']>;
 
 export const NEW_METER: Meter = { period: null, readsByDigest: {}, reservations: [] };
 
-function periodAt(now: Instant, timeZone: string): Period {
-  try {
-    return { month: monthOf(dayAt(now, timeZone)), timeZone };
-  } catch {
-    // The owner writes their time zone, so it may name none.
-    return periodAt(now, DEFAULT_TIME_ZONE);
-  }
+function getPeriod(now: Instant, timeZone: string): Period {
+  return { month: monthOf(dayAt(now, timeZone)), timeZone };
 }
 
 /** A month ends in the zone where it began, and never comes back, so changing zone renews nothing. */
 function nextPeriod(period: Period | null, now: Instant, timeZone: string): Period | null {
-  const next = periodAt(now, timeZone);
+  const next = getPeriod(now, timeZone);
   if (!period) return next;
-  const { month } = periodAt(now, period.timeZone);
+  const { month } = getPeriod(now, period.timeZone);
   return month > period.month ? { ...next, month } : null;
 }
 
