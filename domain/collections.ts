@@ -97,3 +97,14 @@ export function documentId(name: CollectionName, userId: string, recordId: strin
 export function recordId(name: CollectionName, userId: string, documentName: string): string {
   return name === 'users' ? USER_ID : documentName.slice(userId.length + 1);
 }
+
+/** Returns null if `data` has a later `version` or fails the collection's schema. */
+export function parseDocument<Name extends CollectionName>(
+  name: Name,
+  id: string,
+  data: { version?: number },
+): RecordOf<Name> | null {
+  if (data.version !== undefined && data.version > DOCUMENT_VERSION) return null;
+  const result = specOf(name).schema.safeParse({ ...data, id });
+  return result.success ? (result.data as RecordOf<Name>) : null;
+}

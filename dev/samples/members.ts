@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { put, type Change } from '@alcorte/domain/changes';
 import { NEW_USER, type User } from '@alcorte/domain/entities/user';
 import { chunk } from '@alcorte/domain/lists';
-import type { Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { envelope, recordRef, tombstone } from '../../functions/src/records';
 
@@ -14,15 +14,25 @@ export interface Login {
   password: string;
 }
 
-/** Commits `changes` to the emulator as another device would, with its replica document. */
-export async function writeToCloud(db: Firestore, uid: string, changes: Change[]): Promise<void> {
+/** Commits `changes` to the emulator as another device would. `updatedAt` backdates the records. */
+export async function writeToCloud(
+  db: Firestore,
+  uid: string,
+  changes: Change[],
+  updatedAt: Date | FieldValue = FieldValue.serverTimestamp(),
+): Promise<void> {
   const replicaRef = db.doc(`users/${uid}/replicas/${'0'.repeat(32)}`);
   for (const batchChanges of chunk(changes, 500)) {
     const batch = db.batch();
     for (const change of batchChanges) {
       const ref = recordRef(db, change.collection, uid, change.id);
       if (change.op === 'remove') batch.set(ref, tombstone(uid));
-      else batch.set(ref, { ...change.fields, ...envelope(uid) }, { merge: change.op === 'patch' });
+      else
+        batch.set(
+          ref,
+          { ...change.fields, ...envelope(uid), updatedAt },
+          { merge: change.op === 'patch' },
+        );
     }
     batch.set(replicaRef, { batchId: randomUUID().replaceAll('-', '') });
     await batch.commit();

@@ -1,19 +1,28 @@
 import {
   DOCUMENT_VERSION,
   documentId,
+  parseDocument,
   recordId,
-  specOf,
   type CollectionName,
   type RecordOf,
 } from '@alcorte/domain/collections';
 import type { DayRange } from '@alcorte/domain/day';
 import type { Transaction } from '@alcorte/domain/entities/transaction';
 import {
+  NEW_USER,
+  profileSchema,
+  USER_ID,
+  userSchema,
+  type User,
+} from '@alcorte/domain/entities/user';
+import {
   FieldValue,
+  type DocumentData,
   type DocumentSnapshot,
   type Firestore,
   type Query,
 } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 
 export function recordRef(db: Firestore, name: CollectionName, userId: string, id: string) {
   return db.collection(name).doc(documentId(name, userId, id));
@@ -35,7 +44,18 @@ export function toDocument(userId: string, { id: _id, ...fields }: RecordOf<Coll
   return { ...fields, ...envelope(userId) };
 }
 
-/** Null for a missing document or a tombstone. */
+/**
+ * An invalid profile field takes its default. Skipping the document instead would make the account
+ * look deleted, and throwing would block its deletion and every call of its family.
+ */
+function parseUser(data: DocumentData): User {
+  const issues = profileSchema.safeParse(data).error?.issues ?? [];
+  const invalidFields = issues.map(({ path }) => path[0]);
+  const defaults = Object.entries(NEW_USER).filter(([field]) => invalidFields.includes(field));
+  return userSchema.parse({ ...data, ...Object.fromEntries(defaults), id: USER_ID });
+}
+
+/** Returns null for a missing document, a tombstone, or a document that phones skip too. */
 export function toRecord<Name extends CollectionName>(
   name: Name,
   userId: string,
@@ -43,10 +63,10 @@ export function toRecord<Name extends CollectionName>(
 ): RecordOf<Name> | null {
   const data = snapshot.data();
   if (!data || data.deleted) return null;
-  return specOf(name).schema.parse({
-    ...data,
-    id: recordId(name, userId, snapshot.id),
-  }) as RecordOf<Name>;
+  if (name === 'users') return parseUser(data) as RecordOf<Name>;
+  const record = parseDocument(name, recordId(name, userId, snapshot.id), data);
+  if (!record) logger.warn('Skipped an unreadable document.', { collection: name, userId });
+  return record;
 }
 
 export async function readRecords<Name extends CollectionName>(

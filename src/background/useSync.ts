@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
@@ -28,7 +29,8 @@ export function useSync(): void {
   useEffect(() => {
     if (!uid || !isOnline) return;
     const remote = createFirestoreRemote(firebase, uid);
-    const engine = new SyncEngine(local, remote, (state) => handleStateChange(state));
+    const appVersion = Constants.expoConfig?.version ?? '';
+    const engine = new SyncEngine(local, remote, appVersion, (state) => handleStateChange(state));
     engine.start();
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') engine.requestRun();

@@ -17,7 +17,8 @@ export const sync = strings(
     discardTitle_one: '¿Descartar 1 cambio?',
     discardTitle_other: '¿Descartar {{count}} cambios?',
     discardMessage: 'Este teléfono vuelve a lo que hay en tu cuenta. No se puede deshacer.',
-    outdated: 'Actualiza Alcorte para seguir sincronizando. Tus cambios siguen en este teléfono.',
+    outdated:
+      'Actualiza Alcorte: esta versión no puede mostrar algunos de tus datos, y las cifras pueden estar incompletas.',
   },
   {
     downloading: 'Downloading your history. Figures may change.',
@@ -36,6 +37,7 @@ export const sync = strings(
     discardTitle_one: 'Discard 1 change?',
     discardTitle_other: 'Discard {{count}} changes?',
     discardMessage: 'This phone goes back to what your account has. This can’t be undone.',
-    outdated: 'Update Alcorte to keep syncing. Your changes are still on this phone.',
+    outdated:
+      'Update Alcorte: this version can’t show some of your data, so figures may be incomplete.',
   },
 );

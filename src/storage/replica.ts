@@ -11,6 +11,8 @@ const cursorSchema = z.object({
   position: positionSchema,
   /** A range to read again at `dueAt`, for commits that were in flight during a pull. */
   rescan: z.object({ position: positionSchema, dueAt: z.int() }).nullable(),
+  /** True if a document up to `position` was skipped because it could not be parsed. */
+  hasUnreadable: z.boolean().default(false),
 });
 export type Cursor = z.infer<typeof cursorSchema>;
 
@@ -19,6 +21,8 @@ const replicaSchema = z.object({
   id: z.string(),
   initialSyncComplete: z.boolean(),
   cursors: z.record(z.string(), cursorSchema),
+  /** The app version that last synced, or null before the first sync. */
+  appVersion: z.string().nullable().default(null),
 });
 export type Replica = z.infer<typeof replicaSchema>;
 
@@ -41,5 +45,10 @@ export async function writeReplica(sql: Sql, owner: string, replica: Replica): P
 export async function ensureReplica(sql: Sql, owner: string, isNewAccount: boolean): Promise<void> {
   if (await readReplica(sql, owner)) return;
   const id = await generateRandomId(sql);
-  await writeReplica(sql, owner, { id, initialSyncComplete: isNewAccount, cursors: {} });
+  await writeReplica(sql, owner, {
+    id,
+    initialSyncComplete: isNewAccount,
+    cursors: {},
+    appVersion: null,
+  });
 }

@@ -8,6 +8,8 @@ export interface SyncProgress {
   refusedCount: number;
   /** False until this device has downloaded the whole account once. */
   initialSyncComplete: boolean;
+  /** True if the account has a document that this app version cannot parse. */
+  hasUnreadable: boolean;
 }
 
 export async function readSyncProgress(sql: Sql, owner: string): Promise<SyncProgress> {
@@ -17,9 +19,11 @@ export async function readSyncProgress(sql: Sql, owner: string): Promise<SyncPro
     [owner],
   );
   const getCount = (status: string) => counts.find((row) => row.status === status)?.count ?? 0;
+  const replica = await readReplica(sql, owner);
   return {
     pendingCount: getCount('pending'),
     refusedCount: getCount('refused'),
-    initialSyncComplete: (await readReplica(sql, owner))?.initialSyncComplete ?? true,
+    initialSyncComplete: replica?.initialSyncComplete ?? true,
+    hasUnreadable: Object.values(replica?.cursors ?? {}).some((cursor) => cursor.hasUnreadable),
   };
 }

@@ -37,12 +37,13 @@ export async function createDevice(server, { uid }, { signedIn = true } = {}) {
     database,
     local,
     remote,
+    appVersion: '1.0.0',
     state: 'stopped',
     /** Drops all in-memory state, as a killed process does. Requests in flight still arrive. */
     stop: () => engine?.stop(),
     start() {
       device.stop();
-      engine = new SyncEngine(local, remote, (state) => (device.state = state));
+      engine = new SyncEngine(local, remote, device.appVersion, (state) => (device.state = state));
       engine.start();
     },
     waitForState: (expected) => vi.waitUntil(() => device.state === expected, POLL_OPTIONS),

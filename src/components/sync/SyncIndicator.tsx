@@ -11,10 +11,20 @@ const SENDING_NOTICE_DELAY_MS = 3000;
 /** A banner that says what waits to be sent or downloaded. It renders nothing once in sync. */
 export function SyncIndicator() {
   const { t } = useTranslation('sync');
+  const { hasUnreadable } = useSyncStatus();
+  return (
+    <>
+      {hasUnreadable && <Notice tone="danger">{t('outdated')}</Notice>}
+      <TransferNotice />
+    </>
+  );
+}
+
+function TransferNotice() {
+  const { t } = useTranslation('sync');
   const { state, pendingCount, refusedCount, initialSyncComplete } = useSyncStatus();
   const isDisconnected = !useOnline() || state === 'failing';
 
-  if (state === 'outdated') return <Notice tone="danger">{t('outdated')}</Notice>;
   if (refusedCount > 0) return <RefusedEditsNotice count={refusedCount} />;
   if (!initialSyncComplete) {
     return (

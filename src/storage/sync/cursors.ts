@@ -1,5 +1,5 @@
-import type { Instant } from '@alcorte/domain/day';
-import type { Cursor } from '../replica';
+import { DAY_MS, type Instant } from '@alcorte/domain/day';
+import type { Cursor, Position } from '../replica';
 import type { RemotePage } from './remote';
 
 /**
@@ -8,25 +8,46 @@ import type { RemotePage } from './remote';
  */
 export const COMMIT_WINDOW_MS = 30_000;
 
-type PageBounds = Pick<RemotePage, 'end' | 'hasMore'>;
+/** A document's age is measured on the device's clock, which may be set by hand. */
+export const MAX_CLOCK_SKEW_MS = DAY_MS;
 
-/** Moves `cursor` past a page, and schedules a rescan if the page ends within the commit window. */
+type PageSummary = Omit<RemotePage, 'records'>;
+
+/** Extends `rescan` over the commit window before `end`, unless that window closed long ago. */
+function scheduleRescan(
+  rescan: Cursor['rescan'],
+  end: Position,
+  requestedAt: Instant,
+): Cursor['rescan'] {
+  const endedAt = Math.floor(end.microseconds / 1000);
+  if (endedAt < requestedAt - MAX_CLOCK_SKEW_MS) return rescan;
+  const windowStart = { microseconds: (endedAt - COMMIT_WINDOW_MS) * 1000, documentId: null };
+  return { position: rescan?.position ?? windowStart, dueAt: requestedAt + COMMIT_WINDOW_MS };
+}
+
+/** Moves `cursor` past a page that was requested at `requestedAt`. */
 export function advanceCursor(
   cursor: Cursor | undefined,
-  { end }: PageBounds,
+  { end, hasUnreadable }: PageSummary,
   requestedAt: Instant,
 ): Cursor | undefined {
   if (!end) return cursor;
-  const endedAt = Math.floor(end.microseconds / 1000);
-  if (endedAt < requestedAt - COMMIT_WINDOW_MS) {
-    return { position: end, rescan: cursor?.rescan ?? null };
-  }
-  const windowStart = { microseconds: (endedAt - COMMIT_WINDOW_MS) * 1000, documentId: null };
-  const position = cursor?.rescan?.position ?? windowStart;
-  return { position: end, rescan: { position, dueAt: requestedAt + COMMIT_WINDOW_MS } };
+  return {
+    position: end,
+    rescan: scheduleRescan(cursor?.rescan ?? null, end, requestedAt),
+    hasUnreadable: hasUnreadable || (cursor?.hasUnreadable ?? false),
+  };
 }
 
 /** Moves the cursor's rescan past a page, and ends it after the last page. */
-export function advanceRescan({ position, rescan }: Cursor, { end, hasMore }: PageBounds): Cursor {
-  return { position, rescan: rescan && end && hasMore ? { ...rescan, position: end } : null };
+export function advanceRescan(
+  cursor: Cursor,
+  { end, hasMore, hasUnreadable }: PageSummary,
+): Cursor {
+  const { position, rescan } = cursor;
+  return {
+    position,
+    rescan: rescan && end && hasMore ? { ...rescan, position: end } : null,
+    hasUnreadable: hasUnreadable || cursor.hasUnreadable,
+  };
 }

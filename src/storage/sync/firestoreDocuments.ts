@@ -1,8 +1,8 @@
 import type { Change } from '@alcorte/domain/changes';
 import {
   DOCUMENT_VERSION,
+  parseDocument,
   recordId,
-  specOf,
   type CollectionName,
 } from '@alcorte/domain/collections';
 import {
@@ -12,13 +12,12 @@ import {
   type Timestamp,
   type WriteBatch,
 } from 'firebase/firestore/lite';
-import type { AnyRecord } from '../records';
 import type { Position } from '../replica';
-import { UnsupportedVersionError, type RemoteRecord } from './remote';
+import type { RemoteRecord } from './remote';
 
 const MICROSECONDS_PER_SECOND = 1_000_000;
 
-/** Omits a document that fails its schema, since the rules cannot validate list elements. */
+/** Omits the documents that this app version cannot parse. */
 export function decodeDocuments(
   userId: string,
   snapshots: readonly DocumentSnapshot[],
@@ -28,11 +27,8 @@ export function decodeDocuments(
     const id = recordId(collection, userId, snapshot.id);
     const data = snapshot.data();
     if (!data || data.deleted) return [{ collection, id, record: null }];
-    if (data.version > DOCUMENT_VERSION) {
-      throw new UnsupportedVersionError(`${collection} has a document of version ${data.version}.`);
-    }
-    const parsed = specOf(collection).schema.safeParse({ ...data, id });
-    return parsed.success ? [{ collection, id, record: parsed.data as AnyRecord }] : [];
+    const record = parseDocument(collection, id, data);
+    return record ? [{ collection, id, record }] : [];
   });
 }
 
@@ -42,12 +38,12 @@ export function addWrite(
   userId: string,
   change: Change,
 ): void {
-  const updatedAt = serverTimestamp();
-  const envelope = { userId, version: DOCUMENT_VERSION, updatedAt };
+  const envelope = { userId, version: DOCUMENT_VERSION, updatedAt: serverTimestamp() };
   if (change.op === 'remove') {
     batch.set(reference, { ...envelope, deleted: true });
   } else if (change.op === 'patch') {
-    batch.update(reference, { ...change.fields, updatedAt });
+    // With `version`, the rules refuse a patch to a document of a later format.
+    batch.update(reference, { ...change.fields, ...envelope });
   } else {
     const data = { ...change.fields, ...envelope, deleted: false };
     // The field mask preserves the server's fields on an existing document.

@@ -61,11 +61,13 @@ export function createFirestoreRemote(
         startAfter(...toCursorValues(after, Timestamp)),
         limit(PAGE_SIZE),
       );
-      const last = snapshots.at(-1);
+      const lastSnapshot = snapshots.at(-1);
+      const records = decodeDocuments(userId, snapshots);
       return {
-        records: decodeDocuments(userId, snapshots),
-        end: last ? getPosition(last) : null,
+        records,
+        end: lastSnapshot ? getPosition(lastSnapshot) : null,
         hasMore: snapshots.length === PAGE_SIZE,
+        hasUnreadable: records.length < snapshots.length,
       };
     },
 

@@ -25,6 +25,17 @@ export class Puller {
     private readonly remote: Remote,
   ) {}
 
+  /** After an app update, drops each cursor that passed a document which may now be readable. */
+  async resetCursorsAfterUpdate(appVersion: string): Promise<void> {
+    if ((await this.store.readReplica()).appVersion === appVersion) return;
+    await this.store.write((sql, replica) => {
+      const cursors = Object.fromEntries(
+        Object.entries(replica.cursors).filter(([, cursor]) => !cursor.hasUnreadable),
+      );
+      return writeReplica(sql, this.store.owner, { ...replica, cursors, appVersion });
+    });
+  }
+
   /** Pulls one page of each collection that is stale or due a rescan, in one transaction. */
   async pullNextPages(): Promise<void> {
     const replica = await this.store.readReplica();

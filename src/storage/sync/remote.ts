@@ -14,6 +14,8 @@ export interface RemotePage {
   /** The position of the page's last document, or null for an empty page. */
   end: Position | null;
   hasMore: boolean;
+  /** True if `records` omits a document that this app version cannot parse. */
+  hasUnreadable: boolean;
 }
 
 export interface Commit {
@@ -47,6 +49,3 @@ export interface Remote {
 }
 
 export class AccountDeletedError extends Error {}
-
-/** A document's `version` is greater than this build's DOCUMENT_VERSION. */
-export class UnsupportedVersionError extends Error {}

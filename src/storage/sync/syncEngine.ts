@@ -3,16 +3,11 @@ import type { LocalStore } from '../localStore';
 import type { Replica } from '../replica';
 import { Puller } from './puller';
 import { Pusher } from './pusher';
-import {
-  AccountDeletedError,
-  UnsupportedVersionError,
-  type Remote,
-  type Unsubscribe,
-} from './remote';
+import { AccountDeletedError, type Remote, type Unsubscribe } from './remote';
 import { ReplicaStore } from './replicaStore';
 
 /** `idle` has pulled every known change and sent every pending edit. */
-export type SyncState = 'stopped' | 'syncing' | 'idle' | 'failing' | 'outdated' | 'account-deleted';
+export type SyncState = 'stopped' | 'syncing' | 'idle' | 'failing' | 'account-deleted';
 
 /** Lets the notifications of one commit, which arrive by collection, share one pull. */
 const DEBOUNCE_MS = 25;
@@ -36,6 +31,7 @@ export class SyncEngine {
   constructor(
     private readonly local: LocalStore,
     private readonly remote: Remote,
+    private readonly appVersion: string,
     private readonly onStateChange: (state: SyncState) => void,
   ) {
     this.store = new ReplicaStore(local);
@@ -94,6 +90,7 @@ export class SyncEngine {
   }
 
   private async syncUntilIdle(): Promise<Replica> {
+    await this.puller.resetCursorsAfterUpdate(this.appVersion);
     for (;;) {
       this.isRunRequested = false;
       await this.puller.pullNextPages();
@@ -108,7 +105,6 @@ export class SyncEngine {
 
   private handleFailure(error: unknown): void {
     if (error instanceof AccountDeletedError) return this.setState('account-deleted');
-    if (error instanceof UnsupportedVersionError) return this.setState('outdated');
     this.setState('failing');
     this.scheduleRun(this.retryDelayMs);
     this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);

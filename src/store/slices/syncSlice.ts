@@ -12,6 +12,7 @@ const initialState: SyncStatus = {
   pendingCount: 0,
   refusedCount: 0,
   initialSyncComplete: true,
+  hasUnreadable: false,
 };
 
 export const syncSlice = createSlice({
