@@ -51,7 +51,6 @@ export const calendar = strings(
       addDates: 'Agregar fechas',
       denied:
         'Los recordatorios están desactivados porque Alcorte no puede enviarte notificaciones.',
-      allow: 'Permitir notificaciones',
       muted: 'Apagaste los recordatorios en Ajustes.',
       unmute: 'Activar recordatorios',
       failed: 'No pudimos programar tus recordatorios de pago.',
@@ -118,7 +117,6 @@ export const calendar = strings(
       missingDate: 'This account doesn’t have this date yet',
       addDates: 'Add dates',
       denied: 'Reminders are disabled because Alcorte can’t send you notifications.',
-      allow: 'Allow notifications',
       muted: 'You turned reminders off in Settings.',
       unmute: 'Turn reminders on',
       failed: 'We couldn’t schedule your payment reminders.',

@@ -28,7 +28,6 @@ export const settings = strings(
       title: 'Notificaciones',
       denied: 'Las notificaciones de Alcorte están desactivadas en tu teléfono.',
       undetermined: 'Para avisarte, Alcorte necesita tu permiso.',
-      allow: 'Permitir notificaciones',
       notifyBudgets: { label: 'Alertas de presupuesto', detail: 'Al llegar al 80% y al 100%' },
       notifyReminders: {
         label: 'Recordatorios de tarjetas',
@@ -137,7 +136,6 @@ export const settings = strings(
       title: 'Notifications',
       denied: 'Alcorte’s notifications are turned off on your phone.',
       undetermined: 'Alcorte needs your permission to notify you.',
-      allow: 'Allow notifications',
       notifyBudgets: { label: 'Budget alerts', detail: 'At 80% and at 100%' },
       notifyReminders: {
         label: 'Card reminders',

@@ -1,6 +1,7 @@
 import type { Account } from '@alcorte/domain/entities/account';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useRecords } from '../../hooks/useLedger';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
@@ -8,8 +9,8 @@ import { useSaveProfile, useUser } from '../../hooks/useUser';
 import { AccountReminders } from './AccountReminders';
 
 export function ReminderSection({ accounts }: { accounts: readonly Account[] }) {
-  const { t } = useTranslation(['calendar', 'common']);
-  const { permission, ask, openSettings } = useNotificationPermission();
+  const { t } = useTranslation('calendar');
+  const { permission, ask: requestPermission } = useNotificationPermission();
   const { notifyReminders } = useUser();
   const saveProfile = useSaveProfile();
   const hasEnabledReminder = useRecords('reminders').some(({ enabled }) => enabled);
@@ -17,20 +18,11 @@ export function ReminderSection({ accounts }: { accounts: readonly Account[] }) 
   return (
     <>
       <SectionTitle>{t('reminders.title')}</SectionTitle>
-      {permission === 'denied' && (
-        <Notice
-          icon="bell-off-outline"
-          action={{ label: t('common:openSettings'), onPress: openSettings }}
-        >
-          {t('reminders.denied')}
-        </Notice>
-      )}
-      {/* Reminders sync, but each device needs its own permission. */}
-      {permission === 'undetermined' && hasEnabledReminder && (
-        <Notice icon="bell-off-outline" action={{ label: t('reminders.allow'), onPress: ask }}>
-          {t('reminders.denied')}
-        </Notice>
-      )}
+      <NotificationPermissionNotice
+        deniedMessage={t('reminders.denied')}
+        // Reminders sync, but each device needs its own permission.
+        undeterminedMessage={hasEnabledReminder ? t('reminders.denied') : null}
+      />
       {!notifyReminders && (
         <Notice
           icon="bell-off-outline"
@@ -47,7 +39,7 @@ export function ReminderSection({ accounts }: { accounts: readonly Account[] }) 
           key={account.id}
           account={account}
           disabled={permission === 'denied' || !notifyReminders}
-          onEnable={ask}
+          onEnable={requestPermission}
         />
       ))}
     </>

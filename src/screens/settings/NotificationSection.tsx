@@ -1,7 +1,7 @@
 import { includesPro } from '@alcorte/domain/plans';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
+import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
 import { useUpgradePrompt } from '../../components/plans/useUpgradePrompt';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -16,31 +16,19 @@ const PREFERENCES = [
 ] as const;
 
 export function NotificationSection() {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings');
   const user = useUser();
   const hasPro = includesPro(useTier());
   const saveProfile = useSaveProfile();
   const promptUpgrade = useUpgradePrompt();
-  const { permission, ask: requestPermission, openSettings } = useNotificationPermission();
+  const { permission } = useNotificationPermission();
   return (
     <>
       <SectionTitle>{t('notifications.title')}</SectionTitle>
-      {permission === 'denied' && (
-        <Notice
-          icon="bell-off-outline"
-          action={{ label: t('common:openSettings'), onPress: openSettings }}
-        >
-          {t('notifications.denied')}
-        </Notice>
-      )}
-      {permission === 'undetermined' && (
-        <Notice
-          icon="bell-outline"
-          action={{ label: t('notifications.allow'), onPress: requestPermission }}
-        >
-          {t('notifications.undetermined')}
-        </Notice>
-      )}
+      <NotificationPermissionNotice
+        deniedMessage={t('notifications.denied')}
+        undeterminedMessage={t('notifications.undetermined')}
+      />
       <Card list>
         {PREFERENCES.map((preference) => {
           const needsUpgrade = preference === 'notifyAdvice' && !hasPro;
