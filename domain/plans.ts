@@ -19,6 +19,9 @@ export const ALLOWANCES: Record<Tier | 'guest', Record<Allowance, number>> = {
 /** One charge covers this many readings of the same file. */
 export const READS_PER_CHARGE = 10;
 
+/** The server keeps a user's read counts and file digests for this long after their last read. */
+export const USAGE_RETENTION_DAYS = 90;
+
 export type Usage = NonNullable<Membership['usage']>;
 
 /** The readings charged so far. The server's month may be ahead of a traveller's. */

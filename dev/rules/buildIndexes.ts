@@ -3,7 +3,10 @@ import { groupBy } from '@alcorte/domain/lists';
 import { QUERIES, type QueryShape } from './queries';
 
 /** Firestore deletes a document once this Timestamp field has passed. */
-const TTL_FIELDS = [{ collectionGroup: 'rateLimits', fieldPath: 'expiresAt' }];
+const TTL_FIELDS = [
+  { collectionGroup: 'allowances', fieldPath: 'expiresAt' },
+  { collectionGroup: 'rateLimits', fieldPath: 'expiresAt' },
+];
 
 interface IndexField {
   fieldPath: string;

@@ -2,8 +2,8 @@ import { Refusal } from '@alcorte/domain/calls/refusal';
 import { DOCUMENT_VERSION } from '@alcorte/domain/collections';
 import { DAY_MS } from '@alcorte/domain/day';
 import { USER_ID } from '@alcorte/domain/entities/user';
-import { ALLOWANCES, usageIn, type Allowance } from '@alcorte/domain/plans';
-import type { Transaction } from 'firebase-admin/firestore';
+import { ALLOWANCES, USAGE_RETENTION_DAYS, usageIn, type Allowance } from '@alcorte/domain/plans';
+import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { createHash, randomUUID } from 'node:crypto';
 import type { Caller } from '../callable';
 import type { Dependencies } from '../dependencies';
@@ -23,6 +23,9 @@ import {
 
 /** Longer than any reader's time-out, so only a dead function's reservation expires. */
 export const RESERVATION_MS = 10 * 60_000;
+
+/** Removes the usage of a guest who can no longer call `forgetGuest`, as after an uninstall. */
+const USAGE_TTL_MS = USAGE_RETENTION_DAYS * DAY_MS;
 
 /** A failed reading is free for the user but not for the server. */
 export const FAILED_READS: RateLimit = { name: 'failed-reads', tries: 40, windowMs: HOUR_MS };
@@ -52,12 +55,13 @@ async function openMeter(
   kind: Allowance,
 ) {
   const ref = serverCollection(db, 'allowances').doc(`${uid}_${kind}`);
-  const saved = (await transaction.get(ref)).data();
+  const storedMeter = (await transaction.get(ref)).data();
+  const expiresAt = Timestamp.fromMillis(now() + USAGE_TTL_MS);
   return {
-    exists: saved !== undefined,
-    meter: meterAt(meterSchema.parse(saved ?? NEW_METER), now(), user?.timeZone ?? null),
+    exists: storedMeter !== undefined,
+    meter: meterAt(meterSchema.parse(storedMeter ?? NEW_METER), now(), user?.timeZone ?? null),
     save: (meter: Meter) =>
-      transaction.set(ref, { ...meter, userId: uid, version: DOCUMENT_VERSION }),
+      transaction.set(ref, { ...meter, userId: uid, version: DOCUMENT_VERSION, expiresAt }),
   };
 }
 

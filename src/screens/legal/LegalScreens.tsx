@@ -1,4 +1,4 @@
-import { TRIAL_DAYS } from '@alcorte/domain/plans';
+import { TRIAL_DAYS, USAGE_RETENTION_DAYS } from '@alcorte/domain/plans';
 import { useTranslation } from 'react-i18next';
 import { Card, HeadlineCard } from '../../components/Card';
 import { Screen } from '../../components/Screen';
@@ -17,6 +17,7 @@ function LegalDocument({ name }: { name: 'privacy' | 'terms' }) {
   const sections: Record<string, { title: string; text: string }> = t(`${name}.sections`, {
     returnObjects: true,
     days: TRIAL_DAYS,
+    retentionDays: USAGE_RETENTION_DAYS,
   });
   return (
     <Screen title={t(`${name}.title`)}>

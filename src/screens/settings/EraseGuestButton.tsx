@@ -13,7 +13,8 @@ import { useSession } from '../../session/useSession';
 async function deleteAnonymousLogin(firebase: Firebase): Promise<void> {
   await firebase.auth.authStateReady();
   if (!firebase.auth.currentUser?.isAnonymous) return;
-  await callServer(firebase, forgetGuest, {});
+  // A failed call does not block the erase: the server has only counts and digests, which expire.
+  await callServer(firebase, forgetGuest, {}).catch(() => undefined);
   await firebase.auth.signOut();
 }
 
@@ -26,8 +27,7 @@ export function EraseGuestButton() {
 
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      // The server stores none of a guest's content, so a failed call must not block the erase.
-      await deleteAnonymousLogin(firebase).catch(() => undefined);
+      await deleteAnonymousLogin(firebase);
       await eraseLocalData();
     },
     onError: () => showToast(t('erase.failed')),

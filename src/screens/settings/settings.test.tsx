@@ -47,13 +47,18 @@ describe('deleting an account', () => {
   });
 });
 
-test('a guest with an anonymous login can erase local data offline', async () => {
+test('a guest who erases offline loses their local data and their anonymous login', async () => {
   callServer.mockRejectedValue(new Refusal('offline'));
-  const auth = { authStateReady: async () => {}, currentUser: { isAnonymous: true } };
+  const auth = {
+    authStateReady: async () => {},
+    currentUser: { isAnonymous: true },
+    signOut: jest.fn(),
+  };
   await renderWithSession(<EraseGuestButton />, { firebase: { auth } });
   await pressText('Borrar todos mis datos');
   await pressText('Borrar todo');
   await waitFor(() => expect(eraseLocalData).toHaveBeenCalled());
+  expect(auth.signOut).toHaveBeenCalled();
 });
 
 test('a failed export shows an error', async () => {

@@ -11,9 +11,9 @@ import { aGuest, openServer } from '../../support/server';
 
 const STATEMENT = { kind: 'statements', digest: 'file' };
 
-let server, member;
+const server = openServer();
+let member;
 beforeEach(async () => {
-  server = openServer();
   member = await createMemberWithDocuments();
 });
 

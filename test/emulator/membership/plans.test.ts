@@ -2,14 +2,13 @@ import { openAccount } from '@alcorte/domain/calls/membership';
 import { DAY_MS } from '@alcorte/domain/day';
 import { NEW_USER } from '@alcorte/domain/entities/user';
 import { beforeEach, expect, test } from 'vitest';
-import { TEST_PASSWORD } from '../../../dev/samples/members';
 import { grantPlan } from '../../../functions/src/membership/grantPlan';
 import { aGuest, openServer } from '../../support/server';
 
-let server, login;
+const server = openServer();
+let login;
 beforeEach(async () => {
-  server = openServer();
-  login = await server.auth.createUser({ email: 'ana@alcorte.example', password: TEST_PASSWORD });
+  login = await server.auth.createUser({});
 });
 
 const callOpenAccount = (caller, profileOverrides = {}) =>
