@@ -7,7 +7,7 @@ import { browserServices } from './standIns/browserServices';
 import { emulatedFirebase } from './standIns/emulatedFirebase';
 import { localBilling } from './standIns/localBilling';
 import { browserMedia, phoneMedia } from './standIns/localMedia';
-import { offerSeeding } from './standIns/seeding';
+import { exposeSeeding } from './standIns/seeding';
 import { testIdentity } from './standIns/testIdentity';
 
 const inBrowser = Platform.OS === 'web';
@@ -17,7 +17,7 @@ registerRootComponent(
     const opening = openPhoneDatabase();
     const firebase = emulatedFirebase();
     const database = await opening;
-    offerSeeding(database, firebase);
+    if (inBrowser) await exposeSeeding(database, firebase);
     return {
       ...(inBrowser ? browserServices() : phoneServices()),
       firebase,

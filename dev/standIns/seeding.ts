@@ -21,8 +21,11 @@ async function seedMember(database: Database, firebase: Firebase, email: string,
   await database.transaction((sql) => writeOwner(sql, uid));
 }
 
-/** Lets a browser test or the console fill the local store. The result shows after a reload. */
-export function offerSeeding(database: Database, firebase: Firebase): void {
+/**
+ * Gives browser tests functions that fill the local store. On a page opened at `/seed`, it resolves
+ * only after `launchApp(path)`, so a test seeds and launches the app in one page load.
+ */
+export async function exposeSeeding(database: Database, firebase: Firebase): Promise<void> {
   Object.assign(globalThis, {
     seedGuest: (json: string) => seedGuest(database, JSON.parse(json) as Change[]),
     seedMember: (email: string, password: string) =>
@@ -30,4 +33,7 @@ export function offerSeeding(database: Database, firebase: Firebase): void {
     countUnsentEdits: async () =>
       (await database.transaction((sql) => sql.query('SELECT 1 FROM outbox'))).length,
   });
+  if (location.pathname !== '/seed') return;
+  const path = await new Promise<string>((launchApp) => Object.assign(globalThis, { launchApp }));
+  history.replaceState(null, '', path);
 }

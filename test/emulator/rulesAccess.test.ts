@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   CLOUD_COLLECTIONS,
   documentId,
@@ -18,20 +19,33 @@ import {
 } from 'firebase/firestore/lite';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createMember } from '../../dev/samples/members';
-import { envelope } from '../../functions/src/records';
+import { envelope, recordRef } from '../../functions/src/records';
 import { SERVER_COLLECTIONS } from '../../functions/src/serverCollections';
 import { connectAs, isAllowed, loadRules } from '../support/rulesEnvironment';
 import { buildSampleFields } from '../support/sampleFields';
 import { aGuest, openServer } from '../support/server';
+
+const SEEDED_IDS = ['editable', 'deletable'];
 
 const server = openServer();
 const guest = aGuest();
 let owner;
 let clients;
 
+function seedRecords(userId) {
+  const batch = server.db.batch();
+  for (const name of CLOUD_COLLECTIONS) {
+    if (name === 'users') continue;
+    const data = { ...buildSampleFields(name), ...envelope(userId) };
+    for (const id of SEEDED_IDS) batch.set(recordRef(server.db, name, userId, id), data);
+  }
+  return batch.commit();
+}
+
 beforeAll(async () => {
   await loadRules(server);
   owner = await createMember(server, { familyId: 'family' });
+  await Promise.all([owner.uid, guest.uid, 'deleted'].map(seedRecords));
   clients = {
     owner: connectAs(server, owner),
     stranger: connectAs(server, await createMember(server)),
@@ -41,30 +55,27 @@ beforeAll(async () => {
   };
 });
 
-/** Tries every operation on a record of `userId`, and returns the names of the allowed ones. */
+/** Tries every operation on the seeded records of `userId`, and returns the allowed ones' names. */
 async function listAllowedOperations(client, name, userId) {
   const fields = buildSampleFields(name);
   const ownerFields = Object.fromEntries(listOwnerFields(name).map((key) => [key, fields[key]]));
   const clientEnvelope = { ...envelope(userId), updatedAt: serverTimestamp() };
-  const existing = doc(client, name, documentId(name, userId, 'existing'));
-  const absent = doc(client, name, `${userId}_absent`);
-  if (name !== 'users') await server.db.doc(existing.path).set({ ...fields, ...envelope(userId) });
-  await server.db.doc(absent.path).delete();
+  const [editable, deletable] = SEEDED_IDS.map((id) =>
+    doc(client, name, documentId(name, userId, id)),
+  );
+  const absent = doc(client, name, `${userId}_${randomUUID()}`);
 
-  const operations = {
-    get: () => getDoc(existing),
-    list: () => getDocs(query(collection(client, name), where('userId', '==', userId))),
-    listUnfiltered: () => getDocs(collection(client, name)),
-    create: () => setDoc(absent, { ...ownerFields, ...clientEnvelope }),
-    update: () => updateDoc(existing, { ...ownerFields, updatedAt: serverTimestamp() }),
-    tombstone: () => setDoc(existing, { ...clientEnvelope, deleted: true }),
-    delete: () => deleteDoc(existing),
+  const requests = {
+    get: getDoc(editable),
+    list: getDocs(query(collection(client, name), where('userId', '==', userId))),
+    listUnfiltered: getDocs(collection(client, name)),
+    create: setDoc(absent, { ...ownerFields, ...clientEnvelope }),
+    update: updateDoc(editable, { ...ownerFields, updatedAt: serverTimestamp() }),
+    tombstone: setDoc(deletable, { ...clientEnvelope, deleted: true }),
+    delete: deleteDoc(deletable),
   };
-  const allowed = [];
-  for (const [operation, run] of Object.entries(operations)) {
-    if (await isAllowed(run())) allowed.push(operation);
-  }
-  return allowed;
+  const results = await Promise.all(Object.values(requests).map(isAllowed));
+  return Object.keys(requests).filter((_operation, index) => results[index]);
 }
 
 function listOwnerOperations(name) {

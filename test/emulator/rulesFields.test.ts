@@ -36,9 +36,11 @@ async function canUpdate(name, fields) {
 test.each(CLOUD_COLLECTIONS.filter((name) => specOf(name).writer === 'owner'))(
   'every field of %s refuses a value of another type',
   async (name) => {
-    for (const field of listOwnerFields(name)) {
-      expect(await canUpdate(name, { [field]: new Date(0) }), field).toBe(false);
-    }
+    const fields = listOwnerFields(name);
+    const results = await Promise.all(
+      fields.map((field) => canUpdate(name, { [field]: new Date(0) })),
+    );
+    expect(fields.filter((_field, index) => results[index])).toEqual([]);
   },
 );
 

@@ -3,6 +3,7 @@ import { dayAt } from '@alcorte/domain/day';
 import type { Locator, Page } from '@playwright/test';
 import { PHONE } from './phone';
 
+declare const launchApp: (path: string) => void;
 declare const seedGuest: (json: string) => Promise<void>;
 
 export const today = () => dayAt(Date.now(), PHONE.timezoneId);
@@ -24,12 +25,19 @@ export const sheet = (page: Page) => page.getByRole('dialog').last();
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
-/** Opens the app at `path` as a guest who has already saved these changes. */
-export async function openAsGuest(page: Page, changes: Change[] = [], path = '/') {
-  await page.goto('/');
-  await page.waitForFunction(() => 'seedGuest' in globalThis);
-  await page.evaluate((json) => seedGuest(json), JSON.stringify(changes));
-  await page.goto(path);
+/** Loads the app, runs `seed` before its first screen, and launches it at `path`. */
+export async function seedAndLaunch(page: Page, path: string, seed: () => Promise<void>) {
+  await page.goto('/seed');
+  await page.waitForFunction(() => 'launchApp' in globalThis);
+  await seed();
+  await page.evaluate((launchPath) => launchApp(launchPath), path);
+}
+
+/** Opens the app at `path` as a guest who has already saved `changes`. */
+export function openAsGuest(page: Page, changes: Change[] = [], path = '/'): Promise<void> {
+  return seedAndLaunch(page, path, () =>
+    page.evaluate((json) => seedGuest(json), JSON.stringify(changes)),
+  );
 }
 
 /** What the stand-in notifier has `shown` or `scheduled`. */

@@ -2,7 +2,7 @@ import type { Change } from '@alcorte/domain/changes';
 import type { User } from '@alcorte/domain/entities/user';
 import { expect, type Page } from '@playwright/test';
 import { createMember, type Login } from '../../../dev/samples/members';
-import { button, input } from './app';
+import { button, input, seedAndLaunch } from './app';
 import { cloud } from './cloud';
 
 declare const seedMember: (email: string, password: string) => Promise<void>;
@@ -11,11 +11,10 @@ declare const countUnsentEdits: () => Promise<number>;
 type Credentials = Pick<Login, 'email' | 'password'>;
 
 /** Opens the app at `path` on a fresh device, signed in and with the account downloaded. */
-export async function signIn(page: Page, login: Credentials, path = '/'): Promise<void> {
-  await page.goto('/');
-  await page.getByRole('button').first().waitFor();
-  await page.evaluate(({ email, password }) => seedMember(email, password), login);
-  await page.goto(path);
+export function signIn(page: Page, login: Credentials, path = '/'): Promise<void> {
+  return seedAndLaunch(page, path, () =>
+    page.evaluate(({ email, password }) => seedMember(email, password), login),
+  );
 }
 
 /** Creates a member (on Free unless `user` says otherwise) who has saved `changes`, and signs in. */
