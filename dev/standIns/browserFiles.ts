@@ -10,5 +10,5 @@ export const browserFiles: Files = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     shared.push(href);
   },
-  discardShared: () => shared.splice(0).forEach((href) => URL.revokeObjectURL(href)),
+  clearCache: () => shared.splice(0).forEach((href) => URL.revokeObjectURL(href)),
 };

@@ -26,6 +26,7 @@ export const browserNotifier: Notifier = {
   show: async (notification) =>
     void write('shown', [...read<LocalNotification[]>('shown', []), notification]),
   schedule: async (notifications) => void write('scheduled', notifications),
+  dismissAll: async () => void write('shown', []),
   pushTarget: async () => ({
     platform: 'android',
     token: write('token', read('token', crypto.randomUUID())),

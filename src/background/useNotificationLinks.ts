@@ -9,6 +9,14 @@ export function useNotificationLinks(): void {
   const { status } = useSession();
   const linkTo = useLinkTo();
   useEffect(() => {
-    if (status !== 'new') return notifier.onOpen((link) => linkTo(`/${link}`));
+    if (status === 'new') return;
+    return notifier.onOpen((link) => {
+      try {
+        linkTo(`/${link}`);
+      } catch {
+        // A newer server can send a `link` that this build has no route for.
+        linkTo('/');
+      }
+    });
   }, [notifier, linkTo, status]);
 }

@@ -26,6 +26,7 @@ export const settings = strings(
     },
     notifications: {
       title: 'Notificaciones',
+      remoteChannel: 'Consejos y avisos de tu familia',
       denied: 'Las notificaciones de Alcorte están desactivadas en tu teléfono.',
       undetermined: 'Para avisarte, Alcorte necesita tu permiso.',
       notifyBudgets: { label: 'Alertas de presupuesto', detail: 'Al llegar al 80% y al 100%' },
@@ -134,6 +135,7 @@ export const settings = strings(
     },
     notifications: {
       title: 'Notifications',
+      remoteChannel: 'Advice and family alerts',
       denied: 'Alcorte’s notifications are turned off on your phone.',
       undetermined: 'Alcorte needs your permission to notify you.',
       notifyBudgets: { label: 'Budget alerts', detail: 'At 80% and at 100%' },

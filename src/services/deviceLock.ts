@@ -17,16 +17,22 @@ export interface DeviceLock {
 
 const SETTING = 'app-lock';
 
+/** Android hides the preview only together with screenshots. */
+async function preventScreenCapture(): Promise<void> {
+  // A recreated activity loses the flag, and the library ignores a repeated call unless it is reset.
+  await ScreenCapture.allowScreenCaptureAsync();
+  await ScreenCapture.preventScreenCaptureAsync();
+}
+
 export const phoneLock: DeviceLock = {
   isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
   isEnabled: async () => (await getItemAsync(SETTING)) === 'true',
   setEnabled: (enabled) => setItemAsync(SETTING, String(enabled)),
   unlock: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
-  // Android hides the preview only together with screenshots.
   hidePreview: () =>
     Platform.OS === 'ios'
       ? ScreenCapture.enableAppSwitcherProtectionAsync(1)
-      : ScreenCapture.preventScreenCaptureAsync(),
+      : preventScreenCapture(),
   showPreview: () =>
     Platform.OS === 'ios'
       ? ScreenCapture.disableAppSwitcherProtectionAsync()

@@ -14,11 +14,14 @@ export interface Files {
   /** Removes the copy that a picker or the camera left in the cache. */
   discard(uri: string): void;
   share(file: TextFile): Promise<void>;
-  /** A shared file outlives its share sheet, since the receiving app may read it later. */
-  discardShared(): void;
+  /** Deletes the shared files, and any picked files that a killed process left behind. */
+  clearCache(): void;
 }
 
-const sharedFolder = () => new Directory(Paths.cache, 'shared');
+/** A shared file outlives its share sheet, since the receiving app may read it later. */
+const SHARED_DIRECTORY = 'shared';
+/** The cache directories where Expo's modules write their output. */
+const PICKER_DIRECTORIES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 export const phoneFiles: Files = {
   read: (uri) => new File(uri).bytes(),
@@ -27,14 +30,16 @@ export const phoneFiles: Files = {
     if (file.exists) file.delete();
   },
   async share({ name, mimeType, text }) {
-    const folder = sharedFolder();
-    folder.create({ idempotent: true });
-    const file = new File(folder, name);
+    const directory = new Directory(Paths.cache, SHARED_DIRECTORY);
+    directory.create({ idempotent: true });
+    const file = new File(directory, name);
     file.write(text);
     await asErrand(() => shareAsync(file.uri, { mimeType }));
   },
-  discardShared() {
-    const folder = sharedFolder();
-    if (folder.exists) folder.delete();
+  clearCache() {
+    for (const name of [SHARED_DIRECTORY, ...PICKER_DIRECTORIES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

@@ -1,8 +1,8 @@
 import type { PushTarget } from '@alcorte/domain/calls/advice';
 import type { Instant } from '@alcorte/domain/day';
 import * as Notifications from 'expo-notifications';
+import { t } from 'i18next';
 import { Platform } from 'react-native';
-import { APP_NAME } from '../constants/brand';
 import { asErrand } from './errands';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
@@ -22,21 +22,33 @@ export interface Notifier {
   show(notification: LocalNotification): Promise<void>;
   /** Replaces everything that was scheduled before. */
   schedule(notifications: ScheduledNotification[]): Promise<void>;
+  /** Removes the delivered notifications from the notification centre. */
+  dismissAll(): Promise<void>;
   /** The device's own FCM or APNs token. */
   pushTarget(): Promise<PushTarget>;
   /** Reports tapped notifications, the one that launched the app included. */
   onOpen(listener: (link: string) => void): () => void;
 }
 
-const channelId = 'default';
+/** Android's channels. The server sends remote notifications to `default`. */
+type ChannelId = 'budgets' | 'reminders' | 'default';
 
-const ensureChannel = () =>
-  Notifications.setNotificationChannelAsync(channelId, {
-    name: APP_NAME,
-    importance: Notifications.AndroidImportance.DEFAULT,
-  });
+/** Creates the channel, or renames it in the current language. */
+async function ensureChannel(channelId: ChannelId): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  // Only HIGH importance shows a banner.
+  const { DEFAULT, HIGH } = Notifications.AndroidImportance;
+  const channels = {
+    budgets: { name: t('settings:notifications.notifyBudgets.label'), importance: HIGH },
+    reminders: { name: t('settings:notifications.notifyReminders.label'), importance: HIGH },
+    default: { name: t('settings:notifications.remoteChannel'), importance: DEFAULT },
+  };
+  await Notifications.setNotificationChannelAsync(channelId, channels[channelId]);
+}
 
-const contentOf = ({ title, body, link }: LocalNotification) => ({ title, body, data: { link } });
+function buildContent({ title, body, link }: LocalNotification) {
+  return { title, body, sound: true, data: { link } };
+}
 
 /** Android 13 and later report `status: 'denied'` before the first prompt, so `status` is not used. */
 function toPermission({
@@ -49,16 +61,16 @@ function toPermission({
 
 async function replaceScheduled(notifications: ScheduledNotification[]): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
-  if (notifications.length > 0) await ensureChannel();
+  if (notifications.length > 0) await ensureChannel('reminders');
   for (const notification of notifications) {
     // iOS rejects a date trigger that has passed.
     if (notification.at <= Date.now()) continue;
     await Notifications.scheduleNotificationAsync({
-      content: contentOf(notification),
+      content: buildContent(notification),
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: notification.at,
-        channelId,
+        channelId: 'reminders',
       },
     });
   }
@@ -71,7 +83,8 @@ export function phoneNotifier(): Notifier {
       Promise.resolve({
         shouldShowBanner: true,
         shouldShowList: true,
-        shouldPlaySound: false,
+        // Android shows no banner for a silent notification.
+        shouldPlaySound: true,
         shouldSetBadge: false,
       }),
   });
@@ -79,14 +92,14 @@ export function phoneNotifier(): Notifier {
     permission: async () => toPermission(await Notifications.getPermissionsAsync()),
     async requestPermission() {
       // Android shows its prompt only once a channel exists.
-      await ensureChannel();
+      await ensureChannel('default');
       return toPermission(await asErrand(Notifications.requestPermissionsAsync));
     },
     async show(notification) {
-      await ensureChannel();
+      await ensureChannel('budgets');
       await Notifications.scheduleNotificationAsync({
-        content: contentOf(notification),
-        trigger: { channelId },
+        content: buildContent(notification),
+        trigger: { channelId: 'budgets' },
       });
     },
     schedule(notifications) {
@@ -95,9 +108,11 @@ export function phoneNotifier(): Notifier {
       scheduleQueue = scheduleQueue.then(replace, replace);
       return scheduleQueue;
     },
+    dismissAll: Notifications.dismissAllNotificationsAsync,
+
     async pushTarget() {
       // Remote notifications name this channel, so it must exist before the first one arrives.
-      await ensureChannel();
+      await ensureChannel('default');
       const token = await Notifications.getDevicePushTokenAsync();
       return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: String(token.data) };
     },

@@ -30,7 +30,8 @@ export async function endSession(
   const cleanupSteps = [
     () => firebase.auth.currentUser?.uid === owner && signOut(firebase.auth),
     () => notifier.schedule([]),
-    () => files.discardShared(),
+    () => notifier.dismissAll(),
+    () => files.clearCache(),
     () => media && purgeErasedMedia(database, media),
   ];
   // The steps are independent, and the session is already closed if one of them fails.

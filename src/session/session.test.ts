@@ -28,8 +28,8 @@ async function createGuestDevice() {
     database,
     media,
     firebase: { auth: {} },
-    files: { discardShared: vi.fn() },
-    notifier: { schedule: vi.fn() },
+    files: { clearCache: vi.fn() },
+    notifier: { schedule: vi.fn(), dismissAll: vi.fn() },
   };
   await new LocalStore(database, GUEST).save([
     put('accounts', anAccount()),
@@ -92,7 +92,8 @@ test('sign-out cancels reminders and deletes exported files', async () => {
   await device.signIn('ana');
   await device.signOut('ana');
   expect(device.notifier.schedule).toHaveBeenCalledWith([]);
-  expect(device.files.discardShared).toHaveBeenCalled();
+  expect(device.notifier.dismissAll).toHaveBeenCalled();
+  expect(device.files.clearCache).toHaveBeenCalled();
 });
 
 test('unsent edits survive sign-out and the next sign-in', async () => {
