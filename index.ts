@@ -8,11 +8,14 @@ import { openPhoneDatabase } from './src/storage/phoneDatabase';
 
 registerRootComponent(
   createApp(async () => {
-    const firebase = connectFirebase(firebaseSettings(), phonePersistence());
+    const settings = firebaseSettings();
+    const database = await openPhoneDatabase();
+    // After the steps that can fail, since a retry cannot initialize Firebase again.
+    const firebase = connectFirebase(settings, phonePersistence());
     return {
       ...phoneServices(),
       firebase,
-      database: await openPhoneDatabase(),
+      database,
       identity: phoneIdentity(firebase),
       billing: null,
       media: null,

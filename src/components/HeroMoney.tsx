@@ -1,7 +1,7 @@
 import type { Money } from '@alcorte/domain/money';
 import { useWindowDimensions } from 'react-native';
 import { useFormat } from '../hooks/useFormat';
-import { space, typeScale } from '../theme';
+import { space, typeScale, useFontScale } from '../theme';
 import { MoneyText } from './MoneyText';
 
 /** A bold tabular digit's width, as a share of the font's size. */
@@ -10,7 +10,8 @@ const MARGINS = 2 * (space.md + space.lg);
 
 /** The figure of a HeadlineCard. A long one shrinks, since a broken number misleads. */
 export function HeroMoney({ amount, currency }: { amount: Money; currency?: string }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { length } = useFormat().money(amount, { currency });
   const fontSize = Math.min(
     typeScale.hero.fontSize,

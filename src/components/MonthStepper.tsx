@@ -1,5 +1,6 @@
 import { addMonths, type Month } from '@alcorte/domain/day';
 import { useTranslation } from 'react-i18next';
+import { announceOnIos } from '../hooks/useAnnouncement';
 import { useFormat } from '../hooks/useFormat';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -14,23 +15,22 @@ export function MonthStepper({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
+
+  function stepMonth(monthCount: number) {
+    const nextMonth = addMonths(month, monthCount);
+    onChange(nextMonth);
+    announceOnIos(format.month(nextMonth));
+  }
+
   return (
     <Row>
-      <IconButton
-        icon="chevron-left"
-        label={t('previousMonth')}
-        onPress={() => onChange(addMonths(month, -1))}
-      />
-      <Column fill>
-        <Text role="heading" aria-live="polite" variant="title" centered>
+      <IconButton icon="chevron-left" label={t('previousMonth')} onPress={() => stepMonth(-1)} />
+      <Column fill aria-live="polite" collapsable={false}>
+        <Text role="heading" variant="title" centered>
           {format.month(month)}
         </Text>
       </Column>
-      <IconButton
-        icon="chevron-right"
-        label={t('nextMonth')}
-        onPress={() => onChange(addMonths(month, 1))}
-      />
+      <IconButton icon="chevron-right" label={t('nextMonth')} onPress={() => stepMonth(1)} />
     </Row>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, space, TARGET, useColors } from '../theme';
 import type { Tone } from './Badge';
 import { Button, type Action } from './Button';
@@ -21,6 +22,8 @@ interface NoticeProps {
 /** A tinted banner. In the `danger` tone it is announced as an alert. */
 export function Notice({ children, tone = 'brand', icon, action, onPress }: NoticeProps) {
   const colors = useColors();
+  const isAlert = tone === 'danger' && !onPress;
+  useAnnouncement(isAlert && typeof children === 'string' ? children : undefined);
   const style = [styles.notice, { backgroundColor: colors[`${tone}Tint`] }];
   const content = (
     <>
@@ -44,7 +47,11 @@ export function Notice({ children, tone = 'brand', icon, action, onPress }: Noti
       {content}
     </Touchable>
   ) : (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={style}>
+    <View
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? 'assertive' : undefined}
+      style={style}
+    >
       {content}
     </View>
   );

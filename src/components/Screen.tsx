@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -29,10 +30,10 @@ export function Screen({ title, actions, footer, floating, scroll = true, childr
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = navigation.getState()?.type === 'tab';
-  const clearOfHomeBar = { paddingBottom: space.md + (isTab ? 0 : insets.bottom) };
+  const bottomInsetStyle = { paddingBottom: space.md + (isTab ? 0 : insets.bottom) };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <View style={styles.screen}>
       <View style={[styles.header, { paddingTop: insets.top + space.sm }]}>
         {!isTab && (
           <IconButton icon="arrow-left" label={t('back')} onPress={() => navigation.goBack()} />
@@ -52,24 +53,23 @@ export function Screen({ title, actions, footer, floating, scroll = true, childr
         {actions}
       </View>
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[
             styles.content,
-            !footer && clearOfHomeBar,
+            !footer && bottomInsetStyle,
             !!floating && styles.underFloating,
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fill, !footer && !isTab && { paddingBottom: insets.bottom }]}>
           {children}
         </View>
       )}
-      {footer && <View style={[styles.footer, clearOfHomeBar]}>{footer}</View>}
+      {footer && <View style={[styles.footer, bottomInsetStyle]}>{footer}</View>}
       {floating}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

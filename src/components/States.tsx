@@ -70,8 +70,8 @@ export function LoadingState() {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <View style={styles.state}>
-      <ActivityIndicator size="large" color={colors.brand} aria-label={t('loading')} />
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.state}>
+      <ActivityIndicator aria-hidden size="large" color={colors.brand} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typeScale, useColors, type ColorName } from '../theme';
+import { MAX_FONT_SCALE, typeScale, useColors, type ColorName } from '../theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -11,7 +11,7 @@ export function Text({ variant = 'body', color = 'text', centered, style, ...pro
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         typeScale[variant],

@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -8,12 +9,14 @@ import {
 
 /** A button that shows when it is pressed or disabled. */
 export function Touchable({
+  role = 'button',
   style,
   ...props
 }: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }) {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for `tab`, so VoiceOver would read it as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       {...props}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />

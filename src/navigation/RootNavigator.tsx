@@ -1,15 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState, type ComponentType } from 'react';
-import { Portal } from 'react-native-paper';
 import { BackgroundWork } from '../background/BackgroundWork';
 import { ConfirmDialog, ConfirmProvider } from '../components/overlays/ConfirmProvider';
+import { OverlayHost } from '../components/overlays/OverlayHost';
 import { ToastProvider } from '../components/overlays/ToastProvider';
 import { APP_NAME } from '../constants/brand';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { useSession } from '../session/useSession';
 import { useColors } from '../theme';
-import { linkingFrom } from './linking';
+import { createLinking } from './linking';
 import { ROUTES } from './routes';
 import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
@@ -21,7 +21,7 @@ export function RootNavigator() {
   const rootRoute = status === 'new' ? 'Welcome' : 'Tabs';
   const { ground } = useColors();
   const [ready, setReady] = useState(false);
-  const linking = useMemo(() => linkingFrom(rootRoute), [rootRoute]);
+  const linking = useMemo(() => createLinking(rootRoute), [rootRoute]);
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }),
     [ground],
@@ -38,7 +38,7 @@ export function RootNavigator() {
     >
       <ToastProvider>
         <ConfirmProvider>
-          <Portal.Host>
+          <OverlayHost>
             {/* Without `flex`, a card grows with its list and the list mounts every row. */}
             <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
               {rootRoute === 'Welcome' ? (
@@ -56,7 +56,7 @@ export function RootNavigator() {
             </Stack.Navigator>
             <ConfirmDialog />
             {ready && <BackgroundWork />}
-          </Portal.Host>
+          </OverlayHost>
         </ConfirmProvider>
       </ToastProvider>
     </NavigationContainer>

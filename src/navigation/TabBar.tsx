@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useKeyboardVisible } from '../hooks/useKeyboardVisible';
 import { space, TARGET, themedStyles } from '../theme';
 import type { TabRoutes } from './types';
 
@@ -19,12 +20,14 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isKeyboardVisible = useKeyboardVisible();
+  if (isKeyboardVisible) return null;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const selected = index === state.index;
-        const ink = selected ? 'brand' : 'muted';
+        const color = selected ? 'brand' : 'muted';
         return (
           <Touchable
             key={route.key}
@@ -34,8 +37,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <Icon name={ICONS[name]} size={24} color={ink} />
-            <Text variant="small" color={ink} maxFontSizeMultiplier={1.15} style={styles.label}>
+            <Icon name={ICONS[name]} size={24} color={color} />
+            <Text variant="small" color={color} maxFontSizeMultiplier={1.15} style={styles.label}>
               {t(`tabs.${name}`)}
             </Text>
           </Touchable>

@@ -1,10 +1,11 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { getLinkingURL } from 'expo-linking';
 import { LINK_PREFIX } from '../constants/brand';
 import { ROUTES } from './routes';
 import type { StackRoutes } from './types';
 
-/** `first` is the screen that Back reaches from a linked one. */
-export function linkingFrom(first: 'Welcome' | 'Tabs'): LinkingOptions<StackRoutes> {
+/** `rootRoute` is the screen that Back reaches from a linked one. */
+export function createLinking(rootRoute: 'Welcome' | 'Tabs'): LinkingOptions<StackRoutes> {
   const paths = Object.entries(ROUTES).flatMap(([name, { path }]) =>
     path ? [[name, path] as const] : [],
   );
@@ -17,11 +18,13 @@ export function linkingFrom(first: 'Welcome' | 'Tabs'): LinkingOptions<StackRout
   };
   return {
     prefixes: [LINK_PREFIX],
+    // The default drops the launch link after 150 ms, which a slow start can exceed.
+    getInitialURL: getLinkingURL,
     config: {
-      initialRouteName: first,
+      initialRouteName: rootRoute,
       screens: {
         ...Object.fromEntries(paths),
-        ...(first === 'Tabs' ? { Tabs: { screens: tabs } } : { Welcome: '' }),
+        ...(rootRoute === 'Tabs' ? { Tabs: { screens: tabs } } : { Welcome: '' }),
       },
     },
   };

@@ -5,8 +5,10 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import {
   configureFonts,
@@ -53,11 +55,20 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     Inter_700Bold,
     ...MaterialCommunityIcons.font,
   });
+  const isReady = fontsLoaded || fontError !== null;
+
+  // The root view is white by default, and shows while the keyboard moves.
+  useEffect(() => void setBackgroundColorAsync(palettes[scheme].card), [scheme]);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
   return (
     <SchemeContext value={scheme}>
       <PaperThemeProvider theme={theme}>
         <StatusBar style="auto" />
-        {(fontsLoaded || fontError) && children}
+        {isReady && children}
       </PaperThemeProvider>
     </SchemeContext>
   );

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 const light = {
   ground: '#F3F4F6',
@@ -105,6 +105,11 @@ export const typeScale = {
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   small: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
 };
+
+export const MAX_FONT_SCALE = 2;
+
+/** The system's font scale, capped as it is for the app's text. */
+export const useFontScale = (): number => Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
 export const SchemeContext = createContext<Scheme>('light');
 export const useScheme = (): Scheme => useContext(SchemeContext);

@@ -2,9 +2,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { seedGuest } from '../../dev/standIns/seeding';
 import { ConfirmDialog, ConfirmProvider } from '../../src/components/overlays/ConfirmProvider';
+import { OverlayHost } from '../../src/components/overlays/OverlayHost';
 import { ToastProvider } from '../../src/components/overlays/ToastProvider';
 import '../../src/i18n';
 import { ServicesProvider } from '../../src/services/ServicesProvider';
@@ -29,10 +29,10 @@ export async function renderInApp(element, { changes = [], services = {} } = {})
               <NavigationContainer>
                 <ToastProvider>
                   <ConfirmProvider>
-                    <Portal.Host>
+                    <OverlayHost>
                       <View testID="opened">{element}</View>
                       <ConfirmDialog />
-                    </Portal.Host>
+                    </OverlayHost>
                   </ConfirmProvider>
                 </ToastProvider>
               </NavigationContainer>

@@ -1,7 +1,7 @@
 import { ratio, ZERO, type Money } from '@alcorte/domain/money';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { space, TARGET, type Hue } from '../../theme';
+import { space, TARGET, useFontScale, type Hue } from '../../theme';
 import { MoneyText } from '../MoneyText';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -20,7 +20,7 @@ export interface Bar {
 /** A horizontal bar chart, largest first. A bar with `onPress` is a button. */
 export function BarList({ bars, currency }: { bars: readonly Bar[]; currency?: string }) {
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const maxAmount = bars[0]?.amount ?? ZERO;
   // All amount labels share the widest label's width, so all bars use the same scale.
   const minWidth =

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, themedStyles } from '../../theme';
 import { Column } from '../Layout';
 import { Text } from '../Text';
@@ -11,6 +12,7 @@ export interface FieldProps {
 
 /** A field's label above it, and its error or hint below. */
 export function FieldFrame({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="xs">
       <Text variant="label" aria-hidden>
@@ -18,13 +20,15 @@ export function FieldFrame({ label, hint, error, children }: FieldProps & { chil
       </Text>
       {children}
       {!!(error ?? hint) && (
-        <Text
+        <Column
           role={error ? 'alert' : undefined}
-          variant="caption"
-          color={error ? 'danger' : 'muted'}
+          aria-live={error ? 'assertive' : undefined}
+          collapsable={false}
         >
-          {error ?? hint}
-        </Text>
+          <Text variant="caption" color={error ? 'danger' : 'muted'}>
+            {error ?? hint}
+          </Text>
+        </Column>
       )}
     </Column>
   );

@@ -1,12 +1,13 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../theme';
 import { Row } from '../Layout';
 
 const MIN_FIELD_WIDTH = 155;
 
 /** Lays short fields out side by side. They stack on a narrow screen or with large text. */
 export function FieldRow({ children }: { children: ReactNode }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Row wrap gap="md" style={styles.row}>
       {Children.map(children, (field) => (

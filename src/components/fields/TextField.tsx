@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { space, themedStyles, typeScale, useColors } from '../../theme';
+import { MAX_FONT_SCALE, space, themedStyles, typeScale, useColors } from '../../theme';
 import { Text } from '../Text';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
 
@@ -11,7 +11,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChan
   trailing?: ReactNode;
 }
 
-/** The bare input, for where the place itself says what to type. */
+/** An input without a visible label. */
 export function TextBox({ label, error, onChange, leading, trailing, ...input }: TextFieldProps) {
   const frame = useFieldStyles();
   const styles = useStyles();
@@ -22,6 +22,8 @@ export function TextBox({ label, error, onChange, leading, trailing, ...input }:
       {leading}
       <TextInput
         aria-label={label}
+        accessibilityHint={error}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.muted}
         {...input}
         onChangeText={onChange}

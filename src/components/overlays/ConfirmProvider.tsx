@@ -62,7 +62,7 @@ export function ConfirmDialog() {
         asked && (
           <Overlay
             label={asked.title}
-            place="center"
+            justifyContent="center"
             onDismiss={() => asked.answer(false)}
             style={styles.dialog}
           >

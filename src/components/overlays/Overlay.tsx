@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import {
   BackHandler,
-  KeyboardAvoidingView,
+  Keyboard,
   Pressable,
   StyleSheet,
   type StyleProp,
@@ -11,10 +12,12 @@ import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../../theme';
+import { Hideable, useIsHidden } from '../Hideable';
+import { Layer, useIsTopmostOverlay } from './OverlayHost';
 
 interface OverlayProps {
   label: string;
-  place: 'flex-end' | 'center';
+  justifyContent: 'flex-end' | 'center';
   onDismiss: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -22,33 +25,48 @@ interface OverlayProps {
 
 /** A panel over the dimmed app. It uses a portal, since iOS won't show two sibling native modals. */
 export function Overlay(props: OverlayProps) {
+  // A link or a notification can open another screen while this overlay is mounted.
+  const isScreenFocused = useIsFocused();
+  const isParentHidden = useIsHidden();
+
+  // Runs before the portal mounts the panel, so the panel's `autoFocus` still applies.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
-      <Panel {...props} />
+      <Hideable isHidden={isParentHidden || !isScreenFocused}>
+        <Panel {...props} />
+      </Hideable>
     </Portal>
   );
 }
 
-function Panel({ label, place, onDismiss, style, children }: OverlayProps) {
+function Panel({ label, justifyContent, onDismiss, style, children }: OverlayProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const drop = useSharedValue(space.xxl);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }), [drop]);
-  useEffect(() => drop.set(withTiming(0, { duration: 160 })), [drop]);
+  const isTopmost = useIsTopmostOverlay(useIsHidden());
 
-  const dismiss = useEffectEvent(onDismiss);
+  const offsetY = useSharedValue(space.xxl);
+  const slideStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateY: offsetY.get() }] }),
+    [offsetY],
+  );
+  useEffect(() => offsetY.set(withTiming(0, { duration: 160 })), [offsetY]);
+
+  const handleBackPress = useEffectEvent(onDismiss);
   useEffect(() => {
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
+    if (!isTopmost) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBackPress();
       return true;
     });
-    return () => listener.remove();
-  }, []);
+    return () => subscription.remove();
+  }, [isTopmost]);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.scrim, { justifyContent: place, paddingTop: insets.top + space.xl }]}
+    <Layer
+      isCovered={!isTopmost}
+      style={[styles.scrim, { justifyContent, paddingTop: insets.top + space.xl }]}
     >
       <Pressable
         aria-hidden
@@ -62,15 +80,15 @@ function Panel({ label, place, onDismiss, style, children }: OverlayProps) {
         aria-modal
         aria-label={label}
         onAccessibilityEscape={onDismiss}
-        style={[styles.panel, style, rising]}
+        style={[styles.panel, style, slideStyle]}
       >
         {children}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </Layer>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: { flex: 1, overflow: 'hidden', backgroundColor: colors.scrim },
+  scrim: { overflow: 'hidden', backgroundColor: colors.scrim },
   panel: { flexShrink: 1, backgroundColor: colors.card },
 }));

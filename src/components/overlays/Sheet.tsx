@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themedStyles } from '../../theme';
+import { FormScrollView } from '../FormScrollView';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
 import { Text } from '../Text';
@@ -32,7 +32,7 @@ export function Sheet({ title, onClose, hasEdits, footer, children }: SheetProps
   return (
     <Overlay
       label={title}
-      place="flex-end"
+      justifyContent="flex-end"
       onDismiss={() => void requestClose()}
       style={[styles.sheet, { paddingBottom: insets.bottom }]}
     >
@@ -42,9 +42,7 @@ export function Sheet({ title, onClose, hasEdits, footer, children }: SheetProps
         </Text>
         <IconButton icon="close" label={t('close')} onPress={requestClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
       {footer && (
         <Row gap="md" style={styles.footer}>
           {footer}

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useProvided } from '../../hooks/useProvided';
 import type { Action } from '../Button';
 
@@ -13,13 +14,14 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<{ message: string; action?: Action; serial: number } | null>(
     null,
   );
-  const show = useCallback(
+  const showToast = useCallback(
     (message: string, action?: Action) =>
       setToast((last) => ({ message, action, serial: (last?.serial ?? 0) + 1 })),
     [],
   );
+  useAnnouncement(toast?.message);
   return (
-    <ToastContext value={show}>
+    <ToastContext value={showToast}>
       {children}
       {toast && (
         <Snackbar

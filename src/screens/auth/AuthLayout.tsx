@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { FormScrollView } from '../../components/FormScrollView';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
 import { Logo } from '../../components/Logo';
@@ -28,25 +29,23 @@ export function AuthLayout({ title, subtitle, children }: AuthLayoutProps) {
       style={styles.fill}
     >
       <SafeAreaView style={styles.fill}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={styles.header}>
-            <IconButton icon="arrow-left" label={t('back')} onPress={() => navigation.goBack()} />
-            <View style={styles.logo}>
-              <Logo />
-            </View>
+        <View style={styles.header}>
+          <IconButton icon="arrow-left" label={t('back')} onPress={() => navigation.goBack()} />
+          <View style={styles.logo}>
+            <Logo />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Column gap="xs">
-              <Text role="heading" aria-level={2} variant="title" centered>
-                {title}
-              </Text>
-              <Text color="muted" centered>
-                {subtitle}
-              </Text>
-            </Column>
-            {children}
-          </ScrollView>
-        </KeyboardAvoidingView>
+        </View>
+        <FormScrollView contentContainerStyle={styles.content}>
+          <Column gap="xs">
+            <Text role="heading" aria-level={2} variant="title" centered>
+              {title}
+            </Text>
+            <Text color="muted" centered>
+              {subtitle}
+            </Text>
+          </Column>
+          {children}
+        </FormScrollView>
       </SafeAreaView>
     </LinearGradient>
   );

@@ -1,7 +1,8 @@
 import { t } from 'i18next';
 import { createContext, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { AppState, Platform, StyleSheet, View } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { Ground } from '../../components/Ground';
+import { Hideable } from '../../components/Hideable';
 import { useProvided } from '../../hooks/useProvided';
 import { isOnErrand } from '../../services/errands';
 import { useServices } from '../../services/ServicesProvider';
@@ -15,7 +16,7 @@ export function useLockSetting() {
   return { enabled: useSyncExternalStore(subscribe, getState).enabled === true, setEnabled };
 }
 
-/** Hides `children` while the app is locked. They stay mounted, so form state is preserved. */
+/** Hides `children` while the app is locked. */
 export function AppLock({ children }: { children: ReactNode }) {
   const { lock } = useServices();
   const [controller] = useState(() => createLockController(lock, () => t('settings:lock.prompt')));
@@ -38,20 +39,9 @@ export function AppLock({ children }: { children: ReactNode }) {
   return (
     <LockContext value={controller}>
       <Ground>
-        <View
-          collapsable={false}
-          aria-hidden={locked}
-          style={[styles.app, locked && styles.hidden]}
-        >
-          {children}
-        </View>
+        <Hideable isHidden={locked}>{children}</Hideable>
         {locked && enabled && <LockScreen onUnlock={controller.requestUnlock} />}
       </Ground>
     </LockContext>
   );
 }
-
-const styles = StyleSheet.create({
-  app: { flex: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
-});

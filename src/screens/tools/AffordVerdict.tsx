@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const VERDICT_ICONS = {
   yes: { icon: 'check-circle-outline', hue: 'green' },
@@ -13,6 +14,7 @@ const VERDICT_ICONS = {
 
 export function AffordVerdict({ verdict, monthsNeeded }: Affordability) {
   const { t } = useTranslation('tools');
+  useAnnouncement(t(`afford.verdicts.${verdict}`));
   return (
     <Card accessible aria-live="polite">
       <Row gap="md">
