@@ -1,17 +1,28 @@
-const preset = require('jest-expo/jest-preset');
+const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 // These ship as ES modules, which jest-expo leaves untransformed.
 const ES_MODULES =
   'firebase|@firebase|immer|@reduxjs|react-redux|gifted-charts-core|@shopify/flash-list';
 
+const basePreset = require('jest-expo/jest-preset');
+
+function createProject(platform, roots) {
+  // The platform presets omit Expo's Babel preset, which the base preset has.
+  const [transformer, options] = basePreset.transform[SOURCE_PATTERN];
+  const transform = [transformer, { ...options, caller: { ...options.caller, platform } }];
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: roots.map((root) => `<rootDir>/${root}`),
+    testMatch: ['**/*.test.tsx'],
+    transform: { [SOURCE_PATTERN]: transform, '\\.mjs$': transform },
+    transformIgnorePatterns: basePreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
+    ),
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/components/setup.js'],
+  };
+}
+
 module.exports = {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/src', '<rootDir>/test/components'],
-  testMatch: ['**/*.test.tsx'],
   testTimeout: 180_000,
-  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
-  ),
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/components/setup.js'],
+  projects: [createProject('ios', ['src', 'test/phone']), createProject('android', ['test/phone'])],
 };
