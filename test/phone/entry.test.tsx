@@ -1,12 +1,14 @@
 import { device, tapNotification } from './nativeModules';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import { launchApp, launchAsGuest } from './launchApp';
 
 const findHeading = (name) => screen.findByRole('heading', { name });
 const queryHeading = (name) => screen.queryByRole('heading', { name });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }));
 const emitDeviceEvent = (name, event = {}) => act(async () => DeviceEventEmitter.emit(name, event));
 
 async function openTransactionSheet() {
@@ -42,7 +44,7 @@ describe('launch', () => {
   });
 
   test('opens the screen of the launch link', async () => {
-    device.launchUrl = 'alcorte://settings';
+    getLinkingURL.mockReturnValueOnce('alcorte://settings');
     await launchAsGuest();
     expect(await findHeading('Ajustes')).toBeOnTheScreen();
   });
@@ -54,7 +56,7 @@ describe('launch', () => {
   });
 
   test('opens the dashboard for a notification with an unknown link', async () => {
-    device.launchUrl = 'alcorte://settings';
+    getLinkingURL.mockReturnValueOnce('alcorte://settings');
     await launchAsGuest();
     await findHeading('Ajustes');
     await act(async () => tapNotification('future-screen'));
@@ -64,7 +66,7 @@ describe('launch', () => {
   test('keeps a linked screen hidden while the app is locked', async () => {
     device.secureValues['app-lock'] = 'true';
     device.authenticationResult = { success: false };
-    device.launchUrl = 'alcorte://settings';
+    getLinkingURL.mockReturnValueOnce('alcorte://settings');
     await launchAsGuest();
     expect(await screen.findByText('Ajustes', { includeHiddenElements: true })).not.toBeVisible();
   });
@@ -93,7 +95,7 @@ describe('a sheet', () => {
 
   test('keeps its typed text when the user returns from a notification', async () => {
     await openTransactionSheet();
-    fireEvent.changeText(screen.getByLabelText('Descripción'), 'Tacos');
+    await fireEventAsync.changeText(screen.getByLabelText('Descripción'), 'Tacos');
     await act(async () => tapNotification('settings'));
     await pressButton('Regresar');
     expect(await screen.findByDisplayValue('Tacos')).toBeOnTheScreen();
@@ -122,7 +124,7 @@ describe('a sheet', () => {
 
     test('asks before Back discards typed text', async () => {
       await openTransactionSheet();
-      fireEvent.changeText(screen.getByLabelText('Descripción'), 'Tacos');
+      await fireEventAsync.changeText(screen.getByLabelText('Descripción'), 'Tacos');
       await emitDeviceEvent('hardwareBackPress');
       expect(await findHeading('¿Descartar los cambios?')).toBeOnTheScreen();
     });

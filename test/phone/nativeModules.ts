@@ -16,7 +16,6 @@ const createDeviceState = () => ({
   authenticationResult: { success: true },
   isPreviewHidden: false,
   sharedFiles: [],
-  launchUrl: null,
 });
 
 export const device = createDeviceState();
@@ -32,7 +31,6 @@ const hidePreview = async () => (device.isPreviewHidden = true);
 const showPreview = async () => (device.isPreviewHidden = false);
 
 Object.assign(globalThis.expo.modules, {
-  ExpoLinking: { getLinkingURL: () => device.launchUrl },
   ExpoLocalAuthentication: {
     getEnrolledLevelAsync: async () => device.securityLevel,
     authenticateAsync: async () => device.authenticationResult,

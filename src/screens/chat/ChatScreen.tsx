@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { useConfirm } from '../../components/overlays/ConfirmProvider';
 import { Screen } from '../../components/Screen';
 import { SyncIndicator } from '../../components/sync/SyncIndicator';
+import { useConfirmBeforeLeaving } from '../../hooks/useConfirmBeforeLeaving';
 import { useOnline } from '../../hooks/useOnline';
 import { useTier } from '../../hooks/useUser';
 import { Composer } from './Composer';
@@ -23,6 +24,7 @@ export function ChatScreen() {
   const { messages, pendingQuestion, isBusy, errorMessage, sendQuestion, clearThread } =
     useThread();
   const [draft, setDraft] = useState('');
+  useConfirmBeforeLeaving(draft.trim() !== '');
   const canSend = isOnline && !isBusy;
 
   function askQuestion(question: string) {

@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { gradients, radius } from '../../theme';
 
 interface ComposerProps {
@@ -23,6 +24,7 @@ export function Composer({ value, onChange, onSubmit, canSend }: ComposerProps) 
       ? t('common:problems.too-long', { max: MAX_QUESTION_LENGTH })
       : undefined;
   const isDisabled = !canSend || question === '' || error !== undefined;
+  useAnnouncement(error);
 
   function submitQuestion() {
     if (isDisabled) return;
@@ -34,9 +36,11 @@ export function Composer({ value, onChange, onSubmit, canSend }: ComposerProps) 
   return (
     <Column gap="xs">
       {error !== undefined && (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
+        <Column role="alert" aria-live="assertive" collapsable={false}>
+          <Text variant="caption" color="danger">
+            {error}
+          </Text>
+        </Column>
       )}
       <Row>
         <Column fill>

@@ -1,6 +1,7 @@
 import type { ChatMessage } from '@alcorte/domain/entities/chatMessage';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, FlatList, StyleSheet } from 'react-native';
+import { useIsHidden } from '../../components/Hideable';
 import { Column } from '../../components/Layout';
 import { space } from '../../theme';
 import { AnswerBubble, PendingBubble, QuestionBubble } from './Bubbles';
@@ -22,16 +23,17 @@ export function MessageList({ messages, pendingQuestion, suggestions }: MessageL
   const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
   const [newestMessage] = newestFirst;
   const announcedId = useRef(newestMessage?.id);
+  const isHidden = useIsHidden();
 
   useEffect(() => {
     if (pendingQuestion !== undefined) listRef.current?.scrollToOffset({ offset: 0 });
   }, [pendingQuestion]);
 
   useEffect(() => {
-    if (!newestMessage || newestMessage.id === announcedId.current) return;
+    if (isHidden || !newestMessage || newestMessage.id === announcedId.current) return;
     announcedId.current = newestMessage.id;
     AccessibilityInfo.announceForAccessibility(newestMessage.text);
-  }, [newestMessage]);
+  }, [isHidden, newestMessage]);
 
   const listEnd =
     pendingQuestion === undefined ? (

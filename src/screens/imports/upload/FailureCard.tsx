@@ -5,13 +5,15 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { describeUploadError } from './uploadErrors';
 import type { UploadError } from './useUploadStatement';
 
 export function FailureMessage({ cause }: { cause: string }) {
   const { t } = useTranslation('imports');
+  useAnnouncement(`${t('failed')}. ${cause}`);
   return (
-    <Row role="alert" gap="md" style={styles.message}>
+    <Row accessible role="alert" aria-live="assertive" gap="md" style={styles.message}>
       <Icon name="alert-circle" size={26} color="danger" />
       <Column fill gap="xs">
         <Text variant="strong">{t('failed')}</Text>

@@ -6,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { space, useColors } from '../../../theme';
 
 const STEPS = ['uploading', 'extracting', 'ready'] as const;
@@ -37,6 +38,7 @@ export function ProgressCard({
   const activeIndex = isReady
     ? STEPS.length
     : STEPS.indexOf(isUploaded ? 'extracting' : 'uploading');
+  useAnnouncement(t(`steps.${STEPS[activeIndex] ?? 'ready'}.title`));
 
   return (
     <Card aria-live="polite" style={styles.card}>
