@@ -39,6 +39,24 @@ test('a card payment lowers the debt once, before and after its other half arriv
   expect(amounts([{ ...paid, pairId: received.id }, received])).toEqual(['3800.00', '0.00']);
 });
 
+test('payments to a card whose later statements are missing stop at zero debt', () => {
+  const payments = ['2026-04-10', '2026-05-10'].map((date) =>
+    aTransaction({ date, amount: '-1200.00', categoryId: 'card-payment', counterAccountId: 'card' }),
+  );
+  expect(amounts(payments)).toEqual(['2600.00', '0.00']);
+});
+
+test('a payment on the card itself can leave a credit balance', () => {
+  const payment = aTransaction({ date: '2026-04-10', amount: '1500.00', accountId: 'card' });
+  expect(amounts([payment])[1]).toBe('-300.00');
+});
+
+test('moving an imported row past a later anchor leaves the balance unchanged', () => {
+  const printed = { date: '2026-02-27', amount: '-100.00', text: 'OXXO' };
+  const row = aTransaction({ date: '2026-04-01', amount: '-100.00', importId: 'february', printed });
+  expect(amounts([row])[0]).toBe('5000.00');
+});
+
 test('a typed balance is moved by what is logged later that day', () => {
   const typed = anAnchor({ day: '2026-04-02', balance: '300.00', createdAt: 10 });
   const rows = [5, 15].map((createdAt) =>

@@ -3,7 +3,7 @@ import { holdsDebt, type Account } from '../entities/account';
 import type { Anchor } from '../entities/anchor';
 import type { Transaction } from '../entities/transaction';
 import { groupBy } from '../lists';
-import { add, HOME_CURRENCY, negate, subtract, sum, ZERO, type Money } from '../money';
+import { add, HOME_CURRENCY, max, min, negate, subtract, sum, ZERO, type Money } from '../money';
 import { createCashAccountResolver } from './cashAccounts';
 
 export interface Balance {
@@ -19,6 +19,8 @@ interface Movement {
   accountId: string;
   amount: Money;
   date: Day;
+  /** Derived from another account's row, while this account's own row is missing. */
+  isInferred: boolean;
 }
 
 /** Each account's newest anchor, up to the day `until` when it is given. */
@@ -38,8 +40,10 @@ export function newestAnchors(anchors: readonly Anchor[], until?: Day): Map<stri
   return newest;
 }
 
-function isAfter(anchor: Anchor | undefined, row: Transaction): boolean {
+function isAfterAnchor(anchor: Anchor | undefined, row: Transaction): boolean {
   if (!anchor) return true;
+  // The anchor already includes a row printed on or before its day, even if `row.date` was edited.
+  if (row.printed && row.printed.date <= anchor.day) return false;
   if (anchor.importId !== null) return row.date > anchor.day && row.importId !== anchor.importId;
   if (row.date !== anchor.day) return row.date > anchor.day;
   // A typed figure has an instant, so what the user logs later that day moves it.
@@ -47,6 +51,29 @@ function isAfter(anchor: Anchor | undefined, row: Transaction): boolean {
 }
 
 const latest = (days: Day[]) => days.reduce((a, b) => (a > b ? a : b), '');
+
+const sumAmounts = (movements: readonly Movement[] = []) =>
+  sum(movements.map(({ amount }) => amount));
+
+/** Reduces `movements` to at most two per account: its own and its inferred ones. */
+function subtotalMovements(movements: readonly Movement[]): Movement[] {
+  return [...groupBy(movements, ({ accountId }) => accountId)].flatMap(([accountId, ofAccount]) =>
+    [...groupBy(ofAccount, ({ isInferred }) => isInferred)].map(([isInferred, group]) => ({
+      accountId,
+      isInferred,
+      amount: sumAmounts(group),
+      date: latest(group.map(({ date }) => date)),
+    })),
+  );
+}
+
+function applyMovements(account: Account, anchorBalance: Money, movements: Movement[]): Money {
+  if (!holdsDebt(account)) return add(anchorBalance, sumAmounts(movements));
+  const byInferred = groupBy(movements, ({ isInferred }) => isInferred);
+  const debt = subtract(anchorBalance, sumAmounts(byInferred.get(false)));
+  // Inferred payments beyond `debt` paid for purchases that were never imported: they are no asset.
+  return subtract(debt, min(sumAmounts(byInferred.get(true)), max(debt, ZERO)));
+}
 
 /**
  * Returns a function that computes each account's balance: its newest anchor plus later rows.
@@ -61,42 +88,36 @@ export function balanceReader(
   const resolveCashAccountId = createCashAccountResolver(accounts);
   const subtotalCache = new WeakMap<readonly Transaction[], Movement[]>();
 
-  function netMovements(rows: readonly Transaction[]): Movement[] {
+  function listMovements(rows: readonly Transaction[]): Movement[] {
     const movements: Movement[] = [];
     for (const row of rows) {
-      if (until && row.date > until) continue;
-      if (isAfter(newest.get(row.accountId), row)) movements.push(row);
+      const { accountId, amount, date } = row;
+      if (until && date > until) continue;
+      if (isAfterAnchor(newest.get(accountId), row)) {
+        movements.push({ accountId, amount, date, isInferred: false });
+      }
       if (row.pairId !== null) continue;
-      const accountId =
-        row.categoryId === 'cash'
-          ? resolveCashAccountId(row.accountId, row.date)
-          : row.counterAccountId;
-      if (accountId && isAfter(newest.get(accountId), row)) {
-        movements.push({ accountId, amount: negate(row.amount), date: row.date });
+      const targetId =
+        row.categoryId === 'cash' ? resolveCashAccountId(accountId, date) : row.counterAccountId;
+      if (targetId && isAfterAnchor(newest.get(targetId), row)) {
+        movements.push({ accountId: targetId, amount: negate(amount), date, isInferred: true });
       }
     }
-    return [...groupBy(movements, ({ accountId }) => accountId)].map(
-      ([accountId, accountMovements]) => ({
-        accountId,
-        amount: sum(accountMovements.map(({ amount }) => amount)),
-        date: latest(accountMovements.map(({ date }) => date)),
-      }),
-    );
+    return movements;
   }
 
   return (groups: readonly (readonly Transaction[])[]): Balances => {
     const movements = groups.flatMap((rows) => {
-      const net = subtotalCache.get(rows) ?? netMovements(rows);
-      subtotalCache.set(rows, net);
-      return net;
+      const subtotals = subtotalCache.get(rows) ?? subtotalMovements(listMovements(rows));
+      subtotalCache.set(rows, subtotals);
+      return subtotals;
     });
     const byAccount = groupBy(movements, ({ accountId }) => accountId);
     return new Map(
       accounts.map((account) => {
         const anchor = newest.get(account.id);
         const accountMovements = byAccount.get(account.id) ?? [];
-        const netAmount = sum(accountMovements.map(({ amount }) => amount));
-        const amount = (holdsDebt(account) ? subtract : add)(anchor?.balance ?? ZERO, netAmount);
+        const amount = applyMovements(account, anchor?.balance ?? ZERO, accountMovements);
         const asOf =
           latest([anchor?.day ?? '', ...accountMovements.map(({ date }) => date)]) || null;
         return [account.id, { amount, asOf }];
