@@ -1,42 +1,13 @@
-import {
-  addDays,
-  dayOfMonth,
-  monthOf,
-  rangeOfMonth,
-  type Day,
-  type DayRange,
-  type Month,
-} from '../day';
-import type { Account } from '../entities/account';
-import type { StatementImport } from '../entities/statementImport';
+import { dayOfMonth, monthOf, rangeOfMonth, type Day, type Month } from '../day';
 import type { Transaction } from '../entities/transaction';
-import { compareText } from '../lists';
-import { HOME_CURRENCY } from '../money';
+import { listStatementCoverage, type CoverageSources } from './statementCoverage';
 
 /** A ledger whose first row is later than this day of the month started part-way through it. */
 const LATEST_START_DAY = 5;
 
-export interface CompletenessInput {
-  accounts: readonly Account[];
-  imports: readonly Pick<StatementImport, 'status' | 'accountId' | 'periodStart' | 'periodEnd'>[];
+export interface CompletenessInput extends CoverageSources {
   rowsByMonth: Readonly<Record<Month, readonly Transaction[]>>;
   today: Day;
-}
-
-/** The periods of an account's confirmed statements, oldest first. */
-function getStatementPeriods(imports: CompletenessInput['imports'], accountId: string): DayRange[] {
-  return imports
-    .filter((record) => record.status === 'confirmed' && record.accountId === accountId)
-    .flatMap(({ periodStart: from, periodEnd: to }) => (from && to ? [{ from, to }] : []))
-    .sort((a, b) => compareText(a.from, b.from));
-}
-
-function coversRange(sortedPeriods: readonly DayRange[], range: DayRange): boolean {
-  let firstUncoveredDay = range.from;
-  for (const { from, to } of sortedPeriods) {
-    if (from <= firstUncoveredDay && to >= firstUncoveredDay) firstUncoveredDay = addDays(to, 1);
-  }
-  return firstUncoveredDay > range.to;
 }
 
 /**
@@ -49,22 +20,11 @@ export function findCompleteMonths(
   count: number,
 ): Month[] {
   const months = Object.keys(rowsByMonth).sort();
-  const statementAccounts = accounts
-    .filter(({ archived, currency }) => !archived && currency === HOME_CURRENCY)
-    .map(({ id }) => ({ id, periods: getStatementPeriods(imports, id) }))
-    .filter(({ periods }) => periods.length > 0);
 
   function isComplete(month: Month): boolean {
-    const range = rangeOfMonth(month);
     const rows = rowsByMonth[month] ?? [];
-    const existingAccounts = statementAccounts.filter(
-      ({ id, periods }) =>
-        periods.some(({ from }) => from <= range.to) ||
-        rows.some(({ counterAccountId }) => counterAccountId === id),
-    );
-    if (existingAccounts.length > 0) {
-      return existingAccounts.every(({ periods }) => coversRange(periods, range));
-    }
+    const coverage = listStatementCoverage({ accounts, imports }, rows, rangeOfMonth(month));
+    if (coverage.length > 0) return coverage.every(({ gap }) => gap === null);
     return month !== months[0] || rows.some(({ date }) => dayOfMonth(date) <= LATEST_START_DAY);
   }
 

@@ -19,6 +19,7 @@ export const dashboard = strings(
     noSpendingTitle: 'Aún no hay gastos',
     uploadMonth: 'Subir el PDF de {{month}}',
     dataThrough: 'Tus datos llegan al {{day}}.',
+    statementGaps: 'Faltan movimientos de {{accounts}}.',
     untrackedCard:
       'Pagaste {{amount}} a una tarjeta cuyas compras no vemos. Sube su estado de cuenta para contarlas en tus gastos.',
     uploadCard: 'Subir el de la tarjeta',
@@ -49,6 +50,7 @@ export const dashboard = strings(
     noSpendingTitle: 'No spending yet',
     uploadMonth: 'Upload the PDF for {{month}}',
     dataThrough: 'Your data goes up to {{day}}.',
+    statementGaps: 'Transactions are missing from {{accounts}}.',
     untrackedCard:
       'You paid {{amount}} to a card whose purchases we can’t see. Upload its statement to count them in your spending.',
     uploadCard: 'Upload the card’s statement',

@@ -4,16 +4,22 @@ import { Text } from '../../components/Text';
 import { useShortDay } from '../../hooks/useShortDay';
 import { useAppSelector } from '../../store';
 import { selectDataThrough } from '../../store/selectors';
+import { useStatementGapText } from './useStatementGapText';
 
-/** Says where the data stops short of a month's end, so that a gap never looks like thrift. */
+/** States which days of `month` have no data, so that they are not read as low spending. */
 export function DataThrough({ month }: { month: Month }) {
   const { t } = useTranslation('dashboard');
-  const shortDay = useShortDay();
-  const through = useAppSelector(selectDataThrough);
-  if (!through || through > lastDayOf(month)) return null;
+  const formatShortDay = useShortDay();
+  const lastDataDay = useAppSelector(selectDataThrough);
+  const gapText = useStatementGapText(month);
+  const lastDayText =
+    lastDataDay && lastDataDay <= lastDayOf(month)
+      ? t('dataThrough', { day: formatShortDay(lastDataDay) })
+      : null;
+  if (!lastDayText && !gapText) return null;
   return (
     <Text variant="caption" color="muted">
-      {t('dataThrough', { day: shortDay(through) })}
+      {[lastDayText, gapText].filter(Boolean).join(' ')}
     </Text>
   );
 }
