@@ -1,17 +1,19 @@
 import { patch, remove, type Change } from '../changes';
 import { daysBetween } from '../day';
-import type { Account } from '../entities/account';
+import { holdsDebt, type Account } from '../entities/account';
 import type { Transaction } from '../entities/transaction';
 import { groupBy, indexById } from '../lists';
-import { isNegative, isZero, negate } from '../money';
+import { isNegative, isZero, negate, toCentavos, type Money } from '../money';
 import { bestMatches } from './bestMatches';
 import type { Ledger } from './ledger';
-import { namesAccount, paidCardId } from './paidCard';
+import { namesAccount, namesAnyBank, paidCardId } from './paidCard';
 
 /** A payment made before a long weekend is posted this much later. */
 const MAX_DAYS_APART = 5;
 /** These say that money moved, but not what for. */
 const VAGUE_CATEGORIES = ['sent', 'received', 'other'];
+/** Unrelated transactions often share an amount that is a multiple of this. */
+const ROUND_AMOUNT_CENTAVOS = 5000;
 
 type Accounts = ReadonlyMap<string, Account>;
 
@@ -20,6 +22,7 @@ const isTransfer = ({ categoryId }: Transaction) =>
 const isVague = ({ categoryId }: Transaction) => VAGUE_CATEGORIES.includes(categoryId);
 const isFree = (row: Transaction) =>
   row.pairId === null && !row.keepUnpaired && !isZero(row.amount);
+const isRoundAmount = (amount: Money) => toCentavos(amount) % ROUND_AMOUNT_CENTAVOS === 0;
 const daysApart = (a: Transaction, b: Transaction) => Math.abs(daysBetween(a.date, b.date));
 
 /**
@@ -106,7 +109,7 @@ function joinLooseRows(loose: Transaction[], changedIds: Set<string>, ledger: Le
   const pairs = bestMatches(
     loose.flatMap((left) =>
       (byAmount.get(negate(left.amount)) ?? [])
-        .filter((right) => areHalves(left, right, accounts))
+        .filter((right) => canPair(left, right, accounts))
         .map((right) => ({ left, right, distance: distance(left, right) })),
     ),
   );
@@ -120,23 +123,33 @@ function joinLooseRows(loose: Transaction[], changedIds: Set<string>, ledger: Le
   ];
 }
 
-/** Opposite amounts alone prove nothing, so the less the rows say, the closer they must be. */
-function areHalves(a: Transaction, b: Transaction, accounts: Accounts): boolean {
-  const accountOfA = accounts.get(a.accountId);
-  const accountOfB = accounts.get(b.accountId);
-  if (!accountOfA || !accountOfB || accountOfA === accountOfB) return false;
-  if (accountOfA.currency !== accountOfB.currency || daysApart(a, b) > MAX_DAYS_APART) return false;
-
-  // Paying a store's card can read like a purchase there.
-  const paysStoreCard = (row: Transaction, card: Account) =>
-    row.categoryId === 'shopping' && card.type === 'credit' && namesAccount(row, card);
-  if (isTransfer(a)) return isTransfer(b) || isVague(b) || paysStoreCard(b, accountOfA);
-  if (isTransfer(b)) return isVague(a) || paysStoreCard(a, accountOfB);
-
+/** Opposite amounts are often a coincidence, so a row that is not a transfer needs more evidence. */
+function canPair(a: Transaction, b: Transaction, accounts: Accounts): boolean {
   const [outgoing, incoming] = isNegative(a.amount) ? [a, b] : [b, a];
-  if (outgoing.categoryId !== 'sent' || incoming.categoryId !== 'received') return false;
-  const named = [namesAccount(a, accountOfB), namesAccount(b, accountOfA)];
-  return daysApart(a, b) <= 1 ? named.some(Boolean) : named.every(Boolean);
+  const source = accounts.get(outgoing.accountId);
+  const target = accounts.get(incoming.accountId);
+  if (!source || !target || source === target) return false;
+  if (source.currency !== target.currency || daysApart(a, b) > MAX_DAYS_APART) return false;
+  if (outgoing.categoryId === 'card-payment' && !holdsDebt(target)) return false;
+  if (isTransfer(outgoing) && isTransfer(incoming)) return true;
+
+  const namesTarget = namesAccount(outgoing, target);
+  const namesSource = namesAccount(incoming, source);
+  const isWithinOneDay = daysApart(a, b) <= 1;
+  if (outgoing.categoryId === 'sent' && incoming.categoryId === 'received') {
+    return isWithinOneDay ? namesTarget || namesSource : namesTarget && namesSource;
+  }
+  if (!isTransfer(outgoing) && !isTransfer(incoming)) return false;
+  // A payment to a store's card is printed like a purchase at that store.
+  if (outgoing.categoryId === 'shopping') return target.type === 'credit' && namesTarget;
+
+  const candidate = isTransfer(outgoing) ? incoming : outgoing;
+  if (!isVague(candidate)) return false;
+  if (namesTarget || namesSource || !isRoundAmount(incoming.amount)) return true;
+  const isPrintedPurchase = candidate.printed !== null && candidate.categoryId === 'other';
+  // A card can be paid through another bank, so only a move between accounts is ruled out by one.
+  const namesThirdBank = !holdsDebt(target) && namesAnyBank(candidate);
+  return isWithinOneDay && !isPrintedPurchase && !namesThirdBank;
 }
 
 /** Rows that say they are transfers come first, and then the nearest date. */

@@ -52,6 +52,41 @@ describe.each([
     expect(driver.getTotals('2026-05')).toMatchObject({ spending: '500.00', income: '500.00' });
   });
 
+  test('a bank name fused to its verb identifies the account', async () => {
+    const driver = await importStatements([
+      { ...NU, rows: [buildRow('2026-05-10', 'Transferencia enviada', '-500.00', 'sent')] },
+      { rows: [buildRow('2026-05-10', 'SPEI RECIBIDONU MEXICO', '500.00', 'received')] },
+    ]);
+    expect(driver.getTotals('2026-05')).toMatchObject({ spending: '0.00', income: '0.00' });
+  });
+
+  test('a deposit to a savings pocket does not hide equal income from another bank', async () => {
+    const driver = await importStatements([
+      { ...NU, rows: [buildRow('2026-05-10', 'Depósito en Cajita', '-500.00', 'own-transfer')] },
+      { rows: [buildRow('2026-05-10', 'SPEI RECIBIDOHSBC', '500.00', 'received')] },
+    ]);
+    expect(driver.getTotals('2026-05').income).toBe('500.00');
+  });
+
+  test.each([
+    ['an uncategorised purchase', buildRow('2026-05-21', 'COMERCIAL RIMEX', '-500.00', 'other')],
+    ['a transfer days earlier', buildRow('2026-05-17', 'TRANSFERENCIA A ANA', '-500.00', 'sent')],
+  ])('a card payment of a round amount does not hide %s', async (_title, charge) => {
+    const driver = await importStatements([
+      { rows: [charge] },
+      { ...CARD, rows: [buildRow('2026-05-21', 'SU PAGO', '500.00', 'card-payment')] },
+    ]);
+    expect(driver.getTotals('2026-05').spending).toBe('500.00');
+  });
+
+  test('a transfer of a card payment’s exact centavos is that payment', async () => {
+    const driver = await importStatements([
+      { rows: [buildRow('2026-05-18', 'SPEI ENVIADO STP', '-4150.40', 'sent')] },
+      { ...CARD, rows: [buildRow('2026-05-21', 'SU PAGO', '4150.40', 'card-payment')] },
+    ]);
+    expect(driver.getTotals('2026-05').spending).toBe('0.00');
+  });
+
   test('a payment after the card’s closing date lowers its debt', async () => {
     const driver = await importStatements([
       { ...CARD, periodStart: '2026-04-11', periodEnd: '2026-05-10' },
