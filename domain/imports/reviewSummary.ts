@@ -1,3 +1,4 @@
+import { kindOfCategory } from '../categories';
 import type { AccountReading } from '../entities/statement';
 import { abs, add, isNegative, isZero, subtract, sum, ZERO, type Money } from '../money';
 import type { ReviewRow } from './reviewRows';
@@ -16,7 +17,10 @@ export function confidenceLevel({ checked, doubt, confidence }: ReviewRow): Conf
 /** The few rows that the user should look at before confirming. */
 export function needsLook(row: ReviewRow): boolean {
   if (!row.included || row.checked || isMerged(row)) return false;
-  return confidenceLevel(row) === 'low' || row.tipOn !== null;
+  const level = confidenceLevel(row);
+  // A wrong transfer category removes the row from the month's spending or income.
+  const isTransfer = kindOfCategory(row.categoryId, []) === 'transfer';
+  return level === 'low' || (level === 'medium' && isTransfer) || row.tipOn !== null;
 }
 
 export const isTicked = (row: ReviewRow): boolean => row.included && !row.deleted;

@@ -3,7 +3,8 @@ import { NAME_LENGTH } from '../entities/fields';
 import type { AccountReading } from '../entities/statement';
 import type { Review, StatementImport } from '../entities/statementImport';
 import { capitalize, fold, type Language } from '../text';
-import { partsOf, type Part } from './unfinished';
+import type { Ledger } from './ledger';
+import { isConfirmed, partsOf, type Part } from './unfinished';
 
 const KIND_NAMES = {
   debit: { es: 'Débito', en: 'Debit' },
@@ -86,16 +87,33 @@ function getMainAccountId(upload: StatementImport, accounts: readonly Account[])
   return isOtherAccount ? null : upload.accountId;
 }
 
+/** The account that `part` of the same file was confirmed to before. */
+function findPreviousAccountId(
+  { upload, part }: TargetQuery,
+  imports: readonly StatementImport[],
+): string | null {
+  const partSuffix = part.id.slice(upload.id.length);
+  const previous = imports.find(
+    (record) =>
+      isConfirmed(record) && record.digest === upload.digest && record.id.endsWith(partSuffix),
+  );
+  return previous?.accountId ?? null;
+}
+
 /**
  * Returns the account that Confirm would save to: a saved one, or a new one built from the
  * statement. It is not cached, so a second statement finds the account that the first created.
  */
-export function resolveTargetAccount(query: TargetQuery, accounts: readonly Account[]): Account {
+export function resolveTargetAccount(
+  query: TargetQuery,
+  { accounts, imports }: Pick<Ledger, 'accounts' | 'imports'>,
+): Account {
   const { upload, part, target } = query;
   if (target && 'name' in target) return { ...buildAccount(query, accounts), name: target.name };
   const selectedId = target?.accountId ?? (part.main ? getMainAccountId(upload, accounts) : null);
+  const accountId = selectedId ?? findPreviousAccountId(query, imports);
   return (
-    accounts.find(({ id }) => id === selectedId) ??
+    accounts.find(({ id }) => id === accountId) ??
     matchingAccount(part, accounts) ??
     buildAccount(query, accounts)
   );

@@ -6,14 +6,15 @@ import type { Ledger } from './ledger';
 import { removalChanges } from './pairing';
 
 const isFromStatement = ({ source }: Transaction) => source === 'statement';
-/** An imported row with a receipt photo is kept, because the photo exists nowhere else. */
-const isRemovable = (row: Transaction) => isFromStatement(row) && row.receiptPath === null;
+/** An imported row with a photo or a note is kept, because importing again cannot restore those. */
+const isRemovable = (row: Transaction) =>
+  isFromStatement(row) && row.receiptPath === null && row.note === '';
 
 /** Reverts the confirmed import `record`. Its account, manual transactions and receipts are kept. */
 export function undoImport(
   record: StatementImport,
   ledger: Ledger,
-): { changes: Change[]; removedCount: number } {
+): { changes: Change[]; removedCount: number; keptCount: number } {
   const laterImportByRowId = new Map(
     ledger.imports
       .filter(({ id }) => id !== record.id)
@@ -25,26 +26,31 @@ export function undoImport(
   );
   const unsharedRows = rowsByLaterImport.get(undefined) ?? [];
   const removedRows = unsharedRows.filter(isRemovable);
+  const keptRows = unsharedRows.filter((row) => !isRemovable(row));
   const anchors = groupBy(ledger.anchors, ({ importId }) => importId === record.id);
   const changes = [
     remove('imports', record.id),
     ...(anchors.get(true) ?? []).map(({ id }) => remove('anchors', id)),
     ...removalChanges(removedRows, { ...ledger, anchors: anchors.get(false) ?? [] }),
-    ...unsharedRows.filter((row) => !isRemovable(row)).map((row) => unlinkRow(row, record)),
+    ...keptRows.map((row) => unlinkRow(row, record)),
     ...[...rowsByLaterImport].flatMap(([laterImport, rows]) =>
       laterImport ? reassignRows(rows, laterImport) : [],
     ),
   ];
-  return { changes, removedCount: removedRows.length };
+  return { changes, removedCount: removedRows.length, keptCount: keptRows.length };
 }
 
 function unlinkRow(row: Transaction, { mergedReceipts }: StatementImport): Change {
+  if (isFromStatement(row)) {
+    // `printed` is kept, so that importing the file again matches the row despite any edits.
+    const source = row.receiptPath === null ? 'manual' : 'receipt';
+    return patch('transactions', row.id, { importId: null, source });
+  }
   const merged = mergedReceipts.find(({ id }) => id === row.id);
   return patch('transactions', row.id, {
     importId: null,
     printed: null,
     ...(merged && { amount: merged.amount }),
-    ...(isFromStatement(row) && { source: 'receipt' }),
   });
 }
 

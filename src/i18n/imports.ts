@@ -107,6 +107,8 @@ export const imports = strings(
         'Se borra {{count}} movimiento con los cambios que le hiciste, y el saldo deja de usar este estado de cuenta.',
       undoMessage_other:
         'Se borran {{count}} movimientos con los cambios que les hiciste, y el saldo deja de usar este estado de cuenta.',
+      undoKept_one: 'Se conserva {{count}} que tiene nota o ticket, o que anotaste tú.',
+      undoKept_other: 'Se conservan {{count}} que tienen nota o ticket, o que anotaste tú.',
       undoConfirm: 'Sí, deshacer',
       undone: 'Importación deshecha',
     },
@@ -223,6 +225,8 @@ export const imports = strings(
         '{{count}} transaction is deleted with your edits to it, and the balance stops using this statement.',
       undoMessage_other:
         '{{count}} transactions are deleted with your edits to them, and the balance stops using this statement.',
+      undoKept_one: 'We keep {{count}} that has a note or a receipt, or that you entered.',
+      undoKept_other: 'We keep {{count}} that have a note or a receipt, or that you entered.',
       undoConfirm: 'Yes, undo',
       undone: 'Import undone',
     },

@@ -29,7 +29,7 @@ export async function openImportDriver(initialChanges = []) {
     const review = { ...newReview(part.id), ...reviewFields };
     const account = resolveTargetAccount(
       { upload, part, target: review.target, language: 'es' },
-      ledger.accounts,
+      ledger,
     );
     const matches = findMatches(part.reading, account.id, ledger);
     const rows = withEdits(withMatches(buildReviewRows(part.reading), matches), review);

@@ -82,8 +82,13 @@ test('a merchant’s expense rule categorises its charge but not its deposit', (
   ]);
 });
 
-test('only low-confidence rows are listed to check', () => {
+test('low-confidence rows are listed to check', () => {
   expect(getPositions(applyFilters(ROWS).toCheck)).toEqual([1]);
+});
+
+test('a transfer of medium confidence is listed to check', () => {
+  const row = { ...ROWS[0], categoryId: 'own-transfer', confidence: 0.65 };
+  expect(applyFilters([row]).toCheck).toEqual([row]);
 });
 
 test('search finds the bank’s original text, whatever its accents', () => {

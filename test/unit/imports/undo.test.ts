@@ -69,3 +69,13 @@ test('keeps an imported row with an attached photo as a receipt', async () => {
     { source: 'receipt', importId: null, receiptPath: 'ticket.jpg' },
   ]);
 });
+
+test('a note survives undoing an import and importing the file again', async () => {
+  const driver = await openWithAccount();
+  const record = await driver.importStatement({});
+  const edits = { note: 'Pilas', date: '2026-05-20' };
+  await driver.save([patch('transactions', driver.getLedger().rows[0].id, edits)]);
+  await driver.undoImport(record);
+  await driver.importStatement({});
+  expect(driver.getLedger().rows).toMatchObject([edits]);
+});

@@ -34,6 +34,13 @@ test('the same file is recognised even when it targets another account', async (
   expect(repetitionOf(upload, upload.statement, 'another', [record]).kind).toBe('same-file');
 });
 
+test('the same file goes to the same account, even if it prints no bank and no digits', async () => {
+  const statement = { bank: null, bankName: null, last4: null };
+  const driver = await openImportDriver();
+  const { digest, accountId } = await driver.importStatement(statement);
+  expect(driver.reviewUpload(buildReadyUpload(statement, { digest })).account.id).toBe(accountId);
+});
+
 test.each([
   ['the same bank and other digits', { bank: 'bbva', last4s: ['0001'] }, true],
   ['no bank and no digits', { name: 'Mi cuenta', institution: '' }, true],

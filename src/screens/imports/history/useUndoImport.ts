@@ -18,9 +18,12 @@ export function useUndoImport(): (record: StatementImport) => Promise<void> {
   const save = useSave();
 
   return async (record) => {
+    const { removedCount, keptCount } = undoImport(record, readLedger());
+    const sentences = [t('history.undoMessage', { count: removedCount })];
+    if (keptCount > 0) sentences.push(t('history.undoKept', { count: keptCount }));
     const isAccepted = await confirm({
       title: t('history.undoTitle'),
-      message: t('history.undoMessage', { count: undoImport(record, readLedger()).removedCount }),
+      message: sentences.join(' '),
       confirmLabel: t('history.undoConfirm'),
       destructive: true,
     });
