@@ -18,6 +18,21 @@ const DETAIL = ' · ';
 const PARTY_LENGTH = 50;
 const OPERATION_NAMES = { 'card-payment': 'Pago a tu tarjeta', cash: 'Retiro de efectivo' };
 
+const GENERIC_KEYS = new Set([
+  '',
+  'transferencia',
+  'mercado pago',
+  'mercadopago',
+  'paypal',
+  'clip',
+]);
+
+/** Whether unrelated payees share `key`, so that no category can be learned for it. */
+export const isGenericMerchantKey = (key: string): boolean => GENERIC_KEYS.has(key);
+
+/** `Ana Soto · Renta` becomes `Ana Soto`. */
+export const stripMerchantDetail = (name: string): string => name.split(DETAIL)[0] ?? name;
+
 /** Takes a bank's descriptor, a name that this function gave, or what a person typed. */
 export function normalizeMerchant(text: string): Merchant {
   return merchantOf(readDescriptor(text));

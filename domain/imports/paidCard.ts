@@ -30,7 +30,8 @@ const namesBank = (row: Transaction, { bank, institution }: Account) =>
 export const namesAccount = (row: Transaction, account: Account): boolean =>
   namesDigits(row, account) || namesBank(row, account);
 
-export const namesAnyBank = (row: Transaction): boolean => ANY_BANK.test(toPaddedWords(getText(row)));
+export const namesAnyBank = (row: Transaction): boolean =>
+  ANY_BANK.test(toPaddedWords(getText(row)));
 
 /** The cards that this row could be a payment to. None when it is not a card payment going out. */
 export function payableCards(row: Transaction, accounts: readonly Account[]): Account[] {

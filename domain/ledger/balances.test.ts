@@ -41,7 +41,12 @@ test('a card payment lowers the debt once, before and after its other half arriv
 
 test('payments to a card whose later statements are missing stop at zero debt', () => {
   const payments = ['2026-04-10', '2026-05-10'].map((date) =>
-    aTransaction({ date, amount: '-1200.00', categoryId: 'card-payment', counterAccountId: 'card' }),
+    aTransaction({
+      date,
+      amount: '-1200.00',
+      categoryId: 'card-payment',
+      counterAccountId: 'card',
+    }),
   );
   expect(amounts(payments)).toEqual(['2600.00', '0.00']);
 });
@@ -53,7 +58,12 @@ test('a payment on the card itself can leave a credit balance', () => {
 
 test('moving an imported row past a later anchor leaves the balance unchanged', () => {
   const printed = { date: '2026-02-27', amount: '-100.00', text: 'OXXO' };
-  const row = aTransaction({ date: '2026-04-01', amount: '-100.00', importId: 'february', printed });
+  const row = aTransaction({
+    date: '2026-04-01',
+    amount: '-100.00',
+    importId: 'february',
+    printed,
+  });
   expect(amounts([row])[0]).toBe('5000.00');
 });
 

@@ -13,7 +13,7 @@ const CARD_PAYMENT = anyOf(
 
 const CASH = anyOf(
   /^(?:retiro|retiraste|ret|disposicion|dispos|disp|dis|avance|extraccion)\b.*\b(?:efectivo|efec\w*|efe|cajeros?|caj|atm|ventanilla|sucursal|sin tarjeta|s tarjeta|qr|corresponsal|comercio|tienda|oxxo|otro banco|red)\b/,
-  /^(?:cajero|atm|cash advance|cash withdrawal|efectivo (?:movil|express))\b|^(?:retiro|disposicion)$/,
+  /^(?:cajero|atm|cash advance|cash withdrawal|efectivo (?:movil|express|(?:en )?(?:cajero|atm)))\b|^(?:retiro|disposicion)$/,
 );
 
 /** A charge for the operation, its reversal, or a card that is not a bank's. */

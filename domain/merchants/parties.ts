@@ -1,8 +1,6 @@
 import { findBrand } from './brands';
 import { GIVEN_NAMES, isSurname } from './personalNames';
-import { LEGAL_FORM, MONTHS, wordSet } from './words';
-
-const PARTICLES = wordSet('de del la las los y');
+import { LEGAL_FORM, MONTHS, PARTICLES, wordSet } from './words';
 
 const ORGANISATIONS = wordSet(`
   colegio instituto escuela universidad hospital clinica inmobiliaria condominio condominios grupo
@@ -15,7 +13,8 @@ const PURPOSES = wordSet(`
   comida cena desayuno cooperacion coperacha anticipo liquidacion finiquito factura honorarios nomina
   quincena sueldo aguinaldo consulta terapia clase clases curso venta compra gasto gastos apoyo ahorro
   cuota mensualidad deposito servicio boletos viaje para por lo mi tu te que semana luz agua gas
-  internet super despensa gasolina limpieza pension reembolso devolucion feliz cumple tacos pedido`);
+  internet super despensa gasolina limpieza pension reembolso devolucion feliz cumple tacos pedido
+  entre`);
 
 const isPurpose = (word: string) =>
   PURPOSES.has(word) || /\d/.test(word) || (MONTHS.has(word) && !GIVEN_NAMES.has(word));

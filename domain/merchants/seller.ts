@@ -1,4 +1,5 @@
 import { findBrand, type Brand } from './brands';
+import { splitFusedName } from './fusedNames';
 import { anyOf, LEGAL_FORM, wordSet, wordsOf } from './words';
 
 export interface Seller {
@@ -11,7 +12,7 @@ export interface Seller {
 
 const BANK_PREFIX = anyOf(
   /(?:compras?|consumo)(?: (?:pos|tpv|con tarjeta|tarjeta|de debito|debito|tdd|local|ajeno|propio|nacional|internacional|en linea|en comercio|diferida))*/,
-  /(?:pago(?! tardio)|cargo|cobro|cgo)(?: (?:de servicios?|servicios?|recurrente|domiciliado|automatico|referenciado|con qr|con tarjeta|en linea))*/,
+  /(?:pago(?! tardio)|cargo|cobro|cgo)(?: (?:(?:de )?serv(?:icios?)?|recurrente|domiciliado|automatico|referenciado|con qr|con tarjeta|en linea))*/,
   /domiciliacion|domiciliado|domi|pagaste|devolucion|devol|dev|reembolso|reverso|cancelacion|ajuste|refund|www|https?/,
 );
 const BANK_PREFIXES = new RegExp(
@@ -20,7 +21,7 @@ const BANK_PREFIXES = new RegExp(
 
 const PROCESSOR = anyOf(
   /^(?:mercado ?pago|merc?pago|pointmp|payclip|clip ?mx|billpocket|i?zettle|sr\.? ?pago|netpay|openpay|conekta|paypal|ebanx|sumup|getnet|d ?local|stripe(?!s )|kushki|evopay|feenicia|pagofacil)[\W_]*/,
-  /^(?:clip|dlo|bpk|ztl|payu|adyen|paddle(?:\.net)?|prosa|fiserv|tst)[\W_]+/,
+  /^(?:clip|dlo|bpk|ztl|payu|adyen|paddle(?:\.net)?|prosa|fiserv|tst|ppro|ecartpay|pinpeo|banwire|kiwi(?=\*))[\W_]+/,
 );
 const SHORT_PREFIX = /^[a-z0-9]{1,3} ?\*+ ?(?=[a-z])/;
 
@@ -51,6 +52,7 @@ function extractName(words: string[]): string[] {
   const uncoded = words
     .map(withoutCode)
     .filter(Boolean)
+    .flatMap(splitFusedName)
     .join(' ')
     .replace(/^i v a\b/, 'iva');
   const [company = ''] = uncoded.replace(BANK_SUFFIX, '').replace(LONG_PLACE, '').split(LEGAL_FORM);

@@ -22,6 +22,8 @@ const FUSED = /\b(enviado|recibido|devuelto|\d{4,})(?=[a-z]{2,}\b)/g;
 
 const PARTY_LABEL =
   /nom(?:bre)? (?:benef|origi|orden)\w*|(?:al|del) cliente|(?:al )?benef(?:iciario)?|ordenante|por orden de|a nombre de|destinatario|remitente/;
+/** Banorte prints `NAME , CONCEPT`. Banamex's `GIVEN,SURNAME` and `NAME, S.A.` are one name. */
+const PARTY_SEPARATOR = /, (?!s\b|sa\b|sapi\b|[as]\.?c\b)/;
 const CONCEPT_LABEL = /(?:por )?concepto(?: de pago)?|motivo/;
 const BOILERPLATE = anyOf(
   /(?:cta|cuenta)\W+(?:beneficiari[oa]|ordenante)/,
@@ -64,32 +66,39 @@ function splitFields(folded: string) {
     .replace(/mercado pago(?: w\b)?/, 'mercadopago')
     .replace('spin by oxxo', 'spin')
     .split(BREAK);
-  const fields = { party: [] as string[], concept: [] as string[], loose: [] as string[][] };
+  const fields = { party: [] as string[], concept: [] as string[], unlabelled: [] as string[][] };
   // split() puts the two captured labels between each piece and the next.
   for (let index = 0; index < pieces.length; index += 3) {
     const piece = pieces[index] ?? '';
     if (!/[a-z]/.test(piece)) continue;
-    const words = wordsOf(piece);
-    if (pieces[index - 2]) fields.party = trim(words, new Set());
-    else if (pieces[index - 1]) fields.concept = trim(words);
-    else fields.loose.push(trim(words));
+    if (pieces[index - 2]) {
+      const [name = '', ...remainder] = piece.split(PARTY_SEPARATOR);
+      fields.party = trim(wordsOf(name), new Set());
+      fields.unlabelled.push(trim(wordsOf(remainder.join(' '))));
+    } else if (pieces[index - 1]) {
+      fields.concept = trim(wordsOf(piece));
+    } else {
+      fields.unlabelled.push(trim(wordsOf(piece)));
+    }
   }
-  return { ...fields, loose: fields.loose.filter((words) => words.length > 0) };
+  return { ...fields, unlabelled: fields.unlabelled.filter((words) => words.length > 0) };
 }
 
 export function readTransfer(folded: string, wording: string): Transfer | null {
   if (!TRANSFER.test(wording) || folded.includes('a meses')) return null;
   const fields = splitFields(folded);
   const { party, rest } =
-    fields.party.length > 0 ? { party: fields.party, rest: fields.loose } : findParty(fields.loose);
+    fields.party.length > 0
+      ? { party: fields.party, rest: fields.unlabelled }
+      : findParty(fields.unlabelled);
   const fullName = party.join(' ');
   // Nu prints the name twice.
-  const unlabelled = rest.map((words) => trim(words).join(' ').replace(fullName, '')).join(' ');
+  const remainingText = rest.map((words) => trim(words).join(' ').replace(fullName, '')).join(' ');
   const account = OTHER_ACCOUNT.exec(folded);
   return {
     party: wordsOf(fullName.split(LEGAL_FORM)[0] ?? ''),
     isPerson: looksLikePerson(party),
-    concept: fields.concept.length > 0 ? fields.concept : wordsOf(unlabelled),
+    concept: fields.concept.length > 0 ? fields.concept : wordsOf(remainingText),
     last4: account?.[1] ?? account?.[2] ?? null,
   };
 }

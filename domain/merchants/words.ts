@@ -10,6 +10,8 @@ export const entriesOf = (list: string): string[] => list.trim().split(/\s*[,\n]
 export const anyOf = (...patterns: RegExp[]): RegExp =>
   new RegExp(`(?:${patterns.map(({ source }) => source).join('|')})`);
 
+export const PARTICLES = wordSet('de del la las los y');
+
 export const MONTHS = wordSet(`
   enero febrero marzo abril mayo junio julio agosto septiembre setiembre octubre noviembre diciembre
   ene feb mar abr may jun jul ago sep sept oct nov dic mes`);

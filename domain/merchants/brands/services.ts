@@ -4,7 +4,7 @@ export const SERVICE_BRANDS = {
     Telmex = telmex* | telefonos de mexico, Telcel = telcel* | radiomovil dipsa | mi telcel, AT&T, Telnor, Unefon
     Movistar = pegaso pcs, Izzi = cablevision | cablemas, Totalplay, Megacable, Sky México = novavision
     Dish, Starlink, Bait, Virgin Mobile, Axtel, Naturgy, Ecogas, Engie, Gas Express Nieto, Zeta Gas
-    Global Gas, Tomza = gas tomza, Sacmex, Siapa, Agua y Drenaje de Monterrey = sadm, Cespt`,
+    Global Gas, Tomza = gas tomza, Sacmex, Siapa, Agua y Drenaje de Monterrey = sadm | serv agua y drenaje, Cespt`,
   subscriptions: `
     Netflix = netflix*, Spotify = spotify*, Disney+ = disney plus | star plus, HBO Max = hbo | max com | help max com, ViX
     Amazon Prime = amzn prime | amazon mx prime | amazon com mx prime, Prime Video = amazon prime video
@@ -28,8 +28,9 @@ export const SERVICE_BRANDS = {
     Gandhi = libreria gandhi | librerias gandhi, El Sótano = libreria el sotano`,
   insurance: `
     GNP = grupo nacional provincial, AXA, MetLife, Quálitas, Mapfre, Allianz, Chubb, HDI, Zurich
-    Seguros Monterrey, Seguros Atlas, Bupa, Ana Seguros`,
+    Seguros Monterrey = seg monterrey, Seguros Atlas, Bupa, Ana Seguros`,
+  government: `Gobierno del Estado de México = gob edo mex | gob edo de mex, Gobierno de la CDMX = gob cdmx`,
   loans: `Kueski = kueski*, Aplazo, Infonavit, Fovissste, Fonacot = infonacot, DiDi Préstamos, Creditea`,
-  'card-payment': `RappiCard, DiDi Card, American Express`,
+  'card-payment': `RappiCard, Stori, DiDi Card, American Express`,
   'own-transfer': `Cetesdirecto, GBM, Kuspit, Fintual, Bitso`,
 };

@@ -17,15 +17,15 @@ export const SHOP_BRANDS = {
   housing: `
     The Home Depot = home depot, Sodimac, IKEA, Lowe's, Comex, Sherwin-Williams, Berel, Construrama
     Interceramic, Truper, Fix Ferreterías, Muebles Dico, Muebles Troncoso, Zara Home, H&M Home
-    Dormimundo, Luuna, Vianney, Crate & Barrel, Pottery Barn, West Elm, Bed Bath & Beyond = bed bath, Betterware`,
+    Dormimundo, Luuna, Vianney, Crate & Barrel = crate and barrel, Pottery Barn, West Elm, Bed Bath & Beyond = bed bath, Betterware`,
   health: `
     Farmacias del Ahorro = farmacia del ahorro | farm del ahorro | f ahorro | farm ahorro | fcia del ahorro
     Farmacias Guadalajara = farmacia guadalajara | farm guadalajara | far guad | farm guad | fragua
     Farmacias Similares = farmacia similares | farm similares | farmacias de similares | farm simi
     Farmacias Benavides = farmacia benavides | farm benavides, Farmacias Yza = farmacia yza | yza
     Farmacia San Pablo = farmacias san pablo | farm san pablo | far san pablo | san pablo farmacia, Farmalisto, Prixz
-    Laboratorio Chopo = lab medico chopo | laboratorio medico del chopo | lab chopo, Salud Digna
-    Olab, Hospital Ángeles, Médica Sur, Star Médica, Christus Muguerza, Dentalia, Dentimex, GNC
+    Laboratorio Chopo = lab medico chopo | lab medico del chopo | laboratorio medico del chopo | lab chopo, Salud Digna
+    Olab, Hospital Ángeles = hosp angeles, Médica Sur, Star Médica, Christus Muguerza, Dentalia, Dentimex, GNC
     Devlyn = opticas devlyn, Ópticas Lux, Ben & Frank = ben and frank, Doctoralia
     Farmacia Walmart = walmart farmacia, Farmacia Soriana = soriana farmacia, Farmacia Costco = costco farmacia`,
   pets: `Petco, Maskota, Petsy, Pet's Land, Banfield, PetSmart`,

@@ -5,9 +5,11 @@ import { anyOf } from '@alcorte/domain/merchants/words';
 export const FEE = anyOf(
   /^(?:(?:cargo|cobro|cgo|pago|monto|total|bonificacion|bonif|devolucion|dev|reverso|cancelacion|ajuste|reembolso)(?: de| del| por)? )?(?:iva|com(?! (?:fed|city|mex|est|mun|de agua))|comis|ints?(?=$| (?:ord|mor|efi|grav|exen|s |sobre|por|de))|interes|intereses|comision(?:es)?(?! (?:fed|est|nac|mun|del? agua))\w*)\b/,
   /\b(?:comision(?:es)? (?:por|x|anual|mensual|cobrada)|intereses? (?:ordinario|moratorio|financiero|gravable|exento|del periodo|sujeto|no sujeto))/,
-  /^(?:\w+ )?(?:de )?(?:anualidad|cuota anual|penalizacion|sobregiro|moratorios?|impuesto al valor)/,
+  /^(?:\w+ )?(?:de |por )?(?:anualidad|cuota anual|penalizacion|sobregiro|moratorios?|impuesto al valor)/,
   /\b(?:(?:gastos?|gtos?) (?:de )?cobranza|pago tardio|falta de pago|(?:manejo|admon|administracion|mantenimiento) (?:de )?(?:la )?(?:cuenta|cta|tarj\w*)|saldo (?:promedio )?minimo|(?:reposicion|repos) (?:de )?(?:tarjeta|plastico|tdc|tdd)|cheque (?:devuelto|sin fondos)|consulta (?:de )?saldo|uso (?:de )?(?:cajero|atm|red)|(?:annual|late|atm|transaction) fee|inactividad)\b/,
   /^(?:(?:cobro|cargo|cuota)(?: de| por)? )?membresia(?: mensual| anual| cuenta.*)?$|^(?:serv|servicio|renta)(?: de)? (?:banca|bca|tpv|terminal)|^administracion renta|^cuota (?:de|por) (?:manejo|administracion)|^tasa de descuento|^cuota mensual$/,
+  /^(?:cargo|cobro|cgo|cuota|renta|serv|servicio)\b.*\b(?:alertas?|notificaciones|token|chequera|reposicion|conversion de (?:moneda|divisas?)|no mantener|aclaracion improcedente|(?:edo|estado) de (?:cta|cuenta) impreso)\b/,
+  /^(?:cuota|renta|mensualidad)(?: mensual| anual| de| por)* (?:banca|bca|tpv|terminal)\b/,
 );
 
 export const TAX_WITHHOLDING =
@@ -41,15 +43,21 @@ export const LOAN_DISBURSEMENT = /\b(?:prestamo|credito|disposicion|adelanto|ant
 export const REFUND =
   /\b(?:devolucion|devol|dev|reembolso|reverso|cancelacion|refund|contracargo|aclaracion|ajuste|bonificacion|bonif)\b/;
 
+/** A transfer that the receiving bank rejected. BBVA fuses that bank's name to `devuelto`. */
+export const RETURNED_TRANSFER =
+  /^(?:spei|tef|transferencia)(?: spei)? devuelt|^(?:abono )?(?:devolucion|dev) (?:de )?(?:spei|transferencia)\b/;
+
 export const BONUS = /^(?:bonificacion|bonif|bono|beneficio|premio)\b/;
 
 export const DEPOSIT =
   /\b(?:depositos?|dep|abono|pagos?|pgo|ingreso|efectivo|cheque|remesa|cobro|ventas?|liberacion|payment|domiciliacion)\b/;
 
 export const UTILITY_BILL =
-  /^(?:pago|cargo|recibo|domiciliacion)(?: del?)?(?: servicios?(?: de)?)? (?:luz|agua|gas)\b/;
+  /^(?:pago|cargo|recibo|domiciliacion)(?: del?)?(?: serv(?:icios?)?(?: de)?)? (?:luz|agua|gas)\b/;
 
-export const UNNAMED_BILL = /^pago (?:de )?servicios?\b/;
+export const UNNAMED_BILL = /^pago (?:de )?serv(?:icios?)?\b/;
+
+export const UNNAMED_WITHDRAWAL = /^(?:retiro|disposicion)\b/;
 
 export const CHEQUE = /^(?:(?:pago|cobro|cargo)(?: de)? )?(?:cheque|chq|cheq)\b/;
 

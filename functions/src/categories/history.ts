@@ -1,4 +1,5 @@
 import { groupBy } from '@alcorte/domain/lists';
+import { isGenericMerchantKey } from '@alcorte/domain/merchant';
 import { isPositive, type Money } from '@alcorte/domain/money';
 import { CONFIDENCE } from './types';
 
@@ -23,15 +24,6 @@ export interface History {
 
 /** Fallback answers: confirming one unchanged says nothing about the merchant. */
 const FALLBACK_CATEGORY_IDS = new Set(['other', 'sent', 'received']);
-/** Keys that unrelated payees share. */
-const GENERIC_KEYS = new Set([
-  '',
-  'transferencia',
-  'mercado pago',
-  'mercadopago',
-  'paypal',
-  'clip',
-]);
 const MIN_AGREEMENT = 0.75;
 const STEM_WORD_COUNT = 2;
 
@@ -55,7 +47,7 @@ function findMajority(rows: readonly ConfirmedRow[] = []): LearnedMatch | null {
 
 export function indexHistory(confirmedRows: readonly ConfirmedRow[]): History {
   const rows = confirmedRows.filter(
-    (row) => !FALLBACK_CATEGORY_IDS.has(row.categoryId) && !GENERIC_KEYS.has(row.merchantKey),
+    (row) => !FALLBACK_CATEGORY_IDS.has(row.categoryId) && !isGenericMerchantKey(row.merchantKey),
   );
   const rowsByKey = groupBy(rows, (row) => addDirection(row.merchantKey, row.amount));
   const rowsByStem = groupBy(rows, (row) => addDirection(getStem(row.merchantKey), row.amount));

@@ -56,7 +56,20 @@ function estimateConfidence(score: number, runnerUpScore: number): number {
 /** A lone zero beside a letter is OCR's reading of the letter O. */
 const MISREAD_LETTER_O = /(?<=[a-z])0(?!\d)|(?<!\d)0(?=[a-z])/g;
 
+/** Contractions that are not a prefix of their word. */
+const CONTRACTIONS = new Map([
+  ['pza', 'plaza'],
+  ['ctro', 'centro'],
+  ['nal', 'nacional'],
+  ['gral', 'general'],
+  ['mpal', 'municipal'],
+  ['sn', 'san'],
+  ['sta', 'santa'],
+]);
+
 function tokenizeWord(word: string): string[] {
+  const fullWord = CONTRACTIONS.get(word);
+  if (fullWord) return [fullWord];
   return (word.replace(MISREAD_LETTER_O, 'o').match(/\d+|\D+/g) ?? []).flatMap(splitDoctorTitle);
 }
 

@@ -1,6 +1,6 @@
 import { groupBy } from '@alcorte/domain/lists';
 import { GIVEN_NAMES, SURNAMES } from '@alcorte/domain/merchants/personalNames';
-import { wordSet } from '@alcorte/domain/merchants/words';
+import { PARTICLES, wordSet } from '@alcorte/domain/merchants/words';
 import type { Keyword } from './keywords';
 
 export interface KeywordHit {
@@ -16,6 +16,7 @@ export interface KeywordHit {
 export type KeywordSearch = (words: readonly string[]) => KeywordHit[];
 
 interface JoinedText {
+  words: readonly string[];
   letters: string;
   /** The offsets at which a word starts or ends. */
   boundaries: Set<number>;
@@ -24,7 +25,11 @@ interface JoinedText {
 type Span = Pick<KeywordHit, 'end' | 'quality'>;
 
 const BUCKET_KEY_LENGTH = 2;
+const MIN_ABBREVIATION_LENGTH = 3;
+const MIN_ABBREVIATED_PHRASE_LENGTH = 9;
 const FUSED_ARTICLE = /^(?:el|la|los|las|mi|mr|the|don)$/;
+const MIN_STEM_LENGTH = 5;
+const DERIVED_SUFFIX = /(?:eria|it[ao]|isim[ao]|azo|landia|[ao]mania)s?$/;
 const PLURAL_SUFFIXES = ['', 's', 'es'];
 
 /** Complete words that are also prefixes of a keyword, so never a truncation of it. */
@@ -79,7 +84,6 @@ function matchTruncated(
   word: string,
   keyword: Keyword,
 ): Span | null {
-  if (!text.boundaries.has(start) || !keyword.letters.startsWith(word)) return null;
   const remainder = text.letters.slice(start);
   const endsText = keyword.letters.startsWith(remainder);
   const prefix = endsText ? remainder : word;
@@ -94,6 +98,58 @@ function matchTruncated(
   return { end, quality: prefix.length >= 6 ? 0.9 : prefix.length === 5 ? 0.6 : 0.4 };
 }
 
+/** Matches a phrase with abbreviated words or omitted particles: `COC ECONOMICA`, `PLAZA COBRO`. */
+function matchAbbreviatedPhrase(
+  words: readonly string[],
+  start: number,
+  keyword: Keyword,
+): Span | null {
+  const expectedWords = keyword.words.filter((word) => !PARTICLES.has(word));
+  if (expectedWords.length < 2) return null;
+  let length = 0;
+  for (const word of words) {
+    length += word.length;
+    if (PARTICLES.has(word)) continue;
+    if (!isAbbreviationOf(word, expectedWords.shift() ?? '')) return null;
+    if (expectedWords.length === 0) break;
+  }
+  const isMatch = expectedWords.length === 0 && length >= MIN_ABBREVIATED_PHRASE_LENGTH;
+  return isMatch ? { end: start + length, quality: 0.9 } : null;
+}
+
+function isAbbreviationOf(word: string, fullWord: string): boolean {
+  if (word === fullWord) return true;
+  return (
+    word.length >= MIN_ABBREVIATION_LENGTH && fullWord.startsWith(word) && !isCompleteWord(word)
+  );
+}
+
+/** Matches a word derived from a trade word: `TLAYUDERIA` from `tlayuda`. */
+function matchDerivedWord(start: number, word: string, keyword: Keyword): Span | null {
+  if (keyword.kind !== 'trade' || !word.startsWith(keyword.letters.slice(0, -1))) return null;
+  const stem = keyword.letters.replace(/[aeo]$/, '');
+  const isDerived = stem.length >= MIN_STEM_LENGTH && word.replace(DERIVED_SUFFIX, '') === stem;
+  return isDerived && word !== stem ? { end: start + word.length, quality: 0.7 } : null;
+}
+
+function matchKeyword(
+  text: JoinedText,
+  start: number,
+  wordIndex: number,
+  keyword: Keyword,
+): Span | null {
+  const word = text.words[wordIndex] ?? '';
+  if (text.letters.startsWith(keyword.letters, start)) {
+    return matchComplete(text, start, word, keyword);
+  }
+  if (!text.boundaries.has(start)) return null;
+  if (!keyword.letters.startsWith(word)) return matchDerivedWord(start, word, keyword);
+  return (
+    matchTruncated(text, start, word, keyword) ??
+    matchAbbreviatedPhrase(text.words.slice(wordIndex), start, keyword)
+  );
+}
+
 /** `gas lp` hides `gas`, and the whole word `papel` hides the truncation of `papeleria`. */
 function isHiddenBy(hit: KeywordHit, other: KeywordHit): boolean {
   if (other.start > hit.start || other.end < hit.end) return false;
@@ -104,7 +160,7 @@ function isHiddenBy(hit: KeywordHit, other: KeywordHit): boolean {
 export function createKeywordSearch(keywords: readonly Keyword[], minQuality = 0): KeywordSearch {
   const buckets = groupBy(keywords, ({ letters }) => letters.slice(0, BUCKET_KEY_LENGTH));
   return (words) => {
-    const text: JoinedText = { letters: '', boundaries: new Set([0]) };
+    const text: JoinedText = { words, letters: '', boundaries: new Set([0]) };
     for (const word of words) {
       text.letters += word;
       text.boundaries.add(text.letters.length);
@@ -115,10 +171,7 @@ export function createKeywordSearch(keywords: readonly Keyword[], minQuality = 0
       if (text.boundaries.has(start)) wordIndex++;
       for (const keyword of buckets.get(text.letters.slice(start, start + BUCKET_KEY_LENGTH)) ??
         []) {
-        const match = text.letters.startsWith(keyword.letters, start)
-          ? matchComplete
-          : matchTruncated;
-        const span = match(text, start, words[wordIndex] ?? '', keyword);
+        const span = matchKeyword(text, start, wordIndex, keyword);
         if (span && span.quality >= minQuality) hits.push({ keyword, start, wordIndex, ...span });
       }
     }

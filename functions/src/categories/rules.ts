@@ -49,6 +49,12 @@ function categorizeSentTransfer(transfer: Transfer): CategoryMatch {
   return best ?? createMatch('sent', isCompany ? CONFIDENCE.medium : CONFIDENCE.reliable);
 }
 
+function matchUnnamedCharge(wording: string): CategoryMatch | null {
+  if (wordings.UNNAMED_BILL.test(wording)) return createMatch('utilities', CONFIDENCE.medium);
+  if (wordings.UNNAMED_WITHDRAWAL.test(wording)) return createMatch('cash', CONFIDENCE.medium);
+  return null;
+}
+
 /** Categorises money spent or sent, on either kind of account. */
 export function categorizeCharge(
   { wording, operation, transfer, seller }: Descriptor,
@@ -63,10 +69,10 @@ export function categorizeCharge(
   if (wordings.CHEQUE.test(wording)) return createMatch('sent', CONFIDENCE.medium);
   if (wordings.PLAN_CONVERSION.test(wording)) return UNKNOWN_MATCH;
   if (wordings.UTILITY_BILL.test(wording)) return createMatch('utilities', CONFIDENCE.reliable);
-  const fallback = wordings.UNNAMED_BILL.test(wording)
-    ? createMatch('utilities', CONFIDENCE.medium)
-    : UNKNOWN_MATCH;
-  return matchSeller(seller, matchBusiness) ?? fallback;
+  const unnamedMatch = matchUnnamedCharge(wording);
+  // A bank's wording is weaker evidence than a keyword, but stronger than the model's guess.
+  if (unnamedMatch) return matchSeller(seller, matchMerchantKeywords) ?? unnamedMatch;
+  return matchSeller(seller, matchBusiness) ?? UNKNOWN_MATCH;
 }
 
 /** Categorises a positive row on a credit card: a payment, cashback or a refund. */
@@ -111,6 +117,7 @@ export function categorizeDeposit(
   matchBusiness: BusinessMatcher,
 ): CategoryMatch {
   const { wording, transfer, seller } = descriptor;
+  if (transfer && wordings.RETURNED_TRANSFER.test(wording)) return categorizeSentTransfer(transfer);
   const isRefund = wordings.REFUND.test(wording);
   if (isRefund && wordings.FEE.test(wording)) return createMatch('fees', CONFIDENCE.high);
   if (wordings.YIELD.test(wording)) return createMatch('interest');

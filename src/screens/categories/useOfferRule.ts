@@ -1,6 +1,7 @@
 import { patch, put } from '@alcorte/domain/changes';
 import { categoryRule, type CategoryRule } from '@alcorte/domain/entities/category';
 import { findRowsToRecategorize } from '@alcorte/domain/ledger/merchantRows';
+import { isGenericMerchantKey, stripMerchantDetail } from '@alcorte/domain/merchant';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/overlays/ConfirmProvider';
 import { useCategoryLookup } from '../../hooks/useCategories';
@@ -23,8 +24,9 @@ export function useOfferRule(): (offer: Offer) => Promise<boolean> {
   const confirm = useConfirm();
   const save = useSave();
 
-  return async ({ merchantKey, merchant, categoryId, exceptId, unsavedCount = 0 }) => {
-    if (!merchantKey) return false;
+  return async ({ merchantKey, merchant: description, categoryId, exceptId, unsavedCount = 0 }) => {
+    if (isGenericMerchantKey(merchantKey)) return false;
+    const merchant = stripMerchantDetail(description);
     const state = await loadedState();
     const rule = categoryRule({ merchantKey, merchant, categoryId });
     const others = findRowsToRecategorize(

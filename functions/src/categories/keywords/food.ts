@@ -56,7 +56,33 @@ export const FOOD_KEYWORDS: KeywordTable = {
       caramelo, alkazar, dulce vida, la postreria, crepisima, crepe corner, cluny, hielato, yogoup
       nutry yogurt, frutal yogurt, picard, turin, jugo juice, lynis, martins, el mirador, la pagoda
       los girasoles, los milagros, villa maria, saks polanco, san angel inn
-      hacienda de los morales`,
+      hacienda de los morales, butcher and sons, areas aeropuerto, sodexo, blue bottle, starbuck
+      mccafe, deprizza, pizza rika, cheese pizza, la fabbrica, la bikina, casa mexico, el parnita
+      meroma, sud 777, nicos, el turix, los paisas, el tizon, el remolkito, tacos frontera
+      tacos atarantados, la pitahaya, forever vegano, frutos prohibidos, peltre, la buena tierra
+      marie callender*, buffalo wild, chuck e, capital grill, el pollo feliz, pollo y mas
+      pollo maton, pollo sinaloa, pollos gus, super pollos, rosticeria santa cruz, mr pollo, kokoro
+      sushi go, sushi express, sushi zone, sushitto, ichiban, hello sushi, japantown, rokai, makoto
+      deigo, taro, morimoto, hotaru, yoru, tori tori, kura, wanwan, mog, galanga, china town
+      china wok, china bistro, lung fung, la bella italia, la piccola, italianis, la dolce vita
+      macelleria, belfiore, la lanterna, quattro, sartoria, vecchio, la provoleta, el hornero
+      don asado, patagonia grill, la querencia, caesars, mision 19, la diferencia, los compas
+      el mazateno, la guerrerense, manzanilla, deckmans, finca altozano, pangea, koli, la catarina
+      el lindero, el jonuco, la torrada, gallo 71, la felix, mochomo, los hidalgos, el tio
+      los cavazos, la bonne, anita li, i latina, la tequila, los otates, cuartos de kilo
+      el abajeno, casa bariachi, la gorda, fonda cholula, el mural de los poblanos, casa reyna
+      los manteles, casa oaxaca, criollo, la pigua, la tradicion, mansion merida, hermana republica
+      la negrita, la habichuela, lorenzillos, navios, freds, el fish fritanga, los aguachiles
+      el fogon, ah cacao, la europea cafe, cafe el jarocho, cafe la habana, cafe de tacuba
+      cafe emir, cucurucho, cardinal, borola, camino a comala, boicot, freims, qualia
+      starbucks reserve, black coffee, la flor de michoacan, la nueva michoacana, helados dolphy
+      helados vida, danesa 33, yogurt moyo, sweet frog, llaollao, mr sandwich, sandwich king
+      la baguette, city salads, ensaladett, trico, la vasconia, la gran via, pasteleria suiza
+      los tulipanes, la mariposa, la casita del pastel, dulce de leche, mrs fields, crumbl
+      la divina comedia, las chalupitas, las costillas, las quince letras, las gaoneras
+      los sifones, los arbolitos, los molcajetes, los equipales, los comales, los magueyes
+      los vitrales, hmshost, host international, ssp, paradies, compass group, vendomatica, nayax
+      bio box, olaclick, getjusto, wansoft, soft restaurant`,
     qualifier: `
       restaurante bar, rest bar, uber eats, didi food, food court`,
     trade: `
@@ -100,7 +126,22 @@ export const FOOD_KEYWORDS: KeywordTable = {
       burro percheron, wing, pollo frito, pollos asados, pollo loco, rosticero, sopas
       caldos de gallina, dining, bites, bowls, cuisine, cookhouse, creamery, sweets, dessert
       pastry, yogur, froyo, maquinas expendedoras, chilaqu*, huarache, ostreria, panque*
-      jugoterapia`,
+      jugoterapia, caf, pizz, hamb, itacate, agachados, bionico, tapioca, escamocha, gaspacho
+      tejuino, tepache, pulque, mezcalito, dorilocos, chicharrin, esquiteria, eloteria, chamoy
+      frappuccino, malteada, milkshake, bolis, jericalla, tiramisu, roles de canela, cinnamon
+      strudel, alfajor, pupusa, tequeno, cachapa, baleada, calzone, piadina, gnocchi, risotto
+      spaghetti, fettuccin*, tempura, udon, yakitori, onigiri, gyoza, baos, hot pot, chop suey
+      comida china, comida corrida, comida casera, cortes y vinos, cortes argentinos, tampiquena
+      mulitas, vampiros, costras, tacos de canasta, chimichanga, fajita, papa asada, papas locas
+      pollo rostizado, pollo a la lena, lechoncito, tatemado, zarandeado, tostadas, coctelitos
+      callo de hacha, campechana, pescadilla, almejas, mariscada, caguamanta, cahuamanta, corunda
+      uchepo, zacahuil, bocoles, picadas, pellizcada, ahogadas, migadas, enfrijolada, entomatada
+      omelet*, huevos rancheros, hotcake, acai, tisanas, infusiones, teteria, kombucha
+      cafe de olla, cafes, coffee bar, bake, bakeshop, bakehouse, pizza bar, gastropub, beer garden
+      cerveceria, vermuteria, enoteca, cantinita, bar y grill, roadhouse, chophouse, rotisserie
+      delicatessen, canteen, cafeteria, taco shop, burger joint, food hall, dark kitchen
+      alimentos y beb*, franquicias de alimentos, alimenticia, propina, gluten free, cafebreria
+      panaderia y cafe`,
     hint: `
       sabor, sabroso, delicia, rico, fogon, comal, molcajete, metate, cazuela, olla, jarro, jarrito
       lena, carbon, humo, fuego, horno, maiz, nopal, chile, salsa, mole, aguacate, limon, canela
@@ -121,55 +162,13 @@ export const FOOD_KEYWORDS: KeywordTable = {
       umami, wasabi, miso, maki, bento, dragon, shanghai, hong kong, pekin, canton, asia, asian
       korea*, pampa, sirena, atun, salmon, crab, shrimp, lobster, pirata, marinero, gallina, chivo
       buey, becerro, pig, porky, beef, fries, toast, bacon, smash, hungry, tasty, spicy, crispy
-      eat, table, healthy, panda, cerv, culichi, sonorense, tapatia, poblana, maguey`,
-  },
-  groceries: {
-    leading: `
-      bodega, mi bodega, bod, ba, wm, sc, supercenter, wal, mega, ley, heb, s mart, smart mart
-      kiosko, extra, six, neto, bara, super bara, tiendas bara, justo, jokr, merqueo, rappi turbo
-      yema, el florido, florido, chedraui selecto, mi tienda, super isste, superissste, diconsa
-      liconsa, la gran bodega, gran bodega, scorpion, el zorro, garis, puma abarrotero
-      la cabana abarrotes, pitico, la mision, super fasti, fasti, yepas, x24, asturiano
-      super sanchez, monterrey abarrotes, santa fe supermercados, el mirador super, mz
-      tiendas lores, lores, tiendas sumerca, sumerca, super colli, guajardo, del rio, superette
-      bip bip, rapiditos, mambo, am pm, super city, mercamas, bbb, pricesmart, toyo foods, mikasa
-      ucs, estado natural, origenes organicos, mr tofu, la naval, la castellana, la playa, prissa
-      vinos america, la divina, tecate six, cervefrio, tada, beerhouse, carnes ramos
-      carnes san juan, wild fork, meatme, carnemart, maxicarne, keken, pilgrims, lala, alpura
-      bimbo, sigma, coca cola, femsa, bonafont, electropura, epura, ciel, santorini, nespresso
-      dolce gusto, el castillo del dulce, target, kroger, safeway, whole foods, wholefds
-      trader joe*, aldi, lidl, carrefour, mercadona, tesco, publix, vons, ralphs, albertsons
-      food 4 less, instacart, mercado, merc, carn, frut, tort, crem, dep, vin, mini, tiendita
-      tienda de abarrotes, sup, spr, super*, cashi, com city, comercial mex*
-      supermercados internacionales, tiendas tres b, tiendas super precio, super precio
-      operadora futurama, central detallista, la casita, oxxo, despensa a tu casa, jumbo, ucomer
-      smart, super smart, abarrey, la violeta, sahuayo, decasa, tuny, san roberto
-      pollos san antonio, mercasa, la mixteca, el super, fiesta mart, northgate, sprouts, walmart
-      comercial trevino, casa chapa, el duero, grupo ibarra, abarrotes mty, surtitienda, waldos
-      tiendas ara, tiendas 3 b, oxo, seven, la superior, carnisima, agencia modelo`,
-    qualifier: `
-      minisuper, abarrotes`,
-    trade: `
-      oxxo, walmart, aurrera, soriana, chedraui, costco, 7 eleven, supermercado, supermarket
-      supercenter, minimarket, minimercado, mini mart, hipermercado, autoservicio, conveniencia
-      grocery, groceries, abarrot*, abts, abt, abtes, abarr, abar, miscelanea, misc, miscel
-      tendejon, tendajon, estanquillo, tiendita, ultramarinos, viveres, comestibles, despensa
-      mandado, abasto, central de abasto, carniceri*, carnes, carnes frias, carnicos, obrador
-      tocineria, empacadora, butcher, meat, polleri*, pollo fresco, avicola, huevo, pescaderi*
-      cremeri*, queseri*, queso, lacteo, lecheria, salchichon*, embutido, charcuteria, fruteri*
-      fruta, verduleri*, verdura, legumbre, recauderi*, hortaliza, tortilleri*, tortilla, nixtamal
-      molino, panaderi*, panificador*, panif, expendio, semilla, granos, chiles secos, especias
-      a granel, materias primas, dulceri*, dulces, vinateri*, vinos, licor, licoreria, liquor
-      vinos y licores, deposito de cerveza, cervecentro, agua purificada, purificadora, garrafon
-      hielo, organico, tianguis, frutas y verduras, frutos, carniceria, mini super, vinos y lic*
-      vin y lic*, supermerc*, supercito, agua purif*, abastecedora, abarrotera, carnes selectas
-      carnes finas, pollo y huevo, productos del campo, frutos secos, cereales, conservas
-      refresqueria, cervezas, bebidas y licores, vinoteca, pan dulce, panes, bolillo, masa
-      mercadito organico, convenience, food mart, food market, foodmart, supermarkt
-      tienda de conveniencia, mandadito`,
-    hint: `
-      market, mart, mercadito, mercado, tienda, deposito, bodega, bodeguita, pan, granja, huerta
-      huerto, surtidora, canasta, fresco, cosecha, vino, wine, cava, cerveza, miel, carne, leche
-      super`,
+      eat, table, healthy, panda, cerv, culichi, sonorense, tapatia, poblana, maguey, exquisito
+      esquisito, sabrosura, antojadizo, tentempie, botanas, merienda, convite, festin, banquito
+      comilon, panzon, tragadero, mordisco, bocadito, probadita, cucharon, molinito, chilito
+      elotito, parrillero, cocinero, cocinera, mayora, marchanta, recetas, sobremesa, casero
+      caserita, jarocha, huasteca, huasteco, michoacano, hidalguense, tapatio, costeno, costena
+      ranchero, ranchito, rancho, potrero, corral, establo, herradero, tejaban, enramada, palapita
+      terracita, azotea, barrita, jicara, tinajas, barrica, brindis, cruda, resaca, borracho
+      borracha, tequilera, mezcalero, pavo, pato, conejo, codorniz, chapulin`,
   },
 };

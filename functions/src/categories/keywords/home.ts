@@ -13,7 +13,14 @@ export const HOME_KEYWORDS: KeywordTable = {
       neivor, comunidad feliz, vivook, residentia, aliada, homely, adt, verisure, u storage
       guardabox, ferr, mat, mueb, tlap, pint, cond, fracc, priv, privada, coto, torre, renta, admon
       residencial, fraccionamiento, ikano, cuprum, tiendas cuprum, idea interior, the home
-      home depot`,
+      home depot, coel, elektron, ferrebaztan, ferreteria calzada, el gigante de los azulejos
+      gilsa, recubre, azulemex, vama, kuroda, fetasa, serviacero, aceros ocotlan, construmart
+      construcentro, acuario pinturas, pintumex, contimex, nervion, volton, mueblerias portillo
+      muebles placencia, liz muebles, muebles boal, d europe, pergo, muebles pergo, hanssem
+      natuzzi, la z boy, sleep mart, america colchones, dormilon, wendy colchones, selther
+      colchas intima, intima hogar, concord, home and more, miniso home, casa de las lomas, namuh
+      gaia design, tramontina, cinsa, royal prestige, rena ware, thermomix, koblenz, calorex, orkin
+      truly nolen, mi conserje, condovive, condomisoft, kiperfy, zolvers`,
     qualifier: `
       ferreteria, tlapaleria, muebleria, condominio, cocinas integrales`,
     trade: `
@@ -51,7 +58,14 @@ export const HOME_KEYWORDS: KeywordTable = {
       delta gas, gaspasa, hidrogas, nor gas, garza gas, gas oriente, gas express, gas chapultepec
       gas ideal, recarga*, mi att, mi at&t, paquete amigo, amigo sin limite, undostres, pagoexpress
       gas natural fenosa, corporacion novavision, telefonia por cable, grupo at&t
-      empresas cablevision, comercializadora de frecuencias`,
+      empresas cablevision, comercializadora de frecuencias, gas nat, recargas electronicas
+      recarga electronica, recarga celular, luz cfe, sapaf, sapaz, simapag, jumapam, japami, cmapas
+      sapasma, opd agua, agua de hermosillo, aguas de saltillo, agua de puebla
+      concesiones integrales, grupo mas agua, dapa, oomsapas, ciapacov, capdam, gas del norte
+      gas de oaxaca, gas lux, gas menguc, gas modelo, gas pronto, gas real, gas sultana, gas zeta
+      mabarak, termogas, diesgas, rivera gas, blue propane, kino gas, gas com, gas padilla
+      tractebel, igasamex, cablered, ientc, marcatel, cosmocable, quattrocom, dalefon, exis
+      rocketel, internet para el bienestar, cfe teit, mint mobile, cricket wireless`,
     qualifier: `
       gas lp, gas l p, gas natural, gas butano, agua potable, tiempo aire, cfe, alcantarillado`,
     trade: `
@@ -78,7 +92,8 @@ export const HOME_KEYWORDS: KeywordTable = {
       seguros, aseguradora, insurance, poliza`,
     trade: `
       seguro, aseg, asegurad*, gastos medicos, sgmm, gmm, fianza, afianzadora, qualitas, metlife
-      seguro de auto, seguro auto, seguro de vida, seguro de viaje, seguro automotriz, deducible`,
+      seguro de auto, seguro auto, seguro de vida, seguro de viaje, seguro automotriz, deducible
+      compania de seguros, cia de seguros`,
   },
   government: {
     leading: `

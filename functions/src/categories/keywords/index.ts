@@ -4,6 +4,7 @@ import { entriesOf, wordsOf } from '@alcorte/domain/merchants/words';
 import { fold } from '@alcorte/domain/text';
 import { CONCEPT_KEYWORDS } from './concepts';
 import { FOOD_KEYWORDS } from './food';
+import { GROCERY_KEYWORDS } from './groceries';
 import { HOME_KEYWORDS } from './home';
 import { LEISURE_KEYWORDS } from './leisure';
 import { MOBILITY_KEYWORDS } from './mobility';
@@ -43,6 +44,7 @@ function listBrandKeywords(): Keyword[] {
 export function listMerchantKeywords(): Keyword[] {
   const tables = [
     FOOD_KEYWORDS,
+    GROCERY_KEYWORDS,
     MOBILITY_KEYWORDS,
     HOME_KEYWORDS,
     RETAIL_KEYWORDS,

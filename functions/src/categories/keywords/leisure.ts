@@ -50,7 +50,17 @@ export const LEISURE_KEYWORDS: KeywordTable = {
       mojang, minecraft, fortnite, pokemon, candy crush, clash, xsolla, eneba, g2a, gog, humble
       instant gaming, codashop, valve, oculus, meta quest, club america, chivas, rayados, tigres
       diablos rojos, sultanes, charros, cmll, playtomic, brawl stars, call of duty, pubg, genshin
-      mobile legends, coin master, royal match, monopoly go`,
+      mobile legends, coin master, royal match, monopoly go, cadena mexicana de exhibicion
+      venta de boletos, cinemas, cinetop, cine tonala, xtreme cinemas, henry cinemas, ticketnow
+      taquillacero, showticket, boletea, ticketport, primetickets, wegow, shotgun, resident advisor
+      apodaca group, zignia, corona capital, vive latino, pal norte, edc mexico, formula 1
+      gran premio, club de futbol, pumas, atlas fc, club santos, tomateros, naranjeros, yaquis
+      toros de tijuana, la ciudad de los ninos, piccolo mondo, peter piper games, kataplum
+      mundo imayina, bosque magico, reino animal, zoofari, las estacas, tolantongo, ixtapan parque
+      hurricane harbor, garrafon park, selvatica, xavage, xoximilco, rio secreto, ripley
+      museo de cera, torre latino, turibus, capital bus, trajinera, teleferico, royal yak, jubilee
+      crown city, foliatti, caliente casino, draftea, pokerstars, betfair, team mexico
+      nintendo eshop, g2g, kinguin, cdkeys, moonton, playrix, zynga, scopely, gameloft, miniclip`,
     qualifier: `
       cinepolis, cinemex, boliche, casino, videojuego, ticketmaster, candy crush, free fire, roblox`,
     trade: `

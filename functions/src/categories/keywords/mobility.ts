@@ -20,7 +20,18 @@ export const MOBILITY_KEYWORDS: KeywordTable = {
       stcm, sistema de transporte, bicigratis, tembici, uber*, didi*, cabify*, yaxi, nueva imagen
       porto taxi, yellow cab, excelencia taxi, amozoc perote, pacsa, aunorte, ausur, cem, ecovia
       carretera, carreteras, tramo, pc, promotora de autopistas, operadora de autopistas
-      consorcio del mayab`,
+      consorcio del mayab, autopista urbana, accesspark, park, est pub, cuota pte, cuota puente
+      fideicomiso autopista, operadora central de estacionamientos, epark, ipark, e parking, parkeo
+      central de estacionamientos, zonazul, movypark, sitel, gana autopista, autovan
+      meta autopista, ocacsa, roadis, isolux, sistema de transporte colectivo, tuzobus, optibus
+      pagobus, transmetro, sitt, vivebus, bowi, me muevo, mi pasaje, tarjeta feria, mexipase
+      taxi aeropuerto, sitio 300, confort unlimited, uber pending, autotodo, apymsa, ciosa, dacomsa
+      grupo alden, zapata camiones, grupo witt, dalton, car one, autocom, surman, vamsa
+      torres corzo, jac, geely, omoda, jetour, changan, gwm, cupra, fiat, dodge, chrysler, buick
+      gmc, cadillac, lincoln motor, acura, infiniti, lexus, volvo, porsche, mini cooper
+      harley davidson, kawasaki, ktm, carabela, llantimundo, llantired, radial llantas
+      tire express, avante, tersa, yokohama, hankook, castrol, quaker state, mobil 1, express lube
+      jiffy lube, glassfix, vitrocar, pase servicios electronicos`,
     qualifier: `
       estacionamiento, estac, estacionam*, parking, valet, automotriz, automotrices, autolavado
       car wash, auto lavado, lavado de auto, spa de autos, parquimetro, peaje, autopartes, llantas`,
@@ -43,7 +54,12 @@ export const MOBILITY_KEYWORDS: KeywordTable = {
       autoaccesorios, accesorios para auto, autoboutique, auto spa, carwash, encerado, balatas
       muelles, escapes, bujia, deshuesadero, yonke, rectificadora, cambio aceite, park n, tolls
       telepeaje, viaducto elevado, segundo piso, plaza de cobro, mototaxi, ciclismo, bike shop
-      engrasado, serv mecanico, serv automotriz`,
+      engrasado, serv mecanico, serv automotriz, tramo, estacionamiento publico
+      pension de vehiculos, corralon, arrastre, auxilio vial, servicio de grua, hojalatero
+      tapiceria automotriz, electrico automotriz, diagnostico automotriz, fuel injection
+      inyectores, direcciones hidraulicas, frenos y suspension, motoservicio, motorefacciones
+      refaccionaria, autos usados, seminuevos, lavado de autos, estetica automotriz
+      centro de verificacion, centro llantero`,
     hint: `
       auto, car, motor, garage, lavado, wash, bike, baterias, aceites, flete, traslado, pension
       transp`,
@@ -55,7 +71,11 @@ export const MOBILITY_KEYWORDS: KeywordTable = {
       megasur, gasored, gasomax, combu express, cargo gas, nexum, wascon blue, black gold, smartgas
       gogas, iconn gas, octanfuel, grupo eco, ferche, servifacil, appro, dagal, ener, enerser
       rendimax, gazpro, gasislo, masterfuel, petrodiesel, qualli, fuel flex, efectigas, energetic*
-      autoservicio gas, grupo gasolinero, el llano gas, gaso*, estacion, gpo gas`,
+      autoservicio gas, grupo gasolinero, el llano gas, gaso*, estacion, gpo gas, autoserv gas*
+      gashr, servicios gasolineros, grupo hidrosina, gasolinas, petromas, petroplazas, petrum
+      gasmanu, gasoil, combured, rendilitros, red energy, redpetroil, total gas, gas 7, ultra gas
+      max gas, flash gas, speedway, quiktrip, murphy, stripes, circle k gas, costco gasolina
+      walmart gas, soriana gas, horizon gas, pegasur, litro exacto`,
     qualifier: `
       gasolinera, gasolineria, gasol, gasolina, gasolinero, combustible, pemex`,
     trade: `
@@ -91,7 +111,15 @@ export const MOBILITY_KEYWORDS: KeywordTable = {
       hyatt ziva, excellence, catalonia, bahia principe, grand palladium, occidental hotel, solaris
       el cid, nizuc, banyan tree, rosewood, w hotel, jw marriott, ac hotel, four points
       comfort inn, quality inn, sleep inn, microtel, hotsson, stanza, zar, casa andina, kali
-      extended suites, wifi onboard, inflight`,
+      extended suites, wifi onboard, inflight, aerolitoral, aeromexico connect, tar aerolineas
+      air china, air transat, sun country, allegiant, edelweiss, swiss air, sky airline, jetsmart
+      grupo iamsa, autobuses de oriente, ado conecta, cristobal colon, ecobus, ave ejecutivo
+      tap royal, anahuac select, pullman, mayab, pinbus, travelgenio, mytrip, gotogate, cheapoair
+      justfly, hotwire, hoteltonight, vacation rental, casai, kukun, sonder, fiesta rewards
+      fiestamericana, explorean, city centro, city suites, mision express, hoteles mision
+      real de minas, las hadas, hotel boutique, days inn, motel 6, drury, hilton garden
+      tru by hilton, residence inn, springhill, kimpton, mgm grand, caesars palace, bellagio, wynn
+      venetian, disney resort, america car, veico, firefly, payless car, nu car, visitax, tua`,
     qualifier: `
       agencia de viajes, rent a car, car rental, renta de autos, viajes`,
     trade: `

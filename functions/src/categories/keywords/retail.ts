@@ -37,7 +37,15 @@ export const RETAIL_KEYWORDS: KeywordTable = {
       logitech, anker, realme, oster, t fal, victorinox, kipling, jansport, yeti, stanley, sanrio
       ulta, sally, the beauty box, blush bar, loreal, lancome, clinique, yuya, bissu, marykay
       fuller, arabela, ali express, alibaba, jd sports, dicks, academy sports, hobby lobby
-      michaels, bestbuy, b&h, newegg, meli`,
+      michaels, bestbuy, b&h, newegg, meli, calz, art dep*, modas, hm, uterque, ccp
+      almacenes anfora, tiendas garcia, gran chapur, dorians, mas bodega, hemsa, super telas, bayon
+      assis, la parisina, mega moda, shoes collection, zapaterias leon, calzzapato, kelder
+      total sport, sport palace, oferta shoes, mundo terra, castalia, incognita, megashoes, sarkany
+      andre badi, nice joyeria, oro laminado, joyas, relojes, berger, peyrelongue, ultrajewels
+      ultrafemme, perfumes club, zermat, stanhome, lbel, esika, belcorp, yanbal, kiko, oshkosh
+      baby outlet, bebe mundo, mini burbujas, tutto, jennyfer, lola casademunt, koaj, zingara
+      pcdomino, zegucom, mi pc, grupo decme, xtremepc, spartan geek, amazon mx, mercado shops
+      tiendanube, kichink, bodega de remates, todo de a, el mundo de a 3, china city, plaza china`,
     qualifier: `
       zapateria, joyeria, papeleria, jugueteria, merceria`,
     trade: `
@@ -68,7 +76,7 @@ export const RETAIL_KEYWORDS: KeywordTable = {
   },
   health: {
     leading: `
-      far, fcia, fcias, farm, benavides, san pablo, similares, simi, dr simi, del ahorro, fahorro
+      far, fcia, fcias, farm, benavides, san pablo, similares, simi, dr simi, f del ahorro, fahorro
       farmatodo, farmacon, farmapronto, farmavalue, klyns, fesa, cvs, walgreens, boots, chopo, lapi
       jenner, polab, azteca laboratorio, carpermor, moreira, swisslab, orthin, biomedica, quest
       laboratorios ruiz, centro medico abc, abc observatorio, hosp, tecsalud, zambrano hellion
@@ -108,7 +116,10 @@ export const RETAIL_KEYWORDS: KeywordTable = {
       refuse, beatness, mukha, ymca, club casablanca, depilite, wax revolution, neoskin
       dermo laser, clinicas dh, glitzi, supercuts, great clips, barberia capital, the barbers spa
       scappa, nailmania, pressto, dryclean usa, 5asec, mr jeff, tintorerias max, agendapro, fresha
-      booksy, mindbody, fitco, estet, tint, lav, gim, pelu`,
+      booksy, mindbody, fitco, estet, tint, lav, gim, pelu, club dep, sport center, world gym
+      fit center, fitness club, golds, hard candy, body barre, cyclebar, soul cycle, punto fit
+      inshape, la fitness, alpha club, wax center, dermalaser, clinica sculpt, nail bar
+      thomas hair, patrice, jean louis david, barbierattoo`,
     qualifier: `
       barberia, barber, peluqueria, salon de belleza, nail, gimnasio, crossfit, pilates, yoga`,
     trade: `
@@ -139,7 +150,9 @@ export const RETAIL_KEYWORDS: KeywordTable = {
       petshop, petstore, petfood, grooming, perrun*, perrito, perrhijo, cachorro, puppy, doggy
       doggie, michi, guau, miau, woof, huellita, patitas, peludo, peluditos, paws, forrajer*
       forraje, acuarios, animal, hospital animal, clinica animal, dog spa, dog hotel
-      adiestramiento`,
+      adiestramiento, perrisimo, perruno, gatito, gatuno, minino, lomito, firulais, ladrido
+      ronroneo, mascotero, petlover, pet care, pet spa, pension canina, guarderia canina
+      alimento para perro, acuarofilia, aviario, zootecni*`,
     hint: `
       dog, perro, gato, cat, can, huellas, patas, colitas, bigotes, vet*, pet*`,
   },
