@@ -1,5 +1,5 @@
 import type { SystemCategoryId } from '../categories';
-import { dayOfMonth, monthOf } from '../day';
+import { dayInMonth, dayOfMonth, daysBetween, monthOf } from '../day';
 import type { Transaction } from '../entities/transaction';
 import { groupBy } from '../lists';
 import { isOnBeat, RHYTHMS } from './cadence';
@@ -7,10 +7,11 @@ import {
   areAlike,
   byDay,
   chargesOf,
+  findRuns,
+  LOOK_BACK_DAYS,
   MIN_CHARGES,
   MOST,
   priceBands,
-  runsAmong,
   type Charge,
   type Run,
 } from './runs';
@@ -27,38 +28,48 @@ const BILLED: ReadonlySet<string> = new Set<SystemCategoryId>([
 /** A plan survives two statements that were never uploaded. */
 const PERIODS_APART = [1, 2, 3];
 const LARGEST_PRICE_STEP = 1.5;
-const LOOK_BACK_DAYS = 90;
 /** More than a weekly plan and a few monthly ones can explain. */
 const BUSY_CHARGES_A_MONTH = 8;
 
 const isBilled = ({ row }: Charge) => BILLED.has(row.categoryId);
 
-/** The run or lone charge that carries a run on, after (1) or before (-1) it. */
-function continuationOf({ cadence, charges }: Run, pieces: Set<Charge[]>, direction: 1 | -1) {
-  const edge = charges.at(direction === 1 ? -1 : 0);
-  if (!edge) return undefined;
-  const beyond = [...pieces].flatMap((piece) => {
-    const near = piece.at(direction === 1 ? 0 : -1) ?? edge;
-    const gap = (near.day - edge.day) * direction;
-    const step = Math.max(near.size, edge.size) / Math.min(near.size, edge.size);
-    return gap > 0 ? [{ piece, near, gap, step }] : [];
+/** Returns the segment (a run or a single charge) that extends a run forwards (1) or backwards (-1). */
+function findContinuation({ cadence, charges }: Run, segments: Set<Charge[]>, direction: 1 | -1) {
+  const endpoint = charges.at(direction === 1 ? -1 : 0);
+  if (!endpoint) return undefined;
+  const candidates = [...segments].flatMap((segment) => {
+    const nearest = segment.at(direction === 1 ? 0 : -1) ?? endpoint;
+    const gap = (nearest.day - endpoint.day) * direction;
+    const priceRatio =
+      Math.max(nearest.size, endpoint.size) / Math.min(nearest.size, endpoint.size);
+    return gap > 0 ? [{ segment, nearest, gap, priceRatio }] : [];
   });
-  const isAlone = beyond.filter(({ gap }) => gap < RHYTHMS[cadence].longest * 1.5).length <= 1;
-  return beyond
-    .sort((a, b) => a.gap - b.gap)
-    .filter(({ near, gap, step }) => {
-      // Among other purchases, a different amount on the right day is most likely one of them.
-      if (step > 1 && !isAlone && !isBilled(near)) return false;
-      return areAlike(near.size, edge.size)
-        ? PERIODS_APART.some((periods) => isOnBeat(gap, cadence, periods))
-        : step <= LARGEST_PRICE_STEP &&
-            isOnBeat(gap, cadence) &&
-            (isBilled(near) || (cadence !== 'weekly' && hasFixedPrice(charges)));
-    })
-    .sort(
-      (a, b) =>
-        Number(isOnBeat(b.gap, cadence)) - Number(isOnBeat(a.gap, cadence)) || a.step - b.step,
-    )[0]?.piece;
+  const isUnambiguous =
+    candidates.filter(({ gap }) => gap < RHYTHMS[cadence].longest * 1.5).length <= 1;
+
+  const matches = candidates.filter(({ segment, nearest, gap, priceRatio }) => {
+    // Among other purchases, a different amount on the expected day is most likely one of them.
+    if (priceRatio > 1 && !isUnambiguous && !isBilled(nearest)) return false;
+    if (areAlike(nearest.size, endpoint.size)) {
+      return PERIODS_APART.some((periods) => isOnBeat(gap, cadence, periods));
+    }
+    const canChangePrice = isBilled(nearest) || (cadence !== 'weekly' && hasFixedPrice(charges));
+    if (!canChangePrice || !isOnBeat(gap, cadence)) return false;
+    // A larger change must repeat: it can be a promotion's end, but also a one-time payment.
+    return (
+      priceRatio <= LARGEST_PRICE_STEP ||
+      segment.length > 1 ||
+      candidates.some(
+        (other) => other.nearest.size === nearest.size && isOnBeat(other.gap - gap, cadence),
+      )
+    );
+  });
+  return matches.sort(
+    (a, b) =>
+      Number(isOnBeat(b.gap, cadence)) - Number(isOnBeat(a.gap, cadence)) ||
+      a.priceRatio - b.priceRatio ||
+      a.gap - b.gap,
+  )[0]?.segment;
 }
 
 function hasFixedPrice(charges: Charge[]): boolean {
@@ -74,7 +85,7 @@ function joined(runs: Run[], lone: Charge[]): Run[] {
     const plan = { ...run };
     for (const direction of [1, -1] as const) {
       let piece;
-      while ((piece = continuationOf(plan, pieces, direction))) {
+      while ((piece = findContinuation(plan, pieces, direction))) {
         pieces.delete(piece);
         plan.charges = [...plan.charges, ...piece].sort(byDay);
       }
@@ -83,11 +94,14 @@ function joined(runs: Run[], lone: Charge[]): Run[] {
   });
 }
 
-/** A membership at a shop: one price, billed as a service or on one day of the month. */
-function standsOut({ cadence, charges }: Run): boolean {
-  const dates = charges.map(({ row }) => dayOfMonth(row.date));
-  const punctual = cadence !== 'weekly' && Math.max(...dates) - Math.min(...dates) <= 1;
-  return hasFixedPrice(charges) && (punctual || charges.every(isBilled));
+/** Whether a run has a fixed price, and either a fixed day of the month or a billed category. */
+function isFixedPricePlan({ cadence, charges }: Run): boolean {
+  const dates = charges.map(({ row }) => row.date);
+  const billingDay = Math.max(...dates.map(dayOfMonth));
+  const hasFixedDay =
+    cadence !== 'weekly' &&
+    dates.every((date) => daysBetween(date, dayInMonth(monthOf(date), billingDay)) <= 1);
+  return hasFixedPrice(charges) && (hasFixedDay || charges.every(isBilled));
 }
 
 function outside(runs: Run[], charges: Charge[]): Charge[] {
@@ -100,13 +114,13 @@ export function plansAt(rows: readonly Transaction[]): Run[] {
   if (rows.length < MIN_CHARGES) return [];
   const fixed = [...groupBy(rows, ({ amount }) => amount).values()]
     .filter((same) => same.length >= MIN_CHARGES)
-    .flatMap((same) => runsAmong(chargesOf(same)));
+    .flatMap((same) => findRuns(chargesOf(same)));
   const months = new Set(rows.map(({ date }) => monthOf(date))).size;
   const isBusy = rows.length > months * BUSY_CHARGES_A_MONTH;
   if (isBusy && fixed.length === 0) return [];
 
   const charges = chargesOf(rows);
-  const varying = isBusy ? [] : priceBands(outside(fixed, charges)).flatMap(runsAmong);
+  const varying = isBusy ? [] : priceBands(outside(fixed, charges)).flatMap(findRuns);
   const runs = [...fixed, ...varying];
   const plans = joined(runs, outside(runs, charges));
   const visits = outside(plans, charges);
@@ -118,6 +132,6 @@ export function plansAt(rows: readonly Transaction[]): Run[] {
     const explained = plan.charges.every(isBilled)
       ? count(charges) - count(visits)
       : plan.charges.length;
-    return standsOut(plan) || explained >= count(charges) * MOST;
+    return isFixedPricePlan(plan) || explained >= count(charges) * MOST;
   });
 }

@@ -6,6 +6,8 @@ import { isOnBeat, RHYTHMS, SLACK_DAYS } from './cadence';
 export const MIN_CHARGES = 3;
 /** The share of a set of charges that must keep the beat for it not to be chance. */
 export const MOST = 2 / 3;
+/** Charges more than this many days before a run are no evidence against it. */
+export const LOOK_BACK_DAYS = 90;
 
 /** A row with its day and its unsigned centavos as whole numbers, for comparing only. */
 export interface Charge {
@@ -40,10 +42,12 @@ function hasEnoughAlike(chain: Charge[]): boolean {
 /** A daily fare would otherwise split into several perfect weekly runs. */
 function isTooFrequent(charges: Charge[], cadence: Cadence): boolean {
   const { shortest, atOnce } = RHYTHMS[cadence];
-  const crowded = charges.filter(
-    ({ day }, index) => (charges[index + atOnce]?.day ?? Infinity) - day < shortest - SLACK_DAYS,
+  // Equal charges on one day, such as three phone lines, are parallel plans.
+  const days = [...new Set(charges.map(({ day }) => day))];
+  const denseDays = days.filter(
+    (day, index) => (days[index + atOnce] ?? Infinity) - day < shortest - SLACK_DAYS,
   );
-  return crowded.length > charges.length / 4;
+  return denseDays.length > days.length / 4;
 }
 
 function chainsOf(charges: Charge[], cadence: Cadence): Charge[][] {
@@ -59,15 +63,23 @@ function chainsOf(charges: Charge[], cadence: Cadence): Charge[][] {
   return chains;
 }
 
-/** The runs among charges of about one price, or none when most of them keep no beat. */
-export function runsAmong(charges: Charge[]): Run[] {
+/**
+ * Returns the runs in `charges`, which have similar amounts. Returns none if too few of the charges
+ * since `LOOK_BACK_DAYS` before the first run fit its cadence.
+ */
+export function findRuns(charges: Charge[]): Run[] {
   if (charges.length < MIN_CHARGES) return [];
   for (const cadence of CADENCES) {
     if (isTooFrequent(charges, cadence)) continue;
     const chains = chainsOf(charges, cadence);
     const runs = chains.filter(hasEnoughAlike);
-    const onBeat = chains.filter((chain) => chain.length > 1).flat();
-    if (runs.length > 0 && onBeat.length >= charges.length * MOST) {
+    const firstCharge = runs[0]?.[0];
+    if (!firstCharge) continue;
+    const startDay = firstCharge.day - LOOK_BACK_DAYS;
+    const countSinceStart = (subset: Charge[]) =>
+      subset.filter(({ day }) => day >= startDay).length;
+    const periodicCharges = chains.filter((chain) => chain.length > 1).flat();
+    if (countSinceStart(periodicCharges) >= countSinceStart(charges) * MOST) {
       return runs.map((chain) => ({ cadence, charges: chain }));
     }
   }

@@ -55,6 +55,11 @@ describe('cadence', () => {
     ]);
   });
 
+  it('ignores isolated charges before the series', () => {
+    const rows = [...createCharges('2024-03-01', [200]), ...createCharges('2026-01-10', [31, 28])];
+    expect(summarizeSeries(rows)).toEqual(['monthly 249.00 x3']);
+  });
+
   it('restores the billing day after a short month', () => {
     const [series] = detectSeries(createCharges('2025-12-31', [31, 28]), BOOKS);
     expect(expectedDays(series, { from: '2026-03-01', to: '2026-05-31' })).toEqual([
@@ -93,6 +98,23 @@ describe('amounts', () => {
     ]);
   });
 
+  it.each([2, 3])('continues after a promotion, once the full price has %i charges', (count) => {
+    const amounts = [...Array(3).fill('-59.00'), ...Array(count).fill('-129.00')];
+    expect(detectSeries(createMonthlyRows(amounts, 'subscriptions'), BOOKS)).toMatchObject([
+      { amount: '129.00', rise: { from: '59.00', to: '129.00' } },
+    ]);
+  });
+
+  it('does not take one large payment for the new price', () => {
+    const rows = createMonthlyRows(['-99.00', '-99.00', '-99.00', '-899.00'], 'subscriptions');
+    expect(summarizeSeries(rows)).toEqual(['monthly 99.00 x3']);
+  });
+
+  it('finds three equal plans that are billed on one day', () => {
+    const rows = createCharges('2026-01-03', [0, 0, 31, 0, 0, 28, 0, 0]);
+    expect(summarizeSeries(rows)).toEqual(Array(3).fill('monthly 249.00 x3'));
+  });
+
   it('reports no price rise for a bill that always varies', () => {
     const rows = createMonthlyRows(['-500.00', '-520.00', '-510.00', '-540.00'], 'utilities');
     expect(detectSeries(rows, BOOKS)).toMatchObject([{ rise: null }]);
@@ -106,9 +128,12 @@ describe('amounts', () => {
     expect(summarizeSeries(rows)).toEqual(['monthly 129.00 x3', 'monthly 49.00 x3']);
   });
 
-  it('finds a membership among purchases at the same merchant', () => {
+  it.each([
+    ['on a fixed day', '2026-01-05', [31, 28, 31]],
+    ['at the end of the month', '2026-01-31', [28, 31, 30]],
+  ])('finds a membership billed %s among other purchases', (_name, startDate, intervals) => {
     const fields = { description: 'Amazon', categoryId: 'shopping' };
-    const membership = createCharges('2026-01-05', [31, 28, 31], { ...fields, amount: '-99.00' });
+    const membership = createCharges(startDate, intervals, { ...fields, amount: '-99.00' });
     const purchases = createCharges('2026-01-02', [9, 2, 17, 13, 3, 21, 12, 16], fields).map(
       (row, index) => ({ ...row, amount: `-${150 + index * 137}.00` }),
     );
