@@ -12,10 +12,11 @@ const EVIDENCE_DAYS = 31;
 /** Value: the payment that brings the card down to `TARGET_UTILIZATION`. */
 export function detectHighUtilization(context: InsightContext): Finding[] {
   return context.openAccounts.flatMap(({ id, name, type, creditLimit }): Finding[] => {
-    if (type !== 'credit' || creditLimit === null || !context.anchorsByAccount.has(id)) return [];
+    const anchor = context.anchorsByAccount.get(id);
     const balance = context.balances.get(id);
-    if (!balance?.asOf || daysBetween(balance.asOf, context.today) > MAX_BALANCE_AGE_DAYS)
-      return [];
+    if (type !== 'credit' || creditLimit === null || !anchor || !balance?.asOf) return [];
+    // A recent row does not refresh an old anchor, since payments made in between may be missing.
+    if (daysBetween(anchor.day, context.today) > MAX_BALANCE_AGE_DAYS) return [];
     const utilization = utilizationOf(balance.amount, creditLimit);
     if (utilization?.level !== 'high') return [];
     const evidenceStart = addDays(balance.asOf, -EVIDENCE_DAYS);

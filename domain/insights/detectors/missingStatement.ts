@@ -23,17 +23,15 @@ export function detectMissingStatements(context: InsightContext): Finding[] {
       ({ accountId, periodStart }) =>
         accountId === id && (periodStart ?? '') >= context.windowStart,
     );
-    const gap = getLastRun(
-      coverageOf(imports, addDays(context.today, 1 - GRACE_DAYS))
-        .filter(({ covered }) => !covered)
-        .map(({ month }) => month),
-    );
+    const coverage = coverageOf(imports, addDays(context.today, 1 - GRACE_DAYS));
+    const gap = getLastRun(coverage.filter(({ covered }) => !covered).map(({ month }) => month));
     const [firstMonth, lastMonth] = [gap[0], gap.at(-1)];
     if (!firstMonth || !lastMonth) return [];
 
     const importIds = new Set<string | null>(imports.map((record) => record.id));
     const importedCharges = context.charges.filter(({ importId }) => importIds.has(importId));
-    const averageSpending = divide(sumCharges(importedCharges), imports.length);
+    const coveredMonthCount = coverage.filter(({ covered }) => covered).length;
+    const averageSpending = divide(sumCharges(importedCharges), coveredMonthCount);
     if (!isPositive(averageSpending)) return [];
     return [
       {

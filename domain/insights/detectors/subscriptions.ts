@@ -2,6 +2,7 @@ import { addDays } from '../../day';
 import { multiply, ratio, subtract } from '../../money';
 import { RHYTHMS, SLACK_DAYS } from '../../recurring/cadence';
 import { MIN_CHARGES } from '../../recurring/runs';
+import type { Series } from '../../recurring/series';
 import { createCategorySet } from '../charges';
 import { hasDataOn, type InsightContext } from '../context';
 import type { Finding } from '../finding';
@@ -28,11 +29,30 @@ const EXCLUDED_CATEGORIES = createCategorySet(
 const listServices = ({ recurringCharges }: InsightContext) =>
   recurringCharges.filter(({ last }) => !EXCLUDED_CATEGORIES.has(last.categoryId));
 
+/** Whether the data shows when the service began. A series that starts with the data may be years old. */
+function hasKnownStart(
+  { rows: [first], cadence, merchantKey }: Series,
+  context: InsightContext,
+): boolean {
+  if (!first) return false;
+  const { shortest, longest } = RHYTHMS[cadence];
+  const coversPreviousCycle = [longest + SLACK_DAYS, shortest - SLACK_DAYS].every((dayCount) =>
+    hasDataOn(context, first.accountId, addDays(first.date, -dayCount)),
+  );
+  const hasEarlierCharge = context.charges.some(
+    (row) => row.merchantKey === merchantKey && row.date < first.date,
+  );
+  return coversPreviousCycle && !hasEarlierCharge;
+}
+
 /** Value: the extra cost over a year. */
 export function detectPriceRises(context: InsightContext): Finding[] {
-  return listServices(context).flatMap(({ rise, cadence, merchantKey, name }): Finding[] => {
+  return listServices(context).flatMap((service): Finding[] => {
+    const { rise, cadence, merchantKey, name, rows } = service;
     if (!rise || rise.after.date < context.recentSince) return [];
     if (ratio(rise.to, rise.from) < MIN_RISE_RATIO) return [];
+    // A new service's first charge is often prorated.
+    if (rise.before === rows[0] && hasKnownStart(service, context)) return [];
     return [
       {
         key: [merchantKey, rise.after.date, rise.to],
@@ -54,22 +74,13 @@ export function detectPriceRises(context: InsightContext): Finding[] {
 /** Value: the cost over a year. */
 export function detectNewSubscriptions(context: InsightContext): Finding[] {
   return listServices(context).flatMap((service): Finding[] => {
-    const { rows, merchantKey, cadence, last } = service;
+    const { rows, merchantKey, last } = service;
     const [first] = rows;
     const detectionDate = rows[MIN_CHARGES - 1]?.date;
     if (!first || !detectionDate || detectionDate < context.recentSince) return [];
     if (service.status === 'confirmed' || rows.some(({ amount }) => amount !== last.amount))
       return [];
-
-    // A series that starts where the data starts may be years old.
-    const { shortest, longest } = RHYTHMS[cadence];
-    const coversPreviousCycle = [longest + SLACK_DAYS, shortest - SLACK_DAYS].every((dayCount) =>
-      hasDataOn(context, first.accountId, addDays(first.date, -dayCount)),
-    );
-    const hasEarlierCharge = context.charges.some(
-      (row) => row.merchantKey === merchantKey && row.date < first.date,
-    );
-    if (!coversPreviousCycle || hasEarlierCharge) return [];
+    if (!hasKnownStart(service, context)) return [];
     return [
       {
         key: [merchantKey, first.date, service.amount],

@@ -31,8 +31,8 @@ export const ENGLISH_TEMPLATES: Templates = {
         ? ` You also have ${money(facts.earlierBills)} in other payments.`
         : ''),
     recommendation: facts.minimumDue
-      ? `Set the difference aside before then. If you can’t, pay as much as you can and never less than the ${money(facts.minimumDue)} minimum.`
-      : 'Set the difference aside before then. If you can’t, pay as much as you can to keep the interest down.',
+      ? `If you already paid, mark it in the calendar. If not, set the difference aside before then or pay as much as you can, and never less than the ${money(facts.minimumDue)} minimum.`
+      : 'If you already paid, mark it in the calendar. If not, set the difference aside before then or pay as much as you can to keep the interest down.',
     valueLabel: 'Short by',
   }),
   'interest-and-fees': (facts, { money, day }, value) => ({
@@ -56,7 +56,7 @@ export const ENGLISH_TEMPLATES: Templates = {
     valueLabel: 'You could get back',
   }),
   'high-utilization': (facts, { money, day }, value) => ({
-    title: `${facts.accountName} is at ${facts.percent}% of its limit`,
+    title: `${facts.accountName} reached ${facts.percent}% of its limit`,
     privateTitle: 'Check your card usage',
     body: `On ${day(facts.balanceDate)} you owed ${money(facts.debt)} of a ${money(facts.creditLimit)} limit. Usage this high can weigh on your credit history.`,
     recommendation: `Give the card a rest and pay what you can before it closes. ${money(value)} brings it down to 30%.`,

@@ -31,8 +31,8 @@ export const SPANISH_TEMPLATES: Templates = {
         ? ` Además tienes otros pagos por ${money(facts.earlierBills)}.`
         : ''),
     recommendation: facts.minimumDue
-      ? `Junta la diferencia antes de esa fecha. Si no te alcanza, paga todo lo que puedas y nunca menos del mínimo: ${money(facts.minimumDue)}.`
-      : 'Junta la diferencia antes de esa fecha. Si no te alcanza, paga todo lo que puedas para generar menos intereses.',
+      ? `Si ya pagaste, márcalo en el calendario. Si no, junta la diferencia antes de esa fecha o paga todo lo que puedas, y nunca menos del mínimo: ${money(facts.minimumDue)}.`
+      : 'Si ya pagaste, márcalo en el calendario. Si no, junta la diferencia antes de esa fecha o paga todo lo que puedas para generar menos intereses.',
     valueLabel: 'Te faltan',
   }),
   'interest-and-fees': (facts, { money, day }, value) => ({
@@ -56,7 +56,7 @@ export const SPANISH_TEMPLATES: Templates = {
     valueLabel: 'Podrías recuperar',
   }),
   'high-utilization': (facts, { money, day }, value) => ({
-    title: `${facts.accountName} está al ${facts.percent}% de su límite`,
+    title: `${facts.accountName} llegó al ${facts.percent}% de su límite`,
     privateTitle: 'Revisa el uso de tu tarjeta',
     body: `Al ${day(facts.balanceDate)} debías ${money(facts.debt)} de una línea de ${money(facts.creditLimit)}. Un uso tan alto puede pesar en tu historial de crédito.`,
     recommendation: `Deja descansar la tarjeta y abona lo que puedas antes del corte. Con ${money(value)} bajas al 30%.`,

@@ -103,6 +103,13 @@ describe('high utilization', () => {
     ['after a payment lowers the debt', { rows: [buildCardPayment('-9000.00')] }],
     ['without a credit limit', { accounts: [{ ...CARD, creditLimit: null }] }],
     ['from a balance over a cycle old', { today: '2026-06-10' }],
+    [
+      'from an old balance and a recent receipt',
+      {
+        today: '2026-08-10',
+        rows: [buildCardRow('2026-08-09', '-85.00', { source: 'receipt', importId: null })],
+      },
+    ],
   ])('is not reported %s', (_title, fields) => {
     expect(detect({ anchors, ...fields })).toEqual([]);
   });

@@ -153,6 +153,15 @@ describe('missing statement', () => {
     expect(detect({ imports, rows, today })).toHaveLength(expectedCount);
   });
 
+  test.each([
+    ['one statement covers two months', [{ ...imports[0], periodEnd: '2026-03-31' }], '4000.00'],
+    ['a statement was imported twice', [...imports, { ...imports[1], id: 'repeat' }], '9000.00'],
+  ])('averages by month when %s', (_title, accountImports, averageSpending) => {
+    expect(detect({ imports: accountImports, rows })).toMatchObject([
+      { facts: { averageSpending } },
+    ]);
+  });
+
   test('finds a gap between two statements', () => {
     const gapImports = [imports[0], ...buildImports('card', '2026-04', '2026-04')];
     expect(detect({ imports: gapImports, rows })).toMatchObject([

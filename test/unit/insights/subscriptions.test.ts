@@ -34,6 +34,14 @@ describe('price rise', () => {
     ]);
   });
 
+  test('is reported when only the first statement has the old price', () => {
+    const fields = {
+      rows: buildMonthlyCharges([219, 249, 249, 249]),
+      imports: buildImports('card', '2026-01', '2026-04'),
+    };
+    expect(detect(fields)).toMatchObject([{ value: '360.00' }]);
+  });
+
   test('keeps its key when the next charge arrives', () => {
     const nextCharge = { ...rows[3], id: 'may', date: '2026-05-07' };
     expect(detect({ rows: [...rows, nextCharge] })[0].key).toEqual(detect({ rows })[0].key);
@@ -46,6 +54,13 @@ describe('price rise', () => {
     [
       'a larger transfer to a person',
       { rows: buildMonthlyCharges([500, 500, 500, 550], { categoryId: 'sent' }) },
+    ],
+    [
+      'a prorated first charge',
+      {
+        rows: buildMonthlyCharges([190, 249, 249, 249]),
+        imports: buildImports('card', '2025-12', '2026-04'),
+      },
     ],
     ['a dismissed charge', { rows, recurring: [buildAnswer('dismissed')] }],
     [
