@@ -1,9 +1,11 @@
 import { newBudget } from '@alcorte/domain/budgets/planning';
 import { put } from '@alcorte/domain/changes';
 import { monthOf } from '@alcorte/domain/day';
+import { writeToCloud } from '../../dev/samples/members';
 import { anAccount, aTransaction } from '../../dev/samples/records';
 import { button, input, notifications, openAsGuest, openTab, shown, today } from './support/app';
 import { addFoodExpense, chooseFoodCategory, getAlertTitles } from './support/budgets';
+import { cloud } from './support/cloud';
 import { openAsMember, signIn, waitForSync } from './support/member';
 import { denyNotifications } from './support/notificationPermission';
 import { expect, test } from './support/test';
@@ -105,4 +107,18 @@ test('a second device does not repeat an alert', async ({ page, newPhone }) => {
   await addFoodExpense(secondPhone, '10');
   await addFoodExpense(secondPhone, '200');
   await expect.poll(() => getAlertTitles(secondPhone)).toEqual([ALERT_AT_100]);
+});
+
+test('an alert fires on reconnecting when only two devices’ expenses together reach 80%', async ({
+  page,
+}) => {
+  const { uid } = await openAsMember(page, { changes: createBudgetChanges(monthOf(today())) });
+  await expect(shown(page, '$790.00').first()).toBeVisible();
+  await page.context().setOffline(true);
+  await addFoodExpense(page, '6');
+  await expect(shown(page, '$796.00').first()).toBeVisible();
+  await writeToCloud(cloud.db, uid, [putFoodExpense(today(), '-6.00')]);
+
+  await page.context().setOffline(false);
+  await expect.poll(() => getAlertTitles(page)).toEqual([ALERT_AT_80]);
 });

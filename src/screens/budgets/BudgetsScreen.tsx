@@ -40,20 +40,18 @@ export function BudgetsScreen() {
           action={addAction}
         />
       )}
+      {plan.length > 0 && <PlanSummary plan={plan} />}
+      {hasBudgets && <CoverageNotice month={month} />}
       {plan.length > 0 && (
-        <>
-          <PlanSummary plan={plan} />
-          <CoverageNotice month={month} />
-          <Card list>
-            {plan.map((progress) => (
-              <BudgetRow
-                key={progress.budget.id}
-                progress={progress}
-                onPress={() => setSheetTarget({ budget: progress.budget })}
-              />
-            ))}
-          </Card>
-        </>
+        <Card list>
+          {plan.map((progress) => (
+            <BudgetRow
+              key={progress.budget.id}
+              progress={progress}
+              onPress={() => setSheetTarget({ budget: progress.budget })}
+            />
+          ))}
+        </Card>
       )}
       <SharedBudgets month={month} onEdit={(budget) => setSheetTarget({ budget })} />
       <PlanShortcuts month={month} />
