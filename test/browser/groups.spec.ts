@@ -108,21 +108,34 @@ test('a shared budget counts both members and alerts each of them', async ({ pag
   }
 });
 
-test('a member’s new expense updates a shared budget', async ({ page }) => {
+/** Opens Budgets as a member of a family whose owner shares a Food budget, with 500 of 1,000 spent. */
+async function openSharedBudget(page, memberChanges) {
   const { family, owner, members } = await createSampleFamily(
     cloud,
     { changes: createLedger('-500.00') },
-    [{ changes: createLedger('-100.00') }],
+    [{ changes: memberChanges }],
   );
   const budget = { ...newBudget(monthOf(today()), 'food', '1000.00'), familyId: family.id };
   await writeToCloud(cloud.db, owner.uid, [put('budgets', budget)]);
   await signIn(page, members[0], '/budgets');
+}
+
+test('a member’s new expense updates a shared budget', async ({ page }) => {
+  await openSharedBudget(page, createLedger('-100.00'));
   await expect(shown(page, '$600.00 de $1,000.00')).toBeVisible();
 
   await openTab(page, 'Inicio');
   await addFoodExpense(page, '20');
   await openTab(page, 'Presupuesto');
   await expect(shown(page, '$620.00 de $1,000.00')).toBeVisible();
+});
+
+test('a member with only a shared budget is told that their own data is missing', async ({
+  page,
+}) => {
+  await openSharedBudget(page, []);
+  await expect(shown(page, '$500.00 de $1,000.00')).toBeVisible();
+  await expect(shown(page, /^Aún no hay movimientos\. Sube un estado de cuenta/)).toBeVisible();
 });
 
 test('another member’s account name reaches neither the screens nor the export', async ({

@@ -16,7 +16,9 @@ export function BudgetWarnings({ month }: { month: Month }) {
   const warnings = [
     ...usePlan(month).map((progress) => ({ ...progress, isShared: false })),
     ...useSharedPlan(month).map((progress) => ({ ...progress, isShared: true })),
-  ].filter(({ reached }) => reached !== null);
+  ]
+    .filter(({ reached }) => reached !== null)
+    .sort((a, b) => b.percent - a.percent);
   if (warnings.length === 0) return null;
 
   const visibleWarnings =
