@@ -42,11 +42,13 @@ export const removeFamilyMember = defineMemberCall(
   emptySchema,
 );
 
+/** With `allowStale`, returns cached figures even if a member has synced an edit since. */
 export const getHousehold = defineMemberCall(
   'getHousehold',
-  z.object({ month: field.month }),
+  z.object({ month: field.month, allowStale: z.boolean().default(false) }),
   z.object({
     month: field.month,
+    isStale: z.boolean(),
     balances: z.array(currencyBalanceSchema),
     totals: z.array(currencyTotalsSchema),
     /** `asOf` is the date of the member's newest balance, or null if they have none. */
@@ -65,7 +67,7 @@ export const shareBudget = defineMemberCall(
 /** Allowed for the budget's owner and for the family's owner. */
 export const unshareBudget = defineMemberCall('unshareBudget', budgetKeySchema, emptySchema);
 
-/** Recomputes the caller's summaries and the family's shared budgets for `months`. */
+/** Recomputes the family's stale summaries and its shared budgets for `months`. */
 export const refreshFamilyTotals = defineMemberCall(
   'refreshFamilyTotals',
   z.object({ months: z.array(field.month).max(2) }),

@@ -35,6 +35,7 @@ export const family = strings(
     },
     household: {
       balance: 'Saldo actual del hogar',
+      updating: 'Saldo del hogar · actualizando cifras…',
       shortBalance: 'Saldo actual',
       assets: 'Tienen',
       liabilities: 'Deben',
@@ -131,6 +132,7 @@ export const family = strings(
     },
     household: {
       balance: 'Current household balance',
+      updating: 'Household balance · updating figures…',
       shortBalance: 'Balance',
       assets: 'Assets',
       liabilities: 'Debts',

@@ -45,11 +45,16 @@ export function groupFunctions(dependencies: Dependencies) {
       dissolveFamily(db, uid).then(toEmptyResponse),
     ),
 
-    ...callable(dependencies, calls.getHousehold, ({ month }, caller) =>
-      getHousehold(dependencies, caller, month),
+    ...callable(dependencies, calls.getHousehold, (input, caller) =>
+      getHousehold(dependencies, caller, input),
     ),
-    ...callable(dependencies, calls.refreshFamilyTotals, ({ months }, caller) =>
-      refreshFamilyTotals(dependencies, caller, months).then(toEmptyResponse),
+    ...callable(
+      dependencies,
+      calls.refreshFamilyTotals,
+      ({ months }, caller) =>
+        refreshFamilyTotals(dependencies, caller, months).then(toEmptyResponse),
+      // A member's first call reads a year of their transactions.
+      { memory: '512MiB', concurrency: 20 },
     ),
     ...callable(dependencies, calls.shareBudget, (input, caller) =>
       shareBudget(dependencies, caller, input).then(toEmptyResponse),

@@ -1,16 +1,32 @@
-import { rangeOfMonth, type Month } from '@alcorte/domain/day';
+import {
+  addMonths,
+  firstDayOf,
+  lastDayOf,
+  monthOf,
+  monthsThrough,
+  rangeOfMonth,
+  type Month,
+} from '@alcorte/domain/day';
 import type { Account } from '@alcorte/domain/entities/account';
 import type { Anchor } from '@alcorte/domain/entities/anchor';
 import type { Transaction } from '@alcorte/domain/entities/transaction';
 import { summarizeBalances, summarizeTotals } from '@alcorte/domain/groups/household';
 import { asOfDay, balanceReader, newestAnchors } from '@alcorte/domain/ledger/balances';
-import { chunk, indexById } from '@alcorte/domain/lists';
+import type { Books } from '@alcorte/domain/ledger/totals';
+import { chunk, groupBy, indexById } from '@alcorte/domain/lists';
 import { Filter, type Firestore } from 'firebase-admin/firestore';
 import { readRecords, readTransactions } from '../records';
-import { getOrComputeSummary } from './summaryCache';
+import {
+  getOrComputeSummary,
+  hasSummary,
+  readLedgerRevision,
+  writeSummaries,
+  type CacheOptions,
+} from './summaryCache';
 
 /** Firestore allows 30 disjunctions and 100 conditions in a query, and each filter here has three. */
 const MAX_FILTERS_PER_QUERY = 30;
+const BACKFILL_MONTH_COUNT = 12;
 
 /** Matches the transactions that can change the balance of `account` after `anchor`. */
 function buildBalanceFilters(account: Account, anchor: Anchor | undefined): Filter[] {
@@ -42,8 +58,8 @@ export async function readTransactionsAfterAnchors(
   return [...indexById(results.flat()).values()];
 }
 
-export function getMemberBalances(db: Firestore, userId: string) {
-  return getOrComputeSummary(db, userId, 'balances', async () => {
+export function getMemberBalances(db: Firestore, userId: string, options?: CacheOptions) {
+  return getOrComputeSummary(db, { userId, key: 'balances', ...options }, async () => {
     const [accounts, anchors] = await Promise.all([
       readRecords(db, 'accounts', userId),
       readRecords(db, 'anchors', userId),
@@ -58,13 +74,47 @@ export function getMemberBalances(db: Firestore, userId: string) {
   });
 }
 
-export function getMemberTotals(db: Firestore, userId: string, month: Month) {
-  return getOrComputeSummary(db, userId, month, async () => {
-    const [accounts, categories, transactions] = await Promise.all([
-      readRecords(db, 'accounts', userId),
-      readRecords(db, 'categories', userId),
+async function readBooks(db: Firestore, userId: string): Promise<Books> {
+  const [accounts, categories] = await Promise.all([
+    readRecords(db, 'accounts', userId),
+    readRecords(db, 'categories', userId),
+  ]);
+  return { accounts, categories };
+}
+
+export function getMemberTotals(
+  db: Firestore,
+  userId: string,
+  month: Month,
+  options?: CacheOptions,
+) {
+  return getOrComputeSummary(db, { userId, key: month, ...options }, async () => {
+    const [books, transactions] = await Promise.all([
+      readBooks(db, userId),
       readTransactions(db, userId, rangeOfMonth(month)),
     ]);
-    return summarizeTotals(transactions, { accounts, categories });
+    return summarizeTotals(transactions, books);
   });
+}
+
+/** Caches the totals of the months before `currentMonth`, unless the earliest is already cached. */
+export async function backfillMemberTotals(
+  db: Firestore,
+  userId: string,
+  currentMonth: Month,
+): Promise<void> {
+  const firstMonth = addMonths(currentMonth, -BACKFILL_MONTH_COUNT);
+  const lastMonth = addMonths(currentMonth, -1);
+  if (await hasSummary(db, userId, firstMonth)) return;
+
+  const revision = await readLedgerRevision(db, userId);
+  const [books, transactions] = await Promise.all([
+    readBooks(db, userId),
+    readTransactions(db, userId, { from: firstDayOf(firstMonth), to: lastDayOf(lastMonth) }),
+  ]);
+  const rowsByMonth = groupBy(transactions, ({ date }) => monthOf(date));
+  const entries = monthsThrough(firstMonth, lastMonth).map(
+    (month) => [month, summarizeTotals(rowsByMonth.get(month) ?? [], books)] as const,
+  );
+  await writeSummaries(db, userId, revision, Object.fromEntries(entries));
 }

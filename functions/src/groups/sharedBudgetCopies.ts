@@ -11,7 +11,7 @@ import {
 } from '@alcorte/domain/groups/sharedAlerts';
 import { HOME_CURRENCY, ZERO } from '@alcorte/domain/money';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { recordRef, toDocument, tombstone, toRecord } from '../records';
+import { envelope, recordRef, toDocument, tombstone, toRecord } from '../records';
 import { readFamily } from './familyStore';
 import { getFamilyTotals } from './household';
 
@@ -58,6 +58,18 @@ function getInitialAlertState(userId: string, budget: OwnedRecord<'budgets'>): A
   return { alerted80, alerted100, hasPendingAlert: false };
 }
 
+/** Copies the owner's flags to their own budget, so that no alert repeats when sharing ends. */
+function updateOwnerFlags(
+  db: Firestore,
+  transaction: Transaction,
+  { userId, record }: OwnedRecord<'budgets'>,
+  { alerted80, alerted100 }: AlertState,
+): void {
+  if (record.alerted80 === alerted80 && record.alerted100 === alerted100) return;
+  const budgetRef = recordRef(db, 'budgets', userId, record.id);
+  transaction.update(budgetRef, { alerted80, alerted100, ...envelope(userId) });
+}
+
 /**
  * Writes each member's changed copies of the shared budgets of `month`. Returns the ids of the
  * members for whom it wrote a pending alert.
@@ -77,7 +89,8 @@ export function refreshSharedBudgets(
     const budgets = storedBudgets.filter(({ userId }) => family.memberIds.includes(userId));
     const copies = await readFamilyBudgets(db, transaction, 'sharedBudgets', familyId, month);
     // Read after `copies`, so that a concurrent refresh retries instead of writing older totals.
-    const totals = budgets.length > 0 ? await getFamilyTotals(db, family.memberIds, month) : [];
+    const totals =
+      budgets.length > 0 ? (await getFamilyTotals(db, family.memberIds, month)).totals : [];
 
     for (const budget of budgets) {
       const fields = buildCommonFields(familyId, budget, totals);
@@ -87,6 +100,7 @@ export function refreshSharedBudgets(
         )?.record;
         const alertState = previous ?? getInitialAlertState(userId, budget);
         const next = { ...fields, ...computeAlertState(alertState, fields, today) };
+        if (userId === budget.userId) updateOwnerFlags(db, transaction, budget, next);
         if (isDeepStrictEqual(previous, next)) continue;
         transaction.set(recordRef(db, 'sharedBudgets', userId, next.id), toDocument(userId, next));
         if (next.hasPendingAlert) alertedIds.add(userId);

@@ -1,6 +1,6 @@
 import { newBudget } from '@alcorte/domain/budgets/planning';
 import { Refusal } from '@alcorte/domain/calls/refusal';
-import { dayAt, type Month } from '@alcorte/domain/day';
+import { dayAt, monthOf, type Month } from '@alcorte/domain/day';
 import { budgetId, type Budget } from '@alcorte/domain/entities/budget';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { Member } from '../callable';
@@ -9,7 +9,8 @@ import { envelope, recordRef, toDocument, toRecord } from '../records';
 import { pushBudgetAlerts } from './budgetAlerts';
 import { requireActiveFamilyId, requireMembership } from './familyAccess';
 import { readFamily } from './familyStore';
-import { getMemberBalances, getMemberTotals } from './memberSummaries';
+import { getHousehold } from './household';
+import { backfillMemberTotals } from './memberSummaries';
 import { readFamilyBudgets, refreshSharedBudgets } from './sharedBudgetCopies';
 
 type BudgetKey = Pick<Budget, 'month' | 'categoryId'>;
@@ -85,10 +86,10 @@ export async function refreshFamilyTotals(
   const { db, now } = dependencies;
   const { uid, user } = caller;
   const familyId = requireActiveFamilyId(user, now());
-  // The caller's summaries are cached here, so that the household view reads no transactions.
   for (const month of months) {
-    await getMemberTotals(db, uid, month);
+    // Caches every member's summaries, for the shared budgets and for the household view.
+    await getHousehold(dependencies, caller, { month });
     await refreshAndNotify(dependencies, caller, familyId, month);
   }
-  await getMemberBalances(db, uid);
+  await backfillMemberTotals(db, uid, monthOf(dayAt(now(), user.timeZone)));
 }

@@ -47,7 +47,10 @@ export function HouseholdSummary({ query, month, onMonthChange }: HouseholdSumma
   const isMonthLoaded = household.month === month;
   return (
     <>
-      <SummaryCard label={t('household.balance')} amount={balance?.total ?? ZERO}>
+      <SummaryCard
+        label={t(household.isStale ? 'household.updating' : 'household.balance')}
+        amount={balance?.total ?? ZERO}
+      >
         <AmountRow onDark label={t('household.assets')} amount={balance?.assets ?? ZERO} />
         <AmountRow
           onDark

@@ -11,6 +11,7 @@ import { useActiveFamily } from './useFamily';
 
 const REFETCH_INTERVAL_MS = 60_000;
 
+/** Returns the server's cached figures first and, if they are stale, the recomputed ones next. */
 export function useHousehold(month: Month) {
   const { firebase } = useServices();
   const family = useActiveFamily();
@@ -19,7 +20,12 @@ export function useHousehold(month: Month) {
   const hasUnsentEdits = useAppSelector((state) => state.sync.pendingCount > 0);
   return useQuery<Household, Refusal>({
     queryKey: ['household', month, family?.members, hasUnsentEdits, isOnline],
-    queryFn: () => callServer(firebase, getHousehold, { month }),
+    async queryFn({ client, queryKey }) {
+      const household = await callServer(firebase, getHousehold, { month, allowStale: true });
+      if (!household.isStale) return household;
+      client.setQueryData(queryKey, household);
+      return callServer(firebase, getHousehold, { month });
+    },
     enabled: family !== undefined && isFocused,
     placeholderData: keepPreviousData,
     refetchInterval: REFETCH_INTERVAL_MS,

@@ -1,7 +1,7 @@
-import { getHousehold } from '@alcorte/domain/calls/groups';
+import { getHousehold, refreshFamilyTotals } from '@alcorte/domain/calls/groups';
 import { put, remove } from '@alcorte/domain/changes';
 import { balanceReader, netWorthOf } from '@alcorte/domain/ledger/balances';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createSampleFamily } from '../../../dev/samples/family';
 import { changesOf, sampleLedger } from '../../../dev/samples/ledger';
 import { writeToCloud } from '../../../dev/samples/members';
@@ -85,6 +85,36 @@ test('a synced edit invalidates the cached totals', async () => {
   await fetchHousehold();
   await saveChanges(member, [remove('transactions', 'lunch')]);
   expect((await fetchHousehold()).totals).toMatchObject([{ spending: '20.00' }]);
+});
+
+describe('with allowStale, after each member’s phone has refreshed the totals', () => {
+  const PAST_MONTH = '2025-03';
+  const fetchCached = (month) => server.call(owner, getHousehold, { month, allowStale: true });
+
+  beforeEach(async () => {
+    await saveChanges(member, [
+      putExpense('20.00'),
+      putExpense('70.00', { date: `${PAST_MONTH}-01` }),
+    ]);
+    for (const login of [owner, member]) {
+      await server.call(login, refreshFamilyTotals, { months: [MONTH] });
+    }
+  });
+
+  test('the figures are current while nobody edits', async () => {
+    expect(await fetchCached(MONTH)).toMatchObject({
+      isStale: false,
+      totals: [{ spending: '20.00' }],
+    });
+  });
+
+  test.each([
+    [MONTH, '20.00'],
+    [PAST_MONTH, '70.00'],
+  ])('an edit leaves the cached figures of %s, marked as stale', async (month, spending) => {
+    await saveChanges(member, [putExpense('5.00', { date: `${month}-02` })]);
+    expect(await fetchCached(month)).toMatchObject({ isStale: true, totals: [{ spending }] });
+  });
 });
 
 test('contains no name or id of a member’s account, transaction or custom category', async () => {

@@ -58,6 +58,14 @@ describe('a budget shared by the family’s owner', () => {
     expect(thresholdsByEdit).toEqual([[80, 80], [], [100, 100], []]);
   });
 
+  test('keeps its owner’s alert flags when sharing ends', async () => {
+    await saveAndRefresh(owner, [putExpense('600.00')]);
+    await server.call(owner, calls.unshareBudget, BUDGET);
+    expect(await server.listRecords(owner, 'budgets')).toMatchObject([
+      { familyId: null, alerted80: true, alerted100: true },
+    ]);
+  });
+
   test('takes the limit that its owner syncs', async () => {
     await saveAndRefresh(owner, [patch('budgets', BUDGET.id, { limit: '2000.00' })]);
     expect(await listCopies(member)).toMatchObject([{ limit: '2000.00' }]);
