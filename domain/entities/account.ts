@@ -33,10 +33,7 @@ export type Account = z.infer<typeof accountSchema>;
 export const holdsDebt = ({ type }: Pick<Account, 'type'>): boolean =>
   type === 'credit' || type === 'loan';
 
-/**
- * Holds what is logged before the user has any account. It is not a cash account, since keeping
- * one stops withdrawals from counting as spending.
- */
+/** A peso debit account with no bank, from which other new accounts take their defaults. */
 export function starterAccount(fields: Pick<Account, 'id' | 'name' | 'createdAt'>): Account {
   return {
     type: 'debit',
@@ -51,4 +48,19 @@ export function starterAccount(fields: Pick<Account, 'id' | 'name' | 'createdAt'
     cashTrackedUntil: null,
     ...fields,
   };
+}
+
+const PLACEHOLDER_ID_PREFIX = 'placeholder-';
+
+/**
+ * Creates the account for transactions entered before the user has any. It is not a cash account,
+ * because one of those stops withdrawals from counting as spending.
+ */
+export function createPlaceholderAccount(fields: Pick<Account, 'id' | 'name' | 'createdAt'>) {
+  return starterAccount({ ...fields, id: PLACEHOLDER_ID_PREFIX + fields.id });
+}
+
+/** A placeholder becomes a real account once it has a bank or last digits, or another type. */
+export function isPlaceholderAccount({ id, type, institution, last4s }: Account): boolean {
+  return id.startsWith(PLACEHOLDER_ID_PREFIX) && type === 'debit' && !institution && last4s.length === 0;
 }

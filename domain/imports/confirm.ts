@@ -46,7 +46,7 @@ export function buildConfirmChanges(confirmation: Confirmation, ledger: Ledger):
     ...(anchor ? [put('anchors', anchor)] : []),
     put('imports', toImport(confirmation, transactions.length)),
     ...transactions.map((transaction) => put('transactions', transaction)),
-    ...rows.flatMap((row) => linkChanges(row, part.id)),
+    ...rows.flatMap((row) => buildLinkChanges(row, confirmation)),
     ...(isNewAccount ? assignPaymentsToCard(account, updatedLedger) : []),
     ...pairingChanges(transactions, updatedLedger),
     ...(unconfirmedParts.length === 1 ? closingChanges(upload) : [remove('reviews', part.id)]),
@@ -86,13 +86,16 @@ function toTransaction(row: ReviewRow, { part, account, now }: Confirmation): Tr
 const skippedFor = (row: ReviewRow) => (isTicked(row) ? null : row.duplicateOf);
 const mergedInto = (row: ReviewRow) => (isTicked(row) && row.merged ? row.tipOn : null);
 
-/** Ties a typed row or a receipt to the statement that lists it, so that it explains no other. */
-function linkChanges(row: ReviewRow, importId: string): Change[] {
-  const { printed, amount } = row;
+/**
+ * Assigns the manual transaction or receipt that `row` matched to this import and its account, so
+ * that it cannot match a row of another statement.
+ */
+function buildLinkChanges(row: ReviewRow, { part, account }: Confirmation): Change[] {
+  const fields = { importId: part.id, accountId: account.id, printed: row.printed };
   const receipt = mergedInto(row);
-  if (receipt) return [patch('transactions', receipt.id, { importId, printed, amount })];
-  const saved = skippedFor(row);
-  return saved && !saved.importId ? [patch('transactions', saved.id, { importId, printed })] : [];
+  if (receipt) return [patch('transactions', receipt.id, { ...fields, amount: row.amount })];
+  const duplicate = skippedFor(row);
+  return duplicate && !duplicate.importId ? [patch('transactions', duplicate.id, fields)] : [];
 }
 
 function toImport({ upload, part, account, rows, now }: Confirmation, rowCount: number) {

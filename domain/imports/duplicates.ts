@@ -1,4 +1,5 @@
-import { addDays, dayNumber, type Day, type DayRange } from '../day';
+import { addDays, dayNumber, type Day } from '../day';
+import { isPlaceholderAccount } from '../entities/account';
 import type { AccountReading, StatementRow } from '../entities/statement';
 import type { Transaction } from '../entities/transaction';
 import { groupBy } from '../lists';
@@ -18,6 +19,8 @@ export interface Matches {
   tips: ReadonlyMap<number, Transaction>;
 }
 
+type MatchSources = Pick<Ledger, 'accounts' | 'rows' | 'imports'>;
+
 interface Numbered extends StatementRow {
   position: number;
   day: number;
@@ -29,12 +32,12 @@ const asPrinted = (saved: Transaction) => saved.printed ?? saved;
 export function findMatches(
   reading: AccountReading,
   accountId: string,
-  ledger: Pick<Ledger, 'rows' | 'imports'>,
+  ledger: MatchSources,
 ): Matches {
   const rows = reading.rows
     .map((row, position) => ({ ...row, position, day: dayNumber(row.date) }))
     .filter(({ included }) => included);
-  const saved = comparableRows(reading, accountId, ledger);
+  const saved = listComparableRows(reading, accountId, ledger);
   const duplicates = matchDuplicates(rows, saved);
   const explained = new Set(duplicates.values());
   const tips = matchTips(
@@ -44,33 +47,35 @@ export function findMatches(
   return { duplicates, tips };
 }
 
-function comparableRows(
+function listComparableRows(
   reading: AccountReading,
   accountId: string,
-  { rows, imports }: Pick<Ledger, 'rows' | 'imports'>,
+  { accounts, rows, imports }: MatchSources,
 ): Transaction[] {
   const period = periodOfReading(reading);
-  // A bank lists a movement once, so statements of separate periods share no rows.
-  const separate = new Set<string | null>(
+  // A bank lists a transaction once, so statements of disjoint periods share no rows.
+  const disjointImportIds = new Set<string | null>(
     imports
       .filter((record) => {
-        const other = periodOfImport(record);
-        return other && !overlaps(other, period);
+        const otherPeriod = periodOfImport(record);
+        return otherPeriod && !overlaps(otherPeriod, period);
       })
       .map(({ id }) => id),
   );
-  const { from, to } = widened(spanOf(reading.rows));
+  // A placeholder account's transactions may have been paid from any real account.
+  const placeholderIds = accounts
+    .filter((account) => isPlaceholderAccount(account) && account.currency === reading.currency)
+    .map(({ id }) => id);
+  const accountIds = new Set([accountId, ...placeholderIds]);
+  const span = spanOf(reading.rows);
+  const from = addDays(span.from, -MAX_DAYS_APART);
+  const to = addDays(span.to, MAX_DAYS_APART);
   return rows.filter((row) => {
-    if (row.accountId !== accountId) return false;
+    if (!accountIds.has(row.accountId)) return false;
     const { date } = asPrinted(row);
-    return date >= from && date <= to && !separate.has(row.importId);
+    return date >= from && date <= to && !disjointImportIds.has(row.importId);
   });
 }
-
-const widened = ({ from, to }: DayRange): DayRange => ({
-  from: addDays(from, -MAX_DAYS_APART),
-  to: addDays(to, MAX_DAYS_APART),
-});
 
 function daysAround(date: Day): number[] {
   const day = dayNumber(date);

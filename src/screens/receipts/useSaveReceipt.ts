@@ -1,6 +1,6 @@
 import { patch, put, type Change } from '@alcorte/domain/changes';
 import { monthOf, type Day } from '@alcorte/domain/day';
-import { starterAccount } from '@alcorte/domain/entities/account';
+import { createPlaceholderAccount } from '@alcorte/domain/entities/account';
 import { newTransaction, type Transaction } from '@alcorte/domain/entities/transaction';
 import { normalizeMerchant } from '@alcorte/domain/merchant';
 import { negate } from '@alcorte/domain/money';
@@ -44,7 +44,7 @@ export function useSaveReceipt(photo: string) {
   }
 
   function createTransaction({ merchant, total, date, categoryId, accountId }: ReceiptFormValues) {
-    const defaultAccount = starterAccount({
+    const defaultAccount = createPlaceholderAccount({
       ...newStamp(),
       name: t('transactions:starterAccount'),
     });

@@ -63,7 +63,7 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
   const usualAccountId = useAppSelector(selectUsualAccountId);
   const current = useAppSelector((state) => transaction && selectCurrentRow(state, transaction));
   const currency = books.accounts.find(({ id }) => id === current?.accountId)?.currency;
-  const { add, edit } = useSaveTransaction(onClose);
+  const { addTransaction, editTransaction } = useSaveTransaction(onClose);
   const deleteTransaction = useDeleteTransaction(onClose);
   const suggestCategoryId = useCategorySuggester();
   const [isCreatingCategory, setIsCreatingCategory] = useState(false);
@@ -74,7 +74,7 @@ export function TransactionSheet({ transaction, accountId, onClose }: Transactio
     typedTransaction(snapshot ?? { date: today, accountId: accountId ?? usualAccountId }),
   );
   const form = useForm(transactionForm, initialValues, (values) =>
-    snapshot ? edit(snapshot, values) : add(values),
+    snapshot ? editTransaction(snapshot, values) : addTransaction(values),
   );
   const direction = useStore(form.store, ({ values }) => values.direction);
   const flowHintKey = useStore(form.store, ({ values }) => getFlowHintKey(values, books));

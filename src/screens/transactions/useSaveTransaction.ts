@@ -1,6 +1,6 @@
 import { put } from '@alcorte/domain/changes';
 import { monthOf } from '@alcorte/domain/day';
-import { starterAccount } from '@alcorte/domain/entities/account';
+import { createPlaceholderAccount } from '@alcorte/domain/entities/account';
 import { newTransaction, type Transaction } from '@alcorte/domain/entities/transaction';
 import { pairingChanges } from '@alcorte/domain/imports/pairing';
 import { editedRow } from '@alcorte/domain/ledger/edits';
@@ -23,17 +23,17 @@ export function useSaveTransaction(onSaved: () => void) {
   const offerRule = useOfferRule();
   const [, showMonth] = useShownMonth();
 
-  async function add(values: TransactionValues) {
-    const starter = starterAccount({ ...newStamp(), name: t('starterAccount') });
+  async function addTransaction(values: TransactionValues) {
+    const placeholder = createPlaceholderAccount({ ...newStamp(), name: t('starterAccount') });
     const row = newTransaction({
       ...newStamp(),
       ...values,
-      accountId: values.accountId ?? starter.id,
+      accountId: values.accountId ?? placeholder.id,
       merchantKey: normalizeMerchant(values.description).key,
       source: 'manual',
     });
     const saved = await save([
-      ...(values.accountId ? [] : [put('accounts', starter)]),
+      ...(values.accountId ? [] : [put('accounts', placeholder)]),
       put('transactions', row),
       ...pairingChanges([row], readLedger()),
     ]);
@@ -43,7 +43,7 @@ export function useSaveTransaction(onSaved: () => void) {
     toast(t('added'));
   }
 
-  async function edit(opened: Transaction, { accountId, ...values }: TransactionValues) {
+  async function editTransaction(opened: Transaction, { accountId, ...values }: TransactionValues) {
     const { row, changes } = editedRow(
       opened,
       { ...values, accountId: accountId ?? opened.accountId },
@@ -56,5 +56,5 @@ export function useSaveTransaction(onSaved: () => void) {
     await offerRule({ merchantKey, merchant: description, categoryId, exceptId: id });
   }
 
-  return { add, edit };
+  return { addTransaction, editTransaction };
 }

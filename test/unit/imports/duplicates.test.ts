@@ -1,4 +1,5 @@
 import { patch, put } from '@alcorte/domain/changes';
+import { createPlaceholderAccount } from '@alcorte/domain/entities/account';
 import { expect, test } from 'vitest';
 import { buildStatementRow } from '../../../dev/samples/imports';
 import { anAccount, aTransaction } from '../../../dev/samples/records';
@@ -42,6 +43,16 @@ test.each([
 ])('a saved transaction with %o is a duplicate: %s', async (fields, expected) => {
   const driver = await openWithTransaction(fields);
   expect(driver.reviewStatement({ rows: [TICKET] }).rows[0].duplicateOf !== null).toBe(expected);
+});
+
+test('a transaction entered before any account existed moves to its statement’s card', async () => {
+  const placeholder = createPlaceholderAccount({ id: 'first', name: 'Mi cuenta', createdAt: 1 });
+  const driver = await openImportDriver([
+    put('accounts', placeholder),
+    put('transactions', aTransaction({ date: '2026-05-03', amount: '-89.00', accountId: placeholder.id })),
+  ]);
+  const { accountId } = await driver.importStatement({ accountType: 'credit', rows: [TICKET] });
+  expect(driver.getLedger().rows).toMatchObject([{ source: 'manual', accountId }]);
 });
 
 test('the row with the nearest date is the one flagged', async () => {

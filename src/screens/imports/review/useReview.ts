@@ -37,14 +37,15 @@ export function useReview(upload: StatementImport, part: Part) {
   const { account, isNewAccount } = useTargetAccount(upload, part, review.target);
   const rules = useRecords('categoryRules');
   const categories = useRecords('categories');
+  const accounts = useRecords('accounts');
   const imports = useRecords('imports');
   const transactions = useAllRows();
 
   const extractedRows = useMemo(() => buildReviewRows(reading), [reading]);
   const printedTotals = useMemo(() => printedSides(reading), [reading]);
   const matches = useMemo(
-    () => findMatches(reading, account.id, { rows: transactions, imports }),
-    [reading, account.id, transactions, imports],
+    () => findMatches(reading, account.id, { accounts, rows: transactions, imports }),
+    [reading, account.id, accounts, transactions, imports],
   );
   const uneditedRows = useMemo(
     () => withMatches(applyRules(extractedRows, rules, categories), matches),
