@@ -26,6 +26,8 @@ export const statementImportSchema = z.object({
   periodEnd: field.day.nullable(),
   /** How many transactions Confirm saved. */
   rowCount: z.int().min(0),
+  /** The signed amount by which the rows still differed from the bank's balance at Confirm. */
+  gapAmount: field.money.nullable().default(null),
   /** Rows that an earlier import had already saved. Undoing that import leaves them to this one. */
   sharedRowIds: z.array(field.id).max(MAX_STATEMENT_ROWS),
   /** Receipts that took the statement's amount, with their own amount for Undo. */
@@ -56,6 +58,7 @@ export function newImport(
     periodStart: null,
     periodEnd: null,
     rowCount: 0,
+    gapAmount: null,
     sharedRowIds: [],
     mergedReceipts: [],
     statement: null,

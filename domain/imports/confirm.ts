@@ -4,13 +4,14 @@ import type { Account } from '../entities/account';
 import { newImport, type StatementImport } from '../entities/statementImport';
 import { newTransaction, type Transaction } from '../entities/transaction';
 import { groupBy } from '../lists';
+import { isZero } from '../money';
 import { accountChanges, anchorOf } from './accountUpdate';
 import type { Ledger } from './ledger';
 import { paidCardId } from './paidCard';
 import { pairingChanges } from './pairing';
 import { periodOfReading } from './period';
 import type { ReviewRow } from './reviewRows';
-import { isMerged, isTicked } from './reviewSummary';
+import { isMerged, isTicked, printedSides, verdictOf } from './reviewSummary';
 import { closingChanges, openParts, type Part } from './unfinished';
 
 export interface Confirmation {
@@ -101,6 +102,7 @@ function buildLinkChanges(row: ReviewRow, { part, account }: Confirmation): Chan
 function toImport({ upload, part, account, rows, now }: Confirmation, rowCount: number) {
   const { fileName, filePath, digest } = upload;
   const { from, to } = periodOfReading(part.reading);
+  const { check, gap } = verdictOf(part.reading, printedSides(part.reading), rows);
   return newImport({
     id: part.id,
     status: 'confirmed',
@@ -111,6 +113,7 @@ function toImport({ upload, part, account, rows, now }: Confirmation, rowCount: 
     periodStart: from,
     periodEnd: to,
     rowCount,
+    gapAmount: check === 'differs' && !isZero(gap) ? gap : null,
     sharedRowIds: rows
       .flatMap((row) => skippedFor(row) ?? [])
       .filter(({ importId }) => importId)

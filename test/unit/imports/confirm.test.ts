@@ -53,6 +53,12 @@ test('saves neither excluded nor deleted rows', async () => {
   expect(driver.getTotals('2026-05').spending).toBe('300.00');
 });
 
+test('records the amount by which the rows differ from the bank’s balance', async () => {
+  const driver = await openImportDriver();
+  const gap = { amount: '-310.00', nearRow: 0 };
+  expect((await driver.importStatement({ check: 'differs', gap })).gapAmount).toBe('-310.00');
+});
+
 test('confirming a second time changes nothing', async () => {
   const driver = await openImportDriver();
   const review = driver.reviewStatement({});

@@ -2,6 +2,7 @@ import type { Account } from '@alcorte/domain/entities/account';
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
 import { coverageOf } from '@alcorte/domain/imports/coverage';
 import { compareText } from '@alcorte/domain/lists';
+import { abs } from '@alcorte/domain/money';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,6 +44,13 @@ export function AccountImports({ account, records, onOpen }: AccountImportsProps
     !isExpanded &&
     (months.length > COLLAPSED_MONTH_COUNT || records.length > COLLAPSED_IMPORT_COUNT);
 
+  function describeImport({ rowCount, gapAmount }: StatementImport) {
+    const rowCountText = t('history.rows', { count: rowCount });
+    if (gapAmount === null) return rowCountText;
+    const amount = format.money(abs(gapAmount), { currency: account.currency });
+    return `${rowCountText} · ${t('history.gap', { amount })}`;
+  }
+
   return (
     <Card list>
       <ListRow
@@ -60,7 +68,7 @@ export function AccountImports({ account, records, onOpen }: AccountImportsProps
         <ListRow
           key={record.id}
           title={formatImportTitle(record, format)}
-          detail={t('history.rows', { count: record.rowCount })}
+          detail={describeImport(record)}
           onPress={() => onOpen(record.id)}
         />
       ))}
