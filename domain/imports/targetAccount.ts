@@ -1,4 +1,4 @@
-import { holdsDebt, starterAccount, type Account } from '../entities/account';
+import { holdsDebt, starterAccount, type Account, type AccountType } from '../entities/account';
 import { NAME_LENGTH } from '../entities/fields';
 import type { AccountReading } from '../entities/statement';
 import type { Review, StatementImport } from '../entities/statementImport';
@@ -13,6 +13,7 @@ const KIND_NAMES = {
 
 /** A table heading's leading words, and a masked account number. */
 const TITLE_BOILERPLATE = /^detalles? de (la cuenta|operaciones|movimientos):?|#?\*+\d+/gi;
+const INVESTMENT_TITLE = /\b(inversion|pagare)/;
 
 export const isSameKind = (reading: AccountReading, account: Account): boolean =>
   account.type !== 'cash' && holdsDebt(account) === (reading.accountType === 'credit');
@@ -119,6 +120,12 @@ export function resolveTargetAccount(
   );
 }
 
+function inferAccountType({ main, reading: { accountType, last4, title } }: Part): AccountType {
+  if (main || accountType === 'credit') return accountType;
+  if (INVESTMENT_TITLE.test(fold(title ?? ''))) return 'investment';
+  return last4 ? accountType : 'savings';
+}
+
 function buildAccount(
   { upload: { createdAt }, part, language }: TargetQuery,
   accounts: readonly Account[],
@@ -132,7 +139,7 @@ function buildAccount(
       : `account-${part.id}`;
   return {
     ...starterAccount({ id, name: suggestAccountName(part, accounts, language), createdAt }),
-    type: part.main || last4 || accountType === 'credit' ? accountType : 'savings',
+    type: inferAccountType(part),
     institution: bankName ?? '',
     bank,
     last4s: last4 ? [last4] : [],

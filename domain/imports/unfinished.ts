@@ -67,6 +67,10 @@ export function partsOf({ id, statement }: StatementImport): Part[] {
     .filter(({ reading }) => reading.rows.length > 0);
 }
 
+/** Excludes the rows that are printed but must not be counted. */
+export const countIncludedRows = (parts: readonly Part[]): number =>
+  parts.flatMap(({ reading }) => reading.rows).filter(({ included }) => included).length;
+
 export function openParts(upload: StatementImport, imports: readonly StatementImport[]): Part[] {
   return partsOf(upload).filter((part) => !imports.some(({ id }) => id === part.id));
 }

@@ -1,6 +1,6 @@
 import { patch } from '@alcorte/domain/changes';
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
-import { closingChanges, openParts, partsOf } from '@alcorte/domain/imports/unfinished';
+import { closingChanges, countIncludedRows, openParts, partsOf } from '@alcorte/domain/imports/unfinished';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,8 +39,7 @@ export function UnfinishedReviews() {
   function describeStatus(upload: StatementImport) {
     if (upload.status === 'failed') return t('failed');
     if (upload.status === 'extracting') return t('steps.extracting.title');
-    const rows = openParts(upload, imports).flatMap(({ reading }) => reading.rows);
-    return t('unfinished.ready', { count: rows.length });
+    return t('unfinished.ready', { count: countIncludedRows(openParts(upload, imports)) });
   }
 
   return (

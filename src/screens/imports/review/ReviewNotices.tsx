@@ -1,6 +1,6 @@
 import { dayAt } from '@alcorte/domain/day';
 import { findSimilarAccount, suggestAccountName } from '@alcorte/domain/imports/targetAccount';
-import type { Part } from '@alcorte/domain/imports/unfinished';
+import { countIncludedRows, type Part } from '@alcorte/domain/imports/unfinished';
 import { mismatchOf, repetitionOf } from '@alcorte/domain/imports/warnings';
 import { abs, isNegative, isZero } from '@alcorte/domain/money';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,7 @@ export function ReviewNotices({ otherParts, onSelectPart, ...props }: ReviewNoti
         >
           {t('otherAccount.message', {
             account: suggestAccountName(part, [props.state.account], language),
-            count: part.reading.rows.length,
+            count: countIncludedRows([part]),
           })}
         </Notice>
       ))}

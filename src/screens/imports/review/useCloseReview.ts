@@ -6,7 +6,7 @@ import {
 } from '@alcorte/domain/imports/confirm';
 import { isTicked } from '@alcorte/domain/imports/reviewSummary';
 import { suggestAccountName } from '@alcorte/domain/imports/targetAccount';
-import { openParts } from '@alcorte/domain/imports/unfinished';
+import { countIncludedRows, openParts } from '@alcorte/domain/imports/unfinished';
 import { mismatchOf } from '@alcorte/domain/imports/warnings';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
@@ -69,7 +69,7 @@ export function useCloseReview() {
       title: t('otherAccount.title'),
       message: t('otherAccount.message', {
         account: suggestAccountName(nextPart, accounts, language),
-        count: nextPart.reading.rows.length,
+        count: countIncludedRows([nextPart]),
       }),
       confirmLabel: t('otherAccount.review'),
       cancelLabel: t('otherAccount.later'),

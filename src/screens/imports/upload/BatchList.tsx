@@ -1,6 +1,6 @@
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
 import { periodOfReading } from '@alcorte/domain/imports/period';
-import { isPartOf, openParts, type Part } from '@alcorte/domain/imports/unfinished';
+import { countIncludedRows, isPartOf, openParts, type Part } from '@alcorte/domain/imports/unfinished';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -83,7 +83,7 @@ function ReadyRow({
   const format = useFormat();
   const review = useRecords('reviews').find(({ id }) => id === part.id);
   const { account } = useTargetAccount(upload, part, review?.target ?? null);
-  const rowCount = t('history.rows', { count: part.reading.rows.length });
+  const rowCount = t('history.rows', { count: countIncludedRows([part]) });
   return (
     <ListRow
       look={ACCOUNT_LOOKS[account.type]}
