@@ -20,7 +20,14 @@ test('a row dated after today does not extend the data', () => {
   expect(dataThrough([[payment]], [], '2026-03-09')).toBeNull();
 });
 
-test('only a card payment with no known card is untracked', () => {
+test('a card payment with no known card is untracked', () => {
   const rows = [payment, { ...payment, counterAccountId: 'card' }, { ...payment, pairId: 'other' }];
   expect(untrackedCardPayments(rows, [anAccount()])).toEqual([payment]);
+});
+
+test('an imported payment to a known card is untracked until that card has a transaction', () => {
+  const imported = { ...payment, source: 'statement', counterAccountId: 'card' };
+  const purchase = aTransaction({ date: '2026-03-12', amount: '-80.00', accountId: 'card' });
+  expect(untrackedCardPayments([imported], [anAccount()])).toEqual([imported]);
+  expect(untrackedCardPayments([imported, purchase], [anAccount()])).toEqual([]);
 });

@@ -19,15 +19,21 @@ export function dataThrough(
   return (through > today ? today : through) || null;
 }
 
-/** Payments in pesos to a card that the app doesn't know, so its purchases are in no total. */
+/**
+ * Returns the peso payments to a card whose purchases are in no total: an unknown card or, for an
+ * imported payment, a known card with no transaction among `rows`.
+ */
 export function untrackedCardPayments(
   rows: readonly Transaction[],
   accounts: readonly Account[],
 ): Transaction[] {
-  const byId = indexById(accounts);
+  const accountsById = indexById(accounts);
+  const isCardTracked = ({ counterAccountId, source }: Transaction) =>
+    counterAccountId !== null &&
+    (source !== 'statement' || rows.some(({ accountId }) => accountId === counterAccountId));
   return rows.filter((row) => {
-    if (row.categoryId !== 'card-payment' || row.pairId || row.counterAccountId) return false;
-    const payer = byId.get(row.accountId);
+    if (row.categoryId !== 'card-payment' || row.pairId || isCardTracked(row)) return false;
+    const payer = accountsById.get(row.accountId);
     return isNegative(row.amount) && payer?.currency === HOME_CURRENCY && payer.type !== 'credit';
   });
 }

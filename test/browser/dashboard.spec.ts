@@ -37,6 +37,14 @@ test('a category bar opens the transactions of the selected month', async ({ pag
   await expect(shown(page, '1 movimiento')).toBeVisible();
 });
 
+test('a month with spending only in dollars charts the dollars', async ({ page }) => {
+  await openDashboard(page, {
+    accounts: [anAccount({ currency: 'USD' })],
+    transactions: [aTransaction({ date: '2026-03-01', amount: '-85.50' })],
+  });
+  await expect(button(page, 'Súper: $85.50 USD')).toBeVisible();
+});
+
 test('a refund has its own line and changes neither spending nor income', async ({ page }) => {
   await openDashboard(page, {
     transactions: [

@@ -114,6 +114,18 @@ test('an upload cut off by a restart is retried, and Discard removes its file', 
   expect(await countMediaFiles(page)).toBe(0);
 });
 
+test('Cancel during extraction leaves no file and no unfinished review', async ({ page }) => {
+  await page.route('**/extractStatement', () => {});
+  await Promise.all([
+    page.waitForRequest('**/extractStatement'),
+    uploadAsGuest(page, await createStatementFile(DEBIT)),
+  ]);
+  await button(page, 'Cancelar').click();
+  await expect.poll(() => countMediaFiles(page)).toBe(0);
+  await expect(button(page, 'Subir mi primer PDF')).toBeVisible();
+  await expect(shown(page, 'Por terminar')).toBeHidden();
+});
+
 test('an unreadable file names its cause, and another can be picked', async ({ page }) => {
   const file = await createStatementFile(DEBIT);
   await uploadAsGuest(page, toPdfFile(file.buffer.subarray(0, 300)));

@@ -17,6 +17,7 @@ import { AddMenu } from '../transactions/AddMenu';
 import { TransactionSheet } from '../transactions/TransactionSheet';
 import { BalanceCard } from './BalanceCard';
 import { CurrencyCard } from './CurrencyCard';
+import { DebtOnlyNotice } from './DebtOnlyNotice';
 import { FirstSteps } from './FirstSteps';
 import { TopCategories } from './TopCategories';
 import { UntrackedCard } from './UntrackedCard';
@@ -46,6 +47,7 @@ export function DashboardScreen() {
           <TopCategories month={month} />
           <BudgetWarnings month={month} />
           <UntrackedCard month={month} />
+          <DebtOnlyNotice />
           <UpcomingPayments />
           {otherCurrencies.map((currency) => (
             <CurrencyCard key={currency} month={month} currency={currency} />

@@ -13,7 +13,7 @@ export function DataThrough({ month }: { month: Month }) {
   const lastDataDay = useAppSelector(selectDataThrough);
   const gapText = useStatementGapText(month);
   const lastDayText =
-    lastDataDay && lastDataDay <= lastDayOf(month)
+    lastDataDay && lastDataDay < lastDayOf(month)
       ? t('dataThrough', { day: formatShortDay(lastDataDay) })
       : null;
   if (!lastDayText && !gapText) return null;

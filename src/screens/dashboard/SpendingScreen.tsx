@@ -15,11 +15,14 @@ import { useShownMonth } from '../../hooks/useShownMonth';
 import type { ScreenProps } from '../../navigation/types';
 import { CategorySpendingRow } from './CategorySpendingRow';
 import { DataThrough } from './DataThrough';
+import { useSpendingCurrency } from './useSpendingCurrency';
 
 export function SpendingScreen({ navigation }: ScreenProps<'Spending'>) {
   const { t } = useTranslation('dashboard');
   const [month, setMonth] = useShownMonth();
-  const [currency, setCurrency] = useState(HOME_CURRENCY);
+  const [selectedCurrency, setSelectedCurrency] = useState<string>();
+  const defaultCurrency = useSpendingCurrency(month);
+  const currency = selectedCurrency ?? defaultCurrency;
   const monthName = useFormat().month(month, 'name');
   const currencies = [...new Set([HOME_CURRENCY, ...currenciesOf(useRecords('accounts'))])];
   const totals = useTotals(month, currency);
@@ -32,7 +35,7 @@ export function SpendingScreen({ navigation }: ScreenProps<'Spending'>) {
           label={t('currency')}
           options={currencies.map((value) => ({ value, label: value }))}
           value={currency}
-          onChange={setCurrency}
+          onChange={setSelectedCurrency}
         />
       )}
       {totals.categories.length === 0 ? (

@@ -1,5 +1,5 @@
 import type { Month } from '@alcorte/domain/day';
-import { HOME_CURRENCY, isPositive } from '@alcorte/domain/money';
+import { isPositive } from '@alcorte/domain/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +14,7 @@ import { space } from '../../theme';
 import { DataThrough } from './DataThrough';
 import { RefundRow } from './RefundRow';
 import { useOpenRows } from './useOpenRows';
+import { useSpendingCurrency } from './useSpendingCurrency';
 
 const BAR_COUNT = 5;
 
@@ -22,8 +23,9 @@ export function TopCategories({ month }: { month: Month }) {
   const navigation = useNavigation();
   const monthName = useFormat().month(month, 'name');
   const getCategory = useCategoryLookup();
-  const openRows = useOpenRows(month, HOME_CURRENCY);
-  const { categories, refunds } = useTotals(month);
+  const currency = useSpendingCurrency(month);
+  const openRows = useOpenRows(month, currency);
+  const { categories, refunds } = useTotals(month, currency);
   const bars = categories
     .filter(({ spent }) => isPositive(spent))
     .slice(0, BAR_COUNT)
@@ -41,7 +43,7 @@ export function TopCategories({ month }: { month: Month }) {
       style={bars.length > 0 && styles.compact}
     >
       {bars.length > 0 ? (
-        <BarList bars={bars} />
+        <BarList bars={bars} currency={currency} />
       ) : (
         <>
           <Text color="muted">{t('noSpending', { month: monthName })}</Text>
@@ -54,7 +56,7 @@ export function TopCategories({ month }: { month: Month }) {
         </>
       )}
       {isPositive(refunds) && (
-        <RefundRow amount={refunds} onPress={() => openRows(t('refunds'), { flow: 'refund' })} />
+        <RefundRow amount={refunds} currency={currency} onPress={() => openRows(t('refunds'), { flow: 'refund' })} />
       )}
       <DataThrough month={month} />
     </Card>
