@@ -66,12 +66,12 @@ function listComparableRows(
   const placeholderIds = accounts
     .filter((account) => isPlaceholderAccount(account) && account.currency === reading.currency)
     .map(({ id }) => id);
-  const accountIds = new Set([accountId, ...placeholderIds]);
+  const isUnassigned = (row: Transaction) => !row.importId && placeholderIds.includes(row.accountId);
   const span = spanOf(reading.rows);
   const from = addDays(span.from, -MAX_DAYS_APART);
   const to = addDays(span.to, MAX_DAYS_APART);
   return rows.filter((row) => {
-    if (!accountIds.has(row.accountId)) return false;
+    if (row.accountId !== accountId && !isUnassigned(row)) return false;
     const { date } = asPrinted(row);
     return date >= from && date <= to && !disjointImportIds.has(row.importId);
   });

@@ -29,8 +29,11 @@ async function readHistory(db: Firestore, userId: string): Promise<ConfirmedRow[
     .limit(MAX_HISTORY_ROWS)
     .select(...historyRowSchema.keyof().options)
     .get();
-  return docs.map((snapshot) => {
-    const { unpairedCategoryId, ...row } = historyRowSchema.parse(snapshot.data());
+  return docs.flatMap((snapshot) => {
+    // One invalid document must not fail every upload.
+    const { data } = historyRowSchema.safeParse(snapshot.data());
+    if (!data) return [];
+    const { unpairedCategoryId, ...row } = data;
     // A category set by pairing describes that pair, not the merchant.
     return { ...row, categoryId: unpairedCategoryId ?? row.categoryId };
   });
