@@ -183,7 +183,7 @@ service cloud.firestore {
         && (isTombstone(request.resource.data) || isValidRecord(request.resource.data));
       function isValidRecord(data) {
         return data.deleted == false
-          && changesOnly(['status', 'accountId', 'fileName', 'filePath', 'digest', 'periodStart', 'periodEnd', 'rowCount', 'sharedRowIds', 'mergedReceipts', 'createdAt'])
+          && changesOnly(['status', 'accountId', 'fileName', 'filePath', 'digest', 'periodStart', 'periodEnd', 'rowCount', 'gapAmount', 'sharedRowIds', 'mergedReceipts', 'createdAt'])
           && data.status in ['extracting', 'ready', 'failed', 'confirmed']
           && (data.accountId == null || data.accountId is string && data.accountId.matches('^[^/]+$') && data.accountId.size() <= 320)
           && data.fileName is string && data.fileName.size() <= 160
@@ -192,6 +192,7 @@ service cloud.firestore {
           && (data.periodStart == null || data.periodStart is string && data.periodStart.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$'))
           && (data.periodEnd == null || data.periodEnd is string && data.periodEnd.matches('^\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])$'))
           && data.rowCount is int && data.rowCount >= 0 && data.rowCount <= 9007199254740991
+          && (data.gapAmount == null || data.gapAmount is string && data.gapAmount.matches('^-?\\d{1,12}\\.\\d{2}$'))
           && data.sharedRowIds is list && data.sharedRowIds.size() <= 2500
           && data.mergedReceipts is list && data.mergedReceipts.size() <= 2500
           && data.createdAt is int && data.createdAt >= 0 && data.createdAt <= 9007199254740991;

@@ -62,5 +62,7 @@ export function createPlaceholderAccount(fields: Pick<Account, 'id' | 'name' | '
 
 /** A placeholder becomes a real account once it has a bank or last digits, or another type. */
 export function isPlaceholderAccount({ id, type, institution, last4s }: Account): boolean {
-  return id.startsWith(PLACEHOLDER_ID_PREFIX) && type === 'debit' && !institution && last4s.length === 0;
+  return (
+    id.startsWith(PLACEHOLDER_ID_PREFIX) && type === 'debit' && !institution && last4s.length === 0
+  );
 }

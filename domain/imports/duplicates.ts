@@ -66,7 +66,8 @@ function listComparableRows(
   const placeholderIds = accounts
     .filter((account) => isPlaceholderAccount(account) && account.currency === reading.currency)
     .map(({ id }) => id);
-  const isUnassigned = (row: Transaction) => !row.importId && placeholderIds.includes(row.accountId);
+  const isUnassigned = (row: Transaction) =>
+    !row.importId && placeholderIds.includes(row.accountId);
   const span = spanOf(reading.rows);
   const from = addDays(span.from, -MAX_DAYS_APART);
   const to = addDays(span.to, MAX_DAYS_APART);

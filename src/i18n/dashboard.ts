@@ -22,7 +22,8 @@ export const dashboard = strings(
     statementGaps: 'Faltan movimientos de {{accounts}}.',
     untrackedCard:
       'Pagaste {{amount}} a una tarjeta cuyas compras no vemos. Sube su estado de cuenta para contarlas en tus gastos.',
-    debtOnly: 'Tu saldo solo incluye lo que debes. Agrega tu cuenta de débito para ver lo que tienes y tus ingresos.',
+    debtOnly:
+      'Tu saldo solo incluye lo que debes. Agrega tu cuenta de débito para ver lo que tienes y tus ingresos.',
     uploadDebit: 'Subir el de débito',
     uploadCard: 'Subir el de la tarjeta',
     empty: {
@@ -55,7 +56,8 @@ export const dashboard = strings(
     statementGaps: 'Transactions are missing from {{accounts}}.',
     untrackedCard:
       'You paid {{amount}} to a card whose purchases we can’t see. Upload its statement to count them in your spending.',
-    debtOnly: 'Your balance includes only what you owe. Add your debit account to see what you have and your income.',
+    debtOnly:
+      'Your balance includes only what you owe. Add your debit account to see what you have and your income.',
     uploadDebit: 'Upload the debit statement',
     uploadCard: 'Upload the card’s statement',
     empty: {

@@ -56,7 +56,11 @@ export function TopCategories({ month }: { month: Month }) {
         </>
       )}
       {isPositive(refunds) && (
-        <RefundRow amount={refunds} currency={currency} onPress={() => openRows(t('refunds'), { flow: 'refund' })} />
+        <RefundRow
+          amount={refunds}
+          currency={currency}
+          onPress={() => openRows(t('refunds'), { flow: 'refund' })}
+        />
       )}
       <DataThrough month={month} />
     </Card>

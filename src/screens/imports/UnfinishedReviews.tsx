@@ -1,6 +1,11 @@
 import { patch } from '@alcorte/domain/changes';
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
-import { closingChanges, countIncludedRows, openParts, partsOf } from '@alcorte/domain/imports/unfinished';
+import {
+  closingChanges,
+  countIncludedRows,
+  openParts,
+  partsOf,
+} from '@alcorte/domain/imports/unfinished';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';

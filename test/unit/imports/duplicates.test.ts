@@ -49,7 +49,10 @@ test('a transaction entered before any account existed moves to its statement’
   const placeholder = createPlaceholderAccount({ id: 'first', name: 'Mi cuenta', createdAt: 1 });
   const driver = await openImportDriver([
     put('accounts', placeholder),
-    put('transactions', aTransaction({ date: '2026-05-03', amount: '-89.00', accountId: placeholder.id })),
+    put(
+      'transactions',
+      aTransaction({ date: '2026-05-03', amount: '-89.00', accountId: placeholder.id }),
+    ),
   ]);
   const { accountId } = await driver.importStatement({ accountType: 'credit', rows: [TICKET] });
   expect(driver.getLedger().rows).toMatchObject([{ source: 'manual', accountId }]);

@@ -1,6 +1,11 @@
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
 import { periodOfReading } from '@alcorte/domain/imports/period';
-import { countIncludedRows, isPartOf, openParts, type Part } from '@alcorte/domain/imports/unfinished';
+import {
+  countIncludedRows,
+  isPartOf,
+  openParts,
+  type Part,
+} from '@alcorte/domain/imports/unfinished';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
