@@ -47,7 +47,7 @@ export function createEbcdicWriter(pdf: PDFKit.PDFDocument) {
 
   return (text: string, x: number, y: number, fontSize: number): void => {
     const codes = Buffer.from([...text].map((character) => CODES.get(character) ?? SPACE_CODE));
-    pdf.page.fonts.Ebcdic = font;
+    (pdf.page.fonts as Record<string, PDFKit.PDFKitReference>).Ebcdic = font;
     pdf.addContent(
       `BT /Ebcdic ${fontSize} Tf 1 0 0 -1 ${x} ${y} Tm <${codes.toString('hex')}> Tj ET`,
     );

@@ -38,6 +38,12 @@ describe('dates', () => {
     ]);
   });
 
+  test('takes the period from "correspondiente a" and a month', async () => {
+    const cover = createDebitCover({ period: 'correspondiente a Marzo 2026' });
+
+    expect(await readPages([cover + DEBIT_TABLE])).toMatchObject({ periodEnd: '2026-03-31' });
+  });
+
   test('dates a December row in the previous year when the period ends in February', async () => {
     const table = `${HEADER}\n30/DIC    05/ENE    CAFE                         30.00`;
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { BANK_LAYOUTS } from '../../../dev/samples/statements/layouts';
+import { BANK_LAYOUTS, INVENTED_LAYOUTS } from '../../../dev/samples/statements/layouts';
 import { selectRows } from '../../../dev/samples/statements/values';
 import { createFixture, listReadingErrors, readFixture } from '../../support/statementFixture';
 
@@ -42,4 +42,16 @@ test('keeps the operation date of a purchase whose branch looks like an instalme
   };
 
   expect(await listErrors(layout)).toEqual([]);
+});
+
+test("does not match when a dated notice interrupts a day's rows", async () => {
+  const original = INVENTED_LAYOUTS.CARRIED_FORWARD_BALANCES;
+  const afterPageBreak = '30 {end:dd/MM} | 140 Continuación de la hoja anterior';
+  const body = original.body.map((block) =>
+    typeof block === 'string' ? block : { ...block, afterPageBreak },
+  );
+
+  const result = await readFixture(createFixture({ ...original, body }, { rowCount: 120 }));
+
+  expect(result).toHaveProperty('check', 'unchecked');
 });

@@ -9,6 +9,7 @@ import type { PageText } from '../pdf/page';
 import { ReadError } from '../readError';
 import { buildLines } from '../text/buildLines';
 import { measureOverlap, type Word } from '../text/line';
+import { repairLetters } from './repairLetters';
 import { isLegible, selectOcrPages } from './selectOcrPages';
 
 /** A file whose first pages show nothing of a bank is refused without reading the rest. */
@@ -18,7 +19,7 @@ const MIN_TABLE_ROWS = 5;
 async function recognizeWords(pdf: PdfDocument, pageIndex: number): Promise<Word[]> {
   const { image, scale } = pdf.renderPage(pageIndex, OCR_DPI);
   return (await recognizePage(image)).map(({ text, confidence, left, right, top, bottom }) => ({
-    text,
+    text: repairLetters(text),
     confidence,
     left: left / scale,
     right: right / scale,

@@ -10,7 +10,7 @@ const BANK_CODES = new RegExp(
   [
     '\\b(?:(?:clave|cve)\\.? (?:de )?)?rast(?:reo)?\\b[.:]* ?\\S*\\d\\S*',
     '(?:\\bclave de |/|\\b)(?:referencia|ref|aut|folio|caja|suc)[.:]* ?[*\\d]{4,}\\b(?: \\d{3}\\b)?',
-    '(?:\\b(?:hora|hr)(?: liq)?:? ?)?\\b\\d\\d:\\d\\d(?::\\d\\d)?\\b,?',
+    '(?:\\b(?:hora|hr)(?: liq)?:? ?)?\\b\\d\\d:\\d\\d(?::\\d\\d)?(?: h(?:rs)?)?\\b,?',
     '\\b[a-z]{2,6}\\d{16,}\\b',
     '\\biva: ?0+\\.00',
     '\\(dato no verif[^)]{0,40}\\)',

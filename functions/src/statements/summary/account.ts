@@ -14,10 +14,13 @@ const CARD_NUMBER = /^([\d*x•·]{11,12}|\d*[*x•·]{2,})\d{4}$/;
 const ACCOUNT_NUMBER = /^(\d{7,17}|\d{19,20}|\d*[*x•·]{2,}\d{4,})$/;
 const CARD_ENDING = /(?:terminacion|terminada en|termina en|ending in):?\s[*x•]*(\d{4})\b/;
 const NOT_AN_ACCOUNT = /clabe|cliente|tarjeta|telefono|tel$|rfc|sucursal|folio/;
-const ACCOUNT_NUMBER_LABEL = /^((numero|no|num|n)(de)?(cuenta|cta)|account(number|no))/;
 
 /** From the most explicit label to the least. */
-const ACCOUNT_LABELS = [ACCOUNT_NUMBER_LABEL, /^(?!estadodecuenta$).*(cuenta|account)/, /contrato/];
+const ACCOUNT_LABELS = [
+  /^((numero|no|num|n)(de)?(cuenta|cta)|account(number|no))/,
+  /^(?!estadodecuenta$).*(cuenta|account)/,
+  /contrato/,
+];
 const CARD_LABELS = [/^(numero|no|num)(de)?(la)?tarjeta/, /tarjeta|card/, /cuenta/, /^/];
 
 const CARD_FIGURES: FigureName[] = [
@@ -100,7 +103,7 @@ export function findLast4(
   const ending = lines.map(({ folded }) => CARD_ENDING.exec(folded)?.[1]).find(Boolean);
   // A store card may have only an account number. A CLABE holds one, followed by a check digit.
   const fallback = isCard
-    ? filterByLabel(accountNumbers, ACCOUNT_NUMBER_LABEL)[0]?.digits.slice(-4)
+    ? ACCOUNT_LABELS.flatMap((label) => filterByLabel(accountNumbers, label))[0]?.digits.slice(-4)
     : allNumbers.find(({ digits }) => /^\d{18}$/.test(digits))?.digits.slice(-5, -1);
   return number?.digits.slice(-4) ?? ending ?? fallback ?? null;
 }

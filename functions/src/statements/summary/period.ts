@@ -39,7 +39,7 @@ const DUE_LABEL =
   /fechalimite|limitedepago|^fechadepago$|pag(a|ar|ue)(antesdel?|hastael)|^(fechade)?vencimiento$|^vence(el)?$|duedate/;
 const ISSUE_LABEL = /^fecha(yhora)?de(emision|consulta|impresion|generacion|descarga)$/;
 const WHOLE_MONTH = new RegExp(
-  `(?:periodo|mes|estado de cuenta)(?: de)?[:\\s-]+(${MONTH})\\.?(?: del?)?[ /-](20\\d\\d)`,
+  `(?:periodo|mes|estado de cuenta|correspondiente a)(?: de)?[:\\s-]+(${MONTH})\\.?(?: del?)?[ /-](20\\d\\d)`,
 );
 
 function findLabelledDates(lines: readonly Line[]): LabelledDate[] {

@@ -48,13 +48,16 @@ function createBorrowedDateTest(groups: readonly RowGroup[]) {
   const datesFirstRowOfDay =
     !datesEveryRow &&
     datedAmountCount > countBy(groups, ({ dates }) => dates) * MIN_LEVEL_DATE_SHARE;
-  const startsPage = (group: RowGroup) =>
-    (groups[groups.indexOf(group) - 1]?.lines[0]?.line.page ?? Infinity) <
-    (group.lines[0]?.line.page ?? 0);
+  const pages = groups.map(({ lines }) => lines[0]?.line.page);
+  const afterPageBreak = new Set(
+    groups.filter((_, index) => index > 0 && pages[index] !== pages[index - 1]),
+  );
 
   return (group: RowGroup, line: Line, dates: RowDates): boolean => {
     // A dated notice at the top of a page would give its date to the undated row under it.
-    if (group.dates) return datesFirstRowOfDay && !group.amountLine?.dates && startsPage(group);
+    if (group.dates) {
+      return datesFirstRowOfDay && !group.amountLine?.dates && afterPageBreak.has(group);
+    }
     const hasTextForDate = line.left < (dates.left + dates.right) / 2 && dates.firstWord === 0;
     return datesEveryRow && (line.isRecognized || (hasTextForDate && /^\S*\d/.test(line.folded)));
   };
