@@ -5,54 +5,54 @@ import type { Anchor } from '../entities/anchor';
 import type { AccountReading } from '../entities/statement';
 import { add, compare, multiply, subtract, sum, type Money } from '../money';
 import type { Ledger } from './ledger';
-import { periodOfReading } from './period';
+import { getReadingPeriod } from './period';
 import { isConfirmed, type Part } from './unfinished';
-import { mismatchOf } from './warnings';
+import { findMismatch } from './warnings';
 
-interface Update {
+interface AccountUpdate {
   part: Part;
   account: Account;
   joinDigits: boolean;
   now: Instant;
 }
 
-/** The figures of what is plainly another account would give this one a wrong balance. */
-const describes = (reading: AccountReading, account: Account) =>
-  [null, 'digits'].includes(mismatchOf(reading, account));
+/** A statement of another bank, type or currency would give `account` a wrong balance. */
+const isStatementOf = (reading: AccountReading, account: Account) =>
+  [null, 'digits'].includes(findMismatch(reading, account));
 
-/** Makes the account, or brings it up to date with what the statement says of it. */
-export function accountChanges(
-  { part: { reading }, account, joinDigits }: Update,
+/** Creates `account`, or updates it from the statement's header. */
+export function buildAccountChanges(
+  { part: { reading }, account, joinDigits }: AccountUpdate,
   ledger: Ledger,
 ): Change[] {
-  if (!describes(reading, account)) return [];
-  const closed = periodOfReading(reading).to;
-  const newest = !ledger.imports.some(
+  if (!isStatementOf(reading, account)) return [];
+  const closingDate = getReadingPeriod(reading).to;
+  const isNewest = !ledger.imports.some(
     (other) =>
-      isConfirmed(other) && other.accountId === account.id && (other.periodEnd ?? '') > closed,
+      isConfirmed(other) && other.accountId === account.id && (other.periodEnd ?? '') > closingDate,
   );
-  const takesDigits = joinDigits || account.last4s.length === 0;
+  const shouldAddLast4 = joinDigits || account.last4s.length === 0;
   const fields = {
-    ...termsOf(reading, account, newest),
+    ...mergeCreditTerms(reading, account, isNewest),
     bank: account.bank ?? reading.bank,
     institution: account.institution || (reading.bankName ?? ''),
-    last4s: takesDigits ? withDigits(account.last4s, reading.last4, newest) : account.last4s,
+    last4s: shouldAddLast4 ? addLast4(account.last4s, reading.last4, isNewest) : account.last4s,
   };
   return ledger.accounts.some(({ id }) => id === account.id)
     ? patchChanged('accounts', account, fields)
     : [put('accounts', { ...account, ...fields })];
 }
 
-/** The balance at the statement's close, with what to pay. Null when it prints no balance. */
-export function anchorOf({ part: { id, reading }, account, now }: Update): Anchor | null {
-  const balance = wholeBalance(reading);
-  if (balance === null || !describes(reading, account)) return null;
+/** Returns the closing balance and the payments due, or null if no balance is printed. */
+export function buildAnchor({ part: { id, reading }, account, now }: AccountUpdate): Anchor | null {
+  const balance = computeTotalBalance(reading);
+  if (balance === null || !isStatementOf(reading, account)) return null;
   const { dueDate, noInterestPayment, minimumPayment, plans } = reading;
   return {
     id,
     accountId: account.id,
     importId: id,
-    day: periodOfReading(reading).to,
+    day: getReadingPeriod(reading).to,
     balance,
     dueDate,
     noInterestPayment,
@@ -62,26 +62,30 @@ export function anchorOf({ part: { id, reading }, account, now }: Update): Ancho
   };
 }
 
-/** The newest statement sets a card's terms. An older one only fills in what is missing. */
-function termsOf(reading: AccountReading, account: Account, newest: boolean): Partial<Account> {
+/** The latest statement sets a card's terms. An older one only fills in what is missing. */
+function mergeCreditTerms(
+  reading: AccountReading,
+  account: Account,
+  isNewest: boolean,
+): Partial<Account> {
   if (reading.accountType !== 'credit') return {};
-  const choose = <Value>(printed: Value | null, saved: Value | null) =>
-    newest ? (printed ?? saved) : (saved ?? printed);
-  const dateOf = (day: string | null) => (day ? dayOfMonth(day) : null);
+  const selectValue = <Value>(printed: Value | null, saved: Value | null) =>
+    isNewest ? (printed ?? saved) : (saved ?? printed);
+  const toDayOfMonth = (day: string | null) => (day ? dayOfMonth(day) : null);
   return {
-    creditLimit: choose(reading.creditLimit, account.creditLimit),
-    statementDay: choose(dateOf(reading.periodEnd), account.statementDay),
-    dueDay: choose(dateOf(reading.dueDate), account.dueDay),
+    creditLimit: selectValue(reading.creditLimit, account.creditLimit),
+    statementDay: selectValue(toDayOfMonth(reading.periodEnd), account.statementDay),
+    dueDay: selectValue(toDayOfMonth(reading.dueDate), account.dueDay),
   };
 }
 
-function withDigits(known: string[], digits: string | null, newest: boolean): string[] {
-  if (!digits || known.includes(digits)) return known;
-  return (newest ? [...known, digits] : [digits, ...known]).slice(-MAX_LAST4S);
+function addLast4(last4s: string[], last4: string | null, isNewest: boolean): string[] {
+  if (!last4 || last4s.includes(last4)) return last4s;
+  return (isNewest ? [...last4s, last4] : [last4, ...last4s]).slice(-MAX_LAST4S);
 }
 
-/** Older card layouts close on what is billed, and leave out the instalments still to come. */
-function wholeBalance(reading: AccountReading): Money | null {
+/** Adds the pending instalments to `closingBalance` for older card layouts, which omit them. */
+function computeTotalBalance(reading: AccountReading): Money | null {
   const { closingBalance, openingBalance, plans, rows } = reading;
   if (closingBalance === null || plans.length === 0) return closingBalance;
   const pending = sum(
@@ -90,10 +94,11 @@ function wholeBalance(reading: AccountReading): Money | null {
         plan.pending ?? multiply(plan.monthlyPayment, Math.max(0, plan.total - plan.number)),
     ),
   );
-  const moved = sum(rows.filter(({ included }) => included).map(({ amount }) => amount));
-  const billed = reading.noInterestPayment ?? (openingBalance && subtract(openingBalance, moved));
-  const leavesThemOut = billed
+  const netAmount = sum(rows.filter(({ included }) => included).map(({ amount }) => amount));
+  const billed =
+    reading.noInterestPayment ?? (openingBalance && subtract(openingBalance, netAmount));
+  const omitsPending = billed
     ? compare(closingBalance, billed) <= 0
     : compare(closingBalance, pending) < 0;
-  return leavesThemOut ? add(closingBalance, pending) : closingBalance;
+  return omitsPending ? add(closingBalance, pending) : closingBalance;
 }

@@ -5,13 +5,13 @@ import { newImport, type StatementImport } from '../entities/statementImport';
 import { newTransaction, type Transaction } from '../entities/transaction';
 import { groupBy } from '../lists';
 import { isZero } from '../money';
-import { accountChanges, anchorOf } from './accountUpdate';
+import { buildAccountChanges, buildAnchor } from './accountUpdate';
 import type { Ledger } from './ledger';
 import { paidCardId } from './paidCard';
 import { pairingChanges } from './pairing';
-import { periodOfReading } from './period';
+import { getReadingPeriod } from './period';
 import type { ReviewRow } from './reviewRows';
-import { isMerged, isTicked, printedSides, verdictOf } from './reviewSummary';
+import { isMerged, isIncluded, sumPrintedRows, computeVerdict } from './reviewSummary';
 import { closingChanges, openParts, type Part } from './unfinished';
 
 export interface Confirmation {
@@ -33,17 +33,17 @@ export function buildConfirmChanges(confirmation: Confirmation, ledger: Ledger):
   if (!unconfirmedParts.some(({ id }) => id === part.id)) return [];
 
   const transactions = rows
-    .filter((row) => isTicked(row) && !isMerged(row))
+    .filter((row) => isIncluded(row) && !isMerged(row))
     .map((row) => toTransaction(row, confirmation));
   const isNewAccount = !ledger.accounts.some(({ id }) => id === account.id);
-  const anchor = anchorOf(confirmation);
+  const anchor = buildAnchor(confirmation);
   const updatedLedger: Ledger = {
     ...ledger,
     accounts: isNewAccount ? [...ledger.accounts, account] : ledger.accounts,
     anchors: anchor ? [...ledger.anchors, anchor] : ledger.anchors,
   };
   return [
-    ...accountChanges(confirmation, ledger),
+    ...buildAccountChanges(confirmation, ledger),
     ...(anchor ? [put('anchors', anchor)] : []),
     put('imports', toImport(confirmation, transactions.length)),
     ...transactions.map((transaction) => put('transactions', transaction)),
@@ -84,8 +84,8 @@ function toTransaction(row: ReviewRow, { part, account, now }: Confirmation): Tr
   });
 }
 
-const skippedFor = (row: ReviewRow) => (isTicked(row) ? null : row.duplicateOf);
-const mergedInto = (row: ReviewRow) => (isTicked(row) && row.merged ? row.tipOn : null);
+const getSkippedDuplicate = (row: ReviewRow) => (isIncluded(row) ? null : row.duplicateOf);
+const getMergedReceipt = (row: ReviewRow) => (isIncluded(row) && row.merged ? row.tipOn : null);
 
 /**
  * Assigns the manual transaction or receipt that `row` matched to this import and its account, so
@@ -93,16 +93,16 @@ const mergedInto = (row: ReviewRow) => (isTicked(row) && row.merged ? row.tipOn 
  */
 function buildLinkChanges(row: ReviewRow, { part, account }: Confirmation): Change[] {
   const fields = { importId: part.id, accountId: account.id, printed: row.printed };
-  const receipt = mergedInto(row);
+  const receipt = getMergedReceipt(row);
   if (receipt) return [patch('transactions', receipt.id, { ...fields, amount: row.amount })];
-  const duplicate = skippedFor(row);
+  const duplicate = getSkippedDuplicate(row);
   return duplicate && !duplicate.importId ? [patch('transactions', duplicate.id, fields)] : [];
 }
 
 function toImport({ upload, part, account, rows, now }: Confirmation, rowCount: number) {
   const { fileName, filePath, digest } = upload;
-  const { from, to } = periodOfReading(part.reading);
-  const { check, gap } = verdictOf(part.reading, printedSides(part.reading), rows);
+  const { from, to } = getReadingPeriod(part.reading);
+  const { check, gap } = computeVerdict(part.reading, sumPrintedRows(part.reading), rows);
   return newImport({
     id: part.id,
     status: 'confirmed',
@@ -115,18 +115,17 @@ function toImport({ upload, part, account, rows, now }: Confirmation, rowCount: 
     rowCount,
     gapAmount: check === 'differs' && !isZero(gap) ? gap : null,
     sharedRowIds: rows
-      .flatMap((row) => skippedFor(row) ?? [])
+      .flatMap((row) => getSkippedDuplicate(row) ?? [])
       .filter(({ importId }) => importId)
       .map(({ id }) => id),
     mergedReceipts: rows
-      .flatMap((row) => mergedInto(row) ?? [])
+      .flatMap((row) => getMergedReceipt(row) ?? [])
       .map(({ id, amount }) => ({ id, amount })),
     createdAt: now,
   });
 }
 
-/** The month that holds most of the rows, which the dashboard opens on. */
-export function busiestMonth(rows: readonly { date: string }[]): Month | undefined {
+export function findMonthWithMostRows(rows: readonly { date: string }[]): Month | undefined {
   const months = [...groupBy(rows, ({ date }) => monthOf(date))];
   return months.sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
 }

@@ -11,41 +11,44 @@ import {
   type Month,
 } from '../day';
 import type { StatementImport } from '../entities/statementImport';
-import { periodOfImport } from './period';
+import { getImportPeriod } from './period';
 
 export interface CoveredMonth {
   month: Month;
   covered: boolean;
 }
 
-/** A period stands for the months whose middle it holds, so a closing day that drifts skips none. */
-function monthsOf(period: DayRange): Month[] {
+/** Returns the months whose 15th is in `period`, so that a varying closing day skips no month. */
+function listPeriodMonths(period: DayRange): Month[] {
   const months = monthsThrough(monthOf(period.from), monthOf(period.to)).filter((month) =>
     isWithin(dayInMonth(month, 15), period),
   );
   return months.length > 0 ? months : [monthOf(period.to)];
 }
 
-/** How many more statements the bank has closed since the one that ended on `closed`. */
-function closedSince(closed: Day, today: Day): number {
-  const closingDate = closed === lastDayOf(monthOf(closed)) ? 31 : dayOfMonth(closed);
-  return monthsThrough(addMonths(monthOf(closed), 1), monthOf(today)).filter(
-    (month) => dayInMonth(month, closingDate) < today,
+/** Counts the statement periods that ended after `lastPeriodEnd` and before `today`. */
+function countStatementsSince(lastPeriodEnd: Day, today: Day): number {
+  const closingDay =
+    lastPeriodEnd === lastDayOf(monthOf(lastPeriodEnd)) ? 31 : dayOfMonth(lastPeriodEnd);
+  return monthsThrough(addMonths(monthOf(lastPeriodEnd), 1), monthOf(today)).filter(
+    (month) => dayInMonth(month, closingDay) < today,
   ).length;
 }
 
 /** One account's months, from its first statement to the last that the bank should have issued. */
-export function coverageOf(imports: readonly StatementImport[], today: Day): CoveredMonth[] {
-  const periods = imports.flatMap((record) => periodOfImport(record) ?? []);
-  const covered = periods.flatMap(monthsOf).sort();
+export function listCoveredMonths(imports: readonly StatementImport[], today: Day): CoveredMonth[] {
+  const periods = imports.flatMap((record) => getImportPeriod(record) ?? []);
+  const covered = periods.flatMap(listPeriodMonths).sort();
   const [first, last] = [covered[0], covered.at(-1)];
-  const lastClose = periods
+  const lastPeriodEnd = periods
     .map(({ to }) => to)
     .sort()
     .at(-1);
-  if (!first || !last || !lastClose) return [];
-  return monthsThrough(first, addMonths(last, closedSince(lastClose, today))).map((month) => ({
-    month,
-    covered: covered.includes(month),
-  }));
+  if (!first || !last || !lastPeriodEnd) return [];
+  return monthsThrough(first, addMonths(last, countStatementsSince(lastPeriodEnd, today))).map(
+    (month) => ({
+      month,
+      covered: covered.includes(month),
+    }),
+  );
 }

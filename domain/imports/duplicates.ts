@@ -6,13 +6,20 @@ import { groupBy } from '../lists';
 import { compare, isNegative, multiply, ratio } from '../money';
 import { bestMatches } from './bestMatches';
 import type { Ledger } from './ledger';
-import { overlaps, periodOfImport, periodOfReading, spanOf } from './period';
+import { hasOverlap, getImportPeriod, getReadingPeriod, getDateRange } from './period';
 
 const MAX_DAYS_APART = 1;
-const MAX_WITH_TIP = '1.25';
-const NEVER_TIPPED = ['card-payment', 'own-transfer', 'cash', 'sent', 'fees', 'subscriptions'];
+const MAX_TIP_MULTIPLIER = '1.25';
+const UNTIPPED_CATEGORY_IDS = [
+  'card-payment',
+  'own-transfer',
+  'cash',
+  'sent',
+  'fees',
+  'subscriptions',
+];
 
-/** Saved transactions, by the position of the statement's row that each one explains. */
+/** Saved transactions, by the position of the statement's row that each one matches. */
 export interface Matches {
   duplicates: ReadonlyMap<number, Transaction>;
   /** Receipts that the bank charged a little higher, as it does with a tip. */
@@ -21,13 +28,13 @@ export interface Matches {
 
 type MatchSources = Pick<Ledger, 'accounts' | 'rows' | 'imports'>;
 
-interface Numbered extends StatementRow {
+interface IndexedRow extends StatementRow {
   position: number;
   day: number;
 }
 
-/** An imported row is matched by what its statement said, whatever the user has edited since. */
-const asPrinted = (saved: Transaction) => saved.printed ?? saved;
+/** An imported row is matched by its printed values, whatever the user has edited since. */
+const getPrintedValues = (saved: Transaction) => saved.printed ?? saved;
 
 export function findMatches(
   reading: AccountReading,
@@ -39,10 +46,12 @@ export function findMatches(
     .filter(({ included }) => included);
   const saved = listComparableRows(reading, accountId, ledger);
   const duplicates = matchDuplicates(rows, saved);
-  const explained = new Set(duplicates.values());
+  const matchedTransactions = new Set(duplicates.values());
   const tips = matchTips(
     rows.filter(({ position }) => !duplicates.has(position)),
-    saved.filter((row) => row.source === 'receipt' && !row.importId && !explained.has(row)),
+    saved.filter(
+      (row) => row.source === 'receipt' && !row.importId && !matchedTransactions.has(row),
+    ),
   );
   return { duplicates, tips };
 }
@@ -52,13 +61,13 @@ function listComparableRows(
   accountId: string,
   { accounts, rows, imports }: MatchSources,
 ): Transaction[] {
-  const period = periodOfReading(reading);
+  const period = getReadingPeriod(reading);
   // A bank lists a transaction once, so statements of disjoint periods share no rows.
   const disjointImportIds = new Set<string | null>(
     imports
       .filter((record) => {
-        const otherPeriod = periodOfImport(record);
-        return otherPeriod && !overlaps(otherPeriod, period);
+        const otherPeriod = getImportPeriod(record);
+        return otherPeriod && !hasOverlap(otherPeriod, period);
       })
       .map(({ id }) => id),
   );
@@ -68,32 +77,33 @@ function listComparableRows(
     .map(({ id }) => id);
   const isUnassigned = (row: Transaction) =>
     !row.importId && placeholderIds.includes(row.accountId);
-  const span = spanOf(reading.rows);
+  const span = getDateRange(reading.rows);
   const from = addDays(span.from, -MAX_DAYS_APART);
   const to = addDays(span.to, MAX_DAYS_APART);
   return rows.filter((row) => {
     if (row.accountId !== accountId && !isUnassigned(row)) return false;
-    const { date } = asPrinted(row);
+    const { date } = getPrintedValues(row);
     return date >= from && date <= to && !disjointImportIds.has(row.importId);
   });
 }
 
-function daysAround(date: Day): number[] {
+function listNearbyDayNumbers(date: Day): number[] {
   const day = dayNumber(date);
   return [day, day - MAX_DAYS_APART, day + MAX_DAYS_APART];
 }
 
-function matchDuplicates(rows: Numbered[], saved: Transaction[]): Map<number, Transaction> {
-  const waiting = groupBy(rows, ({ amount, day }) => `${amount} ${day}`);
+function matchDuplicates(rows: IndexedRow[], saved: Transaction[]): Map<number, Transaction> {
+  const unmatchedRowsByKey = groupBy(rows, ({ amount, day }) => `${amount} ${day}`);
   const matches = new Map<number, Transaction>();
-  let unused = saved.map((row) => ({ row, day: dayNumber(asPrinted(row).date) }));
-  // Nearest date first and, among rows of one amount and day, the one that reads the same.
+  let unused = saved.map((row) => ({ row, day: dayNumber(getPrintedValues(row).date) }));
+  // The nearest date wins. `MATCH_PREDICATES` breaks ties, strictest first.
   for (const offset of [0, MAX_DAYS_APART, -MAX_DAYS_APART]) {
-    for (const fits of RESEMBLANCES) {
+    for (const isMatch of MATCH_PREDICATES) {
       unused = unused.filter(({ row, day }) => {
-        const alike = waiting.get(`${asPrinted(row).amount} ${day + offset}`) ?? [];
-        const index = alike.findIndex((candidate) => fits(candidate, row));
-        const [match] = index < 0 ? [] : alike.splice(index, 1);
+        const candidates =
+          unmatchedRowsByKey.get(`${getPrintedValues(row).amount} ${day + offset}`) ?? [];
+        const index = candidates.findIndex((candidate) => isMatch(candidate, row));
+        const [match] = index < 0 ? [] : candidates.splice(index, 1);
         if (match) matches.set(match.position, row);
         return !match;
       });
@@ -102,29 +112,30 @@ function matchDuplicates(rows: Numbered[], saved: Transaction[]): Map<number, Tr
   return matches;
 }
 
-const RESEMBLANCES: ((row: StatementRow, saved: Transaction) => boolean)[] = [
+const MATCH_PREDICATES: ((row: StatementRow, saved: Transaction) => boolean)[] = [
   (row, saved) => row.description === saved.printed?.text,
   (row, saved) => row.suggestedCategoryId === saved.categoryId,
   () => true,
 ];
 
-function matchTips(rows: Numbered[], receipts: Transaction[]): Map<number, Transaction> {
+function matchTips(rows: IndexedRow[], receipts: Transaction[]): Map<number, Transaction> {
   const chargesByDay = groupBy(
     rows.filter(
       (row) =>
         isNegative(row.amount) &&
         !row.instalment &&
-        !NEVER_TIPPED.includes(row.suggestedCategoryId),
+        !UNTIPPED_CATEGORY_IDS.includes(row.suggestedCategoryId),
     ),
     ({ day }) => day,
   );
   return bestMatches(
     receipts.flatMap((receipt) => {
-      const withFullTip = multiply(receipt.amount, MAX_WITH_TIP);
-      return daysAround(receipt.date)
+      const amountWithMaxTip = multiply(receipt.amount, MAX_TIP_MULTIPLIER);
+      return listNearbyDayNumbers(receipt.date)
         .flatMap((day) => chargesByDay.get(day) ?? [])
         .filter(
-          ({ amount }) => compare(amount, receipt.amount) < 0 && compare(amount, withFullTip) >= 0,
+          ({ amount }) =>
+            compare(amount, receipt.amount) < 0 && compare(amount, amountWithMaxTip) >= 0,
         )
         .map((row) => ({
           left: row.position,

@@ -35,7 +35,7 @@ export function pairingChanges(changed: readonly Transaction[], ledger: Ledger):
   const partnerIds = new Set(changed.map(({ pairId }) => pairId));
   const saved = indexById(ledger.rows.filter(({ id }) => changedIds.has(id) || partnerIds.has(id)));
   const changes: Change[] = [];
-  const loose: Transaction[] = [];
+  const unpairedRows: Transaction[] = [];
 
   for (const row of changed) {
     const before = saved.get(row.id);
@@ -50,12 +50,12 @@ export function pairingChanges(changed: readonly Transaction[], ledger: Ledger):
       const chosen = before.categoryId !== row.categoryId && { categoryId: row.categoryId };
       const fields = { ...released(row), ...chosen };
       changes.push(patch('transactions', row.id, fields));
-      loose.push({ ...row, ...fields });
+      unpairedRows.push({ ...row, ...fields });
     } else {
-      loose.push(row);
+      unpairedRows.push(row);
     }
   }
-  return [...changes, ...joinLooseRows(loose.filter(isFree), changedIds, ledger)];
+  return [...changes, ...pairUnpairedRows(unpairedRows.filter(isFree), changedIds, ledger)];
 }
 
 /** Undoes a pairing for good: both rows get their categories back and are not paired again. */
@@ -98,16 +98,20 @@ function released({ unpairedCategoryId }: Transaction) {
   };
 }
 
-function joinLooseRows(loose: Transaction[], changedIds: Set<string>, ledger: Ledger): Change[] {
-  if (loose.length === 0) return [];
+function pairUnpairedRows(
+  unpairedRows: Transaction[],
+  changedIds: Set<string>,
+  ledger: Ledger,
+): Change[] {
+  if (unpairedRows.length === 0) return [];
   const accounts = indexById(ledger.accounts);
-  const wanted = new Set(loose.map(({ amount }) => negate(amount)));
+  const oppositeAmounts = new Set(unpairedRows.map(({ amount }) => negate(amount)));
   const others = ledger.rows.filter(
-    (row) => wanted.has(row.amount) && isFree(row) && !changedIds.has(row.id),
+    (row) => oppositeAmounts.has(row.amount) && isFree(row) && !changedIds.has(row.id),
   );
-  const byAmount = groupBy([...others, ...loose], ({ amount }) => amount);
+  const byAmount = groupBy([...others, ...unpairedRows], ({ amount }) => amount);
   const pairs = bestMatches(
-    loose.flatMap((left) =>
+    unpairedRows.flatMap((left) =>
       (byAmount.get(negate(left.amount)) ?? [])
         .filter((right) => canPair(left, right, accounts))
         .map((right) => ({ left, right, distance: distance(left, right) })),
@@ -116,7 +120,7 @@ function joinLooseRows(loose: Transaction[], changedIds: Set<string>, ledger: Le
   const paired = new Set([...pairs].flat());
   return [
     ...[...pairs].flatMap(([a, b]) => join(a, b, accounts)),
-    ...loose.flatMap((row) => {
+    ...unpairedRows.flatMap((row) => {
       const cardId = !paired.has(row) && !row.counterAccountId && paidCardId(row, ledger);
       return cardId ? [patch('transactions', row.id, { counterAccountId: cardId })] : [];
     }),

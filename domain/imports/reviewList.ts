@@ -2,7 +2,7 @@ import type { Day } from '../day';
 import { compareText, groupBy } from '../lists';
 import { createSearch } from '../search';
 import type { ReviewRow } from './reviewRows';
-import { needsLook } from './reviewSummary';
+import { needsReview } from './reviewSummary';
 
 export const REVIEW_FILTERS = ['all', 'toCheck', 'duplicates'] as const;
 export type ReviewFilter = (typeof REVIEW_FILTERS)[number];
@@ -12,7 +12,7 @@ export function applyFilters(rows: readonly ReviewRow[]): Record<ReviewFilter, R
   const all = rows.filter(({ deleted }) => !deleted);
   return {
     all,
-    toCheck: all.filter(needsLook),
+    toCheck: all.filter(needsReview),
     duplicates: all.filter(({ duplicateOf }) => duplicateOf !== null),
   };
 }

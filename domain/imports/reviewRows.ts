@@ -11,7 +11,7 @@ export interface ReviewRow
   extends Required<RowEdit>, Pick<Transaction, 'merchantKey' | 'printed' | 'instalment'> {
   position: number;
   confidence: number;
-  /** Why the reading needs a look. `gap` is the row nearest to where the sums part. */
+  /** Why the row needs review. `gap` marks the row nearest to the first balance mismatch. */
   doubt: StatementRow['doubt'] | 'gap';
   fromSummary: boolean;
   /** Printed but not to be counted, like the full price of a purchase in instalments. */
@@ -29,7 +29,7 @@ const EDIT_DEFAULTS = {
   merged: false,
 };
 
-export const newReview = (id: string): Review => ({
+export const createReview = (id: string): Review => ({
   id,
   target: null,
   joinDigits: false,
@@ -76,7 +76,7 @@ export function applyRules(
   });
 }
 
-export function withMatches(
+export function applyMatches(
   rows: readonly ReviewRow[],
   { duplicates, tips }: Matches,
 ): ReviewRow[] {
@@ -89,11 +89,11 @@ export function withMatches(
 }
 
 /** Deleted rows stay in the list, marked. A row with no edit keeps its identity. */
-export function withEdits(
+export function applyEdits(
   rows: readonly ReviewRow[],
   { edits, added }: Pick<Review, 'edits' | 'added'>,
 ): ReviewRow[] {
-  return [...rows, ...added.map((fields, index) => addedRow(fields, rows.length + index))].map(
+  return [...rows, ...added.map((fields, index) => buildAddedRow(fields, rows.length + index))].map(
     (row) => {
       const edit = edits[row.position];
       return edit ? { ...row, ...edit } : row;
@@ -101,7 +101,7 @@ export function withEdits(
   );
 }
 
-function addedRow(fields: RowFields, position: number): ReviewRow {
+function buildAddedRow(fields: RowFields, position: number): ReviewRow {
   return {
     ...EDIT_DEFAULTS,
     ...fields,

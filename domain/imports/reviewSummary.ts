@@ -8,73 +8,76 @@ const LOW_CONFIDENCE = 0.55;
 
 export type ConfidenceLevel = 'high' | 'medium' | 'low' | 'checked';
 
-export function confidenceLevel({ checked, doubt, confidence }: ReviewRow): ConfidenceLevel {
+export function getConfidenceLevel({ checked, doubt, confidence }: ReviewRow): ConfidenceLevel {
   if (checked) return 'checked';
   if (doubt || confidence < LOW_CONFIDENCE) return 'low';
   return confidence < HIGH_CONFIDENCE ? 'medium' : 'high';
 }
 
-/** The few rows that the user should look at before confirming. */
-export function needsLook(row: ReviewRow): boolean {
+export function needsReview(row: ReviewRow): boolean {
   if (!row.included || row.checked || isMerged(row)) return false;
-  const level = confidenceLevel(row);
+  const level = getConfidenceLevel(row);
   // A wrong transfer category removes the row from the month's spending or income.
   const isTransfer = kindOfCategory(row.categoryId, []) === 'transfer';
   return level === 'low' || (level === 'medium' && isTransfer) || row.tipOn !== null;
 }
 
-export const isTicked = (row: ReviewRow): boolean => row.included && !row.deleted;
+export const isIncluded = (row: ReviewRow): boolean => row.included && !row.deleted;
 export const isMerged = (row: ReviewRow): boolean => row.merged && row.tipOn !== null;
 
 /** A duplicate is part of the statement's sums, even though it isn't saved a second time. */
-const isAccountedFor = (row: ReviewRow) => isTicked(row) || row.duplicateOf !== null;
+const isAccountedFor = (row: ReviewRow) => isIncluded(row) || row.duplicateOf !== null;
 
-export interface Sides {
+export interface StatementTotals {
   charges: Money;
   credits: Money;
 }
 
-function sidesOf(amounts: Money[]): Sides {
+function sumBySign(amounts: Money[]): StatementTotals {
   return {
     charges: abs(sum(amounts.filter(isNegative))),
     credits: sum(amounts.filter((amount) => !isNegative(amount))),
   };
 }
 
-export const printedSides = ({ rows }: AccountReading): Sides =>
-  sidesOf(rows.filter(({ included }) => included).map(({ amount }) => amount));
+export const sumPrintedRows = ({ rows }: AccountReading): StatementTotals =>
+  sumBySign(rows.filter(({ included }) => included).map(({ amount }) => amount));
 
-export interface Verdict extends Sides {
+export interface Verdict extends StatementTotals {
   /** `edited`: the reading matched the bank, and the user's own changes have moved it. */
   check: AccountReading['check'] | 'edited';
   /** The signed amount that the rows lack. */
   gap: Money;
 }
 
-/** The reader's check, brought up to date. Only the rows that the user changed are added up. */
-export function verdictOf(
+/** Applies the user's edits to `reading.check`. Only edited rows are summed, to keep edits fast. */
+export function computeVerdict(
   reading: AccountReading,
-  printed: Sides,
+  printed: StatementTotals,
   rows: readonly ReviewRow[],
 ): Verdict {
-  const before = (row: ReviewRow) => (row.printed && !row.notCounted ? row.printed.amount : ZERO);
-  const after = (row: ReviewRow) => (isAccountedFor(row) ? row.amount : ZERO);
-  const changed = rows.filter((row) => before(row) !== after(row));
-  const [removed, added] = [sidesOf(changed.map(before)), sidesOf(changed.map(after))];
+  const getPrintedAmount = (row: ReviewRow) =>
+    row.printed && !row.notCounted ? row.printed.amount : ZERO;
+  const getEditedAmount = (row: ReviewRow) => (isAccountedFor(row) ? row.amount : ZERO);
+  const changed = rows.filter((row) => getPrintedAmount(row) !== getEditedAmount(row));
+  const [removed, added] = [
+    sumBySign(changed.map(getPrintedAmount)),
+    sumBySign(changed.map(getEditedAmount)),
+  ];
   const moreCharges = subtract(added.charges, removed.charges);
   const moreCredits = subtract(added.credits, removed.credits);
   const gap = subtract(reading.gap?.amount ?? ZERO, subtract(moreCredits, moreCharges));
   return {
     charges: add(printed.charges, moreCharges),
     credits: add(printed.credits, moreCredits),
-    check: checkWith(gap, reading),
+    check: resolveCheck(gap, reading),
     gap,
   };
 }
 
-function checkWith(gapLeft: Money, { check, gap }: AccountReading): Verdict['check'] {
-  if (check === 'matches') return isZero(gapLeft) ? check : 'edited';
-  // A reading can also differ in its count of rows, which no amount puts right.
-  const closable = check === 'differs' && gap !== null && !isZero(gap.amount);
-  return closable && isZero(gapLeft) ? 'matches' : check;
+function resolveCheck(remainingGap: Money, { check, gap }: AccountReading): Verdict['check'] {
+  if (check === 'matches') return isZero(remainingGap) ? check : 'edited';
+  // A reading can also differ in its row count, which no edit to an amount resolves.
+  const isAmountMismatch = check === 'differs' && gap !== null && !isZero(gap.amount);
+  return isAmountMismatch && isZero(remainingGap) ? 'matches' : check;
 }

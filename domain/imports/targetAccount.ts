@@ -19,24 +19,30 @@ export const isSameKind = (reading: AccountReading, account: Account): boolean =
   account.type !== 'cash' && holdsDebt(account) === (reading.accountType === 'credit');
 
 /** The saved account that a statement belongs to, by its bank and last digits. */
-export function matchingAccount(part: Part, accounts: readonly Account[]): Account | null {
+export function findMatchingAccount(part: Part, accounts: readonly Account[]): Account | null {
   const { reading } = part;
-  const alike = accounts
+  const compatibleAccounts = accounts
     .filter((account) => isSameKind(reading, account) && account.currency === reading.currency)
     .filter(({ bank }) => !bank || !reading.bank || bank === reading.bank)
     .sort((a, b) => Number(a.archived) - Number(b.archived));
-  const byDigits = alike.find(({ last4s }) => reading.last4 && last4s.includes(reading.last4));
+  const byDigits = compatibleAccounts.find(
+    ({ last4s }) => reading.last4 && last4s.includes(reading.last4),
+  );
   if (byDigits) return byDigits;
 
-  const ofBank = alike.filter((account) => !account.archived && isOfBank(reading, account));
+  const sameBankAccounts = compatibleAccounts.filter(
+    (account) => !account.archived && isOfBank(reading, account),
+  );
   if (!part.main)
-    return ofBank.find(({ name }) => !reading.last4 && name === formatTitle(reading)) ?? null;
+    return (
+      sameBankAccounts.find(({ name }) => !reading.last4 && name === formatTitle(reading)) ?? null
+    );
   // An account typed by hand has no digits yet, and some statements print none.
-  const possible = ofBank.filter(
+  const candidates = sameBankAccounts.filter(
     ({ type, bank, last4s }) =>
       type === reading.accountType && (!reading.last4 || (!bank && last4s.length === 0)),
   );
-  return possible.length === 1 ? (possible[0] ?? null) : null;
+  return candidates.length === 1 ? (candidates[0] ?? null) : null;
 }
 
 function isOfBank({ bank, bankName }: AccountReading, account: Account): boolean {
@@ -83,7 +89,7 @@ interface TargetQuery {
 /** `upload.accountId` applies to the file's main account, unless it is one of the file's others. */
 function getMainAccountId(upload: StatementImport, accounts: readonly Account[]): string | null {
   const isOtherAccount = partsOf(upload).some(
-    (part) => !part.main && matchingAccount(part, accounts)?.id === upload.accountId,
+    (part) => !part.main && findMatchingAccount(part, accounts)?.id === upload.accountId,
   );
   return isOtherAccount ? null : upload.accountId;
 }
@@ -115,7 +121,7 @@ export function resolveTargetAccount(
   const accountId = selectedId ?? findPreviousAccountId(query, imports);
   return (
     accounts.find(({ id }) => id === accountId) ??
-    matchingAccount(part, accounts) ??
+    findMatchingAccount(part, accounts) ??
     buildAccount(query, accounts)
   );
 }

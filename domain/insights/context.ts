@@ -6,7 +6,7 @@ import type { Recurring } from '../entities/recurring';
 import type { Reminder } from '../entities/reminder';
 import type { StatementImport } from '../entities/statementImport';
 import type { Transaction } from '../entities/transaction';
-import { periodOfImport } from '../imports/period';
+import { getImportPeriod } from '../imports/period';
 import { balanceReader, newestAnchors, type Balances } from '../ledger/balances';
 import { findCompleteMonths } from '../ledger/completeMonths';
 import { dataThrough } from '../ledger/coverage';
@@ -101,7 +101,7 @@ export function hasDataOn(context: InsightContext, accountId: string, day: Day):
   if (day < context.windowStart) return false;
   const periods = context.imports
     .filter((record) => record.accountId === accountId)
-    .flatMap((record) => periodOfImport(record) ?? []);
+    .flatMap((record) => getImportPeriod(record) ?? []);
   return periods.length > 0
     ? periods.some((period) => isWithin(day, period))
     : context.rows.some((row) => row.accountId === accountId && row.date <= day);

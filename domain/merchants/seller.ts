@@ -49,13 +49,16 @@ function withoutCode(word: string, index: number): string {
 }
 
 function extractName(words: string[]): string[] {
-  const uncoded = words
+  const textWithoutCodes = words
     .map(withoutCode)
     .filter(Boolean)
     .flatMap(splitFusedName)
     .join(' ')
     .replace(/^i v a\b/, 'iva');
-  const [company = ''] = uncoded.replace(BANK_SUFFIX, '').replace(LONG_PLACE, '').split(LEGAL_FORM);
+  const [company = ''] = textWithoutCodes
+    .replace(BANK_SUFFIX, '')
+    .replace(LONG_PLACE, '')
+    .split(LEGAL_FORM);
   const name = company.split(' ');
   // The location is part of the name in `AGUA DE PUEBLA`.
   const minLength = name.length > 2 && name[1] === 'de' ? 3 : 1;

@@ -2,9 +2,9 @@ import { buildConfirmChanges } from '@alcorte/domain/imports/confirm';
 import { findMatches } from '@alcorte/domain/imports/duplicates';
 import {
   buildReviewRows,
-  newReview,
-  withEdits,
-  withMatches,
+  createReview,
+  applyEdits,
+  applyMatches,
 } from '@alcorte/domain/imports/reviewRows';
 import { resolveTargetAccount } from '@alcorte/domain/imports/targetAccount';
 import { undoImport } from '@alcorte/domain/imports/undo';
@@ -26,13 +26,13 @@ export async function openImportDriver(initialChanges = []) {
   function reviewUpload(upload, reviewFields = {}) {
     const ledger = getLedger();
     const [part] = openParts(upload, ledger.imports);
-    const review = { ...newReview(part.id), ...reviewFields };
+    const review = { ...createReview(part.id), ...reviewFields };
     const account = resolveTargetAccount(
       { upload, part, target: review.target, language: 'es' },
       ledger,
     );
     const matches = findMatches(part.reading, account.id, ledger);
-    const rows = withEdits(withMatches(buildReviewRows(part.reading), matches), review);
+    const rows = applyEdits(applyMatches(buildReviewRows(part.reading), matches), review);
     return { upload, part, account, rows, joinDigits: review.joinDigits, now: upload.createdAt };
   }
   const reviewStatement = (statement, reviewFields = {}) =>

@@ -2,7 +2,7 @@ import { monthOf } from '../../day';
 import type { Account } from '../../entities/account';
 import type { FeeCause } from '../../entities/advice';
 import type { Transaction } from '../../entities/transaction';
-import { spanOf } from '../../imports/period';
+import { getDateRange } from '../../imports/period';
 import { compare } from '../../money';
 import { fold } from '../../text';
 import { excludeRefunded, findLargestGroup, sumCharges } from '../charges';
@@ -52,7 +52,7 @@ export function detectInterestAndFees(context: InsightContext): Finding[] {
     const mainCause = findLargestGroup(preTaxRows, (row) => classifyFee(row, account))?.key;
     const total = sumCharges(rows);
     if (!mainCause || compare(total, MIN_TOTAL) < 0) return [];
-    const { from: firstDate, to: lastDate } = spanOf(rows);
+    const { from: firstDate, to: lastDate } = getDateRange(rows);
     return [
       {
         key: [account.id, monthOf(lastDate)],

@@ -1,5 +1,5 @@
 import { addDays, addMonths, firstDayOf, type Month } from '../../day';
-import { coverageOf } from '../../imports/coverage';
+import { listCoveredMonths } from '../../imports/coverage';
 import { divide, isPositive, multiply } from '../../money';
 import { sumCharges } from '../charges';
 import type { InsightContext } from '../context';
@@ -23,7 +23,7 @@ export function detectMissingStatements(context: InsightContext): Finding[] {
       ({ accountId, periodStart }) =>
         accountId === id && (periodStart ?? '') >= context.windowStart,
     );
-    const coverage = coverageOf(imports, addDays(context.today, 1 - GRACE_DAYS));
+    const coverage = listCoveredMonths(imports, addDays(context.today, 1 - GRACE_DAYS));
     const gap = getLastRun(coverage.filter(({ covered }) => !covered).map(({ month }) => month));
     const [firstMonth, lastMonth] = [gap[0], gap.at(-1)];
     if (!firstMonth || !lastMonth) return [];

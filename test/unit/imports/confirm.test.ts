@@ -1,5 +1,5 @@
 import { put } from '@alcorte/domain/changes';
-import { buildConfirmChanges, busiestMonth } from '@alcorte/domain/imports/confirm';
+import { buildConfirmChanges, findMonthWithMostRows } from '@alcorte/domain/imports/confirm';
 import { expect, test } from 'vitest';
 import { buildReadyUpload, buildStatement, buildStatementRow } from '../../../dev/samples/imports';
 import { anAccount } from '../../../dev/samples/records';
@@ -176,5 +176,5 @@ test('selecting the savings pocket on Upload does not send the main account’s 
 
 test('the dashboard opens on the month with most rows', () => {
   const rows = ['2026-04-29', '2026-05-02', '2026-05-20'].map((date) => ({ date }));
-  expect(busiestMonth(rows)).toBe('2026-05');
+  expect(findMonthWithMostRows(rows)).toBe('2026-05');
 });

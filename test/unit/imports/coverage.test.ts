@@ -1,9 +1,9 @@
-import { coverageOf } from '@alcorte/domain/imports/coverage';
+import { listCoveredMonths } from '@alcorte/domain/imports/coverage';
 import { expect, test } from 'vitest';
 
 function listMissingMonths(periods, today) {
   const imports = periods.map(([periodStart, periodEnd]) => ({ periodStart, periodEnd }));
-  return coverageOf(imports, today)
+  return listCoveredMonths(imports, today)
     .filter(({ covered }) => !covered)
     .map(({ month }) => month);
 }

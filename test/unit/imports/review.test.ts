@@ -7,12 +7,12 @@ import {
 import {
   editRows,
   buildReviewRows,
-  newReview,
+  createReview,
   revertEdits,
-  withEdits,
+  applyEdits,
   applyRules,
 } from '@alcorte/domain/imports/reviewRows';
-import { printedSides, verdictOf } from '@alcorte/domain/imports/reviewSummary';
+import { sumPrintedRows, computeVerdict } from '@alcorte/domain/imports/reviewSummary';
 import { describe, expect, test } from 'vitest';
 import { buildStatement, buildStatementRow } from '../../../dev/samples/imports';
 
@@ -34,8 +34,11 @@ const getPositions = (rows) => rows.map(({ position }) => position);
 describe('the verdict', () => {
   function getVerdict(statementFields, reviewFields) {
     const statement = { ...STATEMENT, ...statementFields };
-    const rows = withEdits(buildReviewRows(statement), { ...newReview('review'), ...reviewFields });
-    return verdictOf(statement, printedSides(statement), rows);
+    const rows = applyEdits(buildReviewRows(statement), {
+      ...createReview('review'),
+      ...reviewFields,
+    });
+    return computeVerdict(statement, sumPrintedRows(statement), rows);
   }
   const MISSING_CHARGE = { check: 'differs', gap: { amount: '-100.00', nearRow: 1 } };
 
@@ -100,7 +103,7 @@ test('rows are listed under their day, oldest first', () => {
 });
 
 test('undoing a deletion keeps a later edit to another row', () => {
-  const original = newReview('review');
+  const original = createReview('review');
   const edited = editRows(editRows(original, [ROWS[0]], { deleted: true }), [ROWS[1]], {
     note: 'Croquetas',
   });

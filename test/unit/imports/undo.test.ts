@@ -1,5 +1,5 @@
 import { patch, put } from '@alcorte/domain/changes';
-import { repetitionOf } from '@alcorte/domain/imports/warnings';
+import { findRepetition } from '@alcorte/domain/imports/warnings';
 import { expect, test } from 'vitest';
 import { buildReadyUpload, buildStatementRow } from '../../../dev/samples/imports';
 import { anAccount, anAnchor, aTransaction } from '../../../dev/samples/records';
@@ -32,7 +32,7 @@ test('lets the same file be imported again with no duplicate and no warning', as
     buildReadyUpload({ rows: ROWS }, { digest: record.digest }),
   );
   expect(rows.filter(({ included }) => included)).toHaveLength(40);
-  expect(repetitionOf(upload, part.reading, 'debit', driver.getLedger().imports)).toBeNull();
+  expect(findRepetition(upload, part.reading, 'debit', driver.getLedger().imports)).toBeNull();
 });
 
 test('keeps the rows that a later import skipped as duplicates', async () => {

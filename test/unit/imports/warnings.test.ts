@@ -1,5 +1,5 @@
 import { findSimilarAccount } from '@alcorte/domain/imports/targetAccount';
-import { mismatchOf, repetitionOf } from '@alcorte/domain/imports/warnings';
+import { findMismatch, findRepetition } from '@alcorte/domain/imports/warnings';
 import { expect, test } from 'vitest';
 import { buildReadyUpload, buildStatement } from '../../../dev/samples/imports';
 import { anAccount } from '../../../dev/samples/records';
@@ -13,7 +13,7 @@ test.each([
   [{ last4: '0001' }, 'digits'],
   [{ last4: null }, null],
 ])('a statement with %o has the mismatch %s', (fields, expected) => {
-  expect(mismatchOf(buildStatement(fields), anAccount({ bank: 'bbva', last4s: ['7310'] }))).toBe(
+  expect(findMismatch(buildStatement(fields), anAccount({ bank: 'bbva', last4s: ['7310'] }))).toBe(
     expected,
   );
 });
@@ -25,13 +25,13 @@ test.each([
 ])('after importing May, a period from %s gives the warning %s', async (periodStart, expected) => {
   const record = await (await openImportDriver()).importStatement({});
   const upload = buildReadyUpload({ periodStart, periodEnd: '2026-06-30' });
-  expect(repetitionOf(upload, upload.statement, record.accountId, [record])?.kind).toBe(expected);
+  expect(findRepetition(upload, upload.statement, record.accountId, [record])?.kind).toBe(expected);
 });
 
 test('the same file is recognised even when it targets another account', async () => {
   const record = await (await openImportDriver()).importStatement({});
   const upload = buildReadyUpload({}, { digest: record.digest });
-  expect(repetitionOf(upload, upload.statement, 'another', [record]).kind).toBe('same-file');
+  expect(findRepetition(upload, upload.statement, 'another', [record]).kind).toBe('same-file');
 });
 
 test('the same file goes to the same account, even if it prints no bank and no digits', async () => {

@@ -1,6 +1,6 @@
 import type { Account } from '@alcorte/domain/entities/account';
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
-import { coverageOf } from '@alcorte/domain/imports/coverage';
+import { listCoveredMonths } from '@alcorte/domain/imports/coverage';
 import { compareText } from '@alcorte/domain/lists';
 import { abs } from '@alcorte/domain/money';
 import { useNavigation } from '@react-navigation/native';
@@ -35,7 +35,7 @@ export function AccountImports({ account, records, onOpen }: AccountImportsProps
     compareText(b.periodEnd ?? '', a.periodEnd ?? ''),
   );
   // No statement is expected after an archived account's last one.
-  const months = coverageOf(
+  const months = listCoveredMonths(
     records,
     account.archived ? (newestFirst[0]?.periodEnd ?? today) : today,
   );

@@ -1,7 +1,7 @@
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
 import { REVIEW_FILTERS } from '@alcorte/domain/imports/reviewList';
 import type { ReviewRow } from '@alcorte/domain/imports/reviewRows';
-import { isTicked } from '@alcorte/domain/imports/reviewSummary';
+import { isIncluded } from '@alcorte/domain/imports/reviewSummary';
 import type { Part } from '@alcorte/domain/imports/unfinished';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -107,7 +107,7 @@ export function ReviewEditor({
       />
       <Button
         fill
-        label={t('confirm', { count: rows.filter(isTicked).length })}
+        label={t('confirm', { count: rows.filter(isIncluded).length })}
         disabled={isClosing}
         onPress={() => onConfirm({ upload, part, account, rows, joinDigits: review.joinDigits })}
       />

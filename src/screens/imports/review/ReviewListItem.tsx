@@ -1,5 +1,5 @@
 import type { ReviewRow } from '@alcorte/domain/imports/reviewRows';
-import { confidenceLevel, type ConfidenceLevel } from '@alcorte/domain/imports/reviewSummary';
+import { getConfidenceLevel, type ConfidenceLevel } from '@alcorte/domain/imports/reviewSummary';
 import { isNegative } from '@alcorte/domain/money';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +53,7 @@ export const ReviewListItem = memo(function ReviewListItem({
   const warning = useRowWarning(row);
   const category = useCategoryLookup()(row.categoryId);
   const { description, instalment, amount } = row;
-  const level = confidenceLevel(row);
+  const level = getConfidenceLevel(row);
   const mode = isSelected === undefined ? 'include' : 'select';
   const checkbox = CHECKBOXES[mode];
   const isChecked = isSelected ?? row.included;

@@ -1,7 +1,7 @@
 import { dayAt } from '@alcorte/domain/day';
 import { findSimilarAccount, suggestAccountName } from '@alcorte/domain/imports/targetAccount';
 import { countIncludedRows, type Part } from '@alcorte/domain/imports/unfinished';
-import { mismatchOf, repetitionOf } from '@alcorte/domain/imports/warnings';
+import { findMismatch, findRepetition } from '@alcorte/domain/imports/warnings';
 import { abs, isNegative, isZero } from '@alcorte/domain/money';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
@@ -81,7 +81,7 @@ function AccountNotice({ state, onOpenSheet }: NoticeProps) {
   const { reading } = part;
   const similarAccount =
     isNewAccount && part.main && !review.target && findSimilarAccount(reading, accounts);
-  const mismatch = mismatchOf(reading, account);
+  const mismatch = findMismatch(reading, account);
   const changeAction = {
     label: t('account.change'),
     onPress: () => onOpenSheet({ type: 'account' }),
@@ -131,7 +131,7 @@ function RepetitionNotice({ state: { upload, part, account } }: Pick<NoticeProps
   const { t } = useTranslation('review');
   const format = useFormat();
   const { timeZone } = useUser();
-  const repetition = repetitionOf(upload, part.reading, account.id, useRecords('imports'));
+  const repetition = findRepetition(upload, part.reading, account.id, useRecords('imports'));
   if (!repetition) return null;
   return (
     <Notice icon="content-duplicate">

@@ -1,4 +1,4 @@
-import { periodOfReading } from '@alcorte/domain/imports/period';
+import { getReadingPeriod } from '@alcorte/domain/imports/period';
 import { isPositive, isZero } from '@alcorte/domain/money';
 import type { RowFields } from '@alcorte/domain/entities/statementImport';
 import { useNavigation } from '@react-navigation/native';
@@ -30,7 +30,7 @@ interface ReviewSheetsProps {
 /** When the check differs, a new row defaults to the missing amount and the nearest row's date. */
 function getNewRowDefaults({ part: { reading }, verdict, rows }: ReviewState): Partial<RowFields> {
   const nearestRow = rows.find(({ position }) => position === reading.gap?.nearRow);
-  const date = nearestRow?.date ?? periodOfReading(reading).to;
+  const date = nearestRow?.date ?? getReadingPeriod(reading).to;
   if (verdict.check !== 'differs' || isZero(verdict.gap)) return { date };
   return {
     date,

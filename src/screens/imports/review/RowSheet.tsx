@@ -1,5 +1,5 @@
 import type { ReviewRow } from '@alcorte/domain/imports/reviewRows';
-import { needsLook } from '@alcorte/domain/imports/reviewSummary';
+import { needsReview } from '@alcorte/domain/imports/reviewSummary';
 import { isPositive } from '@alcorte/domain/money';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
@@ -52,7 +52,7 @@ export function RowSheet({ row, currency, actions, onEdit, onClose }: RowSheetPr
             onPress={deleteRow}
           />
           <Button fill kind="secondary" label={t('common:edit')} onPress={onEdit} />
-          {needsLook(row) && (
+          {needsReview(row) && (
             <Button fill label={t('row.accept')} onPress={() => selectCategory(row.categoryId)} />
           )}
         </>

@@ -1,4 +1,4 @@
-import { periodOfReading } from '@alcorte/domain/imports/period';
+import { getReadingPeriod } from '@alcorte/domain/imports/period';
 import type { Verdict } from '@alcorte/domain/imports/reviewSummary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,7 +51,7 @@ export function SummaryCard({
             <Icon name="menu-down" size={18} color="muted" />
           </Row>
           <Text variant="caption" color="muted">
-            {format.range(periodOfReading(part.reading))}
+            {format.range(getReadingPeriod(part.reading))}
           </Text>
         </Touchable>
         <Row

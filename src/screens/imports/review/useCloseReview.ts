@@ -1,13 +1,13 @@
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
 import {
   buildConfirmChanges,
-  busiestMonth,
+  findMonthWithMostRows,
   type Confirmation,
 } from '@alcorte/domain/imports/confirm';
-import { isTicked } from '@alcorte/domain/imports/reviewSummary';
+import { isIncluded } from '@alcorte/domain/imports/reviewSummary';
 import { suggestAccountName } from '@alcorte/domain/imports/targetAccount';
 import { countIncludedRows, openParts } from '@alcorte/domain/imports/unfinished';
-import { mismatchOf } from '@alcorte/domain/imports/warnings';
+import { findMismatch } from '@alcorte/domain/imports/warnings';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,7 +51,7 @@ export function useCloseReview() {
   }
 
   async function acceptMismatch({ part, account }: ReviewResult) {
-    const mismatch = mismatchOf(part.reading, account);
+    const mismatch = findMismatch(part.reading, account);
     if (mismatch === null || mismatch === 'digits') return true;
     return confirm({
       title: t('mismatch.title', { account: account.name }),
@@ -80,8 +80,8 @@ export function useCloseReview() {
     if (!(await acceptMismatch(result))) return false;
     if (!(await save(buildConfirmChanges({ ...result, now: Date.now() }, readLedger()))))
       return false;
-    const savedRows = result.rows.filter(isTicked);
-    const month = busiestMonth(savedRows);
+    const savedRows = result.rows.filter(isIncluded);
+    const month = findMonthWithMostRows(savedRows);
     if (month) showMonth(month);
     toast(t('saved', { count: savedRows.length }));
     if (await offerNextPart(result.upload)) return false;

@@ -3,12 +3,12 @@ import type { StatementImport } from '@alcorte/domain/entities/statementImport';
 import { findMatches } from '@alcorte/domain/imports/duplicates';
 import {
   buildReviewRows,
-  newReview,
-  withEdits,
-  withMatches,
+  createReview,
+  applyEdits,
+  applyMatches,
   applyRules,
 } from '@alcorte/domain/imports/reviewRows';
-import { printedSides, verdictOf } from '@alcorte/domain/imports/reviewSummary';
+import { sumPrintedRows, computeVerdict } from '@alcorte/domain/imports/reviewSummary';
 import type { Part } from '@alcorte/domain/imports/unfinished';
 import { useEffect, useMemo, useState } from 'react';
 import { useAllRows, useRecords } from '../../../hooks/useLedger';
@@ -21,7 +21,7 @@ function usePersistedReview(partId: string) {
   const store = useAppStore();
   const save = useSave();
   const [initialReview] = useState(
-    () => store.getState().records.reviews.find(({ id }) => id === partId) ?? newReview(partId),
+    () => store.getState().records.reviews.find(({ id }) => id === partId) ?? createReview(partId),
   );
   const [review, setReview] = useState(initialReview);
   useEffect(() => {
@@ -42,18 +42,18 @@ export function useReview(upload: StatementImport, part: Part) {
   const transactions = useAllRows();
 
   const extractedRows = useMemo(() => buildReviewRows(reading), [reading]);
-  const printedTotals = useMemo(() => printedSides(reading), [reading]);
+  const printedTotals = useMemo(() => sumPrintedRows(reading), [reading]);
   const matches = useMemo(
     () => findMatches(reading, account.id, { accounts, rows: transactions, imports }),
     [reading, account.id, accounts, transactions, imports],
   );
   const uneditedRows = useMemo(
-    () => withMatches(applyRules(extractedRows, rules, categories), matches),
+    () => applyMatches(applyRules(extractedRows, rules, categories), matches),
     [extractedRows, rules, categories, matches],
   );
-  const rows = useMemo(() => withEdits(uneditedRows, review), [uneditedRows, review]);
+  const rows = useMemo(() => applyEdits(uneditedRows, review), [uneditedRows, review]);
   const verdict = useMemo(
-    () => verdictOf(reading, printedTotals, rows),
+    () => computeVerdict(reading, printedTotals, rows),
     [reading, printedTotals, rows],
   );
 

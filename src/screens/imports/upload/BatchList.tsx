@@ -1,5 +1,5 @@
 import type { StatementImport } from '@alcorte/domain/entities/statementImport';
-import { periodOfReading } from '@alcorte/domain/imports/period';
+import { getReadingPeriod } from '@alcorte/domain/imports/period';
 import {
   countIncludedRows,
   isPartOf,
@@ -93,7 +93,7 @@ function ReadyRow({
     <ListRow
       look={ACCOUNT_LOOKS[account.type]}
       title={formatAccountLabel(account)}
-      detail={`${format.range(periodOfReading(part.reading))} · ${rowCount}`}
+      detail={`${format.range(getReadingPeriod(part.reading))} · ${rowCount}`}
       onPress={onPress}
     />
   );
