@@ -5,6 +5,8 @@ import { getLinkingURL } from 'expo-linking';
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import { launchApp, launchAsGuest } from './launchApp';
 
+jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn() }));
+
 const findHeading = (name) => screen.findByRole('heading', { name });
 const queryHeading = (name) => screen.queryByRole('heading', { name });
 const pressButton = async (name) =>

@@ -7,7 +7,6 @@ import { seedGuest } from '../../dev/standIns/seeding';
 import { openDatabase } from '../../src/storage/database';
 import { memorySql } from '../support/memoryDatabase';
 
-jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn() }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-sqlite/kv-store', () => ({
   AsyncStorage: { getItem: async () => null, setItem: async () => {}, removeItem: async () => {} },
