@@ -21,7 +21,7 @@ export const privacyNotice = strings(
       },
       files: {
         title: 'Tus PDF y fotos',
-        text: 'Viajan cifrados a nuestro servidor, que los lee y los descarta. La contraseña de un PDF nunca se guarda. Si la app conserva una copia del archivo, está solo en tu teléfono.\nSi tienes cuenta, guardamos el nombre del PDF. También guardamos lo que leímos de él hasta que lo confirmas o lo descartas.\nLa lectura y el chat funcionan en servidores que operamos nosotros. No enviamos tus datos a servicios de inteligencia artificial de terceros.',
+        text: 'Viajan cifrados a nuestro servidor, que los lee y los descarta. La contraseña de un PDF nunca se guarda. Si la app conserva una copia del archivo, está solo en tu teléfono.\nSi tienes cuenta, guardamos el nombre y la huella del PDF junto con sus movimientos. También guardamos lo que leímos de él hasta que lo confirmas o lo descartas.\nLa lectura y el chat funcionan en servidores que operamos nosotros. No enviamos tus datos a servicios de inteligencia artificial de terceros.',
       },
       recipients: {
         title: 'Quién más interviene',
@@ -33,7 +33,7 @@ export const privacyNotice = strings(
       },
       retention: {
         title: 'Cuánto tiempo los guardamos',
-        text: 'Hasta que los borres. Borrar un movimiento no lo quita de las respuestas del chat ni de los consejos que ya lo mencionan. Los conteos y las huellas se borran solos unos {{retentionDays}} días después de tu última lectura.\nEliminar tu cuenta borra tus registros del servidor y tu acceso, te saca de tu familia y tus retos, y borra lo que hay en tus teléfonos cuando abres la app con conexión. Cerrar sesión no borra tu cuenta.\nSi este aviso cambia, verás aquí la nueva versión con su fecha.',
+        text: 'Hasta que los borres. Borrar un movimiento no lo quita de las respuestas del chat ni de los consejos que ya lo mencionan. Los conteos y las huellas con que aplicamos los límites se borran solos unos {{retentionDays}} días después de tu última lectura.\nEliminar tu cuenta borra tus registros del servidor y tu acceso, te saca de tu familia y tus retos, y borra lo que hay en tus teléfonos cuando abres la app con conexión. Cerrar sesión no borra tu cuenta.\nSi este aviso cambia, verás aquí la nueva versión con su fecha.',
       },
     },
   },
@@ -56,7 +56,7 @@ export const privacyNotice = strings(
       },
       files: {
         title: 'Your PDFs and photos',
-        text: 'They travel encrypted to our server, which reads and discards them. A PDF’s password is never stored. If the app keeps a copy of the file, it is only on your phone.\nIf you have an account, we keep the PDF’s name. We also keep what we read from it until you confirm or discard it.\nReading and chat run on servers that we operate. We send your data to no third-party artificial intelligence service.',
+        text: 'They travel encrypted to our server, which reads and discards them. A PDF’s password is never stored. If the app keeps a copy of the file, it is only on your phone.\nIf you have an account, we keep the PDF’s name and fingerprint with its transactions. We also keep what we read from it until you confirm or discard it.\nReading and chat run on servers that we operate. We send your data to no third-party artificial intelligence service.',
       },
       recipients: {
         title: 'Who else is involved',
@@ -68,7 +68,7 @@ export const privacyNotice = strings(
       },
       retention: {
         title: 'How long we keep it',
-        text: 'Until you delete it. Deleting a transaction does not remove it from chat answers or advice that already mention it. Counts and fingerprints are deleted automatically about {{retentionDays}} days after your last reading.\nDeleting your account removes your records from the server and your login, takes you out of your family and challenges, and clears your phones when you open the app online. Signing out does not delete your account.\nIf this notice changes, you will see the new version here with its date.',
+        text: 'Until you delete it. Deleting a transaction does not remove it from chat answers or advice that already mention it. The counts and fingerprints that apply your limits are deleted automatically about {{retentionDays}} days after your last reading.\nDeleting your account removes your records from the server and your login, takes you out of your family and challenges, and clears your phones when you open the app online. Signing out does not delete your account.\nIf this notice changes, you will see the new version here with its date.',
       },
     },
   },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../hooks/useOnline';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { Notice } from '../Notice';
+import { OutdatedAppNotice } from './OutdatedAppNotice';
 import { RefusedEditsNotice } from './RefusedEditsNotice';
 
 /** An edit that is sent within this time shows no banner. */
@@ -10,11 +11,9 @@ const SENDING_NOTICE_DELAY_MS = 3000;
 
 /** A banner that says what waits to be sent or downloaded. It renders nothing once in sync. */
 export function SyncIndicator() {
-  const { t } = useTranslation('sync');
-  const { hasUnreadable } = useSyncStatus();
   return (
     <>
-      {hasUnreadable && <Notice tone="danger">{t('outdated')}</Notice>}
+      <OutdatedAppNotice />
       <TransferNotice />
     </>
   );

@@ -16,6 +16,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/overlays/Sheet';
 import { SectionTitle } from '../../components/SectionTitle';
+import { OutdatedAppNotice } from '../../components/sync/OutdatedAppNotice';
 import { useFormat } from '../../hooks/useFormat';
 import { useLedgerComplete } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
@@ -42,6 +43,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   const isLedgerComplete = useLedgerComplete();
   return (
     <Sheet title={t('export.title')} onClose={onClose}>
+      <OutdatedAppNotice />
       {isLedgerComplete ? (
         <ExportOptions />
       ) : (
