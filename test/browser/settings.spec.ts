@@ -88,15 +88,6 @@ test('the chosen language persists across a restart', async ({ page }) => {
   await expect(button(page, 'Language: English')).toBeVisible();
 });
 
-test('the display currency labels pesos and converts nothing', async ({ page }) => {
-  await openAsGuest(page, changes, '/settings');
-  await button(page, /^Moneda principal/).click();
-  await page.getByRole('radio', { name: 'USD' }).click();
-  await button(page, 'Regresar').click();
-  await openTab(page, 'Movimientos');
-  await expect(shown(page, '−$1,234.50 MXN').first()).toBeVisible();
-});
-
 test('the app lock hides the app on return and on launch', async ({ page }) => {
   const acceptNextPrompt = () => page.once('dialog', (dialog) => dialog.accept());
   const lockSwitch = page.getByRole('switch', { name: 'Bloquear la app' });

@@ -6,7 +6,7 @@ import { anAccount, aTransaction } from '../../dev/samples/records';
 import { readRecords } from '../../functions/src/records';
 import { button, input, openAsGuest, openTab, sheet, shown } from './support/app';
 import { cloud } from './support/cloud';
-import { openAsMember, signIn, submitSignIn, submitSignUp, waitForSync } from './support/member';
+import { openAsMember, submitSignIn, submitSignUp, waitForSync } from './support/member';
 import { expect, test } from './support/test';
 
 const GUEST_DATA = [
@@ -26,6 +26,7 @@ async function listEmails(request, email) {
 test('check 2: a guest signs up, keeps 10 transactions and starts the trial', async ({
   page,
   newPhone,
+  request,
 }) => {
   const login = { email: `${randomUUID()}@alcorte.example`, password: 'contraseña larga' };
   await openAsGuest(page, GUEST_DATA);
@@ -33,6 +34,9 @@ test('check 2: a guest signs up, keeps 10 transactions and starts the trial', as
   await submitSignUp(page, { ...login, email: ` ${login.email.toUpperCase()} ` });
   await expect(input(page, 'Correo')).toBeHidden();
   await waitForSync(page);
+  await expect
+    .poll(() => listEmails(request, login.email))
+    .toMatchObject([{ requestType: 'VERIFY_EMAIL' }]);
 
   const otherPhone = await newPhone();
   await otherPhone.goto('/');
@@ -76,16 +80,6 @@ test('a forgotten password gets a reset link', async ({ page, request }) => {
   await button(page, 'Enviar enlace').click();
   await expect(shown(page, 'Revisa tu correo')).toBeVisible();
   expect(await listEmails(request, email)).toMatchObject([{ requestType: 'PASSWORD_RESET' }]);
-});
-
-test('an unverified member can ask for the link again', async ({ page, request }) => {
-  const login = await createMember(cloud);
-  await cloud.auth.updateUser(login.uid, { emailVerified: false });
-  await signIn(page, login, '/settings');
-  await button(page, 'Reenviar enlace').click();
-  await expect
-    .poll(() => listEmails(request, login.email))
-    .toMatchObject([{ requestType: 'VERIFY_EMAIL' }]);
 });
 
 test('changing the password needs the current one', async ({ page }) => {

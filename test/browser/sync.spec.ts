@@ -117,17 +117,14 @@ test('a device that was offline erases an account that was deleted meanwhile', a
   expect(await page.evaluate('countUnsentEdits()')).toBe(0);
 });
 
-test('an open app shows each edit from another device', async ({ page }) => {
+test('an open app follows each change on the server, up to the account’s deletion', async ({
+  page,
+}) => {
   const { uid } = await openAsMember(page, { ...MEMBER, path: '/transactions' });
   for (const description of ['Soriana', 'Chedraui', 'La Comer']) {
     await writeToCloud(cloud.db, uid, [patch('transactions', 'row', { description })]);
     await expect(shown(page, description)).toBeVisible();
   }
-});
-
-test('an open app signs out when its account is deleted elsewhere', async ({ page }) => {
-  const { uid } = await openAsMember(page, { ...MEMBER, path: '/transactions' });
-  await expect(shown(page, 'Oxxo')).toBeVisible();
   await cloud.db.doc(`users/${uid}`).delete();
   await expect(shown(page, /Tu cuenta se eliminó/)).toBeVisible();
 });

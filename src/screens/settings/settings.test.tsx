@@ -2,13 +2,19 @@ import { Refusal } from '@alcorte/domain/calls/refusal';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderInApp } from '../../../test/components/renderInApp';
 import { callServer } from '../../api/callServer';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { sendVerificationEmail } from '../../session/emailLogin';
 import { SessionContext } from '../../session/useSession';
+import { VerificationNotice } from '../auth/VerificationNotice';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { DisplaySection } from './DisplaySection';
 import { EraseGuestButton } from './EraseGuestButton';
 import { ExportSheet } from './ExportSheet';
 import { NotificationSection } from './NotificationSection';
 
 jest.mock('../../api/callServer');
+jest.mock('../../session/emailLogin');
 
 const eraseLocalData = jest.fn();
 beforeEach(() => {
@@ -73,4 +79,25 @@ test('notification switches are disabled when the permission is denied', async (
   await renderInApp(<NotificationSection />, { services: { notifier } });
   await screen.findByText('Abrir ajustes del teléfono');
   expect(screen.getByRole('switch', { name: 'Recordatorios de tarjetas' })).toBeDisabled();
+});
+
+test('an unverified member can ask for the link again', async () => {
+  const currentUser = { emailVerified: false, reload: async () => {} };
+  const auth = { authStateReady: async () => {}, currentUser };
+  await renderInApp(<VerificationNotice />, { services: { firebase: { auth } } });
+  await pressText('Reenviar enlace');
+  await waitFor(() => expect(sendVerificationEmail).toHaveBeenCalledWith(auth));
+});
+
+test('the display currency labels pesos and converts nothing', async () => {
+  const PesoAmount = () => <Text>{useFormat().money('-1234.50')}</Text>;
+  await renderInApp(
+    <>
+      <DisplaySection />
+      <PesoAmount />
+    </>,
+  );
+  await pressText('Peso mexicano (MXN)');
+  await pressText('Dólar estadounidense (USD)');
+  expect(await screen.findByText('−$1,234.50 MXN')).toBeOnTheScreen();
 });
