@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { NAME_LENGTH } from './entities/fields';
-import { normalizeMerchant } from './merchant';
+import { isGenericMerchantKey, normalizeMerchant } from './merchant';
 import { listBrands } from './merchants/brands';
 
 const getKey = (text) => normalizeMerchant(text).key;
@@ -55,6 +55,10 @@ describe('name', () => {
 });
 
 describe('key', () => {
+  test('a transfer that names nobody has a generic key', () => {
+    expect(isGenericMerchantKey(getKey('ENVIO DIMO 5512345678'))).toBe(true);
+  });
+
   test.each(NAMES)('%s has the key of its name', (descriptor, name) => {
     expect(getKey(descriptor)).toBe(getKey(name));
   });

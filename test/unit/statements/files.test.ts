@@ -99,6 +99,7 @@ describe('passwords', () => {
     [undefined, createFailure('password')],
     ['OTRA', createFailure('wrong-password')],
     ['IALR800101', { check: 'matches' }],
+    ['ialr800101 ', { check: 'matches' }],
   ])('answers the password %s of a locked file with %o', async (password, expected) => {
     expect(await readLocked({ userPassword: 'IALR800101' }, password)).toMatchObject(expected);
   });

@@ -36,7 +36,9 @@ export async function openPdf(bytes: Uint8Array, password = ''): Promise<PdfDocu
   // A file that needs no password opens even when the caller gives one.
   const document =
     api.FPDF_LoadMemDocument(file, bytes.length, '') ||
-    api.FPDF_LoadMemDocument(file, bytes.length, password);
+    api.FPDF_LoadMemDocument(file, bytes.length, password) ||
+    // The password is often an RFC, which people also type in lower case or paste with spaces.
+    api.FPDF_LoadMemDocument(file, bytes.length, password.replace(/\s/g, '').toUpperCase());
   if (!document) {
     const isLocked = api.FPDF_GetLastError() === PASSWORD_ERROR;
     freeFile();
