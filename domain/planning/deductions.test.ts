@@ -11,6 +11,10 @@ test.each([
   ['Colegiatura marzo', 'education'],
   ['GNP Gastos Médicos', 'insurance'],
   ['Cruz Roja', 'donations'],
+  ['Hospital Ángeles Universidad', 'health'],
+  ['Dr. Benavides', 'health'],
+  ['Colegio San Pablo', 'education'],
+  ['Fundación Universidad Veracruzana', 'donations'],
 ])('suggests %s', (description, categoryId) => {
   expect(isLikelyDeductible(createCharge(description, categoryId))).toBe(true);
 });
@@ -20,6 +24,7 @@ test.each([
   ['Farmacia Hospital Ángeles', 'health'],
   ['Inscripción Colegio Madrid', 'education'],
   ['Colegiatura Universidad', 'education'],
+  ['San Pablo Consultorio', 'health'],
   ['Quálitas Auto', 'insurance'],
 ])('does not suggest %s', (description, categoryId) => {
   expect(isLikelyDeductible(createCharge(description, categoryId))).toBe(false);

@@ -81,9 +81,17 @@ test('an archived account counts only in the months when it was in use', () => {
   expect(history).toMatchObject({ '2026-10': ['1000.00', '0.00'], '2026-11': ['0.00', '0.00'] });
 });
 
-test('rows before the window count toward its first month', () => {
+test('a statement from years ago fills in its own month', () => {
   const history = computeHistory({
-    rows: [aTransaction({ date: '2024-05-03', amount: '250.00' })],
+    anchors: [anAnchor({ day: '2024-05-31', balance: '1000.00', importId: 'import' })],
+    rows: [aTransaction({ date: '2024-05-03', amount: '-250.00' })],
   });
-  expect(Object.entries(history)[0]).toEqual(['2026-02', ['250.00', '0.00']]);
+  expect(history['2024-05']).toEqual(['1000.00', '0.00']);
+});
+
+test('a row older than ten years counts toward the first month', () => {
+  const history = computeHistory({
+    rows: [aTransaction({ date: '2004-05-03', amount: '250.00' })],
+  });
+  expect(Object.entries(history)[0]).toEqual(['2017-02', ['250.00', '0.00']]);
 });

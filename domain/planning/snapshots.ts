@@ -15,8 +15,8 @@ import { balanceReader, netWorthOf, newestAnchors, type Balances } from '../ledg
 import { compareText } from '../lists';
 import { subtract, ZERO, type Money } from '../money';
 
-/** Snapshots older than this many months keep their saved values. */
-export const SNAPSHOT_WINDOW_MONTHS = 12;
+/** Bounds the history when a row has a mistyped year. */
+const MAX_SNAPSHOT_COUNT = 120;
 
 export interface SnapshotInput {
   accounts: readonly Account[];
@@ -46,20 +46,23 @@ function findFirstRowDays(rowGroups: readonly (readonly Transaction[])[]): Map<s
 /** For each account with rows before its first anchor, derives the balance before those rows. */
 function deriveOpeningAnchors(
   { accounts, anchors, rowsByMonth }: SnapshotInput,
-  months: readonly Month[],
+  firstRowDays: ReadonlyMap<string, Day>,
 ): Anchor[] {
-  const rowGroups = months.map((month) => rowsByMonth[month] ?? []);
   const sortedAnchors = [...anchors].sort(
     (a, b) => compareText(a.day, b.day) || b.createdAt - a.createdAt,
   );
   const firstAnchors: Anchor[] = [];
   const zeroAnchors: Anchor[] = [];
-  for (const [accountId, firstRowDay] of findFirstRowDays(rowGroups)) {
+  for (const [accountId, firstRowDay] of firstRowDays) {
     const firstAnchor = sortedAnchors.find((anchor) => anchor.accountId === accountId);
     if (!firstAnchor || firstAnchor.day <= firstRowDay) continue;
     firstAnchors.push(firstAnchor);
     zeroAnchors.push(createEndOfDayAnchor(accountId, addDays(firstRowDay, -1), ZERO));
   }
+  // A statement can hold a row that is dated after its closing day.
+  const rowGroups = Object.entries(rowsByMonth)
+    .filter(([month]) => firstAnchors.some(({ day }) => month <= addMonths(monthOf(day), 1)))
+    .map(([, rows]) => rows);
   // The true balance and the one that starts from zero differ by the opening balance.
   const fromFirstAnchor = balanceReader(accounts, firstAnchors)(rowGroups);
   const fromZero = balanceReader(accounts, zeroAnchors)(rowGroups);
@@ -76,9 +79,10 @@ function deriveOpeningAnchors(
 function computeMonthEndBalances(
   input: SnapshotInput,
   months: readonly Month[],
+  firstRowDays: ReadonlyMap<string, Day>,
 ): Map<Month, Balances> {
   const { accounts, rowsByMonth } = input;
-  const anchors = [...input.anchors, ...deriveOpeningAnchors(input, months)];
+  const anchors = [...input.anchors, ...deriveOpeningAnchors(input, firstRowDays)];
   const balancesByMonth = new Map<Month, Balances>();
   let carriedAnchors: Anchor[] = [];
   let previousMonth = '';
@@ -97,13 +101,13 @@ function computeMonthEndBalances(
   return balancesByMonth;
 }
 
-/** Net worth at the end of each recent month with data, oldest first. The last one is today's. */
+/** Net worth at the end of each month since the first data, oldest first. The last one is today's. */
 export function computeSnapshots(input: SnapshotInput): Snapshot[] {
   const { accounts, anchors, rowsByMonth, currentBalances, today } = input;
   const currentMonth = monthOf(today);
   const dataMonths = [...Object.keys(rowsByMonth), ...anchors.map(({ day }) => monthOf(day))];
   const months = monthsThrough(
-    addMonths(currentMonth, 1 - SNAPSHOT_WINDOW_MONTHS),
+    addMonths(currentMonth, 1 - MAX_SNAPSHOT_COUNT),
     currentMonth,
   ).filter((month) => dataMonths.some((dataMonth) => dataMonth <= month));
   const firstRowDays = findFirstRowDays(Object.values(rowsByMonth));
@@ -117,7 +121,7 @@ export function computeSnapshots(input: SnapshotInput): Snapshot[] {
       .map((account) => ({ ...account, archived: false }));
   }
 
-  return [...computeMonthEndBalances(input, months)].map(([month, balances]) => {
+  return [...computeMonthEndBalances(input, months, firstRowDays)].map(([month, balances]) => {
     const { assets, liabilities } =
       month === currentMonth
         ? netWorthOf(accounts, currentBalances)

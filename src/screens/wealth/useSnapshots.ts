@@ -1,20 +1,12 @@
 import { patchChanged, put, remove, type Change } from '@alcorte/domain/changes';
 import type { Snapshot } from '@alcorte/domain/entities/snapshot';
-import { compareText, indexById } from '@alcorte/domain/lists';
-import { computeSnapshots, SNAPSHOT_WINDOW_MONTHS } from '@alcorte/domain/planning/snapshots';
+import { indexById } from '@alcorte/domain/lists';
+import { computeSnapshots } from '@alcorte/domain/planning/snapshots';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useBalances, useLedgerComplete, useRecords } from '../../hooks/useLedger';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store';
-
-/** Saved snapshots from before the window stay, unless the ledger no longer reaches back to them. */
-function mergeSnapshots(saved: readonly Snapshot[], recent: readonly Snapshot[]): Snapshot[] {
-  const [oldestRecent] = recent;
-  if (!oldestRecent || recent.length < SNAPSHOT_WINDOW_MONTHS) return [...recent];
-  const older = saved.filter(({ month }) => month < oldestRecent.month);
-  return [...older.sort((a, b) => compareText(a.month, b.month)), ...recent];
-}
 
 function diffSnapshots(saved: readonly Snapshot[], current: readonly Snapshot[]): Change[] {
   const savedById = indexById(saved);
@@ -40,7 +32,7 @@ export function useSnapshots(): Snapshot[] | null {
   const today = useToday();
   const save = useSave();
 
-  const recent = useMemo(
+  const snapshots = useMemo(
     () =>
       isLedgerComplete
         ? computeSnapshots({ accounts, anchors, rowsByMonth, currentBalances, today })
@@ -50,12 +42,12 @@ export function useSnapshots(): Snapshot[] | null {
 
   // Does not react to `saved`, or two devices that disagree would overwrite each other in a loop.
   const saveSnapshots = useEffectEvent((computed: Snapshot[]) => {
-    const changes = diffSnapshots(saved, mergeSnapshots(saved, computed));
+    const changes = diffSnapshots(saved, computed);
     if (changes.length > 0) void save(changes);
   });
   useEffect(() => {
-    if (recent) saveSnapshots(recent);
-  }, [recent]);
+    if (snapshots) saveSnapshots(snapshots);
+  }, [snapshots]);
 
-  return recent && mergeSnapshots(saved, recent);
+  return snapshots;
 }
