@@ -1,9 +1,12 @@
+import { copyFile } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import { build } from 'esbuild';
 import { dependencies } from './package.json';
+import { WORKER_PATH } from './src/ocr/recognitionPool';
 
-/** One file of our own code, domain/ included. The packages in package.json are installed beside it. */
-export function bundleFunctions(entry: string, outfile: string) {
-  return build({
+/** Bundles `entry` with domain/ into `outfile`. The packages in package.json stay external. */
+export async function bundleFunctions(entry: string, outfile: string) {
+  await build({
     entryPoints: [entry],
     outfile,
     bundle: true,
@@ -13,4 +16,5 @@ export function bundleFunctions(entry: string, outfile: string) {
     sourcemap: true,
     logLevel: 'warning',
   });
+  await copyFile(WORKER_PATH, join(dirname(outfile), basename(WORKER_PATH)));
 }

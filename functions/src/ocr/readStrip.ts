@@ -25,33 +25,27 @@ function toInputPlanes({ ink, width }: Strip, inputWidth: number): Float32Array 
 
 /** Greedy CTC decoding, done here because paddleocr's decoder drops character positions. */
 export async function readStrip(strip: Strip): Promise<Character[]> {
-  const { recognition, Tensor, alphabet } = await loadEngine();
+  const { runRecognition, alphabet } = await loadEngine();
   const inputWidth = Math.max(MIN_INPUT_WIDTH, (Math.ceil(strip.width / SLICE) + 1) * SLICE);
-  const inputShape = [1, 3, STRIP_HEIGHT, inputWidth];
-  const input = new Tensor('float32', toInputPlanes(strip, inputWidth), inputShape);
-  const [output] = Object.values(await recognition.run({ x: input }));
-  if (!output) throw new Error('The recognition model returned no output tensor');
-  const [, sliceCount = 0, classCount = 0] = output.dims;
-  const probabilities = output.data as Float32Array;
+  const slices = await runRecognition({
+    planes: toInputPlanes(strip, inputWidth),
+    shape: [1, 3, STRIP_HEIGHT, inputWidth],
+  });
 
   const characters: Character[] = [];
   let previousText = '';
   let spaceBefore = 0;
-  for (let slice = 0; slice < sliceCount; slice++) {
-    const getProbability = (classIndex: number) =>
-      probabilities[slice * classCount + classIndex] ?? 0;
-    const { text, index } = alphabet.reduce((a, b) =>
-      getProbability(b.index) > getProbability(a.index) ? b : a,
-    );
-    const confidence = getProbability(index);
+  for (const [sliceIndex, probabilities] of slices.entries()) {
+    const confidence = Math.max(...probabilities);
+    const text = alphabet[probabilities.indexOf(confidence)] ?? '';
     const last = characters.at(-1);
     if (text.trim() === '') {
-      spaceBefore = Math.max(spaceBefore, getProbability(classCount - 1));
+      spaceBefore = Math.max(spaceBefore, probabilities.at(-1) ?? 0);
     } else if (last && text === previousText) {
       last.x += SLICE / 2;
       last.confidence = Math.max(last.confidence, confidence);
     } else {
-      characters.push({ text, x: (slice + 0.5) * SLICE, confidence, spaceBefore });
+      characters.push({ text, x: (sliceIndex + 0.5) * SLICE, confidence, spaceBefore });
       spaceBefore = 0;
     }
     previousText = text;

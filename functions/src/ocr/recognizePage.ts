@@ -1,7 +1,7 @@
 import { detectTextAngle, refineTextAngle } from './direction';
 import { loadEngine } from './engine';
 import { findBoxes } from './findBoxes';
-import { facing, rotate, type GreyImage, type Point } from './geometry';
+import { facing, rotate, type GreyImage, type Point, type TextBox } from './geometry';
 import { readBox } from './readBox';
 
 /** The resolution to render a page at. */
@@ -47,15 +47,18 @@ export async function recognizePage({ data, ...raw }: PageImage): Promise<OcrWor
   const textAngle = refineTextAngle(boxes, await detectTextAngle(page, boxes));
   const deskewPoint = straightener(page, textAngle);
 
-  const words: OcrWord[] = [];
-  for (const detectedBox of boxes) {
+  async function recognizeBox(detectedBox: TextBox): Promise<OcrWord[]> {
     const box = { ...facing(detectedBox, textAngle), angle: textAngle };
     const centreY = deskewPoint(box.centre).y;
     const halfHeight = (box.thickness * LETTER_HEIGHT) / 2;
-    for (const { start, end, ...word } of await readBox(page, box)) {
-      const [left, right] = [deskewPoint(start).x, deskewPoint(end).x];
-      words.push({ ...word, left, right, top: centreY - halfHeight, bottom: centreY + halfHeight });
-    }
+    return (await readBox(page, box)).map(({ start, end, ...word }) => ({
+      ...word,
+      left: deskewPoint(start).x,
+      right: deskewPoint(end).x,
+      top: centreY - halfHeight,
+      bottom: centreY + halfHeight,
+    }));
   }
-  return words;
+
+  return (await Promise.all(boxes.map(recognizeBox))).flat();
 }

@@ -51,10 +51,7 @@ export async function recognizePhoto(photo: GreyImage, resolution: Resolution): 
   const targetPixels = crop.width * crop.height * (lineHeight / textHeight) ** 2;
   const curves = await findCurves(crop, Math.min(targetPixels, maxFinePixels));
 
-  const lines: OcrLine[] = [];
-  for (const row of groupRows(curves.slice(0, MAX_CURVE_COUNT))) {
-    const line = await recognizeRow(crop, row);
-    if (line) lines.push(line);
-  }
-  return lines;
+  const rows = groupRows(curves.slice(0, MAX_CURVE_COUNT));
+  const lines = await Promise.all(rows.map((row) => recognizeRow(crop, row)));
+  return lines.filter((line) => line !== null);
 }
