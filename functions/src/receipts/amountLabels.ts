@@ -14,6 +14,8 @@ export type AmountKind =
   | 'cardPayment'
   | 'tendered'
   | 'change'
+  /** Cash withdrawn at the register, which the card payment includes. */
+  | 'withdrawal'
   /** Not part of the purchase: savings, loyalty balances, counts, prizes, other currencies. */
   | 'ignored'
   | 'item'
@@ -55,6 +57,8 @@ const LABEL_RULES: [RegExp, AmountKind][] = [
   [/descuento|^(?:total)?(?:desc|descto|dcto|dscto|dto)s?$|rebaja|cupon|promocion/, 'discount'],
   [/propina|^tips?$|redondeo|donativo|donacion|comision|^servicios?$|envio/, 'surcharge'],
   [/^(?:total(?:de)?|importe)?(?:[il1]va|[il]eps|impuesto|impto|ish|tax(?!i))/, 'tax'],
+  [/retiro|disposicion|dispefect|cashback/, 'withdrawal'],
+  [/^(?:tot|tl)s?$/, 'weakTotal'],
   [/efect|efvo|recibi|entregado|supago|pag[oa]con|pagado|cash|totalpagos?s?$/, 'tendered'],
   [
     /tarj|debito|credito|visa|mastercard|amex|americanexpress|^t[dc][cd]?s?$|transferencia/,

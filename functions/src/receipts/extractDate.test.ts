@@ -27,6 +27,7 @@ test.each([
   '03/12/261432',
   'CORTE: 12 CAJA: 1 03/12/26',
   'Promociones en tienda | 03/12/26 | 14:32',
+  'HASTA PRONTO 03/12/26 14:32',
   '83/12/2826',
   '03/12/20 26 14:32',
   'FECHA 03DIC26 HORA 14:32',
@@ -52,6 +53,10 @@ test('parses the year 20 fused with a time', () => {
 
 test('uses month-first order when day-first is impossible', () => {
   expect(extractFromText('12/23/2026 2:32 PM')).toBe('2026-12-23');
+});
+
+test('uses month-first order when a date with a month name agrees', () => {
+  expect(extractFromText('4/3/2026 1:10:00 PM | 03-Abr-2026')).toBe('2026-04-03');
 });
 
 test('uses month-first order when day-first is in the future', () => {

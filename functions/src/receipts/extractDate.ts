@@ -12,7 +12,7 @@ const REPETITION_SCORE = 0.5;
 const PURCHASE_LABEL = /fecha|date|emision|emitido|expedi|venta|compra|operacion/;
 const ARRIVAL_LABEL = /entrada|ingreso|llegada/;
 const UNRELATED_LABEL = anyOf(
-  /vigen|venc|valid[oae]|hasta|antesde|limite|caduc|expir|apartir|desde|tardar|plazo/,
+  /vigen|venc|valid[oae]|hasta(?!pronto|luego)|antesde|limite|caduc|expir|apartir|desde|tardar|plazo/,
   /promo|sorteo|periodo|corte(?!s|z)|nacimiento|garantia|entrega|proxim|renova|ultim[ao]/,
   /publicad|^dof|oficio|permiso|resolucion|saldo|puntos/,
 );
@@ -58,11 +58,16 @@ export function extractDate(normalizedLines: string[], today: Day): Day | null {
   const getUndatedLine = (index: number) =>
     datesByLine[index]?.length ? '' : (lines[index] ?? '');
 
+  const unambiguousDates = datesByLine
+    .flat()
+    .flatMap(({ interpretations }) => (interpretations.length === 1 ? interpretations : []));
+
   const scores = new Map<Day, number>();
   for (const [lineIndex, line] of lines.entries()) {
     const dates = datesByLine[lineIndex] ?? [];
     for (const [index, { interpretations, startIndex, endIndex }] of dates.entries()) {
-      const date = interpretations.find(isPlausible);
+      const candidates = interpretations.filter(isPlausible);
+      const date = candidates.find((day) => unambiguousDates.includes(day)) ?? candidates[0];
       const score = scoreContext({
         before: line.slice(dates[index - 1]?.endIndex, startIndex),
         after: line.slice(endIndex, dates[index + 1]?.startIndex),

@@ -16,7 +16,9 @@ import {
 /** A total label reaches this alone; a weak label or an arithmetic check needs corroboration. */
 const MIN_SCORE = 3;
 const SUGGESTED_TIP =
-  /su[gc6](?:erid|erenc|erim|iere)|propina.*(?:opcional|voluntaria|\d ?%)|\d ?%.*propina/;
+  /su[gc6](?:erid|erenc|erim|iere)|propina.*(?:opcional|voluntaria|\d ?%)|\d ?%.*propina|^\W*(?:10|15|20) ?%.*total/;
+const FUEL_HEADER = /(?:litros|lts|volumen).*(?:importe|total|monto)\W*$/;
+const AMOUNT_WITH_CURRENCY = /^\$ ?[\d,.]+ ?(?:mxn|m\.? ?n\.?)$/;
 
 /** Drops the totals that follow a suggested tip, provided that a total precedes it. */
 function dropSuggestedTotals(amounts: PrintedAmount[], lines: string[]): PrintedAmount[] {
@@ -52,19 +54,45 @@ function relabelIntermediateTotals(amounts: PrintedAmount[]): PrintedAmount[] {
   });
 }
 
-/** Corrects `585.50` to `85.50` when OCR read `$` as a digit and only the latter is corroborated. */
-function repairCurrencySigns(amounts: PrintedAmount[], derived: number[]): PrintedAmount[] {
+/** Drops each amount that is the total plus a cash withdrawal. */
+function dropWithdrawalSums(amounts: PrintedAmount[]): PrintedAmount[] {
+  const [withdrawal] = getCents(amounts, 'withdrawal');
+  if (!withdrawal) return amounts;
+  const totals = getCents(amounts, 'total', 'grandTotal');
+  return amounts.filter(({ cents }) => !totals.includes(cents - withdrawal));
+}
+
+/** A pump's slip or a card reader's voucher can have one line of amounts and no total label. */
+function findUnlabelledSale(amounts: PrintedAmount[], lines: string[]): number[] {
+  const last = amounts.at(-1);
+  if (!last || amounts.some(({ lineIndex }) => lineIndex !== last.lineIndex)) return [];
+  const isSale =
+    FUEL_HEADER.test(lines[last.lineIndex - 1] ?? '') ||
+    AMOUNT_WITH_CURRENCY.test(lines[last.lineIndex] ?? '');
+  return isSale ? [last.cents] : [];
+}
+
+/**
+ * Corrects a total in which OCR read `$` as a digit (`585.50`) or a comma as a space (`1 160.00`),
+ * when only the corrected value is corroborated.
+ */
+function repairMisreadTotals(amounts: PrintedAmount[], derived: number[]): PrintedAmount[] {
+  const corroborated = [
+    ...derived,
+    ...getCents(amounts, 'subtotal', 'cardPayment'),
+    ...getCents(amounts, 'subtotal').flatMap((subtotal) => applyAdjustments(subtotal, amounts)),
+    sum(getCents(amounts, 'item')),
+  ];
   return amounts.map((amount) => {
-    if (!isTotalKind(amount.kind)) return amount;
-    const others = amounts.filter((other) => other !== amount).map(({ cents }) => cents);
-    const known = [
-      ...derived,
-      ...getCents(amounts, 'subtotal', 'cardPayment'),
-      sum(getCents(amounts, 'item')),
-    ];
-    const cents = Number(String(amount.cents).replace(/^[3589](?=[1-9])/, ''));
-    const isMisread = known.includes(cents) && ![...known, ...others].includes(amount.cents);
-    return isMisread ? { ...amount, cents } : amount;
+    const isConfirmed =
+      corroborated.includes(amount.cents) ||
+      amounts.some(
+        (other) => other !== amount && other.cents === amount.cents,
+      );
+    if (!isTotalKind(amount.kind) || isConfirmed) return amount;
+    const centsWithoutSign = Number(String(amount.cents).replace(/^[3589](?=[1-9])/, ''));
+    const cents = corroborated.find((value) => [centsWithoutSign, amount.joinedCents].includes(value));
+    return cents ? { ...amount, cents } : amount;
   });
 }
 
@@ -72,10 +100,10 @@ function repairCurrencySigns(amounts: PrintedAmount[], derived: number[]): Print
 export function extractTotal(lines: string[]): Money | null {
   const amountInWords = parseAmountInWords(lines);
   const inWords = amountInWords === null ? [] : [amountInWords];
-  const printed = dropSuggestedTotals(parseAmounts(lines), lines);
+  const printed = dropWithdrawalSums(dropSuggestedTotals(parseAmounts(lines), lines));
   const cashPaid = subtractChange(printed);
   const amounts = relabelIntermediateTotals(
-    repairCurrencySigns(printed, [...inWords, ...cashPaid]),
+    repairMisreadTotals(printed, [...inWords, ...cashPaid]),
   );
   const comparable = getCents(
     amounts,
@@ -98,6 +126,7 @@ export function extractTotal(lines: string[]): Money | null {
     [2, getCents(amounts, 'cardPayment')],
     [2.5, [...findAdjustedSubtotals(amounts), ...findVatInclusiveAmounts(amounts)]],
     [2, findItemSums(amounts)],
+    [2, findUnlabelledSale(amounts, lines)],
     [1, [Math.max(0, ...comparable)]],
   ];
   const scores = new Map<number, number>();

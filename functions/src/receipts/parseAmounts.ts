@@ -2,6 +2,8 @@ import { classifyLabel, type AmountKind } from './amountLabels';
 
 export interface PrintedAmount {
   cents: number;
+  /** The value with the preceding number as its thousands, as in `1 160.00`. */
+  joinedCents?: number;
   kind: AmountKind;
   lineIndex: number;
 }
@@ -22,9 +24,16 @@ const toCents = (pesos = '', centavos = '') =>
 function parseDecimalAmounts(line: string, lineIndex: number): PrintedAmount[] {
   let labelStart = 0;
   return [...line.matchAll(DECIMAL_AMOUNT)].map((match) => {
-    const kind = classifyLabel(line.slice(labelStart, match.index));
+    const [, pesos = '', centavos] = match;
+    const label = line.slice(labelStart, match.index);
     labelStart = match.index + match[0].length;
-    return { cents: toCents(match[1], match[2]), kind, lineIndex };
+    const joinedPesos = /(?<!\d)\d{1,2} \d{3}$/.exec(label + pesos)?.[0];
+    return {
+      cents: toCents(pesos, centavos),
+      joinedCents: joinedPesos ? toCents(joinedPesos, centavos) : undefined,
+      kind: classifyLabel(label),
+      lineIndex,
+    };
   });
 }
 
