@@ -1,4 +1,5 @@
 import { COLLOQUIAL_QUESTIONS } from './colloquial';
+import { CONVERSATIONAL_QUESTIONS } from './conversational';
 import { OPERATION_QUESTIONS } from './operations';
 import { REFUSED_QUESTIONS } from './refusals';
 import { STATUS_QUESTIONS } from './status';
@@ -10,5 +11,6 @@ export const DEVELOPMENT_QUESTIONS = [
   ...OPERATION_QUESTIONS,
   ...STATUS_QUESTIONS,
   ...COLLOQUIAL_QUESTIONS,
+  ...CONVERSATIONAL_QUESTIONS,
   ...REFUSED_QUESTIONS,
 ];

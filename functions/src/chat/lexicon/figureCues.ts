@@ -9,25 +9,30 @@ export const FIGURE_CUES = {
       (le |)(eche|meti|puse|inverti), echado, metido, deje, dejado, (me |)cost(o|aron|ado)
       (me |)sali(o|eron), compr(e|ado|amos), carg(ue|ado), (me |)cargaron, (me |)cobraron
       me (ha |han )cobrado, me cobro, ped(i|ido), firme, tarjetee, fui, (he |)ido, visite, comi
-      cene, tome, me (descontaron|quitaron), se (llevo|llevaron), (se |)me (esfumo|fugo|escapo)
-      (llevo|he|tengo) gastado, quemando, malgaste, dilapide, afloje, apoquine, invertido en
+      cene, tome, me (descontaron|quitaron), se (llevo|llevaron|quedo|quedaron)
+      (se |)me (esfumo|fugo|escapo)
+      (llevo|he|tengo) gastado, quemando, malgaste, dilapide, afloje, apoquine
+      (he|llevo) invertido en
       (le |)(he |)puesto, cenado, comido, desayune, viaje en, viajado en, (han|ha) cobrado
       me (han |ha )(costado|salido|quitado), ha salido, gastao, me clavaron, me ensartaron
       pase a, pase por, fuimos, dimos, derrochado, soltado, tronado, chutado, aventado
       me bajaron, chingue, chingado, mame, bebi, trague, atasque, eche, volaron
       (se |)me (acabo|fue yendo), fundi, bailaron, sangraron, desperdicie, destine, destinado
       dedique, regal(e|ado) al banco, (que |)tan car(o|a)
-      me (clavo|quito|bajo|desconto|cargo|ensarto), cuanto va, me (ha |han |)(sacado|sacaron)`,
+      me (clavo|quito|bajo|desconto|cargo|ensarto), cuanto va, me (ha |han |)(sacado|sacaron)
+      (me |)(llego|vino) (el|la) (recibo|cuenta|cobro|cargo|factura)`,
     en: `spent, blew, blow, blown, drop, dropped, burn(|ed|t), (shell|shelled|fork|forked) out
       wast(e|ed), splurg(e|ed), buy, bought, charged, ordered, (go|went|gone|going)(| out), put
       visit(|ed), shop(ped|) at, purchased, (take|took), (run|ran) me, set me back
       (rack|racked) up, throw away, threw away, sink, sank, lost, lose, ate, eat
       (eats|eating) up, (been|stopped) (to|at|by), ordering, buying, splash(|ed)
-      (cough|coughed) up, hit up, ring up, whats eating, is eating, how (expensive|pricey)`,
+      (cough|coughed) up, hit up, ring up, whats eating, is eating, how (expensive|pricey)
+      (get|gets|got|getting) (most of |the most of |more of |)my money, left my`,
   },
   spend: {
     es: `gast(o|os|ando|ar|adera|ito|itos|azo|ote), se (me |nos |)(va|van), se (me |)esta yendo
-      egresos, salidas de dinero, consumo, compro, (se |)(lleva|come), fuga(|s) de dinero
+      egresos, salidas de dinero, (total de|y) salidas
+      consumo, compro, (se |)(lleva|come), fuga(|s) de dinero
       desembolso(|s), erogaciones, gastas, gasta, gastan, destino, dedico, sablazo(|s), golpe
       trancazo(|s), chistecito, costo total`,
     en: `spend, spends, spending, spendings, expense, expenses, expenditure(|s), outflow(|s)
@@ -40,7 +45,7 @@ export const FIGURE_CUES = {
   pay: {
     es: `pag(o|os|a|an|ar|ando|arla|arle|arlo), (me |)cobran, me cobra, cobrando, me cuesta(|n)
       me sale(|n), se me cobra(|n), me (descuentan|quitan|cargan), me esta(|n) costando
-      costando, se paga(|n)`,
+      costando, se paga(|n), mensualidad`,
     en: 'pay, paying, payment(|s), cost(|s|ing), charging, billed',
   },
   income: {
@@ -88,7 +93,8 @@ export const FIGURE_CUES = {
       keep, kept, in the (red|black), (come|came) out ahead
       after (my |all |all my |)(expenses|spending|bills)
       income (minus|less) (my |)(expenses|spending), (end|ended) up with, net savings, profit
-      (am i|was i) (positive|negative|ahead), within my means, left (at|by) the end
+      (am i|was i) (positive|negative|ahead), (live |living |lived |)within my means
+      left (at|by) the end
       (gain|make|made) or (lose|lost), ahead or behind`,
   },
   summary: {
@@ -121,9 +127,10 @@ export const FIGURE_CUES = {
   progress: {
     es: `como (voy|va|van|vamos|ando|anda|andan|estoy), que tal (voy|va|van), avance, progreso
       que tan (cerca|lejos), voy bien, ya llegue, como (esta|estan), que tal ando, como llevo
-      voy a tiempo`,
+      voy a tiempo, voy a (llegar|alcanzar|cumplir)`,
     en: `progress, on track, how (close|far|far along), how am i, doing, coming along, status
-      how (is|are) my, hows my, where am i, (where do i |)stand, looking`,
+      how (is|are) my, hows my, where am i, (where do i |)stand, looking, on time
+      will i (hit|reach|meet)`,
   },
   have: {
     es: `tengo, tenemos, traigo, hay, tiene(|n), cuento, traen, trae, con cuanto cuento, dispongo
@@ -134,18 +141,21 @@ export const FIGURE_CUES = {
   balance: { es: 'saldo(|s)', en: 'balance(|s), funds' },
   debt: {
     es: `debo, debemos, deuda(|s), adeudo(|s), debiendo, endeudad(o|a), saldo deudor, endrogad(o|a)
-      (le |les |)debo, adeudado, drogas, debe`,
+      (le |les |)debo, se debe, adeudado, drogas, liquidar(|la|lo|las), liquido (la|el|mi|mis), saldar
+      (dejar|dejarla|quedar|poner) en ceros`,
     en: `owe(|d), owing, debt(|s), outstanding, liabilities, in the hole, paid off
-      (left|need) to pay off`,
+      (left|need) to pay off, pay off, would it (take|cost) to (pay off|clear)`,
   },
   available: {
-    es: 'disponible(|s), libre, puedo (usar|ocupar|cargar), disponible para (gastar|usar|comprar)',
+    es: `disponible(|s), libre, puedo (usar|ocupar|cargar), le cabe(|n)
+      disponible para (gastar|usar|comprar)`,
     en: 'available, free, can i (still |)(put|charge|use), available to spend',
   },
   creditLine: {
     es: `credito (disponible|libre|usado), cuanto credito, (limite|linea) de credito, linea, cupo
-      utilizacion, (queda|tengo) de credito, al tope, credito (me queda|tengo|he usado)
-      limite disponible`,
+      utilizacion, (queda|tengo) de credito, (estoy|estan|esta|tarjeta|tarjetas) al tope
+      credito (me queda|tengo|he usado)
+      limite disponible, (muy|tan) (cargada|cargadas|llena|llenas), saturada(|s), top(ar|ada|adas)`,
     en: `available credit, credit (available|left|limit|limits|line|usage), how much credit
       (credit |)utili(z|s)ation, maxed out, credit (do i have|am i using|remaining)
       remaining credit, headroom`,
@@ -153,9 +163,11 @@ export const FIGURE_CUES = {
   limit: { es: 'limite(|s), tope', en: 'limit(|s)' },
   use: { es: 'us(e|o|ado|ada|ando), utiliz(e|ado|ando), ocup(e|ado|ando)', en: 'use(|d)' },
   netWorth: {
-    es: `patrimonio(| neto), valor neto, capital neto, valgo, riqueza, activos
+    es: `patrimonio(| neto), valor neto, capital neto, valgo, riqueza, activos, pasivos
       (si resto|restando|menos|descontando|quitando|despues de|contando) (mis |las |)deudas
-      (tengo |)menos lo que debo, (restando|descontando|quitando) lo que debo`,
+      (tengo |)menos lo que debo, (restando|descontando|quitando) lo que debo
+      si (pago|pagara|liquido|liquidara) (todo lo que debo|lo que debo|todas mis deudas|mis deudas)
+      (cuanto vale|valen) (todo lo que tengo|lo que tengo|mis cosas|mis bienes)`,
     en: `net worth, networth, am i worth, wealth, assets
       (minus|after|less) (my |)(debt|debts|liabilities), (minus|after) what i owe, worth
       once (you|i) (subtract|remove|take out)`,
@@ -165,10 +177,12 @@ export const FIGURE_CUES = {
       limite de pago, (tengo|hay) que pagar(|le|la), (debo|debo de|toca) pagar(|le|la)
       (me |)toca, pago minimo, el minimo, para no (generar|pagar) intereses, pago sin intereses
       proximo(|s) pago(|s), siguiente(|s) pago(|s), pagos (proximos|pendientes), pendiente(|s)
-      por pagar, (se |)vienen, hasta cuando, cuantos dias (me |)(faltan|quedan|tengo)
+      por pagar, (se |)vienen, hasta cuando, a mas tardar
+      cuantos dias (me |)(faltan|quedan|tengo)
       se (me |)vence(|n), ultimo dia (para|de) (pagar|pago), fecha (maxima|de vencimiento)
       que (se |)viene, limite para pagar, debo (depositar|abonar), sigue(|n), (lo |)minimo
-      (pago|saldo) (para|al) (no generar|corte)`,
+      (pago|saldo) (para|al) (no generar|corte), sin (generar|pagar) intereses
+      (sin que|para que no) me (cobren|generen) intereses`,
     en: `due, due date(|s), deadline, (have|need) to pay, (should|must) i pay, minimum payment
       upcoming, coming up, next (payment|payments|bill|bills), to avoid interest
       how many days (until|till|left|do i have), last day to pay, by when, pay by
@@ -181,7 +195,9 @@ export const FIGURE_CUES = {
   recurring: {
     es: `recurrente(|s), domiciliad(o|os), fijos, se repiten, automaticos, renueva
       proximo (cobro|cargo), (que|cosas) (me cobran|pago) (cada mes|mensualmente|al mes)
-      (cargos|cobros|pagos) mensuales, periodicos, domiciliaciones, renuevan, recurrentemente`,
+      (cargos|cobros|pagos) mensuales, periodicos, domiciliaciones, renuevan, recurrentemente
+      (en |)automatico, automaticamente, (que |)(me |)(cobran|llegan|cargan|pago) mes (con|a) mes
+      servicios (tengo |)domiciliados, (a |)que servicios estoy`,
     en: `recurring, fixed, repeating, renew(|s|al), next charge
       monthly (charges|bills|payments), auto(| )pay, automatic, regular`,
   },
@@ -203,7 +219,7 @@ export const FIGURE_CUES = {
   deductible: {
     es: `(deducible|deducibles|deducir)(| de impuestos), deducci(on|ones)(| personales)
       (deducibles|deducir) (para|ante|en) el sat, declaracion(| anual| de impuestos)
-      facturable(|s)`,
+      facturable(|s), para (el sat|hacienda)`,
     en: `(tax |)(deductible|deductibles|deduction|deductions), deduct, write off(|s)
       (deductible|deductibles|deduct|expenses) (for|on|from) (my |)taxes, tax (return|season)
       write off`,

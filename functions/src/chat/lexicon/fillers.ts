@@ -19,7 +19,7 @@ export const FILLERS: Phrases = {
     mucho, demasiado, bien, tambien, al final, final, diablos, rayos, chingados, carajos
     pinche(|s), demonios, activ(as|a), contratad(as|os), registrad(os|as|o), marcad(os|as|o)
     marque, concepto, recibo(|s), servicio, app(|s), alcorte, sigo, usando mi, tiempo
-    asignado, proxim(o|a), tan, tal, asi, aqui, muy, mero, mera, nada, poco, cuentame
+    asignado, proxim(o|a|os|as), tan, tal, asi, aqui, muy, mero, mera, nada, poco, cuentame
     platicame, indicame, informame, recuerdame, recordar(|me), explicame, ayudame, ayudas
     ayudar(|me), mira, a ver, aver, haber, fijate, sacame, saca, dar(|me), das, muestras
     pasas, dirias, podria, puede, podras, quisieras, queria, necesito ver, ocupo saber
@@ -43,11 +43,13 @@ export const FILLERS: Phrases = {
     ver si, ando (corto|corta|quebrado|quebrada), honestamente, sinceramente, en serio
     literal, basicamente, tengo (una |)(duda|pregunta|curiosidad), con (exactitud|precision)
     vinieron, viene, provienen, alla, aca, atras, ultimadamente, justo, precisamente
-    especificamente, unicamente, principalmente, finalmente, practicamente, seguido, cerca de
+    especificamente, unicamente, principalmente, finalmente, practicamente, seguido, cerca
     alrededor, en (concreto|especifico|particular|realidad|resumidas cuentas)
     a fin de cuentas, fuerte, grande, alto, alta, grave, feo, duro, canon, cabron, chingo
     monton, buen rato, que es (en |)lo, echame, avientame, mandame, hazme, ponme, tirame
-    sueltame`,
+    sueltame, a (mi|la) cartera, (al|a mi|mi|el) bolsillo, de antemano
+    (necesito|ocupo) (el|la|los|las|un|una|mi|mis|que me digas), sin (anestesia|rodeos|miedo|pena)
+    antes de (llegar|que llegue)`,
   en: `a, an, the, i, im, ive, id, me, my, mine, we, our, you, u, it, its, is, are, was, were, be
     been, am, do, does, has, have, had, of, in, on, at, to, for, from, with, by, into
     toward(|s), via, using, through, across, during, about, around, over, under, as, up, out
@@ -74,5 +76,6 @@ export const FILLERS: Phrases = {
     deep, badly, hard, big time, way, away, along, ahead of, specifically, particular(|ly)
     precisely, mainly, purely, simply, finally, actual, alone, itself, high, heavy, huge
     pretty, quite, rather, maybe, perhaps, tied up, parked
-    stored, held`,
+    stored, held, in advance, need (the|my|a)
+    before (i |)(hit|hitting|reach|reaching)`,
 };

@@ -51,9 +51,9 @@ export const OPERATION_CUES = {
     es: `mas (grande|grandes|caro|cara|caros|caras|fuerte|fuertes|alto|alta|altos|altas|pesado|pesados|costoso|costosa|gordo|choncho|elevado|importantes)
       mayor(|es), mayor parte, principal(|es), maximo
       mas (pesada|cariñoso|grandecito|cañon|elevados|elevada|costosos|costosas|importante|gorda)
-      gastotes`,
+      gastotes, de un (jalon|golpe|trancazo), (en|de) una sola (compra|vez|exhibicion)`,
     en: `biggest, largest, highest, top, most expensive, priciest, costliest, main, max, big, large
-      heaviest, greatest, major, maximum, number 1, number one`,
+      heaviest, greatest, major, maximum, number 1, number one, rank(|ed|ing), sort(|ed)`,
   },
   smallest: {
     es: 'mas (chico|chica|chicos|pequeno|pequena|barato|barata|bajo|baja), menor(|es)',
@@ -103,12 +103,13 @@ export const OPERATION_CUES = {
   and: { es: 'y, e, ni', en: 'and, plus, nor' },
   exclude: {
     es: `sin, sin (contar|incluir|considerar|tomar en cuenta), excepto, salvo, quitando, excluyendo
-      descontando, (aparte|fuera) (de|del), que no (sea|sean|fuera), todo menos`,
+      descontando, (aparte|fuera) (de|del), que no (sea|sean|fuera), todo menos
+      no (cuentes|incluyas)`,
     en: 'without, except, exclud(e|ing), (not|without) (counting|including), besides, other than, (apart|aside) from, minus, leaving out, but',
   },
   list: {
     es: `cuales, list(a|ame|ado), enlista, detalle, historial, enumera
-      (que|cuales) (compre|gastos), (a |)que (servicios|plataformas) estoy`,
+      (que|cuales) (compre|gastos)`,
     en: 'list, history, details, itemize',
   },
   share: {
@@ -121,7 +122,7 @@ export const OPERATION_CUES = {
     es: '(en|de) eso, ahi, alli',
     en: '(on|at|for) (that|it), (spend|spent|go|buy|shop) there',
   },
-  followUp: { es: 'que tal, que hay de', en: '(what|how) about, same for' },
+  followUp: { es: 'que tal, que hay de, ese (mes|ano|periodo), esa semana', en: '(what|how) about, same for, that (month|year|week)' },
   thanks: { es: '(muchas |mil |)gracias', en: 'thanks, thank you, thx' },
   help: {
     es: 'ayuda, que (puedes|sabes) hacer, que (te |)puedo preguntar(|te), quien eres, como funcionas, en que (me |)(puedes ayudar|puedes ayudarme|ayudas)',
@@ -139,10 +140,13 @@ export const OPERATION_CUES = {
       los (lunes|martes|miercoles|jueves|viernes|sabados|domingos), mueve, bloquea, cambia
       me gusta(|n), gaste al final (de|del), tasa de interes, buro, pronostico, proyeccion
       en linea, por internet, buena idea, vale la pena, ponme un
+      prestaron, que tasa, debe, deben, le (cobran|cobraron|pagan|toca)
+      (que|cual) banco (da|paga|ofrece|cobra)
       hazme (un presupuesto|una meta|una transferencia|un plan)`,
     en: `why, should, recommend, advice, advise, suggest, tip(|s), not, never, didnt, dont, if
       would, how (can|do|could) i, how to, will i, going to (spend|earn|have|save), forecast
-      predict, did i have in, (what is|whats) (a|an), explain, best, invest, delete, cancel
+      predict, did i have in (my|the|savings|checking)
+      (what is|whats) (a|an), explain, best, invest, delete, cancel
       create, add, set, remove, was my (balance|debt|net worth), score, interest rate, apr
       good idea, worth it`,
   },

@@ -36,7 +36,7 @@ const SYNONYM_GROUPS = [
   'bbva, bancomer',
   'banamex, citibanamex, citi',
   'amex, american express',
-  'nu, nubank',
+  'nu, nubank, morada, moradita',
   'emergencia, emergencias, emergency',
   'fondo, fund',
   'viaje, vacaciones, trip, vacation, travel',

@@ -2,6 +2,8 @@ import { addDays, addMonths, monthOf, type Day } from '@alcorte/domain/day';
 import { monthsLater } from '@alcorte/domain/calendar/cycle';
 import { formatMonth } from '@alcorte/domain/dayText';
 import type { Language } from '@alcorte/domain/text';
+import { OPERATION_CUES } from '../lexicon/operationCues';
+import { listPhrases } from '../lexicon/phrases';
 import type { Period } from '../query';
 import { EARLIEST_DAY, getPreviousPeriod } from './calendarUnits';
 import { PERIOD_RULES } from './periodRules';
@@ -31,8 +33,9 @@ const BETWEEN = compilePattern(`(?:entre|between)${ARTICLE} @(\\d+) (?:y|and)${A
 const OPEN_RANGE = compilePattern(
   `(desde|since|a partir del?|despues del?|after|antes del?|before|hasta|until)${PERIOD_START} @(\\d+)|@(\\d+) (?:para aca|pa aca|en adelante|onwards?|@now)`,
 );
-const COMPARISON_WORD =
-  /\b(?:en cual gast|which one|compar|diferencia|difference|cambi|change|subi|bajo|bajaron|aument|increase|decrease|go up|go down)/;
+const COMPARISON_WORD = compilePattern(
+  listPhrases(`en cual, which one, ${Object.values(OPERATION_CUES.compare).join()}`).join('|'),
+);
 const RELATIVE_TO_OTHER = /anterior|previous|prior|before$/;
 
 /** Rewrites phrases that depend on another part of the text as explicit ones. */
@@ -93,7 +96,7 @@ export function extractPeriods(
       return reference ? getPreviousPeriod(reference) : period;
     });
   }
-  if (!COMPARISON_WORD.test(text)) {
+  if (!text.match(COMPARISON_WORD)) {
     replaceMatches(SPAN, joinPeriods);
     replaceMatches(BETWEEN, joinPeriods);
   }

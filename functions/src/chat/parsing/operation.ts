@@ -50,6 +50,7 @@ function chooseSingleOperation(terms: Terms): Operation | null {
     return has('average', 'latest', 'count') ? null : { intent: 'ranking', ascending };
   if (has('more', 'less')) {
     if (has('count', 'average', 'howMuch')) return null;
+    if (has('purchase', 'transaction')) return { intent: 'ranking', ascending };
     return {
       intent: 'breakdown',
       dimension: terms.subjects.length > 0 ? 'merchant' : 'category',

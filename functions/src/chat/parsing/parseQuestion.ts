@@ -5,6 +5,7 @@ import { FIGURE_CUES } from '../lexicon/figureCues';
 import type { Cue } from '../lexicon/lexicon';
 import { buildUserPhrases, type UserNames } from '../lexicon/userPhrases';
 import { listSearchWords, type Query } from '../query';
+import { hasOwnTopic, mergeAside, splitAsides } from './asides';
 import { extractAmounts } from './extractAmounts';
 import { extractPeriods } from './extractPeriods';
 import { mergeFollowUp } from './followUp';
@@ -95,12 +96,15 @@ function isAboutFinances(terms: Terms): boolean {
   const { subjects, accountGroups, goalIds, periods, isAboutOwnData } = terms;
   const figureCues = [...terms.cues].filter((cue) => cue in FIGURE_CUES);
   if (figureCues.some((cue) => !WEAK_CUES.includes(cue))) return true;
-  const asksForFigure = hasAnyCue(terms, ...QUANTITY_CUES);
+  const asksForFigure = hasAnyCue(terms, ...QUANTITY_CUES) || Object.keys(terms.bounds).length > 0;
   if (listSearchWords(subjects).length > 0) {
     return periods.length > 0
       ? asksForFigure || isAboutOwnData
       : asksForFigure && (isAboutOwnData || figureCues.length > 0);
   }
+  const hasLongPeriod = periods.some(({ unit }) => unit === 'month' || unit === 'year');
+  if (hasLongPeriod && (subjects.length > 0 || isAboutOwnData) && !terms.cues.has('followUp'))
+    return true;
   if (subjects.length + accountGroups.length + goalIds.length > 0) {
     return asksForFigure || isAboutOwnData || (subjects.length === 0 && figureCues.length > 0);
   }
@@ -139,6 +143,30 @@ function interpretTerms(allTerms: Terms, context: ParseContext): Query | Rejecti
   return query ?? 'unclear';
 }
 
+/** Like `extractTerms`, but a statement beside the request only fills what the request leaves open. */
+function extractRequestTerms(
+  question: string,
+  context: ParseContext,
+  protectedWords: ReadonlySet<string>,
+) {
+  const whole = extractTerms(question, context, protectedWords);
+  const texts = splitAsides(question);
+  if (!texts) return whole;
+  const clauseContext = { ...context, language: whole.language };
+  const request = extractTerms(texts.request, clauseContext, protectedWords).terms;
+  // In "mi último cargo, ¿de cuánto fue?", the first clause is a part of the request.
+  const isWholeUnderstood =
+    listSearchWords(whole.terms.subjects).length === 0 &&
+    whole.terms.periods.length < 2 &&
+    typeof interpretTerms(whole.terms, context) !== 'string';
+  if (!hasOwnTopic(request) && isWholeUnderstood) return whole;
+  const aside = extractTerms(texts.aside, clauseContext, protectedWords).terms;
+  const merged = mergeAside(request, aside, texts.aside);
+  const isAsideUnrelated =
+    hasOwnTopic(request) && interpretTerms(merged, context) === 'unclear';
+  return { ...whole, terms: isAsideUnrelated ? request : merged };
+}
+
 /** `protectedWords` are exempt from spelling correction. `previousQuestions` are oldest first. */
 export function parseQuestion(
   question: string,
@@ -150,10 +178,10 @@ export function parseQuestion(
   const resolveTerms = (terms: Terms) =>
     previousTerms ? mergeFollowUp(previousTerms, terms) : terms;
   for (const previousQuestion of previousQuestions) {
-    const terms = resolveTerms(extractTerms(previousQuestion, context, protectedWords).terms);
+    const terms = resolveTerms(extractRequestTerms(previousQuestion, context, protectedWords).terms);
     if (typeof interpretTerms(terms, context) !== 'string') previousTerms = terms;
   }
-  const { terms, ...rest } = extractTerms(question, context, protectedWords);
+  const { terms, ...rest } = extractRequestTerms(question, context, protectedWords);
   const result = interpretTerms(resolveTerms(terms), context);
   // "¿Y cuánto debo?" inherits a period that does not apply to it.
   const isSelfContained = result === 'unclear' && [...terms.cues].some((cue) => cue in FIGURE_CUES);

@@ -26,7 +26,7 @@ type PeriodRule = [
 
 const DATE = '(\\d{1,2}|primero)(?:st|nd|rd|th|ro|o)?';
 const OF = '(?: (?:del mes de|de|del|of|in|en))?';
-const YEAR = `(?:(?: ,)?${OF} (20\\d\\d|este ano|this year|(?<=del )ano pasado|last year))?`;
+const YEAR = `(?:(?: ,)?${OF} (20\\d\\d|(?<=del )2\\d(?! al? )|este ano|this year|(?<=del )ano pasado|last year))?`;
 const UNTIL = '(?:al|a|y|hasta|to|through|thru|and|until|till)(?: (?:el|the))?(?: dia)?';
 const RANGE_START = '(?:(?:del|desde|entre|from|between) )?(?:(?:el|the) )?(?:dia )?';
 const COUNT = '(\\d{1,3}|un par de|(?:a )?couple(?: of)?|una?|a|one)';
@@ -136,6 +136,10 @@ export const PERIOD_RULES: PeriodRule[] = [
   [
     `(${UNIT}) (?:que (?:viene|entra)|proxim[oa]|siguiente)|(?:proxim[oa]|siguiente|next) (${UNIT})`,
     ([unitBefore, unitAfter], today) => getUnitPeriod(getUnit(unitBefore ?? unitAfter), today, 1),
+  ],
+  [
+    `(?:(?:antes del?|de aqui a|para|hasta) fin(?:al|ales)? del?(?: la)?|(?:lo que (?:queda|resta)|resto) del?(?: la)?|(?:(?:before|by|until) (?:the )?end|rest) of (?:the|this)) (${UNIT})(?! pasad)`,
+    ([unit], today) => getUnitPeriod(getUnit(unit), today),
   ],
   [
     '(?:este |this )?(?:fin de semana|finde|weekend)|este fin',

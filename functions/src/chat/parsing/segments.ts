@@ -2,6 +2,7 @@ import type { Language } from '@alcorte/domain/text';
 import { getLexicon, type Cue, type Meaning } from '../lexicon/lexicon';
 import type { UserMeaning } from '../lexicon/userPhrases';
 import type { Period } from '../query';
+import { dropUnknownModifiers, expandAmbiguousWords } from './ambiguousWords';
 
 const MAX_PHRASE_WORDS = 6;
 const ACCOUNT_CUES: Cue[] = [
@@ -62,17 +63,6 @@ function matchPhrases(
   return candidates;
 }
 
-/** In Mexico "en gas" is household gas or petrol, so the answer lists both. */
-function expandAmbiguousWords(tokens: readonly string[]): string[] {
-  const text = tokens
-    .join(' ')
-    .replace(
-      /(?<=(?:^| )(?:en|(?:eche|puse|cargue|gaste) de) )gas(?! (?:natural|lp|express|de la casa))(?= |$)/,
-      'gas y gasolina',
-    );
-  return text.split(' ').filter(Boolean);
-}
-
 /** A common word is a name where it is all that follows "en": "en pasta", "en la tienda". */
 function restoreSubjectWord(
   segment: Segment,
@@ -102,7 +92,7 @@ export function buildSegments(
   userPhrases: ReadonlyMap<string, UserMeaning>,
 ): Segment[] {
   const candidates = matchPhrases(
-    language === 'es' ? expandAmbiguousWords(tokens) : tokens,
+    expandAmbiguousWords(tokens),
     language,
     userPhrases,
   );
@@ -161,5 +151,5 @@ export function buildSegments(
       return { text, goalIds };
     return { text, ...(meaning ?? { criterion: { kind: 'word', word: text } }) };
   });
-  return segments.map(restoreSubjectWord);
+  return dropUnknownModifiers(segments).map(restoreSubjectWord);
 }

@@ -9,6 +9,7 @@ const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 const TRANSPOSITION_COST = 0.5;
 const OMISSION_COST = 0.8;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
+const MIN_LENGTH_FOR_SUBJECT = 6;
 /** From this length a word is unlikely to be one edit away from an unrelated word. */
 const DISTINCTIVE_LENGTH = 7;
 const SUBJECT_PREFIX =
@@ -102,6 +103,10 @@ export function correctSpelling(
     for (const word of [...likelyWords, ...userWords, ...languageWords, ...contentWords]) {
       const cost = getEditCost(token, word, isSubject);
       if (cost >= (nearest?.cost ?? Infinity)) continue;
+      // Where no subject is expected, a short token such as "cabe" is not a typo of "cable".
+      const isDoubtfulSubject =
+        !isSubject && cost > TRANSPOSITION_COST && token.length < MIN_LENGTH_FOR_SUBJECT;
+      if (isDoubtfulSubject && meanings[language].get(word)?.criterion) continue;
       const canNameSubject = contentWords.has(word) || userWords.includes(word) || word === 'total';
       if (
         !isSubject ||

@@ -64,7 +64,8 @@ function chooseAccountIntent(terms: Terms, accounts: readonly Account[]): Accoun
   const hasAccount = terms.accountGroups.length > 0;
   const hasLongPeriod = terms.periods.some(({ unit }) => unit !== 'day');
 
-  if (has('netWorth')) return 'netWorth';
+  const asksForAssetsAndDebt = has('debt') && has('have') && has('and', 'versus') && !hasAccount;
+  if (has('netWorth') || asksForAssetsAndDebt) return 'netWorth';
   if (has('net') && !isAboutCards && (hasLongPeriod || !has('balance', 'debt'))) return null;
   if (has('closing') && !has(...FLOW_CUES)) return has('due', 'pay') ? 'due' : 'closing';
   if (has('due') || (has('when', 'byDay') && has('pay') && !has(...PAST_CUES, 'income')))

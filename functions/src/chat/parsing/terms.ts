@@ -14,7 +14,7 @@ const RANKING_CUES: (Cue | undefined)[] = [
   'byCategory',
   'byMerchant',
 ];
-const POSSESSIVE = /\b(?:mi|mis|tengo|llevo|my|i)\b/;
+const POSSESSIVE = /\b(?:mi|mis|tengo|llevo|traigo|estoy|ando|cuanto cuento|my|i)\b/;
 const CONNECTIVE = /^(?:,|en|de|del|el|la|y|con|in|on|for|and|with|the|bills?|recibos?)$/;
 const BASELINE_PREFIX =
   /\b(?:que|than|vs|versus|contra|against|compar\w+(?: \w+)? (?:con|with|to|al?)|relative to|respecto al?|frente al?)(?: (?:en|el|la|al|a|in|the|i did))*$/;

@@ -10,7 +10,7 @@ const ABBREVIATIONS = parsePairs(`q=que, k=que, ke=que, d=de, x=por, xq=porque, 
   cnto=cuanto, cto=cuanto, qnto=cuanto, knto=cuanto, cnt=cuanto, cuant=cuanto, cndo=cuando, cdo=cuando
   tngo=tengo, m=me, n=en, dl=del, sem=semana, prom=promedio, ult=ultimos, cta=cuenta, tarj=tarjeta
   movs=movimientos, anio=ano, anios=anos, oy=hoy, hw=how, wat=what, wht=what, wats=whats, mch=much
-  yr=year, mo=month, mth=month, wk=week, lst=last, ths=this, w=with, rn=now, acct=account, bal=balance`);
+  yr=year, mo=month, mth=month, wk=week, lst=last, ths=this, w=with, rn=now, acct=account, bal=balance, gimme=give`);
 
 const NUMBERS =
   parsePairs(`dos=2, tres=3, cuatro=4, cinco=5, seis=6, siete=7, ocho=8, nueve=9, diez=10
@@ -38,6 +38,7 @@ export function tokenize(question: string): string[] {
   const text = question
     .normalize('NFKC')
     .replace(/(?<=\d) k\b/gi, 'k')
+    .replace(/([a-z])\1{2,}/gi, '$1')
     .replace(/%/g, ' porcentaje ')
     .replace(/ [&+] /g, ' , ')
     .replace(/>/g, ' arriba de ')

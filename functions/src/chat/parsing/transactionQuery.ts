@@ -1,4 +1,5 @@
-import { isWithin, type Day } from '@alcorte/domain/day';
+import { monthsLater } from '@alcorte/domain/calendar/cycle';
+import { isWithin, monthNumberOf, type Day } from '@alcorte/domain/day';
 import type { Books } from '@alcorte/domain/ledger/totals';
 import type { Cue } from '../lexicon/lexicon';
 import {
@@ -16,7 +17,11 @@ import { hasAnyCue, type Terms } from './terms';
 
 /** A comparison that names one period is with the current one, or with the one before it. */
 function completePeriods({ periods, startsWithBaseline }: Terms, today: Day): Period[] {
-  if (periods.length > 1) return periods;
+  const [first, second] = periods;
+  // "Este septiembre contra el del año pasado" compares two Septembers.
+  if (first?.unit === 'month' && second?.unit === 'year')
+    return [first, getUnitPeriod('month', monthsLater(second.from, monthNumberOf(first.from) - 1))];
+  if (second) return periods;
   const [period = getUnitPeriod('month', today)] = periods;
   return startsWithBaseline && period.unit && !isWithin(today, period)
     ? [getUnitPeriod(period.unit, today), period]
@@ -90,6 +95,17 @@ function buildNetQuery(terms: Terms, today: Day): Query | null {
   });
 }
 
+/** Nothing is bought with a loan or an investment, so such a name was meant in another sense. */
+function namesNonSpendingAccount({ accountGroups, subjects }: Terms, { accounts }: Books): boolean {
+  const nonSpendingIds = accounts
+    .filter(({ type }) => type === 'loan' || type === 'investment')
+    .map(({ id }) => id);
+  return (
+    !listCategoryIds(subjects).includes('fees') &&
+    accountGroups.some((ids) => ids.every((id) => nonSpendingIds.includes(id)))
+  );
+}
+
 /** Null when the terms do not form one question about transactions. */
 export function buildTransactionQuery(allTerms: Terms, books: Books, today: Day): Query | null {
   if (isNetQuestion(allTerms)) return buildNetQuery(allTerms, today);
@@ -118,6 +134,7 @@ export function buildTransactionQuery(allTerms: Terms, books: Books, today: Day)
     listCategoryIds([subject]).length > 1 &&
     subject.every((criterion) => 'categoryId' in criterion);
   if (flow === null || operation === null || subjects.some(mixesCategories)) return null;
+  if (flow === 'spending' && namesNonSpendingAccount(terms, books)) return null;
 
   const comparesPeriods =
     operation.intent === 'comparison' && subjects.length < 2 && terms.accountGroups.length < 2;
