@@ -2,11 +2,11 @@ import Decimal from 'decimal.js';
 import { add, min, multiply, subtract, sum, toMoney, ZERO, type Money } from '../money';
 
 export const MAX_LOAN_MONTHS = 480;
-const IVA = '0.16';
+const IVA_RATE = '0.16';
 
 export interface LoanTerms {
   principal: Money;
-  /** The yearly rate, as `12` for 12%. */
+  /** The annual rate, as `12` for 12%. */
   annualPercent: string;
   months: number;
   /** Adds IVA on each month's interest, on top of the payment. */
@@ -34,8 +34,8 @@ export function simulateLoan({ principal, annualPercent, months, withIva }: Loan
   const table: LoanPayment[] = [];
   for (let balance = principal, number = 1; balance !== ZERO; number++) {
     const interest = multiply(balance, rate);
-    const iva = withIva ? multiply(interest, IVA) : ZERO;
-    // The last payment takes up the rounding, so the balance ends at exactly zero.
+    const iva = withIva ? multiply(interest, IVA_RATE) : ZERO;
+    // The last payment absorbs the rounding error, so the balance ends at exactly zero.
     const repaid = number === months ? balance : min(subtract(payment, interest), balance);
     balance = subtract(balance, repaid);
     table.push({

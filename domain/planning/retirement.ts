@@ -28,10 +28,8 @@ export function projectRetirement({
   const months = years * 12;
   const rate = Decimal.div(returnPercent, 1200);
   const growth = rate.plus(1).pow(months);
-  const perPesoContributed = rate.isZero() ? months : growth.minus(1).div(rate);
-  const futureValue = growth
-    .mul(savings)
-    .plus(Decimal.mul(monthlyContribution, perPesoContributed));
+  const annuityFactor = rate.isZero() ? months : growth.minus(1).div(rate);
+  const futureValue = growth.mul(savings).plus(Decimal.mul(monthlyContribution, annuityFactor));
   return {
     contributed: toMoney(Decimal.mul(monthlyContribution, months).plus(savings)),
     futureValue: toMoney(futureValue),

@@ -1,19 +1,16 @@
-import {
-  addDays,
-  addMonths,
-  lastDayOf,
-  monthOf,
-  monthsThrough,
-  type Day,
-  type Month,
-} from '../day';
+import { addMonths, lastDayOf, monthOf, monthsThrough, type Day, type Month } from '../day';
 import type { Account } from '../entities/account';
 import { typedAnchor, type Anchor } from '../entities/anchor';
 import type { Snapshot } from '../entities/snapshot';
 import type { Transaction } from '../entities/transaction';
-import { balanceReader, netWorthOf, newestAnchors, type Balances } from '../ledger/balances';
-import { compareText } from '../lists';
-import { subtract, ZERO, type Money } from '../money';
+import {
+  balanceReader,
+  netWorthOf,
+  newestAnchors,
+  type Balance,
+  type Balances,
+} from '../ledger/balances';
+import { add, subtract, ZERO, type Money } from '../money';
 
 /** Bounds the history when a row has a mistyped year. */
 const MAX_SNAPSHOT_COUNT = 120;
@@ -43,48 +40,17 @@ function findFirstRowDays(rowGroups: readonly (readonly Transaction[])[]): Map<s
   return firstDays;
 }
 
-/** For each account with rows before its first anchor, derives the balance before those rows. */
-function deriveOpeningAnchors(
-  { accounts, anchors, rowsByMonth }: SnapshotInput,
-  firstRowDays: ReadonlyMap<string, Day>,
-): Anchor[] {
-  const sortedAnchors = [...anchors].sort(
-    (a, b) => compareText(a.day, b.day) || b.createdAt - a.createdAt,
-  );
-  const firstAnchors: Anchor[] = [];
-  const zeroAnchors: Anchor[] = [];
-  for (const [accountId, firstRowDay] of firstRowDays) {
-    const firstAnchor = sortedAnchors.find((anchor) => anchor.accountId === accountId);
-    if (!firstAnchor || firstAnchor.day <= firstRowDay) continue;
-    firstAnchors.push(firstAnchor);
-    zeroAnchors.push(createEndOfDayAnchor(accountId, addDays(firstRowDay, -1), ZERO));
-  }
-  // A statement can hold a row that is dated after its closing day.
-  const rowGroups = Object.entries(rowsByMonth)
-    .filter(([month]) => firstAnchors.some(({ day }) => month <= addMonths(monthOf(day), 1)))
-    .map(([, rows]) => rows);
-  // The true balance and the one that starts from zero differ by the opening balance.
-  const fromFirstAnchor = balanceReader(accounts, firstAnchors)(rowGroups);
-  const fromZero = balanceReader(accounts, zeroAnchors)(rowGroups);
-  return zeroAnchors.map((anchor) => ({
-    ...anchor,
-    balance: subtract(
-      getAmount(fromFirstAnchor, anchor.accountId),
-      getAmount(fromZero, anchor.accountId),
-    ),
-  }));
-}
-
-/** Carries each month's closing balances into the next, so that every row is read once. */
+/**
+ * Carries each month's closing balances into the next, so that a row is read about once. An account
+ * starts from zero, and its first anchor corrects the months before it.
+ */
 function computeMonthEndBalances(
-  input: SnapshotInput,
+  { accounts, anchors, rowsByMonth }: SnapshotInput,
   months: readonly Month[],
-  firstRowDays: ReadonlyMap<string, Day>,
 ): Map<Month, Balances> {
-  const { accounts, rowsByMonth } = input;
-  const anchors = [...input.anchors, ...deriveOpeningAnchors(input, firstRowDays)];
-  const balancesByMonth = new Map<Month, Balances>();
+  const balancesByMonth = new Map<Month, Map<string, Balance>>();
   let carriedAnchors: Anchor[] = [];
+  let previousAnchors = new Map<string, Anchor>();
   let previousMonth = '';
   for (const month of months) {
     const lastDay = lastDayOf(month);
@@ -92,10 +58,24 @@ function computeMonthEndBalances(
       .filter(([rowMonth]) => rowMonth > previousMonth && rowMonth <= month)
       .map(([, rows]) => rows);
     const balances = balanceReader(accounts, [...anchors, ...carriedAnchors], lastDay)(rowGroups);
-    balancesByMonth.set(month, balances);
+    const readUnanchoredBalances = balanceReader(accounts, carriedAnchors, lastDay);
+    const currentAnchors = newestAnchors(anchors, lastDay);
+    for (const accountId of currentAnchors.keys()) {
+      if (previousAnchors.has(accountId)) continue;
+      const openingBalance = subtract(
+        getAmount(balances, accountId),
+        getAmount(readUnanchoredBalances(rowGroups), accountId),
+      );
+      for (const earlierBalances of balancesByMonth.values()) {
+        const amount = add(getAmount(earlierBalances, accountId), openingBalance);
+        earlierBalances.set(accountId, { amount, asOf: null });
+      }
+    }
+    balancesByMonth.set(month, new Map(balances));
     carriedAnchors = accounts.map(({ id }) =>
       createEndOfDayAnchor(id, lastDay, getAmount(balances, id)),
     );
+    previousAnchors = currentAnchors;
     previousMonth = month;
   }
   return balancesByMonth;
@@ -121,7 +101,7 @@ export function computeSnapshots(input: SnapshotInput): Snapshot[] {
       .map((account) => ({ ...account, archived: false }));
   }
 
-  return [...computeMonthEndBalances(input, months, firstRowDays)].map(([month, balances]) => {
+  return [...computeMonthEndBalances(input, months)].map(([month, balances]) => {
     const { assets, liabilities } =
       month === currentMonth
         ? netWorthOf(accounts, currentBalances)
