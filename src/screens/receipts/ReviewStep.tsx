@@ -1,5 +1,5 @@
 import type { Receipt } from '@alcorte/domain/calls/receipts';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +8,8 @@ import { Card } from '../../components/Card';
 import { useForm } from '../../components/fields/useForm';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { useConfirmDiscard } from '../../components/overlays/ConfirmProvider';
 import { Screen } from '../../components/Screen';
+import { useConfirmBeforeLeaving } from '../../hooks/useConfirmBeforeLeaving';
 import { useRecords } from '../../hooks/useLedger';
 import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store';
@@ -23,10 +23,7 @@ import { useSaveReceipt } from './useSaveReceipt';
 /** Closes the screen once `isSaved`; until then, leaving it requires confirmation. */
 function useCloseWhenSaved(isSaved: boolean) {
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
-  usePreventRemove(!isSaved, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+  useConfirmBeforeLeaving(!isSaved);
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
