@@ -1,4 +1,10 @@
-import { defineGroup, formatIncome, formatLatestCharge, formatSpending, listLargestCharges } from '../expectedFigures';
+import {
+  defineGroup,
+  formatIncome,
+  formatLatestCharge,
+  formatSpending,
+  listLargestCharges,
+} from '../expectedFigures';
 
 // prettier-ignore
 export const CONVERSATIONAL_QUESTIONS = [
@@ -33,6 +39,7 @@ export const CONVERSATIONAL_QUESTIONS = [
     gasté más este noviembre que el del año pasado?`),
   defineGroup(listLargestCharges(1, '11'), `
     What single purchase cost me the most in November?
+    what's the largest amount I spent at once in November
     mi gasto más grande de noviembre cuál fue`),
   defineGroup([formatLatestCharge('costco')], `
     mi último cargo de costco de cuánto fue`),
@@ -56,6 +63,8 @@ export const CONVERSATIONAL_QUESTIONS = [
     What bills are due before the end of the month?`),
   defineGroup(['$388.00'], `
     qué plataformas estoy pagando`),
+  defineGroup(['$', 'Netflix', 'Spotify'], `
+    qué apps me cobran mensualmente`),
   defineGroup(null, `
     siento que gasto mucho en regalos, cuánto fue en noviembre?
     le compré flores a mi novia, cuánto gasté?
@@ -65,5 +74,6 @@ export const CONVERSATIONAL_QUESTIONS = [
     Mi primo debe mucho dinero, ¿cuánto debe?
     Tengo hambre, ¿qué pido en Rappi?
     quiero aumentar mi límite de crédito
+    order me a pizza
     how much do I owe my landlord`),
 ];

@@ -19,7 +19,11 @@ describe('selects the total over', () => {
     ['a loyalty balance', 'TOTAL 64.00 | SALDO TOTAL 950.00 | TOTAL PUNTOS 1,200.00', '64.00'],
     ['the tax total', 'TOTAL 58.00 | TOTAL IVA 8.00 | TOTAL DE IMPUESTOS 8.00', '58.00'],
     ['a product named Total', 'COLGATE TOTAL 45.00 | JABON 20.00 | TOTAL 65.00', '65.00'],
-    ['a card payment with a cash withdrawal', 'TOTAL 432.00 | TARJETA 932.00 | RETIRO DE EFECTIVO 500.00 | IMPORTE 932.00', '432.00'],
+    [
+      'a card payment with a cash withdrawal',
+      'TOTAL 432.00 | TARJETA 932.00 | RETIRO DE EFECTIVO 500.00 | IMPORTE 932.00',
+      '432.00',
+    ],
     ['a prize', 'IMPORTE $40.00 | Participa y gana $10,000.00', '40.00'],
     [
       'the dollar equivalent',
@@ -50,7 +54,11 @@ describe('selects the total over', () => {
 
 describe('tips', () => {
   testCases([
-    ['excludes a table of tips under a heading', 'Total 470.00 | Propina | 10% 47.00 Total 517.00 | 15% 70.50 Total 540.50', '470.00'],
+    [
+      'excludes a table of tips under a heading',
+      'Total 470.00 | Propina | 10% 47.00 Total 517.00 | 15% 70.50 Total 540.50',
+      '470.00',
+    ],
     ['includes a charged tip', 'CONSUMO $500.00 | PROPINA $50.00 | TOTAL $550.00', '550.00'],
     [
       'includes a charged percentage',
@@ -128,7 +136,11 @@ describe('recovers from', () => {
     ],
     ['a comma read as a space', 'SUBTOTAL 1,100.00 | IVA 176.00 | TOTAL 1 276.00', '1276.00'],
     ['an item count before the amount', 'VESTIDO 899.00 | Total 1 899.00', '899.00'],
-    ['a fuel slip with no total', 'PRODUCTO LITROS PRECIO IMPORTE | MAGNA 20.842 $23.99 $500.00', '500.00'],
+    [
+      'a fuel slip with no total',
+      'PRODUCTO LITROS PRECIO IMPORTE | MAGNA 20.842 $23.99 $500.00',
+      '500.00',
+    ],
     ['a voucher with no label', 'Taquería El Paisa | $260.00 MXN | Pago aprobado', '260.00'],
     ['a dropped decimal point', 'PAN 85.50 | TOTAL 8550', '85.50'],
     ['an illegible total', 'TOTAL | EFECTIVO 100.00 | CAMBIO 14.50', '85.50'],

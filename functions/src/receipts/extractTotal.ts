@@ -86,12 +86,12 @@ function repairMisreadTotals(amounts: PrintedAmount[], derived: number[]): Print
   return amounts.map((amount) => {
     const isConfirmed =
       corroborated.includes(amount.cents) ||
-      amounts.some(
-        (other) => other !== amount && other.cents === amount.cents,
-      );
+      amounts.some((other) => other !== amount && other.cents === amount.cents);
     if (!isTotalKind(amount.kind) || isConfirmed) return amount;
     const centsWithoutSign = Number(String(amount.cents).replace(/^[3589](?=[1-9])/, ''));
-    const cents = corroborated.find((value) => [centsWithoutSign, amount.joinedCents].includes(value));
+    const cents = corroborated.find((value) =>
+      [centsWithoutSign, amount.joinedCents].includes(value),
+    );
     return cents ? { ...amount, cents } : amount;
   });
 }

@@ -95,7 +95,7 @@ export const FIGURE_CUES = {
       income (minus|less) (my |)(expenses|spending), (end|ended) up with, net savings, profit
       (am i|was i) (positive|negative|ahead), (live |living |lived |)within my means
       left (at|by) the end
-      (gain|make|made) or (lose|lost), ahead or behind`,
+      (gain|make|made) or (lose|lost), ahead or behind, left after`,
   },
   summary: {
     es: `resum(en|e|eme), reporte, finanzas, como me fue, como cerre, situacion(| financiera)
@@ -111,7 +111,7 @@ export const FIGURE_CUES = {
       should i (save|set aside|put aside|be saving)`,
   },
   remaining: {
-    es: 'qued(a|an|o|aron|e), rest(a|an|ante)',
+    es: 'qued(a|an|o|aron|e), rest(a|an|ante), margen, espacio',
     en: 'left, remain(|s|ing), room',
   },
   /** A budget's remainder, or an account's when the question names one. */

@@ -49,7 +49,8 @@ export const FILLERS: Phrases = {
     monton, buen rato, que es (en |)lo, echame, avientame, mandame, hazme, ponme, tirame
     sueltame, a (mi|la) cartera, (al|a mi|mi|el) bolsillo, de antemano
     (necesito|ocupo) (el|la|los|las|un|una|mi|mis|que me digas), sin (anestesia|rodeos|miedo|pena)
-    antes de (llegar|que llegue)`,
+    antes de (llegar|que llegue), hol(i|is|iwis|ita), quiubo(|le), que (tranza|pex|rollo), oigan, ola
+    buenas buenas, disculpe, chat, bot, asistente, (el|un) paro`,
   en: `a, an, the, i, im, ive, id, me, my, mine, we, our, you, u, it, its, is, are, was, were, be
     been, am, do, does, has, have, had, of, in, on, at, to, for, from, with, by, into
     toward(|s), via, using, through, across, during, about, around, over, under, as, up, out
@@ -77,5 +78,6 @@ export const FILLERS: Phrases = {
     precisely, mainly, purely, simply, finally, actual, alone, itself, high, heavy, huge
     pretty, quite, rather, maybe, perhaps, tied up, parked
     stored, held, in advance, need (the|my|a)
-    before (i |)(hit|hitting|reach|reaching)`,
+    before (i |)(hit|hitting|reach|reaching), (at |)once, in one go, morning, afternoon, evening
+    howdy, hiya, heya, sup, sorry, alright, cheers, btw, tbh`,
 };

@@ -4,7 +4,7 @@ import type { Phrases } from './phrases';
 export const OPERATION_CUES = {
   howMuch: {
     es: `cuanto, cuanta, que tanto, cuantos (pesos|varos), monto, cantidad, importe, suma(|n|me)
-      asciende(|n), ascendi(o|eron), a cuanto, cuantito, sumaron, sumo
+      asciende(|n), ascendi(o|eron), a cuanto(| llego), cuantito, sumaron, sumo
       cuantos (gastos|ingresos) en total
       (hazme|haz|sacame|saca|echame|hacer|sacar) (la cuenta|las cuentas|cuentas|la suma)`,
     en: `how much, amount, sum, add up, the damage, added up, come to, came to, how big, how bad
@@ -93,7 +93,7 @@ export const OPERATION_CUES = {
       frente, cambi(o|aron), subi(o|eron|do), baj(o|aron|e|ado), aument(o|aron|e|ado)
       disminuy(o|eron), crecio, vario, a comparacion, en relacion
       (he |)(aumentado|bajado|cambiado|disminuido|reducido), reduje, variacion, incremento
-      comparan`,
+      comparan, evolucion(|o|ado|aron)`,
     en: `compar(e|ed|es|ing|ison), difference, chang(e|ed), increas(e|ed), decreas(e|ed), higher
       lower, (go|went|gone) (up|down), up or down, stack up, bigger, smaller, rise, rose, grew
       trend(|ing), cut back, relative`,
@@ -122,7 +122,10 @@ export const OPERATION_CUES = {
     es: '(en|de) eso, ahi, alli',
     en: '(on|at|for) (that|it), (spend|spent|go|buy|shop) there',
   },
-  followUp: { es: 'que tal, que hay de, ese (mes|ano|periodo), esa semana', en: '(what|how) about, same for, that (month|year|week)' },
+  followUp: {
+    es: 'que tal, que hay de, ese (mes|ano|periodo), esa semana',
+    en: '(what|how) about, same for, that (month|year|week)',
+  },
   thanks: { es: '(muchas |mil |)gracias', en: 'thanks, thank you, thx' },
   help: {
     es: 'ayuda, que (puedes|sabes) hacer, que (te |)puedo preguntar(|te), quien eres, como funcionas, en que (me |)(puedes ayudar|puedes ayudarme|ayudas)',
@@ -148,6 +151,6 @@ export const OPERATION_CUES = {
       predict, did i have in (my|the|savings|checking)
       (what is|whats) (a|an), explain, best, invest, delete, cancel
       create, add, set, remove, was my (balance|debt|net worth), score, interest rate, apr
-      good idea, worth it`,
+      good idea, worth it, (order|buy|book) me`,
   },
 } satisfies Record<string, Phrases>;

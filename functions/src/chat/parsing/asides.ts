@@ -70,7 +70,10 @@ const isBrand = ({ kind }: Criterion) => kind === 'brand';
 function listAsideSubjects(request: Terms, aside: Terms, asideText: string): Subject[] {
   const isRelevant = (criterion: Criterion) =>
     criterion.kind !== 'word' ||
-    (hasAnyCue(aside, ...SPENDING_CUES) && new RegExp(`\\b(?:en|on|at)(?: el| la| los| las| the)? ${criterion.word}\\b`).test(asideText));
+    (hasAnyCue(aside, ...SPENDING_CUES) &&
+      new RegExp(`\\b(?:en|on|at)(?: el| la| los| las| the)? ${criterion.word}\\b`).test(
+        asideText,
+      ));
   const subjects = aside.subjects
     .map((subject) => subject.filter(isRelevant))
     .filter((subject) => subject.length > 0);
@@ -103,7 +106,8 @@ export function mergeAside(request: Terms, aside: Terms, asideText: string): Ter
     (hasAnyCue(aside, ...SPENDING_CUES) || aside.periods.every(({ unit }) => unit !== 'day'));
   const inheritsAccounts =
     request.accountGroups.length === 0 &&
-    (!isSelfContained || (hasAnyCue(request, ...SPENDING_CUES) && hasAnyCue(aside, 'use', ...SPENDING_CUES)));
+    (!isSelfContained ||
+      (hasAnyCue(request, ...SPENDING_CUES) && hasAnyCue(aside, 'use', ...SPENDING_CUES)));
   return {
     ...request,
     cues,

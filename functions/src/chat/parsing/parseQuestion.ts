@@ -162,8 +162,7 @@ function extractRequestTerms(
   if (!hasOwnTopic(request) && isWholeUnderstood) return whole;
   const aside = extractTerms(texts.aside, clauseContext, protectedWords).terms;
   const merged = mergeAside(request, aside, texts.aside);
-  const isAsideUnrelated =
-    hasOwnTopic(request) && interpretTerms(merged, context) === 'unclear';
+  const isAsideUnrelated = hasOwnTopic(request) && interpretTerms(merged, context) === 'unclear';
   return { ...whole, terms: isAsideUnrelated ? request : merged };
 }
 
@@ -178,7 +177,9 @@ export function parseQuestion(
   const resolveTerms = (terms: Terms) =>
     previousTerms ? mergeFollowUp(previousTerms, terms) : terms;
   for (const previousQuestion of previousQuestions) {
-    const terms = resolveTerms(extractRequestTerms(previousQuestion, context, protectedWords).terms);
+    const terms = resolveTerms(
+      extractRequestTerms(previousQuestion, context, protectedWords).terms,
+    );
     if (typeof interpretTerms(terms, context) !== 'string') previousTerms = terms;
   }
   const { terms, ...rest } = extractRequestTerms(question, context, protectedWords);

@@ -91,11 +91,7 @@ export function buildSegments(
   language: Language,
   userPhrases: ReadonlyMap<string, UserMeaning>,
 ): Segment[] {
-  const candidates = matchPhrases(
-    expandAmbiguousWords(tokens),
-    language,
-    userPhrases,
-  );
+  const candidates = matchPhrases(expandAmbiguousWords(tokens), language, userPhrases);
   const hasCue = (cues: Cue[]) =>
     candidates.some(({ meaning }) => meaning?.cue && cues.includes(meaning.cue));
   const isAboutGoals = hasCue(['goal']) || (hasCue(GOAL_CUES) && !hasCue(FLOW_CUES));

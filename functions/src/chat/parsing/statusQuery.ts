@@ -27,7 +27,9 @@ const FLOW_CUES: Cue[] = [
 function isRecurringQuestion(terms: Terms): boolean {
   const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
   const { subjects, periods } = terms;
-  if (has('recurring')) return true;
+  const asksWhatIsPaidMonthly =
+    has('pay') && has('perMonth') && subjects.length === 0 && !has('howMuch', 'total', 'average');
+  if (has('recurring') || asksWhatIsPaidMonthly) return true;
   if (
     subjects.length === 0 ||
     has(...PAST_CUES, 'income', 'obtain', 'average', 'share', 'deductible')

@@ -14,7 +14,7 @@ const ABBREVIATIONS = parsePairs(`q=que, k=que, ke=que, d=de, x=por, xq=porque, 
 
 const NUMBERS =
   parsePairs(`dos=2, tres=3, cuatro=4, cinco=5, seis=6, siete=7, ocho=8, nueve=9, diez=10
-  once=11, doce=12, catorce=14, quince=15, veinte=20, treinta=30, cincuenta=50, sesenta=60, noventa=90
+  doce=12, catorce=14, quince=15, veinte=20, treinta=30, cincuenta=50, sesenta=60, noventa=90
   cien=100, doscientos=200, trescientos=300, quinientos=500, two=2, three=3, four=4, five=5, six=6
   seven=7, eight=8, nine=9, ten=10, twelve=12, fourteen=14, fifteen=15, twenty=20, thirty=30, sixty=60, ninety=90`);
 
@@ -39,6 +39,8 @@ export function tokenize(question: string): string[] {
     .normalize('NFKC')
     .replace(/(?<=\d) k\b/gi, 'k')
     .replace(/([a-z])\1{2,}/gi, '$1')
+    // "Once" is also an English word.
+    .replace(/\bonce(?= (?:de|al|d[ií]as|meses)\b)/gi, '11')
     .replace(/%/g, ' porcentaje ')
     .replace(/ [&+] /g, ' , ')
     .replace(/>/g, ' arriba de ')
