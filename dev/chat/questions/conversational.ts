@@ -75,5 +75,6 @@ export const CONVERSATIONAL_QUESTIONS = [
     Tengo hambre, ¿qué pido en Rappi?
     quiero aumentar mi límite de crédito
     order me a pizza
+    pay my Nu card
     how much do I owe my landlord`),
 ];

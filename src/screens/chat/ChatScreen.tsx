@@ -13,7 +13,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { useTier } from '../../hooks/useUser';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
-import { CHAT_TILE_STYLE, SuggestionChips, SuggestionList } from './Suggestions';
+import { CHAT_LOOK, SuggestionChips, SuggestionList } from './Suggestions';
 import { useThread } from './useThread';
 
 export function ChatScreen() {
@@ -79,7 +79,7 @@ export function ChatScreen() {
       }
       footer={(isPro || errorNotice) && footer}
     >
-      <Gate needs="pro" icon={CHAT_TILE_STYLE.icon} pitch={t('pitch')}>
+      <Gate needs="pro" icon={CHAT_LOOK.icon} pitch={t('pitch')}>
         {messages.length === 0 && pendingQuestion === undefined ? (
           <SuggestionList onSelect={askQuestion} />
         ) : (

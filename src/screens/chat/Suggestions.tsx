@@ -5,10 +5,10 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { EmptyState } from '../../components/States';
-import type { TileStyle } from '../../constants/looks';
+import type { Look } from '../../constants/looks';
 import { space } from '../../theme';
 
-export const CHAT_TILE_STYLE: TileStyle = { icon: 'chat-processing-outline', hue: 'violet' };
+export const CHAT_LOOK: Look = { icon: 'chat-processing-outline', hue: 'violet' };
 
 const SUGGESTIONS = [
   { key: 'breakdown', icon: 'chart-bar', hue: 'blue' },
@@ -30,7 +30,7 @@ export function SuggestionList({ onSelect }: SuggestionProps) {
   const { t } = useTranslation('chat');
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
-      <EmptyState {...CHAT_TILE_STYLE} title={t('intro.title')} message={t('intro.message')} />
+      <EmptyState {...CHAT_LOOK} title={t('intro.title')} message={t('intro.message')} />
       <Card list>
         {SUGGESTIONS.map(({ key, ...look }) => (
           <ListRow

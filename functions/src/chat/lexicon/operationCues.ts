@@ -151,6 +151,6 @@ export const OPERATION_CUES = {
       predict, did i have in (my|the|savings|checking)
       (what is|whats) (a|an), explain, best, invest, delete, cancel
       create, add, set, remove, was my (balance|debt|net worth), score, interest rate, apr
-      good idea, worth it, (order|buy|book) me`,
+      good idea, worth it`,
   },
 } satisfies Record<string, Phrases>;

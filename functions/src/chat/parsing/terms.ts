@@ -15,6 +15,8 @@ const RANKING_CUES: (Cue | undefined)[] = [
   'byMerchant',
 ];
 const POSSESSIVE = /\b(?:mi|mis|tengo|llevo|traigo|estoy|ando|cuanto cuento|my|i)\b/;
+const COMMAND =
+  /^(?:(?:please|can you|could you|puedes|podrias|porfa) )?(?:pay(?: off)?|order|buy|book|move|raise|lower|increase|pagale|pagame|comprame|pideme|abonale|(?<=s )pagar) (?:me|my|the|an?|mis?|la|el|una?|\d+)\b/;
 const CONNECTIVE = /^(?:,|en|de|del|el|la|y|con|in|on|for|and|with|the|bills?|recibos?)$/;
 const BASELINE_PREFIX =
   /\b(?:que|than|vs|versus|contra|against|compar\w+(?: \w+)? (?:con|with|to|al?)|relative to|respecto al?|frente al?)(?: (?:en|el|la|al|a|in|the|i did))*$/;
@@ -127,6 +129,7 @@ export function collectTerms(allSegments: readonly Segment[], bounds: AmountBoun
       .join(' ');
   const cues = new Set(segments.flatMap(({ cue }) => cue ?? []));
   if (segments[0]?.cue === 'and') cues.add('followUp');
+  if (COMMAND.test(segments.map(({ text }) => text).join(' '))) cues.add('unsupported');
   if (excluded.some(({ accountIds }) => accountIds)) cues.add('unsupported');
 
   return {
