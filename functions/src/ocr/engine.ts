@@ -14,6 +14,8 @@ const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   extra: { session: { intra_op: { allow_spinning: '0' } } },
 };
 
+const WARM_UP_INPUT = { planes: new Float32Array(3 * 48 * 96), shape: [1, 3, 48, 96] };
+
 /** Lists the CTC blank, the Latin characters and the space, in that order, without the Chinese. */
 function listLatinClasses(dictionary: string) {
   return ['', ...dictionary.trimEnd().split('\n'), ' ']
@@ -38,10 +40,14 @@ async function createEngine() {
     sessionOptions: { ...SESSION_OPTIONS, intraOpNumThreads: 1 },
     classIndexes: classes.map(({ index }) => index),
   });
-  const detection = await ort.InferenceSession.create(weights.detectionPath, {
-    ...SESSION_OPTIONS,
-    intraOpNumThreads: THREAD_COUNT,
-  });
+  const [detection] = await Promise.all([
+    ort.InferenceSession.create(weights.detectionPath, {
+      ...SESSION_OPTIONS,
+      intraOpNumThreads: THREAD_COUNT,
+    }),
+    // The process aborts if it exits while a worker is loading the model, so each must answer first.
+    ...Array.from({ length: THREAD_COUNT }, () => runRecognition(WARM_UP_INPUT)),
+  ]);
   return {
     sharp,
     Image: paddle.Image,
