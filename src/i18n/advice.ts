@@ -90,7 +90,7 @@ export const advice = strings(
         'We check every statement you upload for interest, double charges and unusual spending.',
     },
     history: {
-      emptyTitle: 'We haven’t sent you any advice yet',
+      emptyTitle: 'We haven’t sent you any insights yet',
       emptyMessage:
         'We notify you at most twice a week, and only when there’s something worth saying.',
       sentOn: 'Sent on {{day}}',
@@ -101,9 +101,9 @@ export const advice = strings(
       title: 'Choose notifications',
       description:
         'We notify you at most twice a week, in the daytime. What you turn off here still shows in the app.',
-      disabled: 'Advice notifications are off.',
-      undetermined: 'Shall we tell you when we find something? At most twice a week.',
-      denied: 'Your phone blocks Alcorte’s notifications, so you’ll only see advice here.',
+      disabled: 'Insight notifications are off.',
+      undetermined: 'Want a notification when we find something? At most twice a week.',
+      denied: 'Your phone blocks Alcorte’s notifications, so you’ll only see insights here.',
       enable: 'Turn on notifications',
     },
     kinds: {
@@ -111,8 +111,8 @@ export const advice = strings(
       'interest-and-fees': 'Interest and fees',
       'double-charge': 'Double charges',
       'high-utilization': 'Cards near their limit',
-      'instalment-load': 'Heavy instalments',
-      'price-rise': 'Price rises',
+      'instalment-load': 'Many installment plans',
+      'price-rise': 'Price increases',
       'new-subscription': 'New subscriptions',
       'category-spike': 'Unusual spending',
       'small-purchases': 'Small purchases that add up',

@@ -104,7 +104,7 @@ export const auth = strings(
     },
     signUp: {
       tab: 'New account',
-      title: 'Keep it all',
+      title: 'Keep your data safe',
       subtitle: 'Back up your data and try Pro free for {{days}} days, with no card.',
       submit: 'Sign up',
     },
@@ -162,7 +162,7 @@ export const auth = strings(
       invalidEmail: 'Enter an email like ana@mail.com.',
       shortPassword: 'Use at least {{min}} characters.',
       weakPassword: 'Choose a password that is harder to guess.',
-      wrongCredentials: 'The email or the password doesn’t match.',
+      wrongCredentials: 'The email or password is incorrect.',
       emailInUse: 'That email already has an account. Sign in from “I have an account”.',
       otherProvider: 'That email already has an account. Sign in the way you created it.',
       disabled: 'This account is suspended.',

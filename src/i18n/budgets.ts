@@ -25,7 +25,7 @@ export const budgets = strings(
     added_other: 'Agregamos {{count}} presupuestos',
     removed: 'Presupuesto eliminado',
     empty: {
-      title: 'Ponle un límite a cada gasto',
+      title: 'Ponle límite a tus gastos',
       message: 'Decide cuánto quieres gastar por categoría. Te avisamos al 80% y al 100%.',
     },
     sheet: {
@@ -39,7 +39,7 @@ export const budgets = strings(
       open: 'Sugerir límites',
       title: 'Límites sugeridos',
       basis: 'Tu gasto promedio en meses completos ({{months}}), redondeado hacia arriba.',
-      detail: 'Límite de {{limit}} · promedio de {{average}}',
+      detail: 'Límite {{limit}} · promedio {{average}}',
       accept_one: 'Usar {{count}} límite',
       accept_other: 'Usar {{count}} límites',
     },

@@ -81,7 +81,12 @@ export const calendar = strings(
     showMonth: 'See month',
     emptyDay: 'No payments or closing dates on this day.',
     emptyMonth: 'No payments or closing dates this month.',
-    kinds: { due: 'Due date', statement: 'Closing', charge: 'Recurring', instalment: 'Instalment' },
+    kinds: {
+      due: 'Due date',
+      statement: 'Closing',
+      charge: 'Recurring',
+      instalment: 'Installment',
+    },
     event: {
       due: 'payment due',
       estimatedDue: 'estimated due date',
@@ -89,7 +94,7 @@ export const calendar = strings(
       payableUntil: 'You can pay until {{day}}',
       statement: 'closing date',
       estimatedStatement: 'estimated closing date',
-      instalment: 'instalment {{number}} of {{total}}',
+      instalment: 'installment {{number}} of {{total}}',
       paid: 'Paid',
     },
     bill: {

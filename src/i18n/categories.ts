@@ -75,16 +75,17 @@ export const categories = strings(
       confirm: 'Delete category',
     },
     rules: 'Your rules',
-    noRules: 'When you change a transaction’s category, we offer to remember it for that merchant.',
+    noRules:
+      'When you change a transaction’s category, we’ll offer to remember it for that merchant.',
     seeTransactions: 'See transactions',
     removeRule: 'Remove the rule for {{merchant}}',
     ruleRemoved: 'Rule removed. Your transactions stay as they are.',
     offer: {
       title: 'Always put {{merchant}} in {{category}}?',
-      others_one: 'We change 1 more transaction from this merchant and remember it from now on.',
+      others_one: 'We’ll change 1 more transaction from this merchant and remember it from now on.',
       others_other:
-        'We change {{count}} more transactions from this merchant and remember it from now on.',
-      future: 'We remember it for your next statements.',
+        'We’ll change {{count}} more transactions from this merchant and remember it from now on.',
+      future: 'We’ll remember it for your next statements.',
       changeAll: 'Change all and remember',
       remember: 'Remember',
       onlyThis: 'Only this one',

@@ -74,7 +74,7 @@ export const challenges = strings(
       operation: 'What to record',
       add: 'Add',
       set: 'Correct my total',
-      hint: 'You have saved {{amount}}. This moves no money from your accounts.',
+      hint: 'You have saved {{amount}}. This doesn’t move any money.',
     },
     invite: {
       hint: 'Up to {{max}} people can join with this code.',

@@ -27,7 +27,7 @@ export const chat = strings(
       Calendar: 'Ver calendario',
       Recurring: 'Ver cargos recurrentes',
       Wealth: 'Ver metas',
-      Afford: 'Abrir “¿Me alcanza?”',
+      Afford: 'Abrir «¿Me alcanza?»',
     },
     clear: {
       action: 'Borrar conversación',

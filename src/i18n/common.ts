@@ -184,10 +184,11 @@ export const common = strings(
       'account-deleted': 'This account was deleted. You can create a new one.',
       'needs-pro': 'This is part of Pro',
       'needs-family-plan': 'You need the Family plan.',
-      'allowance-used': 'You have used this month’s readings on your plan.',
-      'guest-allowance-used': 'You have used your guest readings. Create a free account to go on.',
+      'allowance-used': 'You have used this month’s uploads on your plan.',
+      'guest-allowance-used':
+        'You have used your guest uploads. Create a free account to continue.',
       'guests-paused':
-        'Guest readings have run out for today. Create a free account or come back tomorrow.',
+        'Guest uploads have run out for today. Create a free account or come back tomorrow.',
       'too-many-tries': 'Too many tries. Wait a while and try again.',
       'not-allowed': 'You are not allowed to do this.',
       'not-found': 'That no longer exists.',
@@ -197,7 +198,7 @@ export const common = strings(
       'already-in-family': 'You are already in a family. Leave it first.',
       'budget-already-shared': 'Someone in your family already shares a budget for that category.',
       'challenge-ended': 'This challenge has ended.',
-      'challenge-full': 'This challenge has no places left.',
+      'challenge-full': 'This challenge is full.',
     },
   },
 );

@@ -40,11 +40,11 @@ export const dashboard = strings(
     balanceAsOf: 'Total balance as of {{day}}',
     balanceIn: 'Separate {{currency}} balance',
     balanceMeaning:
-      'It is what you have less what you owe, from each account’s latest figure. It does not change with the month you are viewing.',
+      'It is what you have minus what you owe, from each account’s latest figure. It does not change with the month you are viewing.',
     income: 'Income',
     spending: 'Spending',
     refunds: 'Refunds',
-    refundsMeaning: 'Refunds are not taken off your spending or counted as income.',
+    refundsMeaning: 'Refunds aren’t subtracted from your spending or counted as income.',
     ofMonth: '{{figure}} in {{month}}',
     whereItWent: 'Where it went',
     seeAll: 'See all',
@@ -63,7 +63,7 @@ export const dashboard = strings(
     empty: {
       title: 'See where your money went',
       message:
-        'Upload your statement’s PDF. We sort it by category and check it against your bank to the centavo.',
+        'Upload your statement PDF. We sort it by category and check it against your bank to the centavo.',
       action: 'Upload my first PDF',
       byHand: 'I’d rather log an expense',
       promise: 'We never ask for your bank login.',

@@ -178,7 +178,7 @@ export const family = strings(
       label: 'Dissolve the family',
       title: 'Dissolve the family?',
       message:
-        'The others lose the family’s Pro, and budgets stop being shared. Everyone keeps their data. Your plan is not cancelled.',
+        'The others lose the family’s Pro, and budgets stop being shared. Everyone keeps their data. Your plan is not canceled.',
       confirm: 'Dissolve',
     },
     budgets: {

@@ -2,7 +2,7 @@ import { strings } from './strings';
 
 export const receipts = strings(
   {
-    title: 'Escanear ticket',
+    title: 'Fotografiar ticket',
     take: 'Tomar foto',
     gallery: 'Elegir de la galería',
     torchOn: 'Encender la linterna',
@@ -57,12 +57,12 @@ export const receipts = strings(
       label: 'Foto del ticket',
       enlarge: 'Ver el ticket completo',
       shrink: 'Reducir la foto',
-      elsewhere: 'La foto del ticket está solo en el teléfono donde lo escaneaste.',
+      elsewhere: 'La foto del ticket está solo en el teléfono donde la tomaste.',
       failed: 'No se pudo abrir la foto del ticket.',
     },
   },
   {
-    title: 'Scan a receipt',
+    title: 'Snap receipt',
     take: 'Take photo',
     gallery: 'Choose from gallery',
     torchOn: 'Turn the flashlight on',
@@ -116,7 +116,7 @@ export const receipts = strings(
       label: 'Photo of the receipt',
       enlarge: 'Show the whole receipt',
       shrink: 'Shrink the photo',
-      elsewhere: 'The receipt’s photo is only on the phone where you scanned it.',
+      elsewhere: 'The receipt’s photo is only on the phone where you took it.',
       failed: 'The receipt’s photo couldn’t be opened.',
     },
   },

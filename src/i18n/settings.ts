@@ -14,8 +14,7 @@ export const settings = strings(
       language: 'Idioma',
       followPhone: 'El del teléfono',
       currency: 'Moneda principal',
-      currencyHint:
-        'Sus montos se muestran sin siglas; los de otras monedas, con ellas. No convierte nada.',
+      currencyHint: 'Los montos en otra moneda se muestran con sus siglas. No convertimos nada.',
       currencies: {
         MXN: 'Peso mexicano',
         USD: 'Dólar estadounidense',
@@ -122,9 +121,8 @@ export const settings = strings(
       title: 'Language and currency',
       language: 'Language',
       followPhone: 'Same as the phone',
-      currency: 'Currency display',
-      currencyHint:
-        'Its amounts show without a currency code; other currencies keep theirs. Nothing is converted.',
+      currency: 'Main currency',
+      currencyHint: 'Amounts in other currencies show their code. Nothing is converted.',
       currencies: {
         MXN: 'Mexican peso',
         USD: 'US dollar',
@@ -143,7 +141,7 @@ export const settings = strings(
         label: 'Card reminders',
         detail: 'Before the statement date and the due date',
       },
-      notifyAdvice: { label: 'Advice', detail: 'With Pro, at most 2 a week' },
+      notifyAdvice: { label: 'Insights', detail: 'With Pro, at most 2 a week' },
       notifyWithDetails: {
         label: 'Show amounts and merchants',
         detail: 'They can be seen on a locked phone',

@@ -23,7 +23,7 @@ export const sync = strings(
   {
     downloading: 'Downloading your history. Figures may change.',
     downloadPaused:
-      'Part of your history is still to download. We’ll go on when there’s a connection.',
+      'Part of your history hasn’t downloaded yet. We’ll continue when you’re back online.',
     sending_one: 'Sending 1 change',
     sending_other: 'Sending {{count}} changes',
     waiting_one: '1 change will be sent when there’s a connection',

@@ -39,11 +39,11 @@ export const taxes = strings(
     total: 'Marked deductible in {{year}}',
     invoiceNotice:
       'This is an estimate. SAT needs an invoice (CFDI) with your RFC for each expense, and applies yearly caps.',
-    paidInCash: 'Paid in cash: SAT asks for a card, transfer or cheque.',
+    paidInCash: 'Paid in cash: SAT asks for a card, transfer or check.',
     suggestions: 'These may be deductible',
     suggestionsDetail: 'Add those that have an invoice.',
     mark: 'Mark {{description}} as deductible',
-    emptyTitle: 'No deductibles in {{year}}',
+    emptyTitle: 'No deductions in {{year}}',
     emptyMessage:
       'Open a transaction and mark it deductible: doctors, dentists, tuition, medical insurance or donations.',
     openTransactions: 'See my transactions',

@@ -10,7 +10,7 @@ export const wealth = strings(
     seeMonths: 'Ver cifras',
     today: 'Hoy',
     chartDescription: 'Tu patrimonio pasó de {{first}} en {{month}} a {{last}} hoy.',
-    snapshotDetail: 'Activos {{assets}} · Deudas {{debts}}',
+    snapshotDetail: 'Tenías {{assets}} · Debías {{debts}}',
     historyNote:
       'Saldos al cierre de cada mes, de tus cuentas en pesos. Cada cuenta aparece desde su primer dato.',
     needsHistory: 'Sube estados de cuenta de meses anteriores para ver cómo cambia tu patrimonio.',
@@ -65,7 +65,7 @@ export const wealth = strings(
       dated: 'Set aside {{monthlyAmount}} a month to get there by {{deadline}}.',
       overdue: 'The deadline was {{deadline}}. {{remaining}} to go.',
       contribute: 'Contribute',
-      contributionHint: 'This only records your progress: it moves no money from your accounts.',
+      contributionHint: 'This only records your progress: it doesn’t move any money.',
     },
   },
 );

@@ -64,7 +64,7 @@ export const ENGLISH_TEMPLATES: Templates = {
   }),
   'instalment-load': (facts, { money, wholeMoney, month }, value) => ({
     title: `Instalments take ${facts.percent}% of your income`,
-    privateTitle: 'Check your instalment plans',
+    privateTitle: 'Check your installment plans',
     body:
       `You pay ${money(value)} a month on ${facts.planCount === 1 ? 'one plan' : `${facts.planCount} plans`}, ` +
       `and about ${wholeMoney(facts.monthlyIncome)} comes into your accounts. You still owe ${money(facts.pending)}.`,

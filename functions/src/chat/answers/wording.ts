@@ -96,7 +96,7 @@ export function formatScope(
     ...formatBounds(query, context),
     query.deductibleOnly &&
       translate('solo lo marcado como deducible', 'only what is marked deductible'),
-    query.instalmentsOnly && translate('solo mensualidades', 'only instalments'),
+    query.instalmentsOnly && translate('solo mensualidades', 'only installments'),
   ].filter(Boolean);
   return [
     isCardPayment(query)
