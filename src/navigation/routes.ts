@@ -19,7 +19,7 @@ import { transactionsRoutes } from '../screens/transactions/routes';
 import { wealthRoutes } from '../screens/wealth/routes';
 import type { RouteTable } from './types';
 
-export const ROUTES: RouteTable = {
+export const ROUTES: Required<RouteTable> = {
   ...accountsRoutes,
   ...adviceRoutes,
   ...authRoutes,

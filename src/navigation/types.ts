@@ -50,9 +50,12 @@ export type StackRoutes = {
 
 export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
 
-/** A folder's screens. `screen` is a function so that its code loads when it is first opened. */
+/** A directory's screens. `screen` is a function so that its code loads when it is first opened. */
 export type RouteTable = {
-  [Name in keyof StackRoutes]?: { screen: () => ComponentType<ScreenProps<Name>>; path?: string };
+  [Name in Exclude<keyof StackRoutes, 'Welcome' | 'Tabs'>]?: {
+    screen: () => ComponentType<ScreenProps<Name>>;
+    path?: string;
+  };
 };
 
 declare global {
