@@ -92,7 +92,7 @@ const useStyles = themedStyles((colors) => ({
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   neutral: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
   danger: { backgroundColor: colors.dangerTint },
-  link: { minHeight: TARGET, paddingHorizontal: space.sm },
+  link: { minHeight: TARGET, minWidth: TARGET, paddingHorizontal: space.sm },
   fill: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
 }));

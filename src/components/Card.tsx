@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { gradients, radius, shadow, space, themedStyles } from '../theme';
+import { gradients, radius, shadow, space, themedStyles, useIsLargeText } from '../theme';
 import { Button, type Action } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -16,10 +16,11 @@ interface CardProps extends ViewProps {
 
 export function Card({ title, action, list, children, style, ...props }: CardProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View {...props} style={[styles.card, list && styles.list, style]}>
       {title !== undefined && (
-        <Row spread style={list && styles.listTitle}>
+        <Row spread wrap={isLargeText} style={list && styles.listTitle}>
           <Text role="heading" aria-level={2} variant="strong" style={styles.title}>
             {title}
           </Text>
@@ -58,7 +59,7 @@ const useStyles = themedStyles((colors) => ({
   list: { paddingVertical: space.sm, gap: 0 },
   listTitle: { paddingTop: space.sm, paddingBottom: space.xs },
   title: { flexShrink: 1 },
-  action: { marginVertical: -space.md, marginRight: -space.sm },
+  action: { marginVertical: -space.md, marginHorizontal: -space.sm },
   headline: {
     padding: space.lg,
     gap: space.md,

@@ -61,7 +61,13 @@ export function ChipChoice<Value>({ label, options, value, onChange }: ChipChoic
 
 const useStyles = themedStyles((colors) => ({
   group: { rowGap: 0 },
-  target: { minHeight: TARGET, minWidth: TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,8 +4,9 @@ import type { Look } from '../constants/looks';
 import { space } from '../theme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
 import { Text } from './Text';
+import { TitleRow } from './TitleRow';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -24,12 +25,7 @@ export function ListRow({ title, detail, look, value, trailing, onPress }: ListR
     <>
       {look && <IconTile icon={look.icon} hue={look.hue} />}
       <Column fill>
-        <Row>
-          <Text variant="strong" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-          {value}
-        </Row>
+        <TitleRow title={title}>{value}</TitleRow>
         {!!detail && (
           <Text variant="caption" color="muted">
             {detail}
@@ -48,7 +44,6 @@ export function ListRow({ title, detail, look, value, trailing, onPress }: ListR
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
   row: {
     minHeight: 48,
     flexDirection: 'row',

@@ -9,6 +9,8 @@ type MoneyTextProps = TextProps & Omit<MoneyFormat, 'displayCurrency'> & { amoun
 /** With `signed`, money in gets a plus and turns green. */
 export function MoneyText({ amount, currency, signed, whole, style, ...props }: MoneyTextProps) {
   const format = useFormat();
+  // An amount that is too wide must wrap before its currency code, not after its sign.
+  const text = format.money(amount, { currency, signed, whole }).replace('\u00a0', ' ');
   return (
     <Text
       variant="strong"
@@ -16,7 +18,7 @@ export function MoneyText({ amount, currency, signed, whole, style, ...props }: 
       {...props}
       style={[styles.figures, style]}
     >
-      {format.money(amount, { currency, signed, whole })}
+      {text}
     </Text>
   );
 }

@@ -12,7 +12,7 @@ const A_SUNDAY = '2023-01-01';
 function Weekdays() {
   const format = useFormat();
   return (
-    <Row aria-hidden>
+    <Row aria-hidden gap="xs">
       {Array.from({ length: 7 }, (_, offset) => (
         <Column fill key={offset}>
           <Text variant="small" color="muted" centered maxFontSizeMultiplier={1.3}>

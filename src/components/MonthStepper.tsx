@@ -23,7 +23,7 @@ export function MonthStepper({
   }
 
   return (
-    <Row>
+    <Row gap="xs">
       <IconButton icon="chevron-left" label={t('previousMonth')} onPress={() => stepMonth(-1)} />
       <Column fill aria-live="polite" collapsable={false}>
         <Text role="heading" variant="title" centered>

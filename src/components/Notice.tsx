@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, space, TARGET, useColors } from '../theme';
 import type { Tone } from './Badge';
-import { Button, type Action } from './Button';
+import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -34,9 +34,15 @@ export function Notice({ children, tone = 'brand', icon, action, onPress }: Noti
       <Column fill>
         <Text variant="caption">{children}</Text>
         {action && (
-          <View style={styles.action}>
-            <Button kind="link" {...action} />
-          </View>
+          <Touchable
+            aria-label={action.label}
+            onPress={() => action.onPress()}
+            style={styles.action}
+          >
+            <Text variant="strong" color="brandText">
+              {action.label}
+            </Text>
+          </Touchable>
         )}
       </Column>
       {onPress && <Icon name="chevron-right" size={20} />}
@@ -67,8 +73,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   action: {
-    alignItems: 'flex-start',
-    marginLeft: -space.sm,
+    minHeight: TARGET,
+    justifyContent: 'center',
+    paddingVertical: space.sm,
     marginTop: -space.xs,
     marginBottom: -space.md,
   },

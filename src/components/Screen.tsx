@@ -91,6 +91,8 @@ const useStyles = themedStyles((colors) => ({
   underFloating: { paddingBottom: FLOATING_CLEARANCE },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
     gap: space.md,
     paddingTop: space.md,
     paddingHorizontal: space.lg,

@@ -111,6 +111,11 @@ export const MAX_FONT_SCALE = 2;
 /** The system's font scale, capped as it is for the app's text. */
 export const useFontScale = (): number => Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
+const LARGE_TEXT_SCALE = 1.3;
+
+/** Whether text is so large that side-by-side content must stack. */
+export const useIsLargeText = (): boolean => useFontScale() > LARGE_TEXT_SCALE;
+
 export const SchemeContext = createContext<Scheme>('light');
 export const useScheme = (): Scheme => useContext(SchemeContext);
 export const useColors = (): Colors => palettes[useScheme()];

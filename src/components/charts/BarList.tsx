@@ -1,7 +1,7 @@
 import { ratio, ZERO, type Money } from '@alcorte/domain/money';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { space, TARGET, useFontScale, type Hue } from '../../theme';
+import { space, TARGET, useFontScale, useIsLargeText, type Hue } from '../../theme';
 import { MoneyText } from '../MoneyText';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -21,6 +21,7 @@ export interface Bar {
 export function BarList({ bars, currency }: { bars: readonly Bar[]; currency?: string }) {
   const format = useFormat();
   const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const maxAmount = bars[0]?.amount ?? ZERO;
   // All amount labels share the widest label's width, so all bars use the same scale.
   const minWidth =
@@ -32,7 +33,11 @@ export function BarList({ bars, currency }: { bars: readonly Bar[]; currency?: s
         const description = `${label}: ${format.money(amount, { currency })}`;
         const content = (
           <>
-            <Text variant="caption" numberOfLines={2} style={styles.label}>
+            <Text
+              variant="caption"
+              numberOfLines={2}
+              style={isLargeText ? styles.labelAbove : styles.label}
+            >
               {label}
             </Text>
             <View style={styles.track}>
@@ -62,8 +67,16 @@ export function BarList({ bars, currency }: { bars: readonly Bar[]; currency?: s
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.sm,
+  },
   label: { width: '31%', minWidth: 100 },
+  labelAbove: { width: '100%', paddingTop: space.sm },
   track: { flex: 1 },
   amount: { textAlign: 'right' },
 });

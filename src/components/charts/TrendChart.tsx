@@ -1,6 +1,6 @@
 import type { Money } from '@alcorte/domain/money';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Line } from 'react-native-svg';
 import { fonts, space, useColors, type ColorName } from '../../theme';
@@ -9,7 +9,7 @@ import { Text } from '../Text';
 import { buildValueAxis } from './valueAxis';
 
 const PLOT_HEIGHT = 150;
-const AXIS_WIDTH = 56;
+const AXIS_WIDTH = 52;
 const PLOT_INSET = space.xs;
 const LINE_WIDTH = 3;
 const DASH_PATTERN = [6, 5];
@@ -33,13 +33,15 @@ interface TrendChartProps {
 
 export function TrendChart({ series, firstLabel, lastLabel, description }: TrendChartProps) {
   const [width, setWidth] = useState(0);
+  // The chart's own labels follow the system's font scale, with no cap.
+  const axisWidth = AXIS_WIDTH * useWindowDimensions().fontScale;
   return (
     <Column accessible role="img" aria-label={description} gap="sm">
       <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-        {width > 0 && <Plot series={series} width={width - AXIS_WIDTH} />}
+        {width > 0 && <Plot series={series} width={width - axisWidth} axisWidth={axisWidth} />}
       </View>
-      <Row spread style={styles.timeAxis}>
-        <Text variant="small" color="muted">
+      <Row spread style={[styles.timeAxis, { paddingLeft: axisWidth }]}>
+        <Text variant="small" color="muted" style={styles.firstLabel}>
           {firstLabel}
         </Text>
         <Text variant="small" color="muted">
@@ -55,7 +57,13 @@ export function TrendChart({ series, firstLabel, lastLabel, description }: Trend
   );
 }
 
-function Plot({ series, width }: { series: readonly TrendSeries[]; width: number }) {
+interface PlotProps {
+  series: readonly TrendSeries[];
+  width: number;
+  axisWidth: number;
+}
+
+function Plot({ series, width, axisWidth }: PlotProps) {
   const colors = useColors();
   const axis = buildValueAxis(series.flatMap(({ amounts }) => amounts.map(Number)));
   const sectionCount = axis.labels.length - 1;
@@ -79,7 +87,7 @@ function Plot({ series, width }: { series: readonly TrendSeries[]; width: number
       noOfSections={sectionCount}
       maxValue={axis.step * sectionCount}
       yAxisLabelTexts={axis.labels}
-      yAxisLabelWidth={AXIS_WIDTH}
+      yAxisLabelWidth={axisWidth}
       yAxisThickness={0}
       yAxisTextStyle={[styles.axisText, { color: colors.muted }]}
       xAxisColor={colors.border}
@@ -110,6 +118,7 @@ function LegendItem({ label, color, dashed }: TrendSeries) {
 const styles = StyleSheet.create({
   plot: { height: PLOT_HEIGHT + space.lg + space.xs, overflow: 'hidden' },
   axisText: { fontFamily: fonts.regular, fontSize: 11 },
-  timeAxis: { paddingLeft: AXIS_WIDTH, marginTop: -space.sm },
+  timeAxis: { marginTop: -space.sm },
+  firstLabel: { flexShrink: 1 },
   legend: { justifyContent: 'center', rowGap: space.xs },
 });

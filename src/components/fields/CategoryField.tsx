@@ -2,7 +2,7 @@ import { CATEGORY_KINDS, type CategoryKind } from '@alcorte/domain/entities/cate
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCategories, useCategoryLookup } from '../../hooks/useCategories';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, useIsLargeText } from '../../theme';
 import { Button } from '../Button';
 import { IconTile } from '../IconTile';
 import { Column } from '../Layout';
@@ -23,6 +23,7 @@ export function CategoryGrid({ value, onChange, kinds = CATEGORY_KINDS }: Catego
   const { t } = useTranslation();
   const styles = useStyles();
   const categories = useCategories();
+  const isLargeText = useIsLargeText();
   return kinds.map((kind) => (
     <Column key={kind} gap="xs">
       <SectionTitle>{t(`categoryKinds.${kind}`)}</SectionTitle>
@@ -36,10 +37,10 @@ export function CategoryGrid({ value, onChange, kinds = CATEGORY_KINDS }: Catego
               aria-label={name}
               aria-checked={id === value}
               onPress={() => onChange(id)}
-              style={[styles.cell, id === value && styles.chosen]}
+              style={[styles.cell, isLargeText && styles.fullRow, id === value && styles.chosen]}
             >
               <IconTile icon={icon} hue={hue} size={36} />
-              <Text variant="small" centered>
+              <Text variant="small" centered={!isLargeText} style={styles.name}>
                 {name}
               </Text>
             </Touchable>
@@ -98,5 +99,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  fullRow: { width: '100%', flexDirection: 'row', gap: space.md, paddingHorizontal: space.sm },
+  name: { flexShrink: 1 },
   chosen: { borderColor: colors.brand, backgroundColor: colors.brandWash },
 }));

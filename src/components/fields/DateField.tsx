@@ -1,8 +1,10 @@
 import { addMonths, monthOf, type Day } from '@alcorte/domain/day';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
+import { space } from '../../theme';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Layout';
@@ -47,8 +49,8 @@ function DayPicker({ value, onChange, min, max, optional }: DayChoice) {
   const today = useToday();
   const [month, setMonth] = useState(monthOf(value ?? today));
   return (
-    <>
-      <Row gap="xs">
+    <Column gap="md" style={styles.picker}>
+      <Row style={styles.steppers}>
         <IconButton
           icon="chevron-double-left"
           label={t('previousYear')}
@@ -71,6 +73,12 @@ function DayPicker({ value, onChange, min, max, optional }: DayChoice) {
         onDayPress={({ dateString }) => onChange(dateString)}
       />
       {optional && <Button kind="link" label={t('noDate')} onPress={() => onChange(null)} />}
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Seven 44-point days need the full width of a small phone.
+  picker: { marginHorizontal: -space.lg },
+  steppers: { columnGap: 0 },
+});

@@ -46,6 +46,7 @@ export const useFieldStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  pickerValue: { paddingVertical: space.md },
   focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
   invalid: { borderColor: colors.danger },
 }));

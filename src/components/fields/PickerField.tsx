@@ -37,7 +37,7 @@ export function PickerField({ shown, look, children, ...field }: PickerFieldProp
         style={[styles.box, !!field.error && styles.invalid]}
       >
         {look && <Icon name={look.icon} hue={look.hue} size={20} />}
-        <Column fill>
+        <Column fill style={styles.pickerValue}>
           <Text color={shown ? 'text' : 'muted'} numberOfLines={2}>
             {text}
           </Text>

@@ -44,7 +44,7 @@ export function Sheet({ title, onClose, hasEdits, footer, children }: SheetProps
       </Row>
       <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
       {footer && (
-        <Row gap="md" style={styles.footer}>
+        <Row wrap gap="md" style={styles.footer}>
           {footer}
         </Row>
       )}
@@ -58,6 +58,7 @@ const useStyles = themedStyles((colors) => ({
   title: { flex: 1 },
   content: { gap: space.md, padding: space.lg, paddingTop: 0 },
   footer: {
+    justifyContent: 'center',
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderTopWidth: 1,

@@ -5,6 +5,7 @@ import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import { MoneyText } from '../../components/MoneyText';
 import { Text } from '../../components/Text';
+import { TitleRow } from '../../components/TitleRow';
 import { Touchable } from '../../components/Touchable';
 import { ACCOUNT_LOOKS } from '../../constants/looks';
 import { useAccountSummary } from './useAccountSummary';
@@ -23,12 +24,9 @@ export function AccountCard({ account, onOpen }: AccountCardProps) {
         <Row gap="md">
           <IconTile {...ACCOUNT_LOOKS[account.type]} />
           <Column fill>
-            <Row spread wrap style={styles.line}>
-              <Text variant="strong" numberOfLines={2} style={styles.name}>
-                {account.name}
-              </Text>
+            <TitleRow title={account.name}>
               <MoneyText amount={shown} currency={account.currency} />
-            </Row>
+            </TitleRow>
             <Row spread wrap style={styles.line}>
               <Text variant="caption" color="muted">
                 {kind}
@@ -47,4 +45,4 @@ export function AccountCard({ account, onOpen }: AccountCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ line: { rowGap: 0 }, name: { flexShrink: 1 } });
+const styles = StyleSheet.create({ line: { rowGap: 0 } });

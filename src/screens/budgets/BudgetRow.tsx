@@ -7,6 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
+import { TitleRow } from '../../components/TitleRow';
 import { Touchable } from '../../components/Touchable';
 import { useCategoryLookup } from '../../hooks/useCategories';
 import { useFormat } from '../../hooks/useFormat';
@@ -43,10 +44,7 @@ export function BudgetRow({
     >
       <IconTile icon={category.icon} hue={category.hue} />
       <Column fill gap="xs">
-        <Row>
-          <Text variant="strong" numberOfLines={2} style={styles.name}>
-            {category.name}
-          </Text>
+        <TitleRow title={category.name}>
           {reached ? (
             <Badge tone={BADGE_TONES[reached]} label={`${percent}%`} />
           ) : (
@@ -54,7 +52,7 @@ export function BudgetRow({
               {percent}%
             </Text>
           )}
-        </Row>
+        </TitleRow>
         <ProgressBar
           label={category.name}
           progress={ratio(spent, limit)}
@@ -80,6 +78,5 @@ export function BudgetRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md, paddingVertical: space.md },
-  name: { flex: 1 },
   amounts: { rowGap: 0 },
 });

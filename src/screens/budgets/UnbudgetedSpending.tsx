@@ -33,7 +33,7 @@ export function UnbudgetedSpending({ month, onSelect }: UnbudgetedSpendingProps)
           look={getCategory(categoryId)}
           title={getCategory(categoryId).name}
           detail={t('setLimit')}
-          trailing={<MoneyText amount={spent} />}
+          value={<MoneyText amount={spent} />}
           onPress={() => onSelect(categoryId)}
         />
       ))}

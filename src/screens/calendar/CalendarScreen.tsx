@@ -104,6 +104,16 @@ function MonthView() {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: space.xs, paddingHorizontal: 0, paddingTop: space.xs, paddingBottom: space.md },
+  // Seven 44-point days need the full width of a small phone.
+  grid: {
+    gap: space.xs,
+    marginTop: -space.md,
+    marginHorizontal: -space.md,
+    paddingHorizontal: 0,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+    borderRadius: 0,
+    borderWidth: 0,
+  },
   emptyList: { paddingVertical: space.sm },
 });

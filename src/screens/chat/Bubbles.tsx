@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { TitleRow } from '../../components/TitleRow';
 import { Touchable } from '../../components/Touchable';
 import { gradients, radius, space, TARGET, themedStyles, useColors } from '../../theme';
 
@@ -14,7 +15,7 @@ import { gradients, radius, space, TARGET, themedStyles, useColors } from '../..
 const AMOUNT_PATTERN = /(−?[$€£¥][\d,]+\.\d\d)/;
 
 /** Keeps an answer's opening sentence in view on a small phone. */
-const COLLAPSED_DETAIL_COUNT = 4;
+const COLLAPSED_DETAIL_COUNT = 3;
 
 export function QuestionBubble({ text }: { text: string }) {
   const styles = useStyles();
@@ -106,14 +107,11 @@ function DetailButton({ detail, onPress }: { detail: ChatDetail; onPress: () => 
   return (
     <Touchable onPress={onPress} style={styles.linkRow}>
       <Column fill>
-        <Row spread>
-          <Text numberOfLines={2} style={styles.label}>
-            {detail.label}
-          </Text>
+        <TitleRow title={detail.label}>
           <Text variant="strong" style={styles.value}>
             {detail.value}
           </Text>
-        </Row>
+        </TitleRow>
         {!!detail.note && (
           <Text variant="caption" color="muted">
             {detail.note}

@@ -7,6 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import { MoneyText } from '../../components/MoneyText';
 import { Text } from '../../components/Text';
+import { TitleRow } from '../../components/TitleRow';
 import { Touchable } from '../../components/Touchable';
 import { useCategoryLookup } from '../../hooks/useCategories';
 import { space } from '../../theme';
@@ -41,12 +42,9 @@ export function CategorySpendingRow({
         <Row gap="md" style={styles.row}>
           <IconTile icon={icon} hue={hue} size={ICON_SIZE} />
           <Column fill gap="xs">
-            <Row spread wrap style={styles.heading}>
-              <Text variant="strong" numberOfLines={2} style={styles.name}>
-                {name}
-              </Text>
+            <TitleRow title={name}>
               <MoneyText amount={spent} currency={currency} />
-            </Row>
+            </TitleRow>
             {hasSpending && (
               <Row>
                 <Column fill>
@@ -75,8 +73,6 @@ export function CategorySpendingRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm },
-  heading: { rowGap: 0 },
-  name: { flexShrink: 1 },
   percent: { minWidth: 36, textAlign: 'right' },
   refund: { marginLeft: ICON_SIZE + space.md, marginTop: -space.sm },
 });

@@ -20,7 +20,7 @@ export function CurrencyCard({ month, currency }: { month: Month; currency: stri
     <Card list style={styles.card}>
       <ListRow
         title={t('balanceIn', { currency })}
-        trailing={<MoneyText amount={total} currency={currency} />}
+        value={<MoneyText amount={total} currency={currency} />}
         onPress={() => setExplaining(true)}
       />
       <MonthFigures namesMonth month={month} currency={currency} />

@@ -39,7 +39,7 @@ export function MonthFigures({ month, currency, onDark, namesMonth }: MonthFigur
         <Touchable key={flow} onPress={() => openRows(t(flow), { flow })} style={styles.figure}>
           <Text variant="caption" color={inks.label}>
             {namesMonth
-              ? t('ofMonth', { figure: t(flow), month: format.month(month, 'short') })
+              ? t('ofMonth', { figure: t(flow), month: format.month(month, 'name') })
               : t(flow)}
           </Text>
           <MoneyText amount={totals[flow]} currency={currency} color={inks[flow]} />

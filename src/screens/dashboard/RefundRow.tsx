@@ -2,7 +2,7 @@ import type { Money } from '@alcorte/domain/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { MoneyText } from '../../components/MoneyText';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -20,12 +20,12 @@ export function RefundRow({ amount, currency, onPress }: RefundRowProps) {
     <Touchable onPress={onPress}>
       <Row style={styles.row}>
         <Icon name="arrow-u-left-top" size={18} color="positive" />
-        <Column fill>
+        <Row fill spread wrap gap="xs">
           <Text variant="caption" color="muted">
             {t('refunds')}
           </Text>
-        </Column>
-        <MoneyText signed variant="label" amount={amount} currency={currency} />
+          <MoneyText signed variant="label" amount={amount} currency={currency} />
+        </Row>
       </Row>
     </Touchable>
   );

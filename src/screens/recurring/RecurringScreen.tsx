@@ -63,7 +63,7 @@ function ChargeSections({ charges }: { charges: readonly RecurringCharge[] }) {
       {sections.get('suggested')?.map((charge) => (
         <Card key={charge.id} list role="group" aria-label={charge.name}>
           {renderRow(charge)}
-          <Row style={styles.actions}>
+          <Row wrap style={styles.actions}>
             <Button
               fill
               kind="link"

@@ -67,7 +67,7 @@ export function AffordScreen({ navigation }: ScreenProps<'Afford'>) {
     budgets.map(({ remaining }) => remaining),
   );
   const monthNames = completeMonths
-    .map(({ month }) => format.month(month))
+    .map(({ month }) => format.month(month, 'name'))
     .reverse()
     .join(', ');
   const untrackedPayments = completeMonths.flatMap(({ rows }) =>

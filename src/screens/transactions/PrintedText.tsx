@@ -25,8 +25,8 @@ export function PrintedText({ printed, currency }: PrintedTextProps) {
         {printed.text}
       </Text>
       <Text variant="caption" color="muted">
-        {format.day(printed.date, 'medium')} ·{' '}
-        {format.money(printed.amount, { currency, signed: true })}
+        {format.money(printed.amount, { currency, signed: true })} ·{' '}
+        {format.day(printed.date, 'medium')}
       </Text>
     </Column>
   );

@@ -7,6 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import { MoneyText } from '../../components/MoneyText';
 import { Text } from '../../components/Text';
+import { TitleRow } from '../../components/TitleRow';
 import { Touchable } from '../../components/Touchable';
 import { useCategoryLookup } from '../../hooks/useCategories';
 import { useRecords } from '../../hooks/useLedger';
@@ -41,12 +42,9 @@ export const TransactionRow = memo(function TransactionRow({
     <Row gap="md" style={styles.row}>
       <IconTile icon={category.icon} hue={category.hue} />
       <Column fill>
-        <Row>
-          <Text variant="strong" numberOfLines={1} style={styles.fill}>
-            {description}
-          </Text>
+        <TitleRow title={description} numberOfLines={1}>
           <MoneyText signed amount={amount} currency={account?.currency} />
-        </Row>
+        </TitleRow>
         <Row gap="xs">
           <Text variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
             {details.filter(Boolean).join(' · ')}

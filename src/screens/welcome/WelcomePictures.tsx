@@ -81,8 +81,6 @@ const styles = StyleSheet.create({
   card: {
     width: 288,
     gap: space.sm,
-    marginTop: 52,
-    marginBottom: space.xxl,
     transform: [{ rotate: '-3deg' }],
   },
   barLabel: { width: 96 },

@@ -10,9 +10,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { ScreenProps } from '../../navigation/types';
 import { useSession } from '../../session/useSession';
-import { fonts, radius, space, TARGET, themedStyles, useColors } from '../../theme';
+import { fonts, radius, space, TARGET, themedStyles, useColors, useIsLargeText } from '../../theme';
 import { SessionEndNotice } from '../auth/SessionEndNotice';
 import { CheckPicture, PrivacyPicture, UploadPicture } from './WelcomePictures';
+
+/** A shorter window gets less spacing, so that a whole slide fits above the buttons. */
+const TALL_WINDOW_HEIGHT = 720;
 
 const SLIDES = [
   { name: 'upload', Picture: UploadPicture },
@@ -24,7 +27,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation(['welcome', 'common']);
   const styles = useStyles();
   const colors = useColors();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const isTall = height >= TALL_WINDOW_HEIGHT;
+  const isLargeText = useIsLargeText();
   const { explore } = useSession();
   const pager = useRef<ScrollView>(null);
   const [current, setCurrent] = useState(0);
@@ -36,7 +41,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       style={styles.fill}
     >
       <SafeAreaView style={styles.fill}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={[styles.content, isTall && styles.tallContent]}>
           <Logo />
           <ScrollView
             ref={pager}
@@ -52,7 +57,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           >
             {SLIDES.map(({ name, Picture }) => (
               <View key={name} style={[styles.slide, { width }]}>
-                <Picture />
+                {!isLargeText && (
+                  <View style={isTall && styles.tallPicture}>
+                    <Picture />
+                  </View>
+                )}
                 <Text variant="headline" centered style={styles.lead}>
                   {t(`${name}.lead`)}
                   {'\n'}
@@ -90,9 +99,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  content: { alignItems: 'center', paddingTop: 56 },
+  content: { alignItems: 'center', paddingTop: space.xl },
+  tallContent: { paddingTop: 56 },
+  tallPicture: { marginTop: space.xl, marginBottom: space.xxl },
   pager: { flexGrow: 0 },
-  slide: { alignItems: 'center', gap: space.lg, paddingHorizontal: space.md },
+  slide: { alignItems: 'center', gap: space.lg, paddingTop: space.xl, paddingHorizontal: space.md },
   lead: { fontFamily: fonts.light },
   detail: { maxWidth: 280 },
   dots: {

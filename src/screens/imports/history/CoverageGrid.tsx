@@ -58,6 +58,7 @@ const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2, paddingVertical: space.xs },
   column: { width: '25%', padding: 2 },
   cell: {
+    flexGrow: 1,
     minHeight: TARGET,
     alignItems: 'center',
     justifyContent: 'center',

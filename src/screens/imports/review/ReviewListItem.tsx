@@ -10,6 +10,7 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { MoneyText } from '../../../components/MoneyText';
 import { Text } from '../../../components/Text';
+import { TitleRow } from '../../../components/TitleRow';
 import { Touchable } from '../../../components/Touchable';
 import { useCategoryLookup } from '../../../hooks/useCategories';
 import { space, themedStyles } from '../../../theme';
@@ -57,6 +58,9 @@ export const ReviewListItem = memo(function ReviewListItem({
   const mode = isSelected === undefined ? 'include' : 'select';
   const checkbox = CHECKBOXES[mode];
   const isChecked = isSelected ?? row.included;
+  const title = instalment
+    ? `${description} · ${t('transactions:instalment', instalment)}`
+    : description;
 
   function getCategoryLabel() {
     if (category.kind === 'transfer')
@@ -84,20 +88,15 @@ export const ReviewListItem = memo(function ReviewListItem({
         onLongPress={() => onLongPress(row)}
         style={styles.content}
       >
-        <Row>
-          <Text variant="strong" numberOfLines={1} style={styles.description}>
-            {instalment
-              ? `${description} · ${t('transactions:instalment', instalment)}`
-              : description}
-          </Text>
+        <TitleRow title={title} numberOfLines={1}>
           <MoneyText
             signed
             amount={amount}
             currency={currency}
             style={!row.included && !row.duplicateOf && styles.excluded}
           />
-        </Row>
-        <Row spread>
+        </TitleRow>
+        <Row spread wrap gap="xs">
           <CategoryTag categoryId={category.id} label={getCategoryLabel()} />
           <View role="img" aria-label={t('confidence.label', { level: t(`confidence.${level}`) })}>
             <Badge label={t(`confidence.${level}`)} tone={CONFIDENCE_TONES[level]} />
@@ -124,6 +123,6 @@ const useStyles = themedStyles((colors) => ({
   selected: { backgroundColor: colors.infoTint },
   checkbox: { width: 52, paddingTop: 10, paddingLeft: space.lg },
   content: { flex: 1, gap: 2, paddingVertical: 10, paddingRight: space.lg },
-  description: { flex: 1 },
+
   excluded: { textDecorationLine: 'line-through', color: colors.muted },
 }));

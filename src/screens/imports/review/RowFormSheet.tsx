@@ -1,6 +1,7 @@
 import type { RowFields } from '@alcorte/domain/entities/statementImport';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FieldRow } from '../../../components/fields/FieldRow';
 import { useForm } from '../../../components/fields/useForm';
 import { FormSheet } from '../../../components/overlays/FormSheet';
 import { DIRECTIONS, transactionForm, typedTransaction } from '../../transactions/transactionForm';
@@ -23,17 +24,19 @@ export function RowFormSheet({ title, defaults, onSubmit, onClose }: RowFormShee
 
   return (
     <FormSheet form={form} title={title} onClose={onClose}>
-      <form.AppField name="description">
-        {(field) => <field.Text label={t('fields.description')} />}
-      </form.AppField>
       <form.AppField name="direction">
         {(field) => <field.Chips label={t('transactions:direction')} options={directions} />}
       </form.AppField>
-      <form.AppField name="amount">
-        {(field) => <field.Money label={t('fields.amount')} />}
-      </form.AppField>
-      <form.AppField name="date">
-        {(field) => <field.Date label={t('fields.date')} />}
+      <FieldRow>
+        <form.AppField name="amount">
+          {(field) => <field.Money label={t('fields.amount')} />}
+        </form.AppField>
+        <form.AppField name="date">
+          {(field) => <field.Date label={t('fields.date')} />}
+        </form.AppField>
+      </FieldRow>
+      <form.AppField name="description">
+        {(field) => <field.Text label={t('fields.description')} />}
       </form.AppField>
       <form.AppField name="categoryId">
         {(field) => <field.Category label={t('fields.category')} />}

@@ -65,5 +65,12 @@ export function SelectionBar({ rows, actions, onDone }: SelectionBarProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, minHeight: 48, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  button: {
+    flexGrow: 1,
+    minWidth: 48,
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });

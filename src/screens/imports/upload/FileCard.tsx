@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
+import { useIsLargeText } from '../../../theme';
 import { PDF_LOOK } from '../looks';
 
 interface FileCardProps {
@@ -18,14 +19,19 @@ function formatFileSize(bytes: number): string {
 
 export function FileCard({ fileName, size, onChange }: FileCardProps) {
   const { t } = useTranslation('imports');
+  const isLargeText = useIsLargeText();
+  const changeButton = onChange && (
+    <Button kind="link" label={t('pick.change')} onPress={onChange} />
+  );
   return (
     <Card list>
       <ListRow
         look={PDF_LOOK}
         title={fileName}
         detail={size === undefined ? undefined : formatFileSize(size)}
-        trailing={onChange && <Button kind="link" label={t('pick.change')} onPress={onChange} />}
+        trailing={!isLargeText && changeButton}
       />
+      {isLargeText && changeButton}
     </Card>
   );
 }
