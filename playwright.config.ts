@@ -20,6 +20,16 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', grep: ACCEPTANCE },
     { name: 'features', grepInvert: ACCEPTANCE },
-    { name: 'screenshots', testDir: 'test/screenshots' },
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      timeout: 600_000,
+      use: {
+        launchOptions: {
+          ...LAUNCH_OPTIONS,
+          args: [...LAUNCH_OPTIONS.args, '--use-fake-device-for-media-stream'],
+        },
+      },
+    },
   ],
 });

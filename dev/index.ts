@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createApp } from '../App';
 import { phoneServices } from '../src/services';
 import { openPhoneDatabase } from '../src/storage/phoneDatabase';
+import { emulatePhoneAccessibility } from './standIns/browserAccessibility';
 import { browserServices } from './standIns/browserServices';
 import { emulatedFirebase } from './standIns/emulatedFirebase';
 import { localBilling } from './standIns/localBilling';
@@ -11,6 +12,7 @@ import { exposeSeeding } from './standIns/seeding';
 import { testIdentity } from './standIns/testIdentity';
 
 const inBrowser = Platform.OS === 'web';
+if (inBrowser) emulatePhoneAccessibility();
 
 registerRootComponent(
   createApp(async () => {
