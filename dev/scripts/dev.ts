@@ -13,7 +13,7 @@ import { requireFreePorts } from './prerequisites';
 import { ROOT, script, SetupError, start } from './processes';
 import { writeSampleStatements } from './sampleFiles';
 
-function printInstructions(appPort: number, samplePaths: string[]): void {
+function printInstructions(appUrl: string, samplePaths: string[]): void {
   const lines = [
     '',
     'Sample statements to upload (synthetic):',
@@ -22,7 +22,7 @@ function printInstructions(appPort: number, samplePaths: string[]): void {
     `Test logins, with the password ${TEST_PASSWORD}:`,
     ...TEST_LOGINS.map(({ label, user }) => `  ${user.email.padEnd(32)}${label}`),
     '',
-    `Open http://${LOOPBACK}:${appPort} at phone size. The first load takes about a minute.`,
+    `Open ${appUrl} at phone size. The first load takes about a minute.`,
     'Ctrl-C stops everything.',
     '',
   ];
@@ -53,7 +53,7 @@ script(async () => {
   Object.assign(process.env, emulatorSettings(ports));
   const adminApp = initializeApp({ projectId: PROJECT_ID });
   await seedTestLogins({ db: getFirestore(adminApp), auth: getAuth(adminApp) }, today);
-  printInstructions(ports.app, await writeSampleStatements(today));
+  printInstructions(`http://${lan ?? LOOPBACK}:${ports.app}`, await writeSampleStatements(today));
 
   await firstExit;
   throw new SetupError('Expo or the emulators stopped.');

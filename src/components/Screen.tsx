@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +31,8 @@ export function Screen({ title, actions, footer, floating, scroll = true, childr
   const insets = useSafeAreaInsets();
   const isTab = navigation.getState()?.type === 'tab';
   const bottomInsetStyle = { paddingBottom: space.md + (isTab ? 0 : insets.bottom) };
+  // The content mounts in a later, interruptible render, so navigation starts without waiting for it.
+  const isContentMounted = useDeferredValue(true, false);
 
   return (
     <View style={styles.screen}>
@@ -60,11 +62,11 @@ export function Screen({ title, actions, footer, floating, scroll = true, childr
             !!floating && styles.underFloating,
           ]}
         >
-          {children}
+          {isContentMounted && children}
         </FormScrollView>
       ) : (
         <View style={[styles.fill, !footer && !isTab && { paddingBottom: insets.bottom }]}>
-          {children}
+          {isContentMounted && children}
         </View>
       )}
       {footer && <View style={[styles.footer, bottomInsetStyle]}>{footer}</View>}
