@@ -1,5 +1,5 @@
 import { put, remove, type Change, type Fields } from '@alcorte/domain/changes';
-import { listOwnerFields } from '@alcorte/domain/collections';
+import { listOwnerFields, specOf } from '@alcorte/domain/collections';
 import { groupBy, indexById } from '@alcorte/domain/lists';
 import type { Sql } from '../database';
 import { readDirtyFields, type RecordKey } from '../outbox';
@@ -27,7 +27,8 @@ export async function readUnsentChanges(
     for (const [id, names] of dirtyFields) {
       const record = records.get(id);
       if (record) {
-        const fields = pickFields(record, names ?? ownerFields);
+        // Parsing fills in the defaults of fields that are newer than the stored record.
+        const fields = pickFields(specOf(collection).schema.parse(record), names ?? ownerFields);
         changes.push({ op: names ? 'patch' : 'put', collection, id, fields });
       } else if (!names) {
         changes.push(remove(collection, id));
