@@ -1,4 +1,4 @@
-import { dayAt, DEFAULT_TIME_ZONE, monthOf, type Instant } from '@alcorte/domain/day';
+import { dayAt, monthOf, type Instant } from '@alcorte/domain/day';
 import * as field from '@alcorte/domain/entities/fields';
 import { READS_PER_CHARGE } from '@alcorte/domain/plans';
 import { z } from 'zod';
