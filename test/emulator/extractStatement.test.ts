@@ -11,7 +11,7 @@ import { statementPdf } from '../../dev/samples/statementPdf';
 import { sampleStatement } from '../../dev/samples/statements/spec';
 import { readRecords } from '../../functions/src/records';
 import { readStatement } from '../../functions/src/statements/readStatement';
-import { aGuest, openServer } from '../support/server';
+import { aGuest, listAllDocuments, openServer } from '../support/server';
 
 vi.mock('../../functions/src/statements/readStatement', { spy: true });
 
@@ -32,11 +32,8 @@ function uploadPdf(caller, bytes, input = {}) {
 }
 
 async function dumpDatabase() {
-  const collections = await server.db.listCollections();
-  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-  return snapshots.flatMap(({ docs }) =>
-    docs.map((doc) => `${doc.ref.path} ${JSON.stringify(doc.data())}`),
-  );
+  const documents = await listAllDocuments(server.db);
+  return documents.map((doc) => `${doc.ref.path} ${JSON.stringify(doc.data())}`);
 }
 
 const readImports = ({ uid }) => readRecords(server.db, 'imports', uid);

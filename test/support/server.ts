@@ -50,4 +50,11 @@ export function openServer(overrides = {}) {
   return { ...dependencies, projectId, clock, pushes, functions, call };
 }
 
+/** Returns every document of every top-level collection in `db`. */
+export async function listAllDocuments(db) {
+  const collections = await db.listCollections();
+  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
+  return snapshots.flatMap(({ docs }) => docs);
+}
+
 export const aGuest = () => ({ uid: randomUUID(), provider: 'anonymous' });

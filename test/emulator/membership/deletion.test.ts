@@ -7,7 +7,7 @@ import { createMember, writeToCloud } from '../../../dev/samples/members';
 import { withAllowance } from '../../../functions/src/membership/allowance';
 import { tombstone } from '../../../functions/src/records';
 import { SERVER_COLLECTIONS } from '../../../functions/src/serverCollections';
-import { aGuest, openServer } from '../../support/server';
+import { aGuest, listAllDocuments, openServer } from '../../support/server';
 
 const STATEMENT = { kind: 'statements', digest: 'file' };
 
@@ -30,10 +30,8 @@ async function createMemberWithDocuments() {
 
 /** Scans the whole database, so that a collection missing from the deletion list is detected. */
 async function findDocumentPaths(uid) {
-  const collections = await server.db.listCollections();
-  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-  return snapshots
-    .flatMap(({ docs }) => docs)
+  const documents = await listAllDocuments(server.db);
+  return documents
     .filter((document) => JSON.stringify([document.id, document.data()]).includes(uid))
     .map(({ ref }) => ref.path);
 }
