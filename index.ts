@@ -3,7 +3,7 @@ import { createApp } from './App';
 import { connectFirebase, phonePersistence } from './src/api/firebase';
 import { firebaseSettings } from './src/api/firebaseSettings';
 import { phoneServices } from './src/services';
-import { phoneIdentity } from './src/services/identity';
+import { createPhoneIdentity } from './src/services/identity';
 import { openPhoneDatabase } from './src/storage/phoneDatabase';
 
 registerRootComponent(
@@ -16,7 +16,7 @@ registerRootComponent(
       ...phoneServices(),
       firebase,
       database,
-      identity: phoneIdentity(firebase),
+      identity: createPhoneIdentity(firebase),
       billing: null,
       media: null,
     };

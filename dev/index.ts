@@ -6,7 +6,7 @@ import { openPhoneDatabase } from '../src/storage/phoneDatabase';
 import { emulatePhoneAccessibility } from './standIns/browserAccessibility';
 import { browserServices } from './standIns/browserServices';
 import { emulatedFirebase } from './standIns/emulatedFirebase';
-import { localBilling } from './standIns/localBilling';
+import { createLocalBilling } from './standIns/localBilling';
 import { browserMedia, phoneMedia } from './standIns/localMedia';
 import { exposeSeeding } from './standIns/seeding';
 import { testIdentity } from './standIns/testIdentity';
@@ -25,7 +25,7 @@ registerRootComponent(
       firebase,
       database,
       identity: testIdentity,
-      billing: localBilling(firebase, database),
+      billing: createLocalBilling(firebase, database),
       media: inBrowser ? browserMedia : phoneMedia,
     };
   }),

@@ -6,7 +6,7 @@ import { newImport } from './entities/statementImport';
 import { mergeGuestRecords } from './guestMerge';
 
 const EMPTY = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, []]));
-const merge = (guest, member) => mergeGuestRecords({ ...EMPTY, ...guest }, { ...EMPTY, ...member });
+const mergeRecords = (guest, member) => mergeGuestRecords({ ...EMPTY, ...guest }, { ...EMPTY, ...member });
 
 /** One confirmed statement with one row. Every record's id is `id`. */
 function buildStatement(id, { month = '2026-03', account = {}, row = {} } = {}) {
@@ -43,21 +43,21 @@ function buildStatement(id, { month = '2026-03', account = {}, row = {} } = {}) 
 test('a new account receives every record unchanged', () => {
   const guest = buildStatement('guest');
   const expected = Object.entries(guest).map(([name, [record]]) => put(name, record));
-  expect(new Set(merge(guest, {}))).toEqual(new Set(expected));
+  expect(new Set(mergeRecords(guest, {}))).toEqual(new Set(expected));
 });
 
 test('a statement that the member already has adds nothing', () => {
-  expect(merge(buildStatement('guest'), buildStatement('member'))).toEqual([]);
+  expect(mergeRecords(buildStatement('guest'), buildStatement('member'))).toEqual([]);
 });
 
 test('the same file is recognised when it prints no account number', () => {
   const options = { account: { last4s: [] } };
-  expect(merge(buildStatement('guest', options), buildStatement('member', options))).toEqual([]);
+  expect(mergeRecords(buildStatement('guest', options), buildStatement('member', options))).toEqual([]);
 });
 
 test('the guest’s note and photo move to the member’s copy of a row', () => {
   const row = { note: 'Tacos', receiptPath: 'media/a.jpg' };
-  expect(merge(buildStatement('guest', { row }), buildStatement('member'))).toEqual([
+  expect(mergeRecords(buildStatement('guest', { row }), buildStatement('member'))).toEqual([
     patch('transactions', 'member', row),
   ]);
 });
@@ -65,7 +65,7 @@ test('the guest’s note and photo move to the member’s copy of a row', () => 
 test('different notes on the same row are both kept', () => {
   const guest = buildStatement('guest', { row: { note: 'Tacos' } });
   const member = buildStatement('member', { row: { note: 'Con Beto' } });
-  expect(merge(guest, member)).toEqual([
+  expect(mergeRecords(guest, member)).toEqual([
     patch('transactions', 'member', { note: 'Con Beto\nTacos' }),
   ]);
 });
@@ -74,7 +74,7 @@ test('different notes on the same row are both kept', () => {
 function mergeOverReceipt(date) {
   const receipt = aTransaction({ id: 'receipt', accountId: 'member', date, amount: '-80.00' });
   const member = { accounts: buildStatement('member').accounts, transactions: [receipt] };
-  return merge(buildStatement('guest'), member).filter(
+  return mergeRecords(buildStatement('guest'), member).filter(
     ({ collection }) => collection === 'transactions',
   );
 }
@@ -90,7 +90,7 @@ test('a receipt two days from a statement line is a separate charge', () => {
 });
 
 test('another month of the same bank account joins the member’s account', () => {
-  const changes = merge(buildStatement('guest', { month: '2026-04' }), buildStatement('member'));
+  const changes = mergeRecords(buildStatement('guest', { month: '2026-04' }), buildStatement('member'));
   expect(changes.map(({ collection, fields }) => [collection, fields.accountId])).toEqual([
     ['anchors', 'member'],
     ['transactions', 'member'],
@@ -100,11 +100,11 @@ test('another month of the same bank account joins the member’s account', () =
 
 test('an account with other last digits stays separate', () => {
   const guest = buildStatement('guest', { month: '2026-04', account: { last4s: ['0001'] } });
-  expect(merge(guest, buildStatement('member'))).toContainEqual(put('accounts', guest.accounts[0]));
+  expect(mergeRecords(guest, buildStatement('member'))).toContainEqual(put('accounts', guest.accounts[0]));
 });
 
 test('a row that the member excluded from the same statement stays out', () => {
-  expect(merge(buildStatement('guest'), { ...buildStatement('member'), transactions: [] })).toEqual(
+  expect(mergeRecords(buildStatement('guest'), { ...buildStatement('member'), transactions: [] })).toEqual(
     [],
   );
 });
@@ -113,10 +113,10 @@ test('a row paired with a dropped duplicate is kept, unpaired', () => {
   const guest = buildStatement('guest');
   const partner = aTransaction({ accountId: 'cash', date: '2026-03-10', amount: '80.00' });
   guest.transactions.push({ ...partner, pairId: 'guest', counterAccountId: 'guest' });
-  expect(merge(guest, buildStatement('member'))).toEqual([put('transactions', partner)]);
+  expect(mergeRecords(guest, buildStatement('member'))).toEqual([put('transactions', partner)]);
 });
 
 test('the member’s record wins over the guest’s with the same derived id', () => {
   const buildBudgets = (limit) => ({ budgets: [{ id: '2026-03-groceries', limit }] });
-  expect(merge(buildBudgets('1.00'), buildBudgets('2.00'))).toEqual([]);
+  expect(mergeRecords(buildBudgets('1.00'), buildBudgets('2.00'))).toEqual([]);
 });

@@ -52,7 +52,7 @@ function matchAccounts(guest: RecordSet, member: RecordSet) {
 
 function reassignAccounts(guest: RecordSet, matches: Map<string, string>): RecordSet {
   const resolveId = (id: string) => matches.get(id) ?? id;
-  const reassign = <Item extends { accountId: string | null }>(item: Item): Item => ({
+  const reassignRecord = <Item extends { accountId: string | null }>(item: Item): Item => ({
     ...item,
     accountId: item.accountId && resolveId(item.accountId),
   });
@@ -60,15 +60,15 @@ function reassignAccounts(guest: RecordSet, matches: Map<string, string>): Recor
     ...guest,
     accounts: guest.accounts.filter(({ id }) => !matches.has(id)),
     reminders: guest.reminders.filter(({ accountId }) => !matches.has(accountId)),
-    anchors: guest.anchors.map(reassign),
-    imports: guest.imports.map(reassign),
-    uploads: guest.uploads.map(reassign),
+    anchors: guest.anchors.map(reassignRecord),
+    imports: guest.imports.map(reassignRecord),
+    uploads: guest.uploads.map(reassignRecord),
     reviews: guest.reviews.map(({ target, ...review }) => ({
       ...review,
-      target: target && 'accountId' in target ? reassign(target) : target,
+      target: target && 'accountId' in target ? reassignRecord(target) : target,
     })),
     transactions: guest.transactions.map((row) => ({
-      ...reassign(row),
+      ...reassignRecord(row),
       counterAccountId: row.counterAccountId && resolveId(row.counterAccountId),
     })),
   };
@@ -144,8 +144,8 @@ function dropDuplicateRows(guest: RecordSet, matches: Map<Transaction, Transacti
 }
 
 function dropDuplicateStatements(guest: RecordSet, member: RecordSet): RecordSet {
-  const duplicates = guest.imports.filter((own) =>
-    member.imports.some((saved) => isSameStatement(own, saved)),
+  const duplicates = guest.imports.filter((guestImport) =>
+    member.imports.some((saved) => isSameStatement(guestImport, saved)),
   );
   const droppedIds = new Set<string | null>(duplicates.map(({ id }) => id));
   // A statement line that the member lacks is one that they excluded. A typed row or receipt stays.

@@ -3,7 +3,7 @@ import type { Dependencies } from '../../functions/src/dependencies';
 import { grantPlan } from '../../functions/src/membership/grantPlan';
 import { reportPurchase } from '../standIns/purchaseCall';
 
-export function billingFunctions(dependencies: Dependencies) {
+export function createBillingFunctions(dependencies: Dependencies) {
   return callable(dependencies, reportPurchase, async (grant, { uid }) => {
     await grantPlan(dependencies, uid, grant);
     return {};

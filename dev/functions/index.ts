@@ -1,7 +1,7 @@
 import { connect, createFunctions } from '../../functions/src/createFunctions';
-import { billingFunctions } from './billing';
+import { createBillingFunctions } from './billing';
 import { recordingPush } from './recordingPush';
 
 const dependencies = connect(recordingPush);
 
-module.exports = { ...createFunctions(dependencies), ...billingFunctions(dependencies) };
+module.exports = { ...createFunctions(dependencies), ...createBillingFunctions(dependencies) };

@@ -13,7 +13,7 @@ type Purchase = z.infer<typeof purchaseSchema>;
 const PERIOD_MS = 30 * DAY_MS;
 
 /** A BillingService that charges nothing. It stores one purchase per uid on the device, with no renewal. */
-export function localBilling(firebase: Firebase, database: Database): BillingService {
+export function createLocalBilling(firebase: Firebase, database: Database): BillingService {
   const listeners = new Set<(tier: Tier) => void>();
 
   async function getStorageKey() {

@@ -5,12 +5,12 @@ import { adviceFunctions } from './advice/handlers';
 import { chatFunctions } from './chat/handlers';
 import type { Dependencies } from './dependencies';
 import { groupFunctions } from './groups/handlers';
-import { importFunctions } from './imports/handlers';
+import { createImportFunctions } from './imports/handlers';
 import { languageModelFrom } from './languageModel';
 import { membershipFunctions } from './membership/handlers';
 import type { PushSender } from './push/pushSender';
 import { receiptFunctions } from './receipts/handlers';
-import { signInFunctions } from './signIn/handlers';
+import { createSignInFunctions } from './signIn/handlers';
 
 export function connect(push: PushSender): Dependencies {
   const app = initializeApp();
@@ -26,12 +26,12 @@ export function connect(push: PushSender): Dependencies {
 /** Every Cloud Function, by its deployed name. */
 export function createFunctions(dependencies: Dependencies) {
   return {
-    ...importFunctions(dependencies),
+    ...createImportFunctions(dependencies),
     ...receiptFunctions(dependencies),
     ...chatFunctions(dependencies),
     ...adviceFunctions(dependencies),
     ...membershipFunctions(dependencies),
     ...groupFunctions(dependencies),
-    ...signInFunctions(dependencies),
+    ...createSignInFunctions(dependencies),
   };
 }

@@ -34,7 +34,7 @@ export function setPushRegistration(
   services: PushServices,
   shouldRegister: boolean,
 ): Promise<void> {
-  const update = () => updateRegistration(services, shouldRegister);
-  queue = queue.then(update, update);
+  const runUpdate = () => updateRegistration(services, shouldRegister);
+  queue = queue.then(runUpdate, runUpdate);
   return queue;
 }

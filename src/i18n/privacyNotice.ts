@@ -1,6 +1,6 @@
 import { strings } from './strings';
 
-/** Keep in step with the code and with docs/privacy.md. A newline starts a paragraph. */
+/** Keep consistent with the code and with docs/privacy.md. A newline starts a paragraph. */
 export const privacyNotice = strings(
   {
     title: 'Aviso de privacidad',

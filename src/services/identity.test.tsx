@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { callServer } from '../api/callServer';
-import { phoneIdentity } from './identity';
+import { createPhoneIdentity } from './identity';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('../api/callServer', () => ({ callServer: jest.fn(async () => ({ idToken: 'token' })) }));
@@ -20,7 +20,7 @@ jest.mock('expo-crypto', () => {
 
 const FIREBASE = { auth: { app: { options: { projectId: 'demo' } } } };
 const CLIENT_IDS = { google: 'google-client', apple: 'apple-service' };
-const identity = phoneIdentity(FIREBASE, CLIENT_IDS);
+const identity = createPhoneIdentity(FIREBASE, CLIENT_IDS);
 
 const hashText = (text, encoding) => createHash('sha256').update(text).digest(encoding);
 
@@ -75,6 +75,6 @@ test('closing the browser resolves to null', async () => {
 
 test('Android offers Google only', () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
-  expect(Object.keys(phoneIdentity(FIREBASE, CLIENT_IDS))).toEqual(['google']);
+  expect(Object.keys(createPhoneIdentity(FIREBASE, CLIENT_IDS))).toEqual(['google']);
   platform.restore();
 });

@@ -95,7 +95,7 @@ async function requestAppleRevocation(firebase: Firebase, clientId: string) {
 }
 
 /** Offers each provider that has a client id in `clientIds`, and Apple only on iOS. */
-export function phoneIdentity(
+export function createPhoneIdentity(
   firebase: Firebase,
   clientIds: Record<IdentityProvider, string | undefined> = {
     google: process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID,

@@ -104,8 +104,8 @@ export function phoneNotifier(): Notifier {
     },
     schedule(notifications) {
       // Calls are serialized, since two that interleave would leave duplicate notifications.
-      const replace = () => replaceScheduled(notifications);
-      scheduleQueue = scheduleQueue.then(replace, replace);
+      const runReplacement = () => replaceScheduled(notifications);
+      scheduleQueue = scheduleQueue.then(runReplacement, runReplacement);
       return scheduleQueue;
     },
     dismissAll: Notifications.dismissAllNotificationsAsync,

@@ -11,9 +11,9 @@ const tasks = new Set<SignOutTask>();
 export function useBeforeSignOut(task: SignOutTask): void {
   const runTask = useEffectEvent(task);
   useEffect(() => {
-    const registered = async () => runTask();
-    tasks.add(registered);
-    return () => void tasks.delete(registered);
+    const runRegisteredTask = async () => runTask();
+    tasks.add(runRegisteredTask);
+    return () => void tasks.delete(runRegisteredTask);
   }, []);
 }
 

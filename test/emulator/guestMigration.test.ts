@@ -23,26 +23,26 @@ async function signInAsGuestWithData(login) {
     uid: login.uid,
     ...(await server.call(login, openAccount, { profile: NEW_USER })),
   };
-  const migrate = () =>
+  const runMigration = () =>
     activateMember(device.database, device.remote, account, { migrateGuest: true });
   const readServerRows = async () =>
     sortById(await readRecords(server.db, 'transactions', login.uid));
-  return { device, migrate, readServerRows };
+  return { device, migrate: runMigration, readServerRows };
 }
 
 test('a first sign-up sends the guest’s data in one commit', async () => {
-  const { device, migrate, readServerRows } = await signInAsGuestWithData(
+  const { device, migrate: runMigration, readServerRows } = await signInAsGuestWithData(
     await server.auth.createUser({}),
   );
   const commit = vi.spyOn(device.remote, 'commit');
-  await migrate();
+  await runMigration();
   await device.syncOnce();
   expect(commit).toHaveBeenCalledTimes(1);
   expect(await readServerRows()).toEqual(sortById(LEDGER.transactions));
 });
 
 test('a migration that is killed and repeated loses and doubles nothing', async () => {
-  const { device, migrate, readServerRows } = await signInAsGuestWithData(
+  const { device, migrate: runMigration, readServerRows } = await signInAsGuestWithData(
     await server.auth.createUser({}),
   );
   const { commit } = device.remote;
@@ -50,10 +50,10 @@ test('a migration that is killed and repeated loses and doubles nothing', async 
     device.stop();
     return commit(request);
   });
-  await migrate();
+  await runMigration();
   device.start();
   await device.waitForState('stopped');
-  await migrate();
+  await runMigration();
   await device.syncOnce();
   expect(await readServerRows()).toEqual(sortById(LEDGER.transactions));
   expect(await device.readRecords('transactions')).toEqual(sortById(LEDGER.transactions));
@@ -69,16 +69,16 @@ test('a merge reuses the bank accounts that the member already has', async () =>
     {},
     savedAccounts.map((account) => put('accounts', account)),
   );
-  const { device, migrate } = await signInAsGuestWithData(login);
-  await migrate();
+  const { device, migrate: runMigration } = await signInAsGuestWithData(login);
+  await runMigration();
   await device.syncOnce();
   expect(await readRecords(server.db, 'accounts', login.uid)).toEqual(sortById(savedAccounts));
 });
 
 test('a merge that loses its connection leaves the guest as it was', async () => {
-  const { device, migrate } = await signInAsGuestWithData(await createMember(server));
+  const { device, migrate: runMigration } = await signInAsGuestWithData(await createMember(server));
   vi.spyOn(device.remote, 'readPage').mockRejectedValue(new Error('Offline.'));
-  await expect(migrate()).rejects.toThrow('Offline.');
+  await expect(runMigration()).rejects.toThrow('Offline.');
   expect(await device.database.transaction(readOwner)).toBe(GUEST);
   expect(await device.readRecords('transactions', GUEST)).toEqual(sortById(LEDGER.transactions));
 });

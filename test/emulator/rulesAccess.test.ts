@@ -60,19 +60,19 @@ async function listAllowedOperations(client, name, userId) {
   const fields = buildSampleFields(name);
   const ownerFields = Object.fromEntries(listOwnerFields(name).map((key) => [key, fields[key]]));
   const clientEnvelope = { ...envelope(userId), updatedAt: serverTimestamp() };
-  const [editable, deletable] = SEEDED_IDS.map((id) =>
+  const [editableRef, deletableRef] = SEEDED_IDS.map((id) =>
     doc(client, name, documentId(name, userId, id)),
   );
-  const absent = doc(client, name, `${userId}_${randomUUID()}`);
+  const missingRef = doc(client, name, `${userId}_${randomUUID()}`);
 
   const requests = {
-    get: getDoc(editable),
+    get: getDoc(editableRef),
     list: getDocs(query(collection(client, name), where('userId', '==', userId))),
     listUnfiltered: getDocs(collection(client, name)),
-    create: setDoc(absent, { ...ownerFields, ...clientEnvelope }),
-    update: updateDoc(editable, { ...ownerFields, updatedAt: serverTimestamp() }),
-    tombstone: setDoc(deletable, { ...clientEnvelope, deleted: true }),
-    delete: deleteDoc(deletable),
+    create: setDoc(missingRef, { ...ownerFields, ...clientEnvelope }),
+    update: updateDoc(editableRef, { ...ownerFields, updatedAt: serverTimestamp() }),
+    tombstone: setDoc(deletableRef, { ...clientEnvelope, deleted: true }),
+    delete: deleteDoc(deletableRef),
   };
   const results = await Promise.all(Object.values(requests).map(isAllowed));
   return Object.keys(requests).filter((_operation, index) => results[index]);

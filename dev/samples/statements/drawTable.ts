@@ -17,8 +17,8 @@ const isTextCell = (cell: Cell) => cell.text === '{text}';
 function wrapText(text: string, width: number, { measureText }: DrawContext): string[] {
   const lines: string[] = [];
   for (const word of text.split(' ')) {
-    const extended = `${lines.at(-1)} ${word}`;
-    if (lines.length > 0 && measureText(extended) <= width) lines[lines.length - 1] = extended;
+    const extendedLine = `${lines.at(-1)} ${word}`;
+    if (lines.length > 0 && measureText(extendedLine) <= width) lines[lines.length - 1] = extendedLine;
     else lines.push(word);
   }
   return lines;

@@ -45,7 +45,8 @@ export function generateStyle(random: Random): PrintStyle {
     fontSize,
     lineHeight: fontSize * (1.25 + random.next() * 0.4),
     pageFill: 0.7 + random.next() * 0.3,
-    // A slow wave moves each column by its own distance, and a heading along with its numbers.
+    // A low-frequency sine shifts each column by a different offset, and keeps a heading aligned
+    // with its numbers.
     shiftX: (x) => x + pageShift + 4 * Math.sin(phase + x / 60),
     textRun: random.pick(['cell', 'cell', 'word'] as const),
     scaledByMatrix: random.next() < 0.3,

@@ -12,7 +12,7 @@ const EXTRACTION_OPTIONS: CallableOptions = {
   maxInstances: 50,
 };
 
-export function importFunctions(dependencies: Dependencies) {
+export function createImportFunctions(dependencies: Dependencies) {
   return callable(
     dependencies,
     extractStatement,

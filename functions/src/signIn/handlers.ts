@@ -8,7 +8,7 @@ import { readOAuthClient } from './oauthClients';
 import { buildReturnUrl } from './relay';
 import { exchangeCode, revokeAppleGrant } from './tokens';
 
-export function signInFunctions(dependencies: Dependencies) {
+export function createSignInFunctions(dependencies: Dependencies) {
   const { db, now } = dependencies;
   return {
     // Apple posts its authorization response as a form. Google sends it in the query string.

@@ -11,6 +11,6 @@ const responseSchema = z.union([
 
 /** Returns the app URL for a provider's authorization response. */
 export function buildReturnUrl(parameters: unknown): string {
-  const forwarded = responseSchema.safeParse(parameters).data ?? { error: 'invalid_request' };
-  return `${SIGN_IN_RETURN_URL}?${new URLSearchParams(forwarded).toString()}`;
+  const forwardedParameters = responseSchema.safeParse(parameters).data ?? { error: 'invalid_request' };
+  return `${SIGN_IN_RETURN_URL}?${new URLSearchParams(forwardedParameters).toString()}`;
 }

@@ -73,7 +73,7 @@ function analyzeLines(
   );
   if (hasIgnoredTable) parts = partitionLines(lines, marginLines, layout);
 
-  // A row can have a second line with an amount. Past that, no reading could fit the limit.
+  // `countRows` can count a row twice, when its second line also has an amount.
   if (countRows(parts.tables) > MAX_STATEMENT_ROWS * 2) throw new ReadError('too-many-pages');
 
   const figures = findFigures(parts.summaryLines);

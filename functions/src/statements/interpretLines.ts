@@ -1,7 +1,7 @@
 import { analyzeDocument, type StatementDocument } from './analyzeDocument';
 import { generateAdjustments } from './check/adjustments';
 import { collectEvidence, type Evidence } from './check/evidence';
-import { reconcile, selectBest, type Reconciliation } from './check/reconcile';
+import { reconcileTables, selectBest, type Reconciliation } from './check/reconcile';
 import type { Layout } from './layouts/layout';
 import { sumBy } from './numbers';
 import type { Row } from './rows/row';
@@ -46,7 +46,7 @@ function reconcileMainAccount(document: StatementDocument): Interpretation {
   if (isIdle(evidence)) return { document, main: null };
   return {
     document,
-    main: reconcile(selections, document, evidence) ?? reconcileSummary(document, evidence),
+    main: reconcileTables(selections, document, evidence) ?? reconcileSummary(document, evidence),
   };
 }
 
@@ -80,19 +80,22 @@ export function interpretLines(lines: Line[], layouts: readonly Layout[]): Inter
   return isBankDocument(document) ? interpretation : { document, main: null };
 }
 
-/** The accounts whose tables the main one left over, each known by a balance of its own. */
+/**
+ * Reads the tables that the main account does not use as other accounts. Each needs its own
+ * balance.
+ */
 export function reconcileOtherAccounts(
   document: StatementDocument,
   main: Reconciliation,
 ): Reconciliation[] {
-  const leftover = document.tables.filter((table) => !main.tables.includes(table));
+  const remainingTables = document.tables.filter((table) => !main.tables.includes(table));
   const accountDocument: StatementDocument = {
     ...document,
     accountType: 'debit',
     plans: [],
     figures: [],
   };
-  return groupAccounts(leftover).flatMap((tables) => {
+  return groupAccounts(remainingTables).flatMap((tables) => {
     const [first] = tables;
     if (!first?.header?.signature.includes('balance')) return [];
     const evidence = {
@@ -101,7 +104,7 @@ export function reconcileOtherAccounts(
       printed: document.figures.map(({ cents }) => cents),
       rowCount: null,
     };
-    const account = reconcile([tables], accountDocument, evidence);
+    const account = reconcileTables([tables], accountDocument, evidence);
     return account?.rows.some(({ balance }) => balance !== null) ? account : [];
   });
 }

@@ -7,7 +7,7 @@ import { renderInApp } from '../../../test/components/renderInApp';
 import { SessionContext } from '../../session/useSession';
 import { PlansScreen } from './PlansScreen';
 
-const daysFromNow = (dayCount) => Date.now() + dayCount * DAY_MS;
+const addDaysToNow = (dayCount) => Date.now() + dayCount * DAY_MS;
 
 const createBilling = (overrides) => ({
   getPlan: async () => 'free',
@@ -30,12 +30,12 @@ test('a build without billing says so and offers no purchase', async () => {
 });
 
 test('an expired trial shows the Free plan', async () => {
-  await renderAsMember({ trialEndsAt: daysFromNow(-1) });
+  await renderAsMember({ trialEndsAt: addDaysToNow(-1) });
   expect(screen.getByText('Sin costo y sin fecha de vencimiento.')).toBeOnTheScreen();
 });
 
 test('a trial names the purchased plan that follows it', async () => {
-  await renderAsMember({ trialEndsAt: daysFromNow(5), plan: 'plus', planEndsAt: daysFromNow(30) });
+  await renderAsMember({ trialEndsAt: addDaysToNow(5), plan: 'plus', planEndsAt: addDaysToNow(30) });
   expect(screen.getByText(/pasas a Plus con todos tus datos/)).toBeOnTheScreen();
 });
 

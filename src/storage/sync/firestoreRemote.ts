@@ -45,8 +45,8 @@ export function createFirestoreRemote(
     withTimeout(getDoc(reference), READ_TIMEOUT_MS);
 
   async function runQuery(name: CollectionName, ...constraints: QueryConstraint[]) {
-    const owned = query(collection(firestoreLite, name), where('userId', '==', userId));
-    const { docs } = await withTimeout(getDocs(query(owned, ...constraints)), READ_TIMEOUT_MS);
+    const ownerQuery = query(collection(firestoreLite, name), where('userId', '==', userId));
+    const { docs } = await withTimeout(getDocs(query(ownerQuery, ...constraints)), READ_TIMEOUT_MS);
     return docs;
   }
 

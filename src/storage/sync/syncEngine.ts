@@ -15,7 +15,7 @@ const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /**
- * Keeps one member's LocalStore and the server in step. Pulls and pushes alternate in one loop, so
+ * Synchronizes one member's LocalStore with the server. Pulls and pushes alternate in one loop, so
  * a pulled document is never older than an acknowledged edit.
  */
 export class SyncEngine {

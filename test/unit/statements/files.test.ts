@@ -110,20 +110,20 @@ describe('passwords', () => {
 });
 
 describe('refusals', () => {
-  const read = (bytes) => readStatement(bytes, { categorize });
+  const readBytes = (bytes) => readStatement(bytes, { categorize });
 
   test('refuses a file that is not a PDF', async () => {
-    expect(await read(Buffer.from('fecha,monto'))).toEqual(createFailure('not-pdf'));
+    expect(await readBytes(Buffer.from('fecha,monto'))).toEqual(createFailure('not-pdf'));
   });
 
   test('refuses a truncated file', async () => {
-    expect(await read((await printPages([PAGE])).subarray(0, 400))).toEqual(
+    expect(await readBytes((await printPages([PAGE])).subarray(0, 400))).toEqual(
       createFailure('damaged'),
     );
   });
 
   test('refuses a file over the size limit', async () => {
-    expect(await read(Buffer.alloc(MAX_STATEMENT_BYTES + 1))).toEqual(createFailure('too-large'));
+    expect(await readBytes(Buffer.alloc(MAX_STATEMENT_BYTES + 1))).toEqual(createFailure('too-large'));
   });
 
   test('refuses a file over the page limit', async () => {
@@ -132,13 +132,13 @@ describe('refusals', () => {
     );
   });
 
-  test('refuses more pictured pages than it reads by OCR', async () => {
-    const picture = await sharp({
+  test('refuses more image-only pages than it reads by OCR', async () => {
+    const pageImage = await sharp({
       create: { width: 8, height: 8, channels: 3, background: 'white' },
     })
       .jpeg()
       .toBuffer();
-    const pages = Array(MAX_OCR_PAGES + 1).fill((pdf) => pdf.image(picture, 0, 0, { width: 700 }));
+    const pages = Array(MAX_OCR_PAGES + 1).fill((pdf) => pdf.image(pageImage, 0, 0, { width: 700 }));
 
     expect(await readPages(pages)).toEqual(createFailure('too-many-pages'));
   });
@@ -150,7 +150,7 @@ describe('refusals', () => {
       count: MAX_STATEMENT_ROWS + 1,
     });
 
-    expect(await read(await statementPdf(spec))).toEqual(createFailure('too-many-pages'));
+    expect(await readBytes(await statementPdf(spec))).toEqual(createFailure('too-many-pages'));
   });
 
   test('refuses a month with no movements', async () => {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { convertToPictures } from '../../../dev/samples/picturePdf';
+import { rasterizePdf } from '../../../dev/samples/rasterizePdf';
 import { readStatement } from '../../../functions/src/statements/readStatement';
 import {
   categorize,
@@ -20,20 +20,20 @@ const EXPECTED = {
   ],
 };
 
-async function readPicture(drawOverlay) {
-  const bytes = await convertToPictures(await printPages([PAGE]), drawOverlay);
+async function readScannedPage(drawOverlay) {
+  const bytes = await rasterizePdf(await printPages([PAGE]), drawOverlay);
   return readStatement(bytes, { categorize });
 }
 
-describe('a page that is a picture', () => {
+describe('an image-only page', () => {
   test('is read by OCR', async () => {
-    expect(await readPicture()).toMatchObject(EXPECTED);
+    expect(await readScannedPage()).toMatchObject(EXPECTED);
   });
 
   test("is read by OCR even when a scanner's invisible text adds up", async () => {
     const drawFaultyLayer = (pdf) =>
       drawPage(pdf.addContent('3 Tr'), PAGE.replace('13/MAR', '18/MAR'));
 
-    expect(await readPicture(drawFaultyLayer)).toMatchObject(EXPECTED);
+    expect(await readScannedPage(drawFaultyLayer)).toMatchObject(EXPECTED);
   });
 });

@@ -58,7 +58,8 @@ export function* generateAdjustments(
   for (const excluded of generateExclusions(printedRows, document)) {
     const rows = printedRows.map((row) => (excluded.has(row) ? { ...row, included: false } : row));
     const verdict = checkRows(rows, evidence);
-    // A card also prints balances that leave instalments or interest out, so its fuller readings lead.
+    // A card also prints balances that exclude instalments or interest, so the candidates with more
+    // rows are tried first.
     const isComplete = document.accountType === 'debit' && verdict.proof === 'labelled-balances';
     const additions = isComplete ? [] : listSummaryRows(rows, document);
     yield* generateCompletions(rows, additions, evidence);

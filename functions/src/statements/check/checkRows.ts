@@ -20,15 +20,15 @@ type Proof = Pick<Verdict, 'proof' | 'opening' | 'closing'>;
 function findUnlabelledOpening(
   change: Cents,
   { openings, closings, printed }: Evidence,
-  running: RunningBalance | null,
+  runningBalance: RunningBalance | null,
   totals: TotalsCheck,
 ): Cents | undefined {
-  if (running?.breaks.length === 0 && running.opening + change === running.closing) {
-    const fits = (labelled: Cents[], cents: Cents) =>
+  if (runningBalance?.breaks.length === 0 && runningBalance.opening + change === runningBalance.closing) {
+    const isPrintedBalance = (labelled: Cents[], cents: Cents) =>
       (labelled.length > 0 && totals.confirmedCount < 2 ? labelled : printed).includes(cents);
-    if (fits(openings, running.opening) && fits(closings, running.closing)) return running.opening;
+    if (isPrintedBalance(openings, runningBalance.opening) && isPrintedBalance(closings, runningBalance.closing)) return runningBalance.opening;
   }
-  if (running || (openings.length > 0 && closings.length > 0)) return undefined;
+  if (runningBalance || (openings.length > 0 && closings.length > 0)) return undefined;
   const others = printed.filter(
     (cents) => ![totals.inflow, totals.outflow].includes(Math.abs(cents)),
   );
@@ -41,16 +41,16 @@ function findUnlabelledOpening(
 function findProof(
   change: Cents,
   evidence: Evidence,
-  running: RunningBalance | null,
+  runningBalance: RunningBalance | null,
   totals: TotalsCheck,
 ): Proof {
   const { openings, closings } = evidence;
-  // Later balances belong to other accounts or pages, unless the totals vouch for them.
+  // Later balances belong to other accounts or pages, unless a printed total confirms the rows.
   const labelled = openings.find(
     (cents, index) =>
       closings.includes(cents + change) && (index === 0 || totals.confirmedCount > 0),
   );
-  const opening = labelled ?? findUnlabelledOpening(change, evidence, running, totals);
+  const opening = labelled ?? findUnlabelledOpening(change, evidence, runningBalance, totals);
   if (opening !== undefined) {
     const proof = labelled === undefined ? 'unlabelled-balances' : 'labelled-balances';
     return { proof, opening, closing: opening + change };
@@ -58,12 +58,12 @@ function findProof(
   const hasBalances = openings.length > 0 && closings.length > 0;
   return {
     proof: !hasBalances && totals.confirmedCount === 2 ? 'totals' : null,
-    opening: openings.find((cents) => cents === running?.opening) ?? openings[0] ?? null,
-    closing: closings.find((cents) => cents === running?.closing) ?? closings[0] ?? null,
+    opening: openings.find((cents) => cents === runningBalance?.opening) ?? openings[0] ?? null,
+    closing: closings.find((cents) => cents === runningBalance?.closing) ?? closings[0] ?? null,
   };
 }
 
-/** The signed amount that rows with no proof lack. Null when nothing printed says. */
+/** The signed amount missing from unreconciled rows. Null if no printed figure determines it. */
 function measureGap(net: Cents, { opening, closing }: Proof, evidence: Evidence): Cents | null {
   const { factor, inflowTotals, outflowTotals, openings } = evidence;
   if (opening !== null && closing !== null) {
@@ -76,10 +76,10 @@ function measureGap(net: Cents, { opening, closing }: Proof, evidence: Evidence)
 /** Checks rows against the balances, the running balance, the totals and the row count. */
 export function checkRows(rows: readonly Row[], evidence: Evidence): Verdict {
   const net = sumIncluded(rows);
-  const running = traceRunningBalance(rows, evidence.factor);
+  const runningBalance = traceRunningBalance(rows, evidence.factor);
   const totals = checkTotals(rows, evidence);
-  const proof = findProof(net * evidence.factor, evidence, running, totals);
-  const [firstBreak] = running?.breaks ?? [];
+  const proof = findProof(net * evidence.factor, evidence, runningBalance, totals);
+  const [firstBreak] = runningBalance?.breaks ?? [];
   const reportGap = (cents: Cents, nearRow = firstBreak?.row): Verdict => ({
     ...proof,
     check: 'differs',
@@ -89,20 +89,20 @@ export function checkRows(rows: readonly Row[], evidence: Evidence): Verdict {
   if (!proof.proof) {
     const missing = measureGap(net, proof, evidence) || firstBreak?.missing;
     if (!missing) return { ...proof, check: 'unchecked', gap: null };
-    if (!running || firstBreak) return reportGap(missing);
+    if (!runningBalance || firstBreak) return reportGap(missing);
     const byDate = [...rows].sort((a, b) => a.date.localeCompare(b.date));
-    return reportGap(missing, byDate.at(running.opening === proof.opening ? -1 : 0));
+    return reportGap(missing, byDate.at(runningBalance.opening === proof.opening ? -1 : 0));
   }
   if (totals.cancelled !== 0) return reportGap(totals.cancelled);
   // Where every row has its balance and the totals count a fee, its row exists and wasn't read.
   const summaryCents = sumIncluded(rows.filter(({ fromSummary }) => fromSummary));
-  if (running && summaryCents !== 0 && totals.countsSummaryRows) return reportGap(summaryCents);
+  if (runningBalance && summaryCents !== 0 && totals.countsSummaryRows) return reportGap(summaryCents);
   if (firstBreak && totals.confirmedCount < 2) return reportGap(firstBreak.missing);
-  const openingOffset = running && proof.opening !== null ? running.opening - proof.opening : 0;
+  const openingOffset = runningBalance && proof.opening !== null ? runningBalance.opening - proof.opening : 0;
   // A summary that includes savings pockets starts from another balance than the rows do.
   const isOffsetExplained = totals.confirmedCount === 2 || rows.some(({ included }) => !included);
   if (openingOffset !== 0 && !isOffsetExplained) return reportGap(openingOffset, rows[0]);
   if (evidence.rowCount !== null && evidence.rowCount > rows.length) return reportGap(0);
-  const hasGuess = rows.some(({ isGuess, cents }) => isGuess && cents !== 0);
-  return { ...proof, check: hasGuess ? 'unchecked' : 'matches', gap: null };
+  const hasUnverifiableRow = rows.some(({ isUnverifiable, cents }) => isUnverifiable && cents !== 0);
+  return { ...proof, check: hasUnverifiableRow ? 'unchecked' : 'matches', gap: null };
 }

@@ -40,13 +40,13 @@ function computeUniversalClosing(figures: readonly Figure[]): Cents[] {
 
 /** Only each label's first value: simulations and reward programmes reuse the labels. */
 function listCardClosings(figures: readonly Figure[]): Cents[] {
-  const computed = computeUniversalClosing(figures);
-  if (figures.some(({ cents }) => Math.abs(cents) === Math.abs(computed[0] ?? NaN)))
-    return computed;
+  const computedClosing = computeUniversalClosing(figures);
+  if (figures.some(({ cents }) => Math.abs(cents) === Math.abs(computedClosing[0] ?? NaN)))
+    return computedClosing;
   const names: FigureName[] = ['closing', 'noInterestPayment', 'amountDue'];
   return [
     ...names.flatMap((name) => listValues(figures, name).slice(0, 1)),
-    ...computed.filter((cents) => cents < 0),
+    ...computedClosing.filter((cents) => cents < 0),
   ];
 }
 
@@ -60,8 +60,8 @@ function findTrailingFigures(figures: readonly Figure[], tables: readonly Table[
     if (remainingCount > lineCount * MAX_SHARE_AFTER_SUMMARY) continue;
     const [lastRow, nextRow] = [body.at(-1)?.line, tables[index + 1]?.body[0]?.line];
     trailing = figures.filter(({ line }) => lastRow && isAfter(line, lastRow));
-    const between = trailing.filter(({ line }) => nextRow && isAfter(nextRow, line));
-    if (new Set(between.map(({ cents }) => cents)).size >= MIN_SUMMARY_FIGURES) break;
+    const figuresBeforeNextRow = trailing.filter(({ line }) => nextRow && isAfter(nextRow, line));
+    if (new Set(figuresBeforeNextRow.map(({ cents }) => cents)).size >= MIN_SUMMARY_FIGURES) break;
   }
   return trailing;
 }
@@ -70,19 +70,19 @@ function findTrailingFigures(figures: readonly Figure[], tables: readonly Table[
 export function collectEvidence(document: StatementDocument, tables: readonly Table[]): Evidence {
   const { figures, accountType, summaryLines } = document;
   const firstRow = tables[0]?.body[0]?.line;
-  const before = figures.filter(({ line }) => !firstRow || !isAfter(line, firstRow));
-  const after = findTrailingFigures(figures, tables);
-  const preferCover = (list: (section: Figure[]) => Cents[]) => {
-    const values = list(before);
-    return [...new Set(values.length > 0 ? values : list(after))];
+  const leadingFigures = figures.filter(({ line }) => !firstRow || !isAfter(line, firstRow));
+  const trailingFigures = findTrailingFigures(figures, tables);
+  const listValuesPreferringCover = (list: (section: Figure[]) => Cents[]) => {
+    const values = list(leadingFigures);
+    return [...new Set(values.length > 0 ? values : list(trailingFigures))];
   };
 
-  const openings = preferCover((section) => listValues(section, 'opening'));
-  const closings = preferCover((section) =>
+  const openings = listValuesPreferringCover((section) => listValues(section, 'opening'));
+  const closings = listValuesPreferringCover((section) =>
     accountType === 'credit' ? listCardClosings(section) : listValues(section, 'closing'),
   );
   // "Saldo al <date>" can name either balance: the opening one is printed first.
-  const datedBalances = listValues([...before, ...after], 'datedBalance');
+  const datedBalances = listValues([...leadingFigures, ...trailingFigures], 'datedBalance');
   if (openings.length === 0 && datedBalances.length + closings.length > 1) {
     openings.push(...datedBalances.splice(0, 1));
   }
@@ -91,9 +91,9 @@ export function collectEvidence(document: StatementDocument, tables: readonly Ta
     factor: getBalanceFactor(accountType),
     openings,
     closings: [...closings, ...datedBalances],
-    inflowTotals: preferCover((section) => listValues(section, 'inflowTotal')).map(Math.abs),
-    outflowTotals: preferCover((section) => listValues(section, 'outflowTotal')).map(Math.abs),
+    inflowTotals: listValuesPreferringCover((section) => listValues(section, 'inflowTotal')).map(Math.abs),
+    outflowTotals: listValuesPreferringCover((section) => listValues(section, 'outflowTotal')).map(Math.abs),
     rowCount: rowCounts.length >= 2 ? sumBy(rowCounts.slice(0, 2), Number) : null,
-    printed: [...before, ...after].map(({ cents }) => cents),
+    printed: [...leadingFigures, ...trailingFigures].map(({ cents }) => cents),
   };
 }

@@ -58,8 +58,8 @@ function* generateReadings(
         triedRowCount += rows.length;
         if (entries.some(({ line }) => line.isRecognized)) repairAmounts(rows, evidence);
         if (rows.every(({ cents }) => cents === 0)) continue;
-        for (const adjusted of generateAdjustments(rows, document, evidence)) {
-          yield { ...adjusted, tables };
+        for (const adjustedRows of generateAdjustments(rows, document, evidence)) {
+          yield { ...adjustedRows, tables };
         }
       }
     }
@@ -88,7 +88,7 @@ export function selectBest<Reading extends { verdict: Verdict }>(
 }
 
 /** Tries the readings of each selection of tables. Null when none of them has a row. */
-export function reconcile(
+export function reconcileTables(
   selections: readonly (readonly Table[])[],
   document: StatementDocument,
   evidence: Evidence,

@@ -28,8 +28,8 @@ function traceInOrder(rows: readonly Row[], factor: number): RunningBalance {
 export function traceRunningBalance(rows: readonly Row[], factor: number): RunningBalance | null {
   if (rows.every(({ balance }) => balance === null)) return null;
   const tableRows = rows.filter(({ fromSummary }) => !fromSummary);
-  const forward = traceInOrder(tableRows, factor);
-  if (forward.breaks.length === 0) return forward;
-  const backward = traceInOrder(tableRows.reverse(), factor);
-  return backward.breaks.length < forward.breaks.length ? backward : forward;
+  const forwardTrace = traceInOrder(tableRows, factor);
+  if (forwardTrace.breaks.length === 0) return forwardTrace;
+  const backwardTrace = traceInOrder(tableRows.reverse(), factor);
+  return backwardTrace.breaks.length < forwardTrace.breaks.length ? backwardTrace : forwardTrace;
 }

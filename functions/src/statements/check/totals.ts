@@ -13,7 +13,7 @@ export interface TotalsCheck {
   countsSummaryRows: boolean;
 }
 
-function sumSides(rows: readonly Row[]) {
+function sumByDirection(rows: readonly Row[]) {
   return {
     inflow: sumBy(rows, ({ cents }) => Math.max(cents, 0)),
     outflow: sumBy(rows, ({ cents }) => Math.max(-cents, 0)),
@@ -27,32 +27,32 @@ function sumSides(rows: readonly Row[]) {
 export function checkTotals(rows: readonly Row[], evidence: Evidence): TotalsCheck {
   const { inflowTotals, outflowTotals } = evidence;
   const hasRunningBalance = rows.some(({ balance }) => balance !== null);
-  const counted = sumSides(rows.filter(({ included }) => included));
-  const listed = sumSides(rows.filter(({ fromSummary }) => !fromSummary));
+  const countedSums = sumByDirection(rows.filter(({ included }) => included));
+  const listedSums = sumByDirection(rows.filter(({ fromSummary }) => !fromSummary));
   const printed = new Set(evidence.printed.map(Math.abs));
   const isPrinted = (cents: Cents, labelled: Cents[]) =>
     cents === 0 ? labelled[0] === 0 : printed.has(cents);
-  const countConfirmed = ({ inflow, outflow }: typeof counted) =>
+  const countConfirmed = ({ inflow, outflow }: typeof countedSums) =>
     Number(isPrinted(inflow, inflowTotals)) + Number(isPrinted(outflow, outflowTotals));
-  const confirmedCount = Math.max(countConfirmed(counted), countConfirmed(listed));
+  const confirmedCount = Math.max(countConfirmed(countedSums), countConfirmed(listedSums));
 
-  const agreesWithLabel = ({ inflow, outflow }: typeof counted) =>
+  const agreesWithLabel = ({ inflow, outflow }: typeof countedSums) =>
     inflowTotals[0] === inflow || outflowTotals[0] === outflow;
   // A conversion to instalments can be counted as a credit that has no row.
-  const converted = sumSides(rows.filter(({ included }) => !included)).outflow;
-  function measureCancelled({ inflow, outflow }: typeof counted): Cents {
-    const missing = (inflowTotals[0] ?? inflow) - inflow;
-    const isOnBothSides = missing === (outflowTotals[0] ?? outflow) - outflow;
-    const isUnsupported = missing > 0 && confirmedCount === 0 && !hasRunningBalance;
-    return missing !== converted && (isOnBothSides || isUnsupported) ? missing : 0;
+  const convertedCents = sumByDirection(rows.filter(({ included }) => !included)).outflow;
+  function measureCancelled({ inflow, outflow }: typeof countedSums): Cents {
+    const missingCents = (inflowTotals[0] ?? inflow) - inflow;
+    const isOnBothSides = missingCents === (outflowTotals[0] ?? outflow) - outflow;
+    const isUnsupported = missingCents > 0 && confirmedCount === 0 && !hasRunningBalance;
+    return missingCents !== convertedCents && (isOnBothSides || isUnsupported) ? missingCents : 0;
   }
-  const sides = [counted, listed];
+  const candidateSums = [countedSums, listedSums];
   return {
-    ...counted,
+    ...countedSums,
     confirmedCount,
-    cancelled: sides.some(agreesWithLabel) ? 0 : (sides.map(measureCancelled).find(Boolean) ?? 0),
+    cancelled: candidateSums.some(agreesWithLabel) ? 0 : (candidateSums.map(measureCancelled).find(Boolean) ?? 0),
     countsSummaryRows:
-      (counted.inflow !== listed.inflow && counted.inflow === inflowTotals[0]) ||
-      (counted.outflow !== listed.outflow && counted.outflow === outflowTotals[0]),
+      (countedSums.inflow !== listedSums.inflow && countedSums.inflow === inflowTotals[0]) ||
+      (countedSums.outflow !== listedSums.outflow && countedSums.outflow === outflowTotals[0]),
   };
 }

@@ -1,5 +1,5 @@
 /**
- * An issuer's identity and oddities; the engine reads an ordinary statement without one.
+ * An issuer's identifiers and format exceptions. A standard statement is parsed without one.
  * Patterns marked "label" are matched against lower-case letters with no accents or spaces.
  */
 export interface Layout {
@@ -19,7 +19,7 @@ export interface Layout {
   ignoredTitles?: RegExp;
   /** Folded text: rows that move money inside the printed balance. */
   internalMoves?: RegExp;
-  /** Settles numeric row dates that fit the period in both orders. */
+  /** Disambiguates numeric row dates that fit the period in both orders. */
   isMonthFirst?: boolean;
   /** An instalment's only date is that of the original purchase. */
   instalmentsKeepPurchaseDate?: boolean;

@@ -6,7 +6,7 @@ import { extractWords } from './words';
 
 export interface PageText {
   words: Word[];
-  /** The text is invisible: a scanner's own OCR, laid over a picture. */
+  /** The text is invisible: a scanner's OCR layer over an image. */
   isHidden: boolean;
 }
 
@@ -19,7 +19,7 @@ export interface PageGraphics {
 
 export interface RenderedPage {
   image: PageImage;
-  /** Pixels a point. */
+  /** Pixels per point. */
   scale: number;
 }
 
@@ -81,7 +81,7 @@ export function readText(pdfium: Pdfium, page: number): PageText {
   });
 }
 
-/** How many characters are in fonts that don't say which letter each glyph is. */
+/** Counts the characters in fonts that have no glyph-to-Unicode mapping. */
 export function countUnmappedCharacters(pdfium: Pdfium, page: number): number {
   return withTextPage(pdfium, page, (textPage, characterCount) => {
     let count = 0;

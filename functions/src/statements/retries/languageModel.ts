@@ -10,7 +10,7 @@ import type { Interpretation } from '../interpretLines';
 import { flagInterchangeableSigns } from '../rows/buildRows';
 import { maskIdentifiers } from '../rows/description';
 import { findInstalment, findPlan } from '../rows/instalments';
-import { createPlausibilityTest } from '../rows/resolveDates';
+import { createPlausibleDatePredicate } from '../rows/resolveDates';
 import { createRow, type Row } from '../rows/row';
 import { CLOSING_BALANCE, OPENING_BALANCE, TOTAL_LINE } from '../tables/titles';
 import { findDates, resolveNearestDate, swapDayAndMonth } from '../text/dates';
@@ -113,7 +113,7 @@ function verifyRow(answer: AnswerRow, lines: Line[], document: StatementDocument
       .join(''),
   );
   const isTextPrinted = description.split(/\s/).every((word) => nearbyText.includes(toLabel(word)));
-  if (!isDatePrinted || !isTextPrinted || !createPlausibilityTest(document.dates, 'usual')(date))
+  if (!isDatePrinted || !isTextPrinted || !createPlausibleDatePredicate(document.dates, 'usual')(date))
     return null;
 
   const cells = [description];

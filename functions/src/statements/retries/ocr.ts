@@ -66,7 +66,7 @@ export async function retryWithOcr(
   if (pending.length > MAX_OCR_PAGES && !fromText.main) throw new ReadError('too-many-pages');
   if (pending.length > MAX_OCR_PAGES || pending.length === 0) return fromText;
 
-  // OCR either fills the holes of a sound text layer or replaces a faulty one.
+  // OCR either supplements a valid text layer or replaces a corrupt one.
   const visibleWords = pages.map(({ words, isHidden }) => (isHidden ? [] : words));
   const filledPages = visibleWords.map((words, pageIndex) => buildLines(pageIndex, words));
   const replacedPages = [...filledPages];
@@ -74,16 +74,16 @@ export async function retryWithOcr(
   for (const [position, pageIndex] of pending.entries()) {
     const recognized = await recognizeWords(pdf, pageIndex);
     const words = visibleWords[pageIndex] ?? [];
-    const kept = isLegible(words) ? words : [];
-    filledPages[pageIndex] = buildLines(pageIndex, kept, omitCoveredWords(recognized, kept));
+    const legibleWords = isLegible(words) ? words : [];
+    filledPages[pageIndex] = buildLines(pageIndex, legibleWords, omitCoveredWords(recognized, legibleWords));
     replacedPages[pageIndex] = buildLines(pageIndex, [], recognized);
-    const filled = interpretLines(filledPages.flat(), layouts);
+    const supplementedResult = interpretLines(filledPages.flat(), layouts);
     best =
-      maxBy([filled, interpretLines(replacedPages.flat(), layouts), best], scoreInterpretation) ??
+      maxBy([supplementedResult, interpretLines(replacedPages.flat(), layouts), best], scoreInterpretation) ??
       best;
     if (isMatch(best) && hasTableEnded(best, pageIndex)) break;
     if (isPastTables(best, pageIndex)) break;
-    const isUnrelated = !best.main && !isBankDocument(filled.document);
+    const isUnrelated = !best.main && !isBankDocument(supplementedResult.document);
     if (isUnrelated && position + 1 >= MAX_UNRELATED_PAGES) break;
   }
   const candidates = pages.some(({ isHidden }) => isHidden) ? [best, fromText] : [fromText, best];

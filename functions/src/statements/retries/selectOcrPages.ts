@@ -7,7 +7,7 @@ import type { Word } from '../text/line';
 const COMMON_WORD =
   /^(de|del|la|el|en|por|que|al|the|of|fecha|saldo|total|pago|cuenta|[$+-]*[\d,]+\.\d\d)$/i;
 const MIN_COMMON_WORD_SHARE = 0.04;
-/** Fewer words than this say nothing about legibility. */
+/** The minimum word count for measuring legibility. */
 const MIN_TEXT_WORDS = 40;
 /** Letters drawn as images or outlines take many objects; a logo takes a few. */
 const MIN_LETTER_IMAGES = 8;
@@ -26,7 +26,7 @@ export function selectOcrPages(
 ): number[] {
   const rows = tables.flatMap(({ body }) => body).filter(({ dates }) => dates);
   const rowPages = new Set(rows.map(({ line }) => line.page));
-  // A row with two dates and nothing else has its text drawn, not written.
+  // A row with only two dates has its other cells drawn as graphics, outside the text layer.
   const blankRows = rows.filter(
     ({ line, dates }) => dates?.posting && dates.lastWord === line.words.length - 1,
   );

@@ -2,25 +2,25 @@ import type { StatementDocument } from '../analyzeDocument';
 import { countBy } from '../numbers';
 import type { Entry } from '../tables/entries';
 import { dateInstalments } from './dateInstalments';
-import { createPlausibilityTest, resolveEntryDates } from './resolveDates';
+import { createPlausibleDatePredicate, resolveEntryDates } from './resolveDates';
 import { createRow, type Row } from './row';
 import type { Signing } from './signs';
 import { isRefund } from './wording';
 
 function markDateGuess(row: Row): void {
   row.doubt = 'date';
-  row.isGuess = true;
+  row.isUnverifiable = true;
 }
 
-/** No sum checks a date, so one that was borrowed or that OCR read out of order is a guess. */
+/** No sum validates a date, so an inherited date or an out-of-order OCR date is flagged. */
 function flagUnreadDates(rows: Row[], entries: readonly Entry[]): void {
   const precedesPrevious = rows.map(({ date }, index) => date < (rows[index - 1]?.date ?? ''));
   const isChronological = countBy(precedesPrevious, Boolean) <= rows.length / 10;
   rows.forEach((row, index) => {
     const [entry, previous, next] = [entries[index], rows[index - 1], rows[index + 1]];
     const isBetweenEqualDates =
-      previous?.date === next?.date && !entries[index + 1]?.isDateBorrowed;
-    if (entry?.isDateBorrowed && !isBetweenEqualDates) markDateGuess(row);
+      previous?.date === next?.date && !entries[index + 1]?.isDateInherited;
+    if (entry?.isDateInherited && !isBetweenEqualDates) markDateGuess(row);
     const isOrdered =
       isChronological &&
       row.balance !== null &&
@@ -29,13 +29,15 @@ function flagUnreadDates(rows: Row[], entries: readonly Entry[]): void {
   });
 }
 
-/** Sums can't tell which of two equal amounts is the money in when only wording signs them. */
+/**
+ * Two equal amounts that are signed only by their wording can be swapped without changing any sum.
+ */
 export function flagInterchangeableSigns(rows: Row[]): void {
   const amounts = new Set(rows.map(({ cents }) => cents));
   for (const row of rows) {
     if (row.cents <= 0 || !amounts.has(-row.cents) || isRefund(row)) continue;
     row.doubt = 'amount';
-    row.isGuess = true;
+    row.isUnverifiable = true;
   }
 }
 
@@ -47,8 +49,8 @@ export function buildRows(
 ): Row[] {
   const { dates, layout, accountType } = document;
   const entryDates = resolveEntryDates(entries, dates, layout?.isMonthFirst);
-  const isPlausible = createPlausibilityTest(dates, 'widest');
-  const isUsual = createPlausibilityTest(dates, 'usual');
+  const isPlausible = createPlausibleDatePredicate(dates, 'widest');
+  const isUsual = createPlausibleDatePredicate(dates, 'usual');
   const fallbackDate = dates.periodEnd ?? entryDates.find(({ operation }) => operation)?.operation;
   if (!fallbackDate) return [];
 
@@ -62,11 +64,11 @@ export function buildRows(
     const row = createRow({ date: date ?? fallbackDate, cents, cells, balance, instalment });
     if (!isPlausible(date)) row.doubt = 'date';
     // An old charge that posts now may be an instalment whose counter wasn't recognised.
-    if (row.doubt && (entry.date.year === null || isCardCharge)) row.isGuess = true;
+    if (row.doubt && (entry.date.year === null || isCardCharge)) row.isUnverifiable = true;
     if (!date || (line.isRecognized && !isUsual(date))) markDateGuess(row);
     // With no period or issue date, the year comes from whichever full date the file prints first.
-    if (!dates.periodEnd && !dates.issueDate && entry.date.year === null) row.isGuess = true;
-    if (signing.isContradicted) row.isGuess = true;
+    if (!dates.periodEnd && !dates.issueDate && entry.date.year === null) row.isUnverifiable = true;
+    if (signing.isContradicted) row.isUnverifiable = true;
     return row;
   });
   const doubtful = rows.filter(({ doubt, cents }) => doubt && cents !== 0);

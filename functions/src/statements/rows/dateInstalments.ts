@@ -2,7 +2,7 @@ import type { StatementDocument } from '../analyzeDocument';
 import type { Entry } from '../tables/entries';
 import type { PrintedDate } from '../text/dates';
 import { findInstalment, findPlan } from './instalments';
-import { createPlausibilityTest, type EntryDates } from './resolveDates';
+import { createPlausibleDatePredicate, type EntryDates } from './resolveDates';
 import type { Row } from './row';
 
 type DatedEntry = Pick<Row, 'instalment'> & { date: Row['date'] | null };
@@ -20,17 +20,17 @@ export function dateInstalments(
   directions: readonly number[],
   { dates, layout, plans, accountType }: StatementDocument,
 ): DatedEntry[] {
-  const isUsual = createPlausibilityTest(dates, 'usual');
-  const found = entries.map(({ magnitude, cells, date }, index) => {
+  const isUsual = createPlausibleDatePredicate(dates, 'usual');
+  const parsedEntries = entries.map(({ magnitude, cells, date }, index) => {
     const { operation = null, posting = null } = entryDates[index] ?? {};
-    const plain = { operation, posting, instalment: null, hasPurchaseDate: false };
-    if (accountType !== 'credit' || !magnitude || directions[index] !== -1) return plain;
+    const nonInstalmentEntry = { operation, posting, instalment: null, hasPurchaseDate: false };
+    if (accountType !== 'credit' || !magnitude || directions[index] !== -1) return nonInstalmentEntry;
 
     const plan = findPlan(magnitude, cells, plans);
     const isOld = !isUsual(operation);
     const instalment = findInstalment(cells, plan, isOld);
     const repeatsDate = !plan && !isOld && isSameDay(date, instalment?.number, instalment?.total);
-    if (!instalment || repeatsDate) return plain;
+    if (!instalment || repeatsDate) return nonInstalmentEntry;
     const hasPurchaseDate =
       isOld ||
       (operation ?? '') < (dates.periodStart ?? '') ||
@@ -40,11 +40,11 @@ export function dateInstalments(
     return { operation, posting: keepsDate ? operation : posting, instalment, hasPurchaseDate };
   });
 
-  // A later instalment that shows its purchase date says that the first ones do too.
+  // If a later instalment prints its purchase date, first instalments are assumed to print it too.
   const keepsPurchaseDates =
     layout?.instalmentsKeepPurchaseDate ??
-    found.some(({ instalment, hasPurchaseDate }) => hasPurchaseDate && instalment?.number !== 1);
-  return found.map(({ operation, posting, instalment, hasPurchaseDate }) => {
+    parsedEntries.some(({ instalment, hasPurchaseDate }) => hasPurchaseDate && instalment?.number !== 1);
+  return parsedEntries.map(({ operation, posting, instalment, hasPurchaseDate }) => {
     if (!instalment || operation === dates.periodEnd) return { date: operation, instalment };
     const periodEnd = keepsPurchaseDates || hasPurchaseDate ? dates.periodEnd : null;
     return { date: posting ?? periodEnd ?? operation, instalment };

@@ -69,21 +69,21 @@ function findPurchase(plan: Plan, charges: Row[]): Row | undefined {
  */
 export function listConversions(rows: readonly Row[], plans: readonly Plan[]): Set<Row>[] {
   const candidates = rows.filter(({ instalment }) => !instalment);
-  const worded = candidates.filter((row) => {
+  const conversionRows = candidates.filter((row) => {
     const text = getFoldedText(row);
     return CONVERSION.test(text) && !/^(iva|interes|comision)/.test(text) && !isRefund(row);
   });
-  const wordedCharges = worded.filter(({ cents }) => cents < 0);
+  const conversionCharges = conversionRows.filter(({ cents }) => cents < 0);
   const charges = candidates.filter(({ cents }) => cents < 0);
   const purchases = new Set(
-    plans.flatMap((plan) => findPurchase(plan, [...wordedCharges, ...charges]) ?? []),
+    plans.flatMap((plan) => findPurchase(plan, [...conversionCharges, ...charges]) ?? []),
   );
 
   const cancelled = new Set<Row>();
-  for (const credit of worded.filter(({ cents }) => cents > 0)) {
+  for (const credit of conversionRows.filter(({ cents }) => cents > 0)) {
     const getScore = (row: Row) =>
       (purchases.has(row) ? 1000 : 0) -
-      (wordedCharges.includes(row) ? 500 : 0) -
+      (conversionCharges.includes(row) ? 500 : 0) -
       Math.abs(daysBetween(row.date, credit.date));
     const purchase = maxBy(
       charges.filter((row) => row.cents === -credit.cents && !cancelled.has(row)),
@@ -92,9 +92,9 @@ export function listConversions(rows: readonly Row[], plans: readonly Plan[]): S
     if (purchase) cancelled.add(purchase).add(credit);
   }
   return [
-    new Set([...purchases, ...cancelled, ...wordedCharges]),
+    new Set([...purchases, ...cancelled, ...conversionCharges]),
     new Set([...purchases, ...cancelled]),
     cancelled,
-    new Set(wordedCharges),
+    new Set(conversionCharges),
   ].filter(({ size }) => size > 0);
 }

@@ -25,8 +25,8 @@ const MAX_DAYS_BEFORE_PERIOD = 62;
 const USUAL_DAYS_BEFORE_PERIOD = 7;
 const USUAL_PERIOD_DAYS = 30;
 
-/** Tells whether a row's date is believable. With no period, every date is. */
-export function createPlausibilityTest(
+/** Returns a predicate for plausible row dates. With no period, it accepts every date. */
+export function createPlausibleDatePredicate(
   { periodStart, periodEnd }: StatementDates,
   margin: 'usual' | 'widest',
 ): (day: Day | null) => boolean {
@@ -71,7 +71,7 @@ export function resolveEntryDates(
       operation: resolveDate(reorder(hasYears ? date : { ...date, year: null }), latest),
       posting: postingDate && resolveDate(reorder(postingDate), latest),
     }));
-  const isPlausible = createPlausibilityTest(dates, 'usual');
+  const isPlausible = createPlausibleDatePredicate(dates, 'usual');
   const countPlausible = (all: EntryDates[]) => countBy(all, (day) => isPlausible(day.operation));
   const dayFirst = resolveAll((date) => date);
   if (!prefersMonthFirst && countPlausible(dayFirst) === entries.length) return dayFirst;

@@ -11,8 +11,8 @@ export interface Row extends Pick<
   cells: string[];
   /** The running balance printed beside it. */
   balance: Cents | null;
-  /** Its date or sign is a guess that no sum can confirm. */
-  isGuess: boolean;
+  /** Its date or sign was inferred, and no sum can verify it. */
+  isUnverifiable: boolean;
 }
 
 export function createRow(fields: Pick<Row, 'date' | 'cents' | 'cells'> & Partial<Row>): Row {
@@ -22,7 +22,7 @@ export function createRow(fields: Pick<Row, 'date' | 'cents' | 'cells'> & Partia
     fromSummary: false,
     doubt: null,
     balance: null,
-    isGuess: false,
+    isUnverifiable: false,
     ...fields,
   };
 }

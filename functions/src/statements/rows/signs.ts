@@ -8,13 +8,13 @@ import { getWordingDirection } from './wording';
 /** One way to sign the entries. */
 export interface Signing {
   directions: number[];
-  /** Only the wording supports it. */
+  /** `directions` was derived from the rows' wording alone. */
   isFromWording: boolean;
-  /** Most of the wording says the opposite. */
+  /** The wording of most rows contradicts `directions`. */
   isContradicted?: boolean;
 }
 
-/** By how many rows the wording must outvote a signing to rule it out. */
+/** A signing is rejected when its contradicting rows exceed its agreeing rows by this count. */
 const MIN_CONTRADICTIONS = 2;
 const MAX_LOST_MARKS = 6;
 
@@ -47,14 +47,17 @@ function listLostMarkSignings(
   if (lostIndexes.length > MAX_LOST_MARKS) return [];
   return Array.from({ length: 2 ** lostIndexes.length - 1 }, (_, combination) => {
     const inflows = lostIndexes.filter((_, bit) => ((combination + 1) >> bit) & 1);
-    const guesses = entries.map((_, index) =>
+    const candidateDirections = entries.map((_, index) =>
       inflows.includes(index) ? 1 : (wordings[index] ?? 0),
     );
-    return fillByWording(directions, entries, guesses);
+    return fillByWording(directions, entries, candidateDirections);
   });
 }
 
-/** An unmarked amount runs against the marked ones, unless both directions are marked. */
+/**
+ * An unmarked amount takes the direction opposite to the marked ones, unless both directions are
+ * marked.
+ */
 function completeSigning(
   directions: number[],
   entries: readonly Entry[],
@@ -62,13 +65,13 @@ function completeSigning(
 ): Signing[] {
   const byWording = fillByWording(directions, entries, wordings);
   if (!byWording.isFromWording) return [byWording];
-  const uniform = [-1, 1]
+  const uniformSignings = [-1, 1]
     .filter((unmarked) => !directions.includes(unmarked))
     .map((unmarked) => ({
       directions: directions.map((direction) => direction || unmarked),
       isFromWording: false,
     }));
-  return [...uniform, byWording, ...listLostMarkSignings(directions, entries, wordings)];
+  return [...uniformSignings, byWording, ...listLostMarkSignings(directions, entries, wordings)];
 }
 
 function listBalanceSignings(
@@ -81,9 +84,9 @@ function listBalanceSignings(
   return [entries, [...entries].reverse()]
     .map((ordered) => signByBalances(ordered, openings, accountType))
     .sort((a, b) => b.size - a.size)
-    .map((solved) =>
+    .map((directionByEntry) =>
       fillByWording(
-        entries.map((entry) => solved.get(entry) ?? 0),
+        entries.map((entry) => directionByEntry.get(entry) ?? 0),
         entries,
         wordings,
       ),
@@ -113,22 +116,23 @@ export function listSignings(
   { accountType, hasCardTerms }: StatementDocument,
   openings: Cents[],
 ): Signing[] {
-  const usual = signByMarks(entries, getBalanceFactor(accountType));
+  const markDirections = signByMarks(entries, getBalanceFactor(accountType));
   const columnEntries = entries.filter(({ columnDirection }) => columnDirection);
   if (columnEntries.some(({ hasInferredColumns }) => !hasInferredColumns)) {
-    return completeSigning(usual, entries, []);
+    return completeSigning(markDirections, entries, []);
   }
 
   const wordings = entries.map((entry) => getWordingDirection(entry, accountType));
-  const measureAgreement = (directions: number[], unworded: number) =>
+  const measureAgreement = (directions: number[], defaultDirection: number) =>
     directions.reduce(
-      (sum, direction, index) => sum + direction * (wordings[index] || unworded),
+      (sum, direction, index) => sum + direction * (wordings[index] || defaultDirection),
       0,
     );
-  const reversed = usual.map((direction) => -direction);
-  // An account's minus is nearly always money out. A card's can be either, but most of its rows are spending.
+  const reversedDirections = markDirections.map((direction) => -direction);
+  // On a debit account, a minus is nearly always an outflow. On a card it can be either direction,
+  // but most rows are outflows.
   const mayBeReversed = columnEntries.length > 0 || accountType === 'credit';
-  const marked = (mayBeReversed ? [usual, reversed] : [usual])
+  const markSignings = (mayBeReversed ? [markDirections, reversedDirections] : [markDirections])
     .filter((directions) => directions.some(Boolean))
     .map((directions) => completeSigning(directions, entries, wordings))
     .sort(
@@ -136,20 +140,20 @@ export function listSignings(
         measureAgreement(b?.directions ?? [], -1) - measureAgreement(a?.directions ?? [], -1),
     );
   const signings = [
-    ...marked.flat(),
+    ...markSignings.flat(),
     ...(entries.some(({ mark }) => mark === 'minus')
       ? []
       : listBalanceSignings(entries, accountType, openings, wordings)),
-    ...(marked.length > 0 ? [] : listUnmarkedSignings(entries, wordings)),
-    ...(mayBeReversed || marked.length === 0 ? [] : completeSigning(reversed, entries, wordings)),
+    ...(markSignings.length > 0 ? [] : listUnmarkedSignings(entries, wordings)),
+    ...(mayBeReversed || markSignings.length === 0 ? [] : completeSigning(reversedDirections, entries, wordings)),
   ];
   // Where the account type is in doubt, only the likeliest signing may lack the wording's support.
-  const plausible = signings.filter(({ directions }, index) => {
+  const plausibleSignings = signings.filter(({ directions }, index) => {
     const agreement = measureAgreement(directions, 0);
     const needsSupport = index > 0 && !(accountType === 'credit' && hasCardTerms);
     return agreement > (needsSupport ? 0 : -MIN_CONTRADICTIONS);
   });
-  return plausible.length > 0
-    ? plausible
+  return plausibleSignings.length > 0
+    ? plausibleSignings
     : signings.slice(0, 1).map((signing) => ({ ...signing, isContradicted: true }));
 }

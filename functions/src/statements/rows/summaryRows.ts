@@ -41,13 +41,13 @@ const MAX_FIGURES_PER_ITEM = 2;
 
 /** The instalments that no row bills: as printed, or without the interest that the summary holds. */
 function listPlanRows(rows: readonly Row[], plans: readonly Plan[], date: Day): Row[][] {
-  const unbilled = new Set(plans.filter(({ payment }) => payment));
+  const unbilledPlans = new Set(plans.filter(({ payment }) => payment));
   for (const { cents, cells } of rows) {
-    const plan = findPlan(-cents, cells, [...unbilled]);
-    if (plan) unbilled.delete(plan);
+    const plan = findPlan(-cents, cells, [...unbilledPlans]);
+    if (plan) unbilledPlans.delete(plan);
   }
   const createRows = (getCents: (plan: Plan) => number) =>
-    [...unbilled].map((plan) =>
+    [...unbilledPlans].map((plan) =>
       createRow({
         date,
         cents: -getCents(plan),
@@ -56,7 +56,7 @@ function listPlanRows(rows: readonly Row[], plans: readonly Plan[], date: Day): 
         fromSummary: true,
       }),
     );
-  if (unbilled.size === 0) return [];
+  if (unbilledPlans.size === 0) return [];
   return [
     createRows(({ payment }) => payment ?? 0),
     createRows(({ payment, financeCharge }) => (payment ?? 0) - financeCharge),
@@ -65,7 +65,7 @@ function listPlanRows(rows: readonly Row[], plans: readonly Plan[], date: Day): 
 
 /**
  * Every combination of the charges and yield that only a summary or a plan table prints, largest
- * first. Each row is a labelled, printed figure: none is made up to close a gap.
+ * first. Each row is a labelled, printed figure: none is derived from the balance difference.
  */
 export function listSummaryRows(rows: readonly Row[], document: StatementDocument): Row[][] {
   const { figures, plans, accountType, dates } = document;
@@ -76,15 +76,15 @@ export function listSummaryRows(rows: readonly Row[], document: StatementDocumen
   // Its label can wrap so that only "intereses" stands beside it.
   const [amountDue = 0] = listValues(figures, 'noInterestPayment');
   const itemOptions = SUMMARY_ITEMS[accountType].flatMap(({ name, direction, wording }) => {
-    const listed = rows.filter(
+    const listedRows = rows.filter(
       (row, index) => row.cents * direction > 0 && wording.test(texts[index] ?? ''),
     );
-    const seen = new Set([0, -amountDue, sumIncluded(listed), ...listed.map(({ cents }) => cents)]);
+    const seenAmounts = new Set([0, -amountDue, sumIncluded(listedRows), ...listedRows.map(({ cents }) => cents)]);
     const options: Row[][][] = [];
     for (const figure of filterFigures(figures, name)) {
       const cents = Math.abs(figure.cents) * direction;
-      if (seen.has(cents)) continue;
-      seen.add(cents);
+      if (seenAmounts.has(cents)) continue;
+      seenAmounts.add(cents);
       const cells = [getLabelText(figure, name)];
       options.push([[createRow({ date, cents, cells, fromSummary: true })]]);
     }

@@ -2,7 +2,7 @@ import { fold } from '@alcorte/domain/text';
 import type { AccountType } from '../summary/account';
 import type { Direction } from '../tables/table';
 
-interface Described {
+interface DescribedRow {
   cells: readonly string[];
 }
 
@@ -16,12 +16,12 @@ const INFLOW_WORDING: Record<AccountType, RegExp> = {
 const OUTFLOW_WORDING =
   /compra|consumo|retiro|envia|comision|domicilia|oxxo|uber|walmart|netflix|farmacia|gasolin|purchase/;
 
-export const getFoldedText = ({ cells }: Described): string => fold(cells.join(' '));
+export const getFoldedText = ({ cells }: DescribedRow): string => fold(cells.join(' '));
 
-export const isRefund = (row: Described): boolean => REFUND.test(getFoldedText(row));
+export const isRefund = (row: DescribedRow): boolean => REFUND.test(getFoldedText(row));
 
 /** The direction that a row's words suggest, or 0. Columns and signs outrank it. */
-export function getWordingDirection(row: Described, accountType: AccountType): Direction | 0 {
+export function getWordingDirection(row: DescribedRow, accountType: AccountType): Direction | 0 {
   const text = getFoldedText(row);
   if (REFUND.test(text) || INFLOW_WORDING[accountType].test(text)) return 1;
   return OUTFLOW_WORDING.test(text) ? -1 : 0;

@@ -100,12 +100,12 @@ export function findLast4(
     ...numbers.filter(({ text }) => accountShape?.test(text)),
     ...(isCard ? CARD_LABELS : ACCOUNT_LABELS).flatMap((label) => filterByLabel(numbers, label)),
   ];
-  const ending = lines.map(({ folded }) => CARD_ENDING.exec(folded)?.[1]).find(Boolean);
+  const cardEnding = lines.map(({ folded }) => CARD_ENDING.exec(folded)?.[1]).find(Boolean);
   // A store card may have only an account number. A CLABE holds one, followed by a check digit.
   const fallback = isCard
     ? ACCOUNT_LABELS.flatMap((label) => filterByLabel(accountNumbers, label))[0]?.digits.slice(-4)
     : allNumbers.find(({ digits }) => /^\d{18}$/.test(digits))?.digits.slice(-5, -1);
-  return number?.digits.slice(-4) ?? ending ?? fallback ?? null;
+  return number?.digits.slice(-4) ?? cardEnding ?? fallback ?? null;
 }
 
 /** The first currency that the lines declare. */

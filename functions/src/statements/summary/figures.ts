@@ -90,11 +90,11 @@ export function findFigures(summaryLines: readonly Line[]): Figure[] {
 }
 
 export function filterFigures(figures: readonly Figure[], name: FigureName): Figure[] {
-  const named = filterByLabel(figures, FIGURE_LABELS[name]);
-  const official = named.filter(
+  const labelledFigures = filterByLabel(figures, FIGURE_LABELS[name]);
+  const universalFigures = labelledFigures.filter(
     ({ labels: [label = ''] }) => UNIVERSAL_CHARGE.test(label) && FIGURE_LABELS[name].test(label),
   );
-  return official.length > 0 ? official : named;
+  return universalFigures.length > 0 ? universalFigures : labelledFigures;
 }
 
 export const listValues = (figures: readonly Figure[], ...names: FigureName[]): Cents[] =>

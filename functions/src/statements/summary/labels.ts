@@ -64,11 +64,11 @@ function listCellsAbove(lines: readonly Line[], index: number, span: Span, maxLe
 export function findLabels(lines: readonly Line[], index: number, value: Span): string[] {
   const left = findLeftLabel(lines, index, value);
   const labelSpan = { left: left?.cell.left ?? 0, right: value.right };
-  const [wrapped] = left ? listCellsAbove(lines, left.index, labelSpan, WRAP_LEADING) : [];
+  const [wrappedCell] = left ? listCellsAbove(lines, left.index, labelSpan, WRAP_LEADING) : [];
   const above = listCellsAbove(lines, index, value, STACK_LEADING);
   return [
     left?.cell.text ?? '',
-    wrapped ? `${wrapped} ${left?.cell.text}` : '',
+    wrappedCell ? `${wrappedCell} ${left?.cell.text}` : '',
     ...above.map((_, count) =>
       above
         .slice(0, count + 1)

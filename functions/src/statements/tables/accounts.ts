@@ -27,10 +27,12 @@ function splitAccounts(tables: Table[]): Table[][] {
   return accounts;
 }
 
-/** The tables of each account. The main one leads: the first in the design that has most rows. */
+/**
+ * Groups `tables` by account. The main account is first: its header signature has the most rows.
+ */
 export function groupAccounts(tables: readonly Table[]): Table[][] {
-  const designs = [...groupBy(tables, ({ header }) => header?.signature).values()];
-  return designs.sort((a, b) => countRows(b) - countRows(a)).flatMap(splitAccounts);
+  const tablesByHeader = [...groupBy(tables, ({ header }) => header?.signature).values()];
+  return tablesByHeader.sort((a, b) => countRows(b) - countRows(a)).flatMap(splitAccounts);
 }
 
 export const filterMovementTables = (tables: readonly Table[]): Table[] =>
@@ -44,25 +46,25 @@ function repeatsTitle({ header, preamble }: Table, { titleLabel }: Table): boole
 
 /** The sets of tables that could be the main account's movements, most likely first. */
 export function listSelections(tables: readonly Table[]): Table[][] {
-  const [likely] = groupAccounts(tables);
+  const [mainTables] = groupAccounts(tables);
   // A later table with a balance may be another account; one without is at most a part of this one.
-  const anchor = likely?.[0]?.header?.signature.includes('balance')
-    ? likely[0]
-    : maxBy(likely ?? [], (table) => countRows([table]));
-  if (!likely || !anchor) return [];
-  const required = likely.filter((table) => table === anchor || repeatsTitle(table, anchor));
+  const anchor = mainTables?.[0]?.header?.signature.includes('balance')
+    ? mainTables[0]
+    : maxBy(mainTables ?? [], (table) => countRows([table]));
+  if (!mainTables || !anchor) return [];
+  const requiredTables = mainTables.filter((table) => table === anchor || repeatsTitle(table, anchor));
   const trimCounts = Array.from({ length: MAX_TRIMMED_TABLES }, (_, index) => index + 1);
   const selections = [
-    likely,
+    mainTables,
     [...tables],
-    ...trimCounts.map((count) => likely.slice(0, -count)),
+    ...trimCounts.map((count) => mainTables.slice(0, -count)),
     ...tables
       .slice(-MAX_TRIMMED_TABLES)
-      .map((toggled) => tables.filter((table) => likely.includes(table) !== (table === toggled))),
+      .map((toggled) => tables.filter((table) => mainTables.includes(table) !== (table === toggled))),
     ...[0, ...trimCounts].map((count) =>
       tables.slice(tables.indexOf(anchor), tables.length - count),
     ),
-  ].filter((selection) => required.every((table) => selection.includes(table)));
+  ].filter((selection) => requiredTables.every((table) => selection.includes(table)));
   const indexes = new Map(tables.map((table, index) => [table, index]));
   const getKey = (selection: Table[]) => selection.map((table) => indexes.get(table)).join();
   return [...new Map(selections.map((selection) => [getKey(selection), selection])).values()];

@@ -9,13 +9,13 @@ import { applyReversals, applyTypeColumn, findRowMark, omitEmptyCellDash } from 
 import type { BodyLine, Direction, Table } from './table';
 import { listTextCells, orderCellTexts } from './textCells';
 
-/** A printed row, before its sign and its year are settled. */
+/** A printed row, before its sign and its year are resolved. */
 export interface Entry {
   date: PrintedDate;
   postingDate: PrintedDate | null;
-  /** `date` comes from another line, which the table's design doesn't explain. */
-  isDateBorrowed: boolean;
-  /** OCR read the date, and wasn't sure of it. */
+  /** `date` is inherited from another line, although the table does not group its rows by date. */
+  isDateInherited: boolean;
+  /** OCR read `date` with low confidence. */
   isDateUncertain: boolean;
   /** Unsigned. Null for a dated row with no amount. */
   magnitude: Cents | null;
@@ -42,7 +42,7 @@ const MIN_DATED_SHARE = 0.7;
 const MIN_LEVEL_DATE_SHARE = 0.9;
 const MOVEMENT_ROLE = /outflow|inflow|amount/;
 
-function createBorrowedDateTest(groups: readonly RowGroup[]) {
+function createInheritedDatePredicate(groups: readonly RowGroup[]) {
   const datedAmountCount = countBy(groups, (group) => group.amountLine?.dates);
   const datesEveryRow = datedAmountCount > groups.length * MIN_DATED_SHARE;
   const datesFirstRowOfDay =
@@ -75,7 +75,7 @@ function readTable(table: Table, roles: AmountRoles, reading: TableReading): Ent
   }
 
   const groups = groupRows(table.body, (bodyLine) => !!findMovement(bodyLine));
-  const isDateBorrowed = createBorrowedDateTest(groups);
+  const isDateInherited = createInheritedDatePredicate(groups);
   const rowTexts = orderCellTexts(
     groups.map((group) => listTextCells(group, (amount) => roles.has(amount))),
   );
@@ -96,7 +96,7 @@ function readTable(table: Table, roles: AmountRoles, reading: TableReading): Ent
     entries.push({
       date: dates.operation,
       postingDate: dates.posting,
-      isDateBorrowed: isDateBorrowed(group, line, dates),
+      isDateInherited: isDateInherited(group, line, dates),
       isDateUncertain: dates.isUncertain,
       magnitude: amount?.cents ?? null,
       mark: amount ? findRowMark(group, omitEmptyCellDash(amount, table)) : null,

@@ -1,7 +1,7 @@
 import type { Layout } from '../layouts/layout';
 import type { Line } from '../text/line';
 import { findHeaders } from './header';
-import { settleKind } from './plans';
+import { resolveTableKind } from './plans';
 import type { Table } from './table';
 import { TableScanner } from './tableScanner';
 
@@ -19,6 +19,6 @@ export function findTables(
     else if (!marginLines.has(line) || scanner.isInsideRow(line)) scanner.addLine(line);
   }
   return scanner.tables
-    .map((table) => ({ ...table, kind: settleKind(table) }))
+    .map((table) => ({ ...table, kind: resolveTableKind(table) }))
     .filter(({ body, kind }) => kind === 'plans' || body.some(({ dates }) => dates));
 }

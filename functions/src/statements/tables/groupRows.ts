@@ -45,9 +45,9 @@ function findAnchors(body: readonly BodyLine[], hasAmount: boolean[]): Anchor[] 
 
 /** Where rows print their amount above their date, pairs each date with the amount before it. */
 function findAmountFirstAnchors(body: readonly BodyLine[], hasAmount: boolean[]): Anchor[] {
-  const mirror = (index: number) => body.length - 1 - index;
+  const reverseIndex = (index: number) => body.length - 1 - index;
   return findAnchors([...body].reverse(), [...hasAmount].reverse())
-    .map((anchor) => ({ ...anchor, first: mirror(anchor.last), last: mirror(anchor.first) }))
+    .map((anchor) => ({ ...anchor, first: reverseIndex(anchor.last), last: reverseIndex(anchor.first) }))
     .reverse();
 }
 
@@ -79,18 +79,18 @@ function findRowStarts(body: readonly BodyLine[], anchors: Anchor[]): number[] {
     for (let above = from; above < first; above++) gaps.push(measureGap(body, above, above + 1));
     return { from, first, gaps };
   });
-  const measured = intervals.filter(({ gaps }) => gaps.length > 1 && !gaps.includes(NaN));
+  const measuredIntervals = intervals.filter(({ gaps }) => gaps.length > 1 && !gaps.includes(NaN));
   const tolerance = body.some(({ line }) => line.isRecognized)
     ? OCR_GAP_TOLERANCE_POINTS
     : GAP_TOLERANCE_POINTS;
   const centredCount = countBy(
-    measured,
+    measuredIntervals,
     ({ gaps }) => (gaps.at(-1) ?? 0) < Math.max(...gaps) - tolerance,
   );
-  if (centredCount <= measured.length * MIN_CENTRED_SHARE) return anchors.map(({ first }) => first);
+  if (centredCount <= measuredIntervals.length * MIN_CENTRED_SHARE) return anchors.map(({ first }) => first);
 
   // A page break separates rows only when no gap beside it is as wide as those between rows.
-  const pageBreakGap = Math.min(...measured.map(({ gaps }) => Math.max(...gaps))) - 0.5;
+  const pageBreakGap = Math.min(...measuredIntervals.map(({ gaps }) => Math.max(...gaps))) - 0.5;
   return intervals.map(({ from, first, gaps }, index) => {
     if (index === 0) {
       let start = first;

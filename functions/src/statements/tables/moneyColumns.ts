@@ -18,12 +18,12 @@ const MAX_HEADING_DISTANCE_POINTS = 45;
 
 function clusterAmounts(
   amounts: Amount[],
-  belongs: (cluster: Cluster, amount: Amount) => boolean,
+  belongsToCluster: (cluster: Cluster, amount: Amount) => boolean,
 ): Cluster[] {
   const clusters: Cluster[] = [];
   for (const amount of amounts.sort((a, b) => a.right - b.right)) {
     const cluster = clusters.at(-1);
-    if (cluster && belongs(cluster, amount)) {
+    if (cluster && belongsToCluster(cluster, amount)) {
       cluster.amounts.push(amount);
       cluster.left = Math.min(cluster.left, amount.left);
       cluster.right = amount.right;

@@ -75,7 +75,7 @@ function readPlan(group: RowGroup, { header }: Table, roles: AmountRoles): Plan 
 }
 
 /** A title about instalments can also head real charges, which have one amount a row. */
-export function settleKind({ kind, header, body }: Table): TableKind {
+export function resolveTableKind({ kind, header, body }: Table): TableKind {
   if (kind === 'ignored') return kind;
   if (header?.isPlanTable) return 'plans';
   const isPlanRow = ({ line }: BodyLine) =>

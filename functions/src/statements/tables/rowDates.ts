@@ -12,7 +12,7 @@ import type { TableHeader } from './header';
 export interface RowDates extends Span {
   operation: PrintedDate;
   posting: PrintedDate | null;
-  /** OCR read them, and wasn't sure. */
+  /** OCR read the dates with low confidence. */
   isUncertain: boolean;
   /** No other text shares their cell. */
   isCell: boolean;

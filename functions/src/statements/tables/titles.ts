@@ -45,7 +45,7 @@ export const TOTAL_LINE =
 const BALANCE_OR_TOTAL_HINT = /saldo|total|balance|deud|suma|pasa|viene/;
 const BLANK_TOTAL = /^total[a-z ]*:$/;
 
-/** What a line that prints a balance or a total is. Null for any other line. */
+/** Classifies a line that prints a balance or a total. Returns null for any other line. */
 export function classifyBalanceLine(
   line: Line,
   dates: RowDates | null,

@@ -30,7 +30,7 @@ export function splitWord(word: Word, offset: number): [Word, Word] {
   ];
 }
 
-/** OCR boxes are too rough for touching to mean anything. */
+/** OCR boxes are too imprecise to infer adjacency from them. */
 function isOneWord(first: Word, second: Word, isRecognized: boolean): boolean {
   const gap = Math.abs(second.left - first.right) / second.size;
   if (gap > NUMBER_FRAGMENT_GAP || Math.abs(second.y - first.y) > 0.5) return false;
@@ -68,18 +68,18 @@ function joinLetters(letters: Word[]): Word[] {
 }
 
 function joinSpacedLetters(words: Word[], size: number): Word[] {
-  const joined: Word[] = [];
+  const joinedWords: Word[] = [];
   let letters: Word[] = [];
   for (const word of words) {
     const previous = letters.at(-1);
     const isLetter = word.text.length === 1;
     if (previous && (!isLetter || word.left - previous.right > size * MAX_LETTER_SPACING)) {
-      joined.push(...joinLetters(letters));
+      joinedWords.push(...joinLetters(letters));
       letters = [];
     }
-    (isLetter ? letters : joined).push(word);
+    (isLetter ? letters : joinedWords).push(word);
   }
-  return letters.length > 0 ? joined.concat(joinLetters(letters)) : joined;
+  return letters.length > 0 ? joinedWords.concat(joinLetters(letters)) : joinedWords;
 }
 
 function splitFusedAmounts(words: Word[]): Word[] {

@@ -26,7 +26,7 @@ export function findMarginLines(lines: readonly Line[]): Set<Line> {
     page.slice(-MAX_MARGIN_LINES).reverse(),
   ]);
   const minPageCount = Math.max(2, Math.ceil(pages.length * 0.4));
-  const repeated = new Set(
+  const repeatedLines = new Set(
     [...groupBy(new Set(edges.flat()), getRepeatKey).values()]
       .filter((group) => group.length >= minPageCount)
       .flat(),
@@ -34,7 +34,7 @@ export function findMarginLines(lines: readonly Line[]): Set<Line> {
   const marginLines = new Set(findNumberedFooters(pages));
   for (const edge of edges) {
     for (const line of edge) {
-      if (line.amounts.length > 0 || line.folded === 'cr' || !repeated.has(line)) break;
+      if (line.amounts.length > 0 || line.folded === 'cr' || !repeatedLines.has(line)) break;
       marginLines.add(line);
     }
   }

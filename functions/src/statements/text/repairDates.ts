@@ -67,8 +67,8 @@ function joinWrappedDate(lines: Line[], index: number): void {
       const tailWord = next?.words[0];
       if (!tailWord || !tail.test(next.folded)) continue;
       if (measureOverlap(tailWord, { left: line.left, right: lastWord.right }) <= 0) continue;
-      const moved = { ...lastWord, text: tailWord.text, left: lastWord.right };
-      const words = [...line.words.slice(0, wordCount), moved, ...line.words.slice(wordCount)];
+      const movedWord = { ...lastWord, text: tailWord.text, left: lastWord.right };
+      const words = [...line.words.slice(0, wordCount), movedWord, ...line.words.slice(wordCount)];
       lines[index] = createLine(words, line);
       lines[nextIndex] = createLine(next.words.slice(1), next);
       return;
@@ -81,11 +81,11 @@ export function repairDates(lines: readonly Line[], years: number[]): Line[] {
   const fusedDate = createFusedDatePattern(years);
   const isFused = ({ text }: Word, index: number) =>
     index < 3 && (fusedDate.test(text) || FUSED_MONTH.test(text));
-  const repaired = lines.map((line) => {
+  const repairedLines = lines.map((line) => {
     if (!line.words.some(isFused)) return line;
     const words = line.words.flatMap((word) => splitFusedDates(word, fusedDate));
     return createLine(words, line);
   });
-  for (let index = 0; index < repaired.length; index++) joinWrappedDate(repaired, index);
-  return repaired.filter((line) => line.words.length > 0);
+  for (let index = 0; index < repairedLines.length; index++) joinWrappedDate(repairedLines, index);
+  return repairedLines.filter((line) => line.words.length > 0);
 }

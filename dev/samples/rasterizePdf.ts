@@ -5,8 +5,8 @@ import { openPdf } from '../../functions/src/statements/pdf/document';
 
 const SCAN_DPI = 200;
 
-/** The same pages as pictures, as a scanner would save them. `drawOverlay` can add a text layer. */
-export async function convertToPictures(
+/** Converts each page to an image, as a scanner would. `drawOverlay` can add a text layer. */
+export async function rasterizePdf(
   bytes: Uint8Array,
   drawOverlay?: (pdf: PDFKit.PDFDocument) => void,
 ): Promise<Uint8Array> {
@@ -15,9 +15,9 @@ export async function convertToPictures(
   for (let pageIndex = 0; pageIndex < source.pageCount; pageIndex++) {
     const { image, scale } = source.renderPage(pageIndex, SCAN_DPI);
     const { data, ...raw } = image;
-    const picture = await sharp(data, { raw }).removeAlpha().jpeg({ quality: 85 }).toBuffer();
+    const pageImage = await sharp(data, { raw }).removeAlpha().jpeg({ quality: 85 }).toBuffer();
     const [width, height] = [raw.width / scale, raw.height / scale];
-    pdf.addPage({ size: [width, height], margin: 0 }).image(picture, 0, 0, { width });
+    pdf.addPage({ size: [width, height], margin: 0 }).image(pageImage, 0, 0, { width });
     drawOverlay?.(pdf);
   }
   source.close();
