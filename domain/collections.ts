@@ -20,7 +20,7 @@ import {
 import { transactionSchema } from './entities/transaction';
 import { USER_ID, USER_SERVER_FIELDS, userSchema } from './entities/user';
 
-export interface CollectionSpec {
+interface CollectionSpec {
   schema: z.ZodObject;
   /** `device` records never leave the phone. */
   writer: 'owner' | 'server' | 'device';

@@ -6,7 +6,8 @@ import { newImport } from './entities/statementImport';
 import { mergeGuestRecords } from './guestMerge';
 
 const EMPTY = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, []]));
-const mergeRecords = (guest, member) => mergeGuestRecords({ ...EMPTY, ...guest }, { ...EMPTY, ...member });
+const mergeRecords = (guest, member) =>
+  mergeGuestRecords({ ...EMPTY, ...guest }, { ...EMPTY, ...member });
 
 /** One confirmed statement with one row. Every record's id is `id`. */
 function buildStatement(id, { month = '2026-03', account = {}, row = {} } = {}) {
@@ -52,7 +53,9 @@ test('a statement that the member already has adds nothing', () => {
 
 test('the same file is recognised when it prints no account number', () => {
   const options = { account: { last4s: [] } };
-  expect(mergeRecords(buildStatement('guest', options), buildStatement('member', options))).toEqual([]);
+  expect(mergeRecords(buildStatement('guest', options), buildStatement('member', options))).toEqual(
+    [],
+  );
 });
 
 test('the guest’s note and photo move to the member’s copy of a row', () => {
@@ -90,7 +93,10 @@ test('a receipt two days from a statement line is a separate charge', () => {
 });
 
 test('another month of the same bank account joins the member’s account', () => {
-  const changes = mergeRecords(buildStatement('guest', { month: '2026-04' }), buildStatement('member'));
+  const changes = mergeRecords(
+    buildStatement('guest', { month: '2026-04' }),
+    buildStatement('member'),
+  );
   expect(changes.map(({ collection, fields }) => [collection, fields.accountId])).toEqual([
     ['anchors', 'member'],
     ['transactions', 'member'],
@@ -100,13 +106,15 @@ test('another month of the same bank account joins the member’s account', () =
 
 test('an account with other last digits stays separate', () => {
   const guest = buildStatement('guest', { month: '2026-04', account: { last4s: ['0001'] } });
-  expect(mergeRecords(guest, buildStatement('member'))).toContainEqual(put('accounts', guest.accounts[0]));
+  expect(mergeRecords(guest, buildStatement('member'))).toContainEqual(
+    put('accounts', guest.accounts[0]),
+  );
 });
 
 test('a row that the member excluded from the same statement stays out', () => {
-  expect(mergeRecords(buildStatement('guest'), { ...buildStatement('member'), transactions: [] })).toEqual(
-    [],
-  );
+  expect(
+    mergeRecords(buildStatement('guest'), { ...buildStatement('member'), transactions: [] }),
+  ).toEqual([]);
 });
 
 test('a row paired with a dropped duplicate is kept, unpaired', () => {

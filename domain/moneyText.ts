@@ -31,9 +31,8 @@ export function formatMoney(amount: Money, format: MoneyFormat = {}): string {
   return `${sign}${SYMBOLS[currency] ?? '$'}${grouped}${code}`;
 }
 
-export type MoneyProblem =
-  'empty' | 'not-a-number' | 'ambiguous' | 'too-many-decimals' | 'too-large';
-export type ParsedMoney = { ok: true; amount: Money } | { ok: false; problem: MoneyProblem };
+type MoneyProblem = 'empty' | 'not-a-number' | 'ambiguous' | 'too-many-decimals' | 'too-large';
+type ParsedMoney = { ok: true; amount: Money } | { ok: false; problem: MoneyProblem };
 
 const CURRENCY_MARKS = /mxn|usd|eur|m\.?n\.?|pesos?|(?:mx|us)?\$|€/gi;
 const SPELLINGS = [

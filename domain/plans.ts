@@ -22,7 +22,7 @@ export const READS_PER_CHARGE = 10;
 /** The server keeps a user's read counts and file digests for this long after their last read. */
 export const USAGE_RETENTION_DAYS = 90;
 
-export type Usage = NonNullable<Membership['usage']>;
+type Usage = NonNullable<Membership['usage']>;
 
 /** The readings charged so far. The server's month may be ahead of a traveller's. */
 export function usageIn({ usage }: Membership, month: Month): Usage {
@@ -44,7 +44,7 @@ export function tierInForce(membership: Membership, now: Instant): Tier {
   return source === 'family' || source === 'trial' ? 'pro' : paidTier(membership, now);
 }
 
-export type PlanSource = 'free' | 'paid' | 'family' | 'trial';
+type PlanSource = 'free' | 'paid' | 'family' | 'trial';
 
 /** Why the user has the tier in force. */
 export function planSource(membership: Membership, now: Instant): PlanSource {

@@ -5,7 +5,7 @@ import { saveFamily, type Family } from '../../functions/src/groups/familyStore'
 import { generateUnusedCode } from '../../functions/src/groups/inviteCodes';
 import { createMember, type Login } from './members';
 
-export interface SampleMember {
+interface SampleMember {
   user?: Partial<User>;
   changes?: Change[];
 }

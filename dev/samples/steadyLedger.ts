@@ -13,7 +13,7 @@ import { groupBy } from '@alcorte/domain/lists';
 import { changesOf, sampleLedger, type SampleLedger } from './ledger';
 import { anAnchor } from './records';
 
-export interface StatementMonth extends SampleLedger {
+interface StatementMonth extends SampleLedger {
   month: Month;
   imports: StatementImport[];
 }

@@ -12,7 +12,7 @@ export interface Example {
   label: string;
 }
 
-export interface TrainingOptions {
+interface TrainingOptions {
   epochs?: number;
   learningRate?: number;
   /** The share of every weight given up after each epoch. More makes the model less sure. */

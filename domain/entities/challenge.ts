@@ -15,7 +15,6 @@ export const participantSchema = z.object({
   displayName: field.name,
   saved: field.money,
 });
-export type Participant = z.infer<typeof participantSchema>;
 
 /** One participant's copy of a challenge. `id` is the challenge's id. */
 export const challengeMembershipSchema = z.object({

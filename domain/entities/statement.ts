@@ -18,7 +18,7 @@ export const READ_FAILURES = [
 ] as const;
 export type ReadFailure = (typeof READ_FAILURES)[number];
 
-export const statementRowSchema = z.object({
+const statementRowSchema = z.object({
   date: field.day,
   /** The bank's text, with account and card numbers masked. */
   description: field.description,
@@ -35,7 +35,7 @@ export const statementRowSchema = z.object({
 });
 export type StatementRow = z.infer<typeof statementRowSchema>;
 
-export const accountReadingSchema = z.object({
+const accountReadingSchema = z.object({
   bank: field.name.nullable(),
   /** The bank's name as people write it. */
   bankName: field.name.nullable(),

@@ -3,7 +3,7 @@ import * as field from './fields';
 import { MAX_STATEMENT_ROWS, READ_FAILURES, statementSchema } from './statement';
 
 /** A discarded import is deleted, so it has no status. */
-export const IMPORT_STATUSES = ['extracting', 'ready', 'failed', 'confirmed'] as const;
+const IMPORT_STATUSES = ['extracting', 'ready', 'failed', 'confirmed'] as const;
 
 /** `interrupted` is a reading that lost its connection, crashed or passed its deadline. */
 export const IMPORT_FAILURES = [...READ_FAILURES, 'interrupted'] as const;

@@ -28,7 +28,7 @@ export const profileSchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 
 /** The part that only the server writes. */
-export const membershipSchema = z.object({
+const membershipSchema = z.object({
   email: z.string().max(320),
   authProvider: z.enum(['email', 'google', 'apple']).nullable(),
   createdAt: field.instant,

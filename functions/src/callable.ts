@@ -20,7 +20,7 @@ export interface Member {
 }
 
 /** An anonymous sign-in, or a login whose account is not open yet. */
-export interface Guest {
+interface Guest {
   uid: string;
   tier: 'guest';
   user: null;

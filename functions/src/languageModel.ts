@@ -1,4 +1,4 @@
-export interface Prompt {
+interface Prompt {
   instructions: string;
   /** The user's or the statement's text. It is sent as data, apart from the instructions. */
   data: string;

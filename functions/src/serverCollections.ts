@@ -12,6 +12,6 @@ export const SERVER_COLLECTIONS = [
   'pushTokens',
   'rateLimits',
 ] as const;
-export type ServerCollection = (typeof SERVER_COLLECTIONS)[number];
+type ServerCollection = (typeof SERVER_COLLECTIONS)[number];
 
 export const serverCollection = (db: Firestore, name: ServerCollection) => db.collection(name);

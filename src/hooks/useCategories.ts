@@ -10,7 +10,7 @@ import { CATEGORY_LOOKS, OWN_CATEGORY_LOOKS, type Look } from '../constants/look
 import { useFormat } from './useFormat';
 import { useRecords } from './useLedger';
 
-export interface ShownCategory extends Look {
+interface ShownCategory extends Look {
   id: string;
   name: string;
   kind: CategoryKind;

@@ -15,7 +15,7 @@ import { callServer } from '../api/callServer';
 import type { Firebase } from '../api/firebase';
 import { asErrand } from './errands';
 
-export interface IdentityService {
+interface IdentityService {
   /** Resolves to null when the user cancels. */
   requestCredential: () => Promise<AuthCredential | null>;
   /** Present if the provider requires it on account deletion. Resolves to false if cancelled. */

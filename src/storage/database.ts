@@ -1,6 +1,6 @@
 import { MIGRATIONS } from './migrations';
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 /** The little that the app asks of SQLite. */
 export interface Sql {

@@ -9,7 +9,7 @@ export interface RecordKey {
 }
 
 /** The names of the modified fields, or null when the record was created or deleted. */
-export type DirtyFields = readonly string[] | null;
+type DirtyFields = readonly string[] | null;
 
 /** An entry holds no values. They are read from `records` at send time, so they are never stale. */
 export interface OutboxEntry extends RecordKey {

@@ -55,7 +55,7 @@ const dark: typeof light = {
 
 export const palettes = { light, dark };
 export type Scheme = keyof typeof palettes;
-export type Colors = typeof light;
+type Colors = typeof light;
 export type ColorName = keyof Colors;
 
 /** For categories and icon tiles. Each keeps AA contrast on its own tint. */

@@ -31,9 +31,11 @@ async function signInAsGuestWithData(login) {
 }
 
 test('a first sign-up sends the guest’s data in one commit', async () => {
-  const { device, migrate: runMigration, readServerRows } = await signInAsGuestWithData(
-    await server.auth.createUser({}),
-  );
+  const {
+    device,
+    migrate: runMigration,
+    readServerRows,
+  } = await signInAsGuestWithData(await server.auth.createUser({}));
   const commit = vi.spyOn(device.remote, 'commit');
   await runMigration();
   await device.syncOnce();
@@ -42,9 +44,11 @@ test('a first sign-up sends the guest’s data in one commit', async () => {
 });
 
 test('a migration that is killed and repeated loses and doubles nothing', async () => {
-  const { device, migrate: runMigration, readServerRows } = await signInAsGuestWithData(
-    await server.auth.createUser({}),
-  );
+  const {
+    device,
+    migrate: runMigration,
+    readServerRows,
+  } = await signInAsGuestWithData(await server.auth.createUser({}));
   const { commit } = device.remote;
   vi.spyOn(device.remote, 'commit').mockImplementationOnce((request) => {
     device.stop();

@@ -19,7 +19,7 @@ export function createFixture(
   const spec = generateSpec(layout, { month, rowCount }, random);
   return { layout, spec, style: generateStyle(random) };
 }
-export type Fixture = ReturnType<typeof createFixture>;
+type Fixture = ReturnType<typeof createFixture>;
 
 export async function readFixture({ layout, spec, style }: Fixture, options: RenderOptions = {}) {
   const bytes = await renderStatement(layout, spec, { style, ...options });

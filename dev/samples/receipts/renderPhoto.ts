@@ -22,7 +22,7 @@ const DEFAULT_OPTIONS = {
   inkFade: 0,
   blurSigma: 0.5,
 };
-export type PhotoOptions = typeof DEFAULT_OPTIONS;
+type PhotoOptions = typeof DEFAULT_OPTIONS;
 
 export function generatePhotoOptions(seed: number): PhotoOptions {
   const { next, pick } = seededRandom(seed * 104_729);

@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { es } from 'date-fns/locale/es';
 import { seededRandom } from '../random';
 
-export interface SampleReceipt {
+interface SampleReceipt {
   merchant: string;
   date: Day;
   total: Money;

@@ -18,7 +18,8 @@ function wrapText(text: string, width: number, { measureText }: DrawContext): st
   const lines: string[] = [];
   for (const word of text.split(' ')) {
     const extendedLine = `${lines.at(-1)} ${word}`;
-    if (lines.length > 0 && measureText(extendedLine) <= width) lines[lines.length - 1] = extendedLine;
+    if (lines.length > 0 && measureText(extendedLine) <= width)
+      lines[lines.length - 1] = extendedLine;
     else lines.push(word);
   }
   return lines;

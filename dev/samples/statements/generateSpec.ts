@@ -14,7 +14,7 @@ export interface GeneratedRow extends PrintedRow {
   categoryId: string | null;
 }
 
-export interface GeneratedSpec extends StatementSpec {
+interface GeneratedSpec extends StatementSpec {
   rows: GeneratedRow[];
 }
 

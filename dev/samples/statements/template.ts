@@ -42,13 +42,16 @@ export function formatAmount(amount: Money, pattern = '-#;#'): string | null {
 /** Returns null if a placeholder in `text` has no value. */
 export function fillPlaceholders(text: string, values: Values): string | null {
   let isComplete = true;
-  const filledText = text.replace(PLACEHOLDER, (_, prefix: string, name: string, argument?: string) => {
-    const getValue = values[name];
-    if (!getValue) throw new Error(`Unknown placeholder "${name}" in "${text}"`);
-    const value = getValue(argument);
-    isComplete &&= value !== null;
-    return prefix + value;
-  });
+  const filledText = text.replace(
+    PLACEHOLDER,
+    (_, prefix: string, name: string, argument?: string) => {
+      const getValue = values[name];
+      if (!getValue) throw new Error(`Unknown placeholder "${name}" in "${text}"`);
+      const value = getValue(argument);
+      isComplete &&= value !== null;
+      return prefix + value;
+    },
+  );
   return isComplete ? filledText : null;
 }
 

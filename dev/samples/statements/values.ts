@@ -68,7 +68,7 @@ export function getStatementValues(spec: StatementSpec): Values {
   };
 }
 
-export interface RowContext {
+interface RowContext {
   index: number;
   balance: Money;
   startsDay: boolean;

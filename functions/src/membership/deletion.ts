@@ -15,7 +15,7 @@ const PAGE_SIZE = 500;
 
 /** What the later steps need from the user's record, which goes first. */
 const deletionSchema = z.object({ familyId: field.id.nullable() });
-export type Deletion = z.infer<typeof deletionSchema>;
+type Deletion = z.infer<typeof deletionSchema>;
 
 /** One document for each account whose deletion has begun and not ended. */
 export const deletions = (db: Firestore) => db.collection('deletions');

@@ -6,7 +6,7 @@ import type { Dependencies } from '../dependencies';
 import { republishFamily } from '../groups/familyStore';
 import { envelope, recordRef, toRecord } from '../records';
 
-export interface Grant {
+interface Grant {
   plan: PaidTier;
   /** Always set, so that a lost notification ends a plan. A refund grants it up to now. */
   planEndsAt: Instant;

@@ -11,6 +11,8 @@ const responseSchema = z.union([
 
 /** Returns the app URL for a provider's authorization response. */
 export function buildReturnUrl(parameters: unknown): string {
-  const forwardedParameters = responseSchema.safeParse(parameters).data ?? { error: 'invalid_request' };
+  const forwardedParameters = responseSchema.safeParse(parameters).data ?? {
+    error: 'invalid_request',
+  };
   return `${SIGN_IN_RETURN_URL}?${new URLSearchParams(forwardedParameters).toString()}`;
 }

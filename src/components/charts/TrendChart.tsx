@@ -14,7 +14,7 @@ const PLOT_INSET = space.xs;
 const LINE_WIDTH = 3;
 const DASH_PATTERN = [6, 5];
 
-export interface TrendSeries {
+interface TrendSeries {
   label: string;
   amounts: readonly Money[];
   color: ColorName;

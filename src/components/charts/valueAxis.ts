@@ -5,7 +5,7 @@ const UNITS = [
   { size: 1e3, suffix: ' k' },
 ];
 
-export interface ValueAxis {
+interface ValueAxis {
   min: number;
   step: number;
   /** From the bottom of the axis to its top. */

@@ -35,7 +35,11 @@ test('an expired trial shows the Free plan', async () => {
 });
 
 test('a trial names the purchased plan that follows it', async () => {
-  await renderAsMember({ trialEndsAt: addDaysToNow(5), plan: 'plus', planEndsAt: addDaysToNow(30) });
+  await renderAsMember({
+    trialEndsAt: addDaysToNow(5),
+    plan: 'plus',
+    planEndsAt: addDaysToNow(30),
+  });
   expect(screen.getByText(/pasas a Plus con todos tus datos/)).toBeOnTheScreen();
 });
 

@@ -26,7 +26,7 @@ export interface Commit {
   changes: Change[];
 }
 
-export interface Observer {
+interface Observer {
   next: () => void;
   error: () => void;
 }

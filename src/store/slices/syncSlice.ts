@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SyncState } from '../../storage/sync/syncEngine';
 import type { SyncProgress } from '../../storage/syncProgress';
 
-export interface SyncStatus extends SyncProgress {
+interface SyncStatus extends SyncProgress {
   /** `stopped` for a guest, and while offline. */
   state: SyncState;
 }

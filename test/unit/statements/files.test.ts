@@ -123,7 +123,9 @@ describe('refusals', () => {
   });
 
   test('refuses a file over the size limit', async () => {
-    expect(await readBytes(Buffer.alloc(MAX_STATEMENT_BYTES + 1))).toEqual(createFailure('too-large'));
+    expect(await readBytes(Buffer.alloc(MAX_STATEMENT_BYTES + 1))).toEqual(
+      createFailure('too-large'),
+    );
   });
 
   test('refuses a file over the page limit', async () => {
@@ -138,7 +140,9 @@ describe('refusals', () => {
     })
       .jpeg()
       .toBuffer();
-    const pages = Array(MAX_OCR_PAGES + 1).fill((pdf) => pdf.image(pageImage, 0, 0, { width: 700 }));
+    const pages = Array(MAX_OCR_PAGES + 1).fill((pdf) =>
+      pdf.image(pageImage, 0, 0, { width: 700 }),
+    );
 
     expect(await readPages(pages)).toEqual(createFailure('too-many-pages'));
   });

@@ -23,10 +23,17 @@ function findUnlabelledOpening(
   runningBalance: RunningBalance | null,
   totals: TotalsCheck,
 ): Cents | undefined {
-  if (runningBalance?.breaks.length === 0 && runningBalance.opening + change === runningBalance.closing) {
+  if (
+    runningBalance?.breaks.length === 0 &&
+    runningBalance.opening + change === runningBalance.closing
+  ) {
     const isPrintedBalance = (labelled: Cents[], cents: Cents) =>
       (labelled.length > 0 && totals.confirmedCount < 2 ? labelled : printed).includes(cents);
-    if (isPrintedBalance(openings, runningBalance.opening) && isPrintedBalance(closings, runningBalance.closing)) return runningBalance.opening;
+    if (
+      isPrintedBalance(openings, runningBalance.opening) &&
+      isPrintedBalance(closings, runningBalance.closing)
+    )
+      return runningBalance.opening;
   }
   if (runningBalance || (openings.length > 0 && closings.length > 0)) return undefined;
   const others = printed.filter(
@@ -96,13 +103,17 @@ export function checkRows(rows: readonly Row[], evidence: Evidence): Verdict {
   if (totals.cancelled !== 0) return reportGap(totals.cancelled);
   // Where every row has its balance and the totals count a fee, its row exists and wasn't read.
   const summaryCents = sumIncluded(rows.filter(({ fromSummary }) => fromSummary));
-  if (runningBalance && summaryCents !== 0 && totals.countsSummaryRows) return reportGap(summaryCents);
+  if (runningBalance && summaryCents !== 0 && totals.countsSummaryRows)
+    return reportGap(summaryCents);
   if (firstBreak && totals.confirmedCount < 2) return reportGap(firstBreak.missing);
-  const openingOffset = runningBalance && proof.opening !== null ? runningBalance.opening - proof.opening : 0;
+  const openingOffset =
+    runningBalance && proof.opening !== null ? runningBalance.opening - proof.opening : 0;
   // A summary that includes savings pockets starts from another balance than the rows do.
   const isOffsetExplained = totals.confirmedCount === 2 || rows.some(({ included }) => !included);
   if (openingOffset !== 0 && !isOffsetExplained) return reportGap(openingOffset, rows[0]);
   if (evidence.rowCount !== null && evidence.rowCount > rows.length) return reportGap(0);
-  const hasUnverifiableRow = rows.some(({ isUnverifiable, cents }) => isUnverifiable && cents !== 0);
+  const hasUnverifiableRow = rows.some(
+    ({ isUnverifiable, cents }) => isUnverifiable && cents !== 0,
+  );
   return { ...proof, check: hasUnverifiableRow ? 'unchecked' : 'matches', gap: null };
 }

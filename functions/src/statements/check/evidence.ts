@@ -91,8 +91,12 @@ export function collectEvidence(document: StatementDocument, tables: readonly Ta
     factor: getBalanceFactor(accountType),
     openings,
     closings: [...closings, ...datedBalances],
-    inflowTotals: listValuesPreferringCover((section) => listValues(section, 'inflowTotal')).map(Math.abs),
-    outflowTotals: listValuesPreferringCover((section) => listValues(section, 'outflowTotal')).map(Math.abs),
+    inflowTotals: listValuesPreferringCover((section) => listValues(section, 'inflowTotal')).map(
+      Math.abs,
+    ),
+    outflowTotals: listValuesPreferringCover((section) => listValues(section, 'outflowTotal')).map(
+      Math.abs,
+    ),
     rowCount: rowCounts.length >= 2 ? sumBy(rowCounts.slice(0, 2), Number) : null,
     printed: [...leadingFigures, ...trailingFigures].map(({ cents }) => cents),
   };

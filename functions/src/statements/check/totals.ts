@@ -50,7 +50,9 @@ export function checkTotals(rows: readonly Row[], evidence: Evidence): TotalsChe
   return {
     ...countedSums,
     confirmedCount,
-    cancelled: candidateSums.some(agreesWithLabel) ? 0 : (candidateSums.map(measureCancelled).find(Boolean) ?? 0),
+    cancelled: candidateSums.some(agreesWithLabel)
+      ? 0
+      : (candidateSums.map(measureCancelled).find(Boolean) ?? 0),
     countsSummaryRows:
       (countedSums.inflow !== listedSums.inflow && countedSums.inflow === inflowTotals[0]) ||
       (countedSums.outflow !== listedSums.outflow && countedSums.outflow === outflowTotals[0]),

@@ -12,7 +12,7 @@ export interface Box {
 }
 
 /** A page's characters, by index. */
-export interface TextLayer {
+interface TextLayer {
   codes: Uint16Array;
   cropBox: Box;
   getBox(index: number): Box;

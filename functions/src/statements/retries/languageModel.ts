@@ -113,7 +113,11 @@ function verifyRow(answer: AnswerRow, lines: Line[], document: StatementDocument
       .join(''),
   );
   const isTextPrinted = description.split(/\s/).every((word) => nearbyText.includes(toLabel(word)));
-  if (!isDatePrinted || !isTextPrinted || !createPlausibleDatePredicate(document.dates, 'usual')(date))
+  if (
+    !isDatePrinted ||
+    !isTextPrinted ||
+    !createPlausibleDatePredicate(document.dates, 'usual')(date)
+  )
     return null;
 
   const cells = [description];

@@ -75,12 +75,18 @@ export async function retryWithOcr(
     const recognized = await recognizeWords(pdf, pageIndex);
     const words = visibleWords[pageIndex] ?? [];
     const legibleWords = isLegible(words) ? words : [];
-    filledPages[pageIndex] = buildLines(pageIndex, legibleWords, omitCoveredWords(recognized, legibleWords));
+    filledPages[pageIndex] = buildLines(
+      pageIndex,
+      legibleWords,
+      omitCoveredWords(recognized, legibleWords),
+    );
     replacedPages[pageIndex] = buildLines(pageIndex, [], recognized);
     const supplementedResult = interpretLines(filledPages.flat(), layouts);
     best =
-      maxBy([supplementedResult, interpretLines(replacedPages.flat(), layouts), best], scoreInterpretation) ??
-      best;
+      maxBy(
+        [supplementedResult, interpretLines(replacedPages.flat(), layouts), best],
+        scoreInterpretation,
+      ) ?? best;
     if (isMatch(best) && hasTableEnded(best, pageIndex)) break;
     if (isPastTables(best, pageIndex)) break;
     const isUnrelated = !best.main && !isBankDocument(supplementedResult.document);

@@ -24,7 +24,8 @@ export function dateInstalments(
   const parsedEntries = entries.map(({ magnitude, cells, date }, index) => {
     const { operation = null, posting = null } = entryDates[index] ?? {};
     const nonInstalmentEntry = { operation, posting, instalment: null, hasPurchaseDate: false };
-    if (accountType !== 'credit' || !magnitude || directions[index] !== -1) return nonInstalmentEntry;
+    if (accountType !== 'credit' || !magnitude || directions[index] !== -1)
+      return nonInstalmentEntry;
 
     const plan = findPlan(magnitude, cells, plans);
     const isOld = !isUsual(operation);
@@ -43,7 +44,9 @@ export function dateInstalments(
   // If a later instalment prints its purchase date, first instalments are assumed to print it too.
   const keepsPurchaseDates =
     layout?.instalmentsKeepPurchaseDate ??
-    parsedEntries.some(({ instalment, hasPurchaseDate }) => hasPurchaseDate && instalment?.number !== 1);
+    parsedEntries.some(
+      ({ instalment, hasPurchaseDate }) => hasPurchaseDate && instalment?.number !== 1,
+    );
   return parsedEntries.map(({ operation, posting, instalment, hasPurchaseDate }) => {
     if (!instalment || operation === dates.periodEnd) return { date: operation, instalment };
     const periodEnd = keepsPurchaseDates || hasPurchaseDate ? dates.periodEnd : null;

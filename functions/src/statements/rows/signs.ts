@@ -145,7 +145,9 @@ export function listSignings(
       ? []
       : listBalanceSignings(entries, accountType, openings, wordings)),
     ...(markSignings.length > 0 ? [] : listUnmarkedSignings(entries, wordings)),
-    ...(mayBeReversed || markSignings.length === 0 ? [] : completeSigning(reversedDirections, entries, wordings)),
+    ...(mayBeReversed || markSignings.length === 0
+      ? []
+      : completeSigning(reversedDirections, entries, wordings)),
   ];
   // Where the account type is in doubt, only the likeliest signing may lack the wording's support.
   const plausibleSignings = signings.filter(({ directions }, index) => {

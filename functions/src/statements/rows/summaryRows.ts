@@ -79,7 +79,12 @@ export function listSummaryRows(rows: readonly Row[], document: StatementDocumen
     const listedRows = rows.filter(
       (row, index) => row.cents * direction > 0 && wording.test(texts[index] ?? ''),
     );
-    const seenAmounts = new Set([0, -amountDue, sumIncluded(listedRows), ...listedRows.map(({ cents }) => cents)]);
+    const seenAmounts = new Set([
+      0,
+      -amountDue,
+      sumIncluded(listedRows),
+      ...listedRows.map(({ cents }) => cents),
+    ]);
     const options: Row[][][] = [];
     for (const figure of filterFigures(figures, name)) {
       const cents = Math.abs(figure.cents) * direction;

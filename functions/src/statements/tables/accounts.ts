@@ -52,7 +52,9 @@ export function listSelections(tables: readonly Table[]): Table[][] {
     ? mainTables[0]
     : maxBy(mainTables ?? [], (table) => countRows([table]));
   if (!mainTables || !anchor) return [];
-  const requiredTables = mainTables.filter((table) => table === anchor || repeatsTitle(table, anchor));
+  const requiredTables = mainTables.filter(
+    (table) => table === anchor || repeatsTitle(table, anchor),
+  );
   const trimCounts = Array.from({ length: MAX_TRIMMED_TABLES }, (_, index) => index + 1);
   const selections = [
     mainTables,
@@ -60,7 +62,9 @@ export function listSelections(tables: readonly Table[]): Table[][] {
     ...trimCounts.map((count) => mainTables.slice(0, -count)),
     ...tables
       .slice(-MAX_TRIMMED_TABLES)
-      .map((toggled) => tables.filter((table) => mainTables.includes(table) !== (table === toggled))),
+      .map((toggled) =>
+        tables.filter((table) => mainTables.includes(table) !== (table === toggled)),
+      ),
     ...[0, ...trimCounts].map((count) =>
       tables.slice(tables.indexOf(anchor), tables.length - count),
     ),

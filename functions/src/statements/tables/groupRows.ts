@@ -47,7 +47,11 @@ function findAnchors(body: readonly BodyLine[], hasAmount: boolean[]): Anchor[] 
 function findAmountFirstAnchors(body: readonly BodyLine[], hasAmount: boolean[]): Anchor[] {
   const reverseIndex = (index: number) => body.length - 1 - index;
   return findAnchors([...body].reverse(), [...hasAmount].reverse())
-    .map((anchor) => ({ ...anchor, first: reverseIndex(anchor.last), last: reverseIndex(anchor.first) }))
+    .map((anchor) => ({
+      ...anchor,
+      first: reverseIndex(anchor.last),
+      last: reverseIndex(anchor.first),
+    }))
     .reverse();
 }
 
@@ -87,7 +91,8 @@ function findRowStarts(body: readonly BodyLine[], anchors: Anchor[]): number[] {
     measuredIntervals,
     ({ gaps }) => (gaps.at(-1) ?? 0) < Math.max(...gaps) - tolerance,
   );
-  if (centredCount <= measuredIntervals.length * MIN_CENTRED_SHARE) return anchors.map(({ first }) => first);
+  if (centredCount <= measuredIntervals.length * MIN_CENTRED_SHARE)
+    return anchors.map(({ first }) => first);
 
   // A page break separates rows only when no gap beside it is as wide as those between rows.
   const pageBreakGap = Math.min(...measuredIntervals.map(({ gaps }) => Math.max(...gaps))) - 0.5;
