@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState, type ComponentType } from 'react';
-import { screensEnabled } from 'react-native-screens';
 import { BackgroundWork } from '../background/BackgroundWork';
 import { ConfirmDialog, ConfirmProvider } from '../components/overlays/ConfirmProvider';
 import { OverlayHost } from '../components/overlays/OverlayHost';
@@ -41,11 +40,7 @@ export function RootNavigator() {
         <ConfirmProvider>
           <OverlayHost>
             {/* Without `flex`, a card grows with its list and the list mounts every row. */}
-            <Stack.Navigator
-              screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
-              // Without native screens, detaching sets a list's row heights to zero, with the same effect.
-              detachInactiveScreens={screensEnabled()}
-            >
+            <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
               {rootRoute === 'Welcome' ? (
                 <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
               ) : (
