@@ -3,6 +3,7 @@ import { put } from '@alcorte/domain/changes';
 import { monthOf } from '@alcorte/domain/day';
 import { writeToCloud } from '../../dev/samples/members';
 import { anAccount, aTransaction } from '../../dev/samples/records';
+import { buildMonthImport } from '../../dev/samples/steadyLedger';
 import { button, input, notifications, openAsGuest, openTab, shown, today } from './support/app';
 import { addFoodExpense, chooseFoodCategory, getAlertTitles } from './support/budgets';
 import { cloud } from './support/cloud';
@@ -78,6 +79,24 @@ test.describe('as a guest', () => {
     await button(page, 'Mes siguiente').click();
     await button(page, 'Copiar el plan de marzo').click();
     await expect(shown(page, '$0.00 de $1,234.50')).toBeVisible();
+  });
+
+  test('the first budget goes to the current month when all data is older', async ({ page }) => {
+    const changes = [put('accounts', anAccount()), putFoodExpense('2026-02-10', '-100.00')];
+    await openAsGuest(page, changes, '/budgets');
+    await button(page, 'Agregar presupuesto').click();
+    await expect(input(page, 'Límite de marzo')).toBeVisible();
+  });
+
+  test('the tab names an account whose statement is missing', async ({ page }) => {
+    const changes = [
+      ...createBudgetChanges('2026-02'),
+      put('accounts', anAccount({ id: 'card', name: 'Visa', type: 'credit' })),
+      put('imports', buildMonthImport('card', '2026-01')),
+      put('imports', buildMonthImport('debit', '2026-02')),
+    ];
+    await openAsGuest(page, changes, '/budgets');
+    await expect(shown(page, /^Faltan movimientos de Visa/)).toBeVisible();
   });
 
   test('suggested limits average the complete months', async ({ page }) => {

@@ -5,7 +5,6 @@ import { FloatingButton } from '../../components/FloatingButton';
 import { MonthStepper } from '../../components/MonthStepper';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
-import { useShownMonth } from '../../hooks/useShownMonth';
 import { BudgetRow } from './BudgetRow';
 import { BudgetSheet, type BudgetSheetTarget } from './BudgetSheet';
 import { CoverageNotice, PastMonthNotice } from './MonthNotices';
@@ -13,12 +12,13 @@ import { PlanShortcuts } from './PlanShortcuts';
 import { PlanSummary } from './PlanSummary';
 import { SharedBudgets } from './SharedBudgets';
 import { UnbudgetedSpending } from './UnbudgetedSpending';
+import { useBudgetMonth } from './useBudgetMonth';
 import { useLinkedMonth } from './useLinkedMonth';
 import { usePlan, useSharedPlan } from './usePlan';
 
 export function BudgetsScreen() {
   const { t } = useTranslation('budgets');
-  const [month, setMonth] = useShownMonth();
+  const [month, setMonth] = useBudgetMonth();
   useLinkedMonth();
   const plan = usePlan(month);
   const sharedPlan = useSharedPlan(month);

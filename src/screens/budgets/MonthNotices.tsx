@@ -7,18 +7,25 @@ import { useShortDay } from '../../hooks/useShortDay';
 import { useToday } from '../../hooks/useToday';
 import { useAppSelector } from '../../store';
 import { selectDataThrough } from '../../store/selectors';
+import { useStatementGapText } from '../dashboard/useStatementGapText';
 
-/** States the last day with data, so that a missing statement is not read as low spending. */
+/** States which days have no data, so that a missing statement is not read as low spending. */
 export function CoverageNotice({ month }: { month: Month }) {
   const { t } = useTranslation('budgets');
   const navigation = useNavigation();
   const formatShortDay = useShortDay();
   const currentMonth = monthOf(useToday());
   const dataThrough = useAppSelector(selectDataThrough);
-  if (month > currentMonth || (dataThrough && dataThrough >= lastDayOf(month))) return null;
+  const gapText = useStatementGapText(month);
+  const reachesMonthEnd = dataThrough !== null && dataThrough >= lastDayOf(month);
+  if (month > currentMonth || (reachesMonthEnd && !gapText)) return null;
+
+  const lastDayText = dataThrough
+    ? t('dataThrough', { day: formatShortDay(dataThrough) })
+    : t('noData');
   return (
     <Notice tone="info" onPress={() => navigation.navigate('Upload')}>
-      {dataThrough ? t('dataThrough', { day: formatShortDay(dataThrough) }) : t('noData')}
+      {[!reachesMonthEnd && lastDayText, gapText].filter(Boolean).join(' ')}
     </Notice>
   );
 }
