@@ -24,7 +24,7 @@ async function openWithNotifications(page, changes = []) {
     changes: [put('accounts', anAccount()), ...doubleCharge, ...changes],
     path: '/insights',
   });
-  await button(page, 'Activar avisos').click();
+  await button(page, 'Permitir notificaciones').click();
   await expect.poll(() => readPushTargets(cloud.db, uid)).toHaveLength(1);
   await expect(shown(page, INSIGHT_TITLE)).toBeVisible();
   return uid;

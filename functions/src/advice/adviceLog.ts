@@ -1,4 +1,4 @@
-import type { Instant } from '@alcorte/domain/day';
+import { dayAt, type Instant } from '@alcorte/domain/day';
 import type { AdviceLog, Insight } from '@alcorte/domain/entities/advice';
 import { USER_ID, type User } from '@alcorte/domain/entities/user';
 import { LOG_HISTORY_MS, selectAdvice } from '@alcorte/domain/insights/selectAdvice';
@@ -7,7 +7,6 @@ import { includesPro, tierInForce } from '@alcorte/domain/plans';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
 import { envelope, readRecords, recordRef, toDocument, toRecord } from '../records';
-import { getLocalTime } from './localTime';
 
 export const canReceiveAdvice = (user: User, now: Instant): boolean =>
   user.notifyAdvice && includesPro(tierInForce(user, now));
@@ -24,7 +23,7 @@ export function selectUserAdvice(
   log: readonly AdviceLog[],
   now: Instant,
 ): Insight | null {
-  const today = getLocalTime(now, user.timeZone).day;
+  const today = dayAt(now, user.timeZone);
   return selectAdvice(insights, { log, mutedKinds: user.mutedAdvice, now, today });
 }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, type Instant } from '@alcorte/domain/day';
+import { DAY_MS, dayAt, type Instant } from '@alcorte/domain/day';
 import type { Insight } from '@alcorte/domain/entities/advice';
 import { USER_ID, type User } from '@alcorte/domain/entities/user';
 import type { Dependencies } from '../dependencies';
@@ -13,7 +13,7 @@ import {
   selectUserAdvice,
 } from './adviceLog';
 import { loadInsights } from './insightStore';
-import { getLocalTime, getNextDaytime } from './localTime';
+import { getNextDaytime } from './localTime';
 import { buildPushMessage } from './pushMessage';
 
 /** While no record changes and there is nothing to send, insights this old are reused. */
@@ -29,7 +29,7 @@ async function loadCandidates(
   user: User,
 ): Promise<Insight[]> {
   const { db, now } = dependencies;
-  const today = getLocalTime(now(), user.timeZone).day;
+  const today = dayAt(now(), user.timeZone);
   const [log, { insights, computedOn }] = await Promise.all([
     readAdviceLog(dependencies, userId),
     loadInsights(db, userId, today, MAX_IDLE_AGE_DAYS),

@@ -4,6 +4,7 @@ import {
   registerDevice,
   unregisterDevice,
 } from '@alcorte/domain/calls/advice';
+import { dayAt } from '@alcorte/domain/day';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { callable, publicCallable } from '../callable';
 import type { Dependencies } from '../dependencies';
@@ -11,7 +12,6 @@ import { deletePushToken } from '../push/pushTokens';
 import { HOUR_MS, spendTry, type RateLimit } from '../rateLimit';
 import { JOB_TIMEOUT_SECONDS, runAdviceJob } from './adviceJob';
 import { loadInsights, setInsightDismissed } from './insightStore';
-import { getLocalTime } from './localTime';
 import { enrollDevice } from './schedules';
 
 const REFRESH_LIMIT: RateLimit = { name: 'insight-refreshes', tries: 120, windowMs: HOUR_MS };
@@ -24,7 +24,7 @@ export function adviceFunctions(dependencies: Dependencies) {
       refreshInsights,
       async (_input, { uid, user }) => {
         await spendTry(dependencies, REFRESH_LIMIT, uid);
-        const { insights } = await loadInsights(db, uid, getLocalTime(now(), user.timeZone).day);
+        const { insights } = await loadInsights(db, uid, dayAt(now(), user.timeZone));
         return { insightCount: insights.length };
       },
       { memory: '512MiB', concurrency: 20 },

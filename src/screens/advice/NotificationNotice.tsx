@@ -1,31 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { NotificationPermissionNotice } from '../../components/NotificationPermissionNotice';
 import { useSaveProfile, useUser } from '../../hooks/useUser';
 
 /** Explains why this device receives no advice notifications. Renders nothing if it does. */
 export function NotificationNotice() {
-  const { t } = useTranslation(['advice', 'common']);
-  const { permission, ask: requestPermission, openSettings } = useNotificationPermission();
+  const { t } = useTranslation('advice');
   const { notifyAdvice } = useUser();
   const saveProfile = useSaveProfile();
 
-  const state = notifyAdvice ? permission : 'disabled';
-  if (state === undefined || state === 'granted') return null;
-  const actions = {
-    disabled: {
-      label: t('notifications.enable'),
-      onPress: () => saveProfile({ notifyAdvice: true }),
-    },
-    undetermined: { label: t('notifications.enable'), onPress: requestPermission },
-    denied: { label: t('common:openSettings'), onPress: openSettings },
-  };
+  if (notifyAdvice) {
+    return (
+      <NotificationPermissionNotice
+        deniedMessage={t('notifications.denied')}
+        undeterminedMessage={t('notifications.undetermined')}
+      />
+    );
+  }
+  const enableAdvice = () => saveProfile({ notifyAdvice: true });
   return (
     <Notice
-      icon={state === 'undetermined' ? 'bell-outline' : 'bell-off-outline'}
-      action={actions[state]}
+      icon="bell-off-outline"
+      action={{ label: t('notifications.enable'), onPress: enableAdvice }}
     >
-      {t(`notifications.${state}`)}
+      {t('notifications.disabled')}
     </Notice>
   );
 }
