@@ -119,9 +119,9 @@ test('a row that the member excluded from the same statement stays out', () => {
 
 test('a row paired with a dropped duplicate is kept, unpaired', () => {
   const guest = buildStatement('guest');
-  const partner = aTransaction({ accountId: 'cash', date: '2026-03-10', amount: '80.00' });
-  guest.transactions.push({ ...partner, pairId: 'guest', counterAccountId: 'guest' });
-  expect(mergeRecords(guest, buildStatement('member'))).toEqual([put('transactions', partner)]);
+  const pairedRow = aTransaction({ accountId: 'cash', date: '2026-03-10', amount: '80.00' });
+  guest.transactions.push({ ...pairedRow, pairId: 'guest', counterAccountId: 'guest' });
+  expect(mergeRecords(guest, buildStatement('member'))).toEqual([put('transactions', pairedRow)]);
 });
 
 test('the member’s record wins over the guest’s with the same derived id', () => {

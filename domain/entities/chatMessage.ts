@@ -25,7 +25,7 @@ export const chatMessageSchema = z.object({
   /** The figures that are listed under `text`. */
   details: z.array(chatDetailSchema).default([]),
   link: chatLinkSchema.nullable().default(null),
-  /** False when the assistant asked back or declined. */
+  /** False when the assistant requested clarification or declined. */
   understood: z.boolean().default(true),
   /** True when the operator's language model wrote `text`. */
   isModelReply: z.boolean().default(false),

@@ -20,9 +20,9 @@ export async function renderPaper(
 ): Promise<GreyImage> {
   let y = MARGIN;
   const rows = lines.map((line) => {
-    const [, centred, tall, left = '', right = ''] = LINE_MARKUP.exec(line) ?? [];
-    y += tall ? 2 * lineHeight : lineHeight;
-    return `<g transform="translate(0 ${y}) scale(1 ${tall ? 1.9 : 1})">
+    const [, centred, doubleHeight, left = '', right = ''] = LINE_MARKUP.exec(line) ?? [];
+    y += doubleHeight ? 2 * lineHeight : lineHeight;
+    return `<g transform="translate(0 ${y}) scale(1 ${doubleHeight ? 1.9 : 1})">
       <text x="${centred ? WIDTH / 2 : MARGIN}" text-anchor="${centred ? 'middle' : 'start'}">${left}</text>
       <text x="${WIDTH - MARGIN}" text-anchor="end">${right}</text></g>`;
   });

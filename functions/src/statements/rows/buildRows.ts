@@ -7,7 +7,7 @@ import { createRow, type Row } from './row';
 import type { Signing } from './signs';
 import { isRefund } from './wording';
 
-function markDateGuess(row: Row): void {
+function markDateUnverifiable(row: Row): void {
   row.doubt = 'date';
   row.isUnverifiable = true;
 }
@@ -20,12 +20,12 @@ function flagUnreadDates(rows: Row[], entries: readonly Entry[]): void {
     const [entry, previous, next] = [entries[index], rows[index - 1], rows[index + 1]];
     const isBetweenEqualDates =
       previous?.date === next?.date && !entries[index + 1]?.isDateInherited;
-    if (entry?.isDateInherited && !isBetweenEqualDates) markDateGuess(row);
+    if (entry?.isDateInherited && !isBetweenEqualDates) markDateUnverifiable(row);
     const isOrdered =
       isChronological &&
       row.balance !== null &&
       (entry?.isDateUncertain || entries[index - 1]?.isDateUncertain);
-    if (isOrdered && previous && precedesPrevious[index]) [previous, row].forEach(markDateGuess);
+    if (isOrdered && previous && precedesPrevious[index]) [previous, row].forEach(markDateUnverifiable);
   });
 }
 
@@ -65,14 +65,14 @@ export function buildRows(
     if (!isPlausible(date)) row.doubt = 'date';
     // An old charge that posts now may be an instalment whose counter wasn't recognised.
     if (row.doubt && (entry.date.year === null || isCardCharge)) row.isUnverifiable = true;
-    if (!date || (line.isRecognized && !isUsual(date))) markDateGuess(row);
+    if (!date || (line.isRecognized && !isUsual(date))) markDateUnverifiable(row);
     // With no period or issue date, the year comes from whichever full date the file prints first.
     if (!dates.periodEnd && !dates.issueDate && entry.date.year === null) row.isUnverifiable = true;
     if (signing.isContradicted) row.isUnverifiable = true;
     return row;
   });
   const doubtful = rows.filter(({ doubt, cents }) => doubt && cents !== 0);
-  if (doubtful.length > Math.max(1, rows.length / 10)) doubtful.forEach(markDateGuess);
+  if (doubtful.length > Math.max(1, rows.length / 10)) doubtful.forEach(markDateUnverifiable);
   flagUnreadDates(rows, entries);
   if (signing.isFromWording)
     flagInterchangeableSigns(rows.filter((_, index) => !entries[index]?.mark));

@@ -98,7 +98,7 @@ function assignRoles(headings: Cell[], roles: typeof MOVEMENT_ROLES): Column[] {
 }
 
 /** A detail line such as "CONCEPTO  ABONO" has a header's words, but not its wide gaps. */
-const isSpreadOut = ({ words, size }: Line) =>
+const hasColumnGap = ({ words, size }: Line) =>
   words.some(({ left }, index) => left - (words[index - 1]?.right ?? left) > size * MIN_COLUMN_GAP);
 
 function parseHeader(lines: readonly Line[], index: number, line: Line): TableHeader | null {
@@ -119,7 +119,7 @@ function parseHeader(lines: readonly Line[], index: number, line: Line): TableHe
   const hasDescription = roles.includes('description');
   const isMovementTable = roles.includes('date')
     ? hasMoney || (hasDescription && columns.length > 2)
-    : hasMoney && hasDescription && roles.length * 2 >= columns.length && isSpreadOut(mainLine);
+    : hasMoney && hasDescription && roles.length * 2 >= columns.length && hasColumnGap(mainLine);
   const isSummary =
     !hasDescription && headings.some(({ text }) => SUMMARY_HEADING.test(fold(text)));
   if (!isPlanTable && (!isMovementTable || isSummary)) return null;
