@@ -6,7 +6,7 @@ import { parseLedgerFile } from './ledgerFile';
 
 export const VERDICTS = ['right', 'asked back', 'wrong'] as const;
 
-function judgeAnswer(
+function classifyAnswer(
   answer: Answer,
   expected: QuestionGroup['expected'],
 ): (typeof VERDICTS)[number] {
@@ -29,7 +29,7 @@ export function evaluateQuestions(groups: readonly QuestionGroup[]) {
           question,
           expected,
           text: formatAnswerText(answer),
-          verdict: judgeAnswer(answer, expected),
+          verdict: classifyAnswer(answer, expected),
         };
       }),
   );

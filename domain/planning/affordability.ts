@@ -4,7 +4,7 @@ import { compare, divide, isPositive, subtract, sum, type Money } from '../money
 
 export const AFFORDABILITY_MONTH_COUNT = 3;
 
-export interface SpendingCapacity {
+interface SpendingCapacity {
   averageIncome: Money;
   averageSpending: Money;
   surplus: Money;

@@ -4,7 +4,7 @@ import { toDate, type Day } from '../day';
 import type { Goal } from '../entities/goal';
 import { isPositive, subtract, toMoney, type Money } from '../money';
 
-export type GoalStatus =
+type GoalStatus =
   | { state: 'reached' }
   | { state: 'undated' | 'overdue'; remaining: Money }
   | { state: 'dated'; remaining: Money; monthlyAmount: Money };

@@ -4,7 +4,7 @@ import { add, min, multiply, subtract, sum, toMoney, ZERO, type Money } from '..
 export const MAX_LOAN_MONTHS = 480;
 const IVA_RATE = '0.16';
 
-export interface LoanTerms {
+interface LoanTerms {
   principal: Money;
   /** The annual rate, as `12` for 12%. */
   annualPercent: string;

@@ -11,7 +11,7 @@ export interface RetirementPlan {
   years: number;
 }
 
-export interface Projection {
+interface Projection {
   contributed: Money;
   futureValue: Money;
   todaysMoney: Money;

@@ -15,7 +15,7 @@ import { add, subtract, ZERO, type Money } from '../money';
 /** Bounds the history when a row has a mistyped year. */
 const MAX_SNAPSHOT_COUNT = 120;
 
-export interface SnapshotInput {
+interface SnapshotInput {
   accounts: readonly Account[];
   anchors: readonly Anchor[];
   rowsByMonth: Readonly<Record<Month, readonly Transaction[]>>;

@@ -2,14 +2,14 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { adviceFunctions } from './advice/handlers';
-import { chatFunctions } from './chat/handlers';
+import { createChatFunctions } from './chat/handlers';
 import type { Dependencies } from './dependencies';
 import { groupFunctions } from './groups/handlers';
 import { createImportFunctions } from './imports/handlers';
 import { languageModelFrom } from './languageModel';
 import { membershipFunctions } from './membership/handlers';
 import type { PushSender } from './push/pushSender';
-import { receiptFunctions } from './receipts/handlers';
+import { createReceiptFunctions } from './receipts/handlers';
 import { createSignInFunctions } from './signIn/handlers';
 
 export function connect(push: PushSender): Dependencies {
@@ -27,8 +27,8 @@ export function connect(push: PushSender): Dependencies {
 export function createFunctions(dependencies: Dependencies) {
   return {
     ...createImportFunctions(dependencies),
-    ...receiptFunctions(dependencies),
-    ...chatFunctions(dependencies),
+    ...createReceiptFunctions(dependencies),
+    ...createChatFunctions(dependencies),
     ...adviceFunctions(dependencies),
     ...membershipFunctions(dependencies),
     ...groupFunctions(dependencies),

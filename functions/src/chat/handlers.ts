@@ -11,7 +11,7 @@ import { deleteMessages, saveMessages } from './thread';
 
 export const CHAT_RATE_LIMIT: RateLimit = { name: 'chat', tries: 60, windowMs: HOUR_MS };
 
-export function chatFunctions(dependencies: Dependencies) {
+export function createChatFunctions(dependencies: Dependencies) {
   const { db, now, languageModel } = dependencies;
   return {
     ...callable(

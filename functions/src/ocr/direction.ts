@@ -1,4 +1,12 @@
-import { facing, isElongated, median, rotate, sum, type GreyImage, type TextBox } from './geometry';
+import {
+  facing,
+  isElongated,
+  computeMedian,
+  rotate,
+  sum,
+  type GreyImage,
+  type TextBox,
+} from './geometry';
 import { readStrip } from './readStrip';
 import { cutStrip } from './strip';
 
@@ -13,7 +21,7 @@ function lineAxis(long: TextBox[]): number {
   const pull = (part: (angle: number) => number) =>
     sum(long.map((box) => box.length * part(2 * box.angle)));
   const rough = Math.atan2(pull(Math.sin), pull(Math.cos)) / 2;
-  return median(long.map((box) => facing(box, rough).angle));
+  return computeMedian(long.map((box) => facing(box, rough).angle));
 }
 
 async function legibility(image: GreyImage, boxes: TextBox[], direction: number) {
@@ -47,7 +55,7 @@ export async function detectTextAngle(image: GreyImage, boxes: TextBox[]): Promi
 
 /** Refines `textAngle` from about 1° of error to the 0.1° that a page-wide row requires. */
 export function refineTextAngle(boxes: TextBox[], textAngle: number): number {
-  const tolerance = median(boxes.map((box) => facing(box, textAngle).thickness)) / 4;
+  const tolerance = computeMedian(boxes.map((box) => facing(box, textAngle).thickness)) / 4;
   const scoreAlignment = (angle: number) => {
     const offsets = boxes.map((box) => rotate(box.centre, -angle).y).sort((a, b) => a - b);
     let score = 0;

@@ -52,7 +52,7 @@ export function facing(box: TextBox, direction: number): TextBox {
 /** `box.angle` is reliable only at a high aspect ratio. */
 export const isElongated = (box: TextBox) => box.length > 3 * box.thickness;
 
-export const median = (values: readonly number[]): number =>
+export const computeMedian = (values: readonly number[]): number =>
   Float64Array.from(values).sort()[Math.floor((values.length - 1) / 2)] ?? 0;
 
 export const sum = (values: readonly number[]) => values.reduce((a, b) => a + b, 0);

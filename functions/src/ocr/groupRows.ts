@@ -1,4 +1,4 @@
-import { median, sum, type Point, type TextBox } from './geometry';
+import { computeMedian, sum, type Point, type TextBox } from './geometry';
 import { listSegments, type TextCurve } from './textCurves';
 
 /** Maximum vertical offset between two curves of one row, in line heights. */
@@ -25,13 +25,13 @@ function estimateSlope(references: TextBox[], { x, y }: Point): number {
 
 /** Returns the y coordinate at `x` of the row that passes through `start`. */
 function extrapolateRow(references: TextBox[], start: Point, x: number): number {
-  const nearby = references.filter(
+  const nearbyReferences = references.filter(
     ({ centre, thickness }) => Math.abs(centre.y - start.y) < MAX_REFERENCE_DISTANCE * thickness,
   );
   const stepWidth = (x - start.x) / INTEGRATION_STEPS;
   let { y } = start;
   for (let step = 0; step < INTEGRATION_STEPS; step++)
-    y += stepWidth * estimateSlope(nearby, { x: start.x + (step + 0.5) * stepWidth, y });
+    y += stepWidth * estimateSlope(nearbyReferences, { x: start.x + (step + 0.5) * stepWidth, y });
   return y;
 }
 
@@ -75,7 +75,7 @@ export function groupRows(curves: TextCurve[]): TextCurve[][] {
     leftRow.push(...rightRow);
     for (const curve of rightRow) rowByCurve.set(curve, leftRow);
   }
-  const centreX = median(curves.map(({ centre }) => centre.x));
+  const centreX = computeMedian(curves.map(({ centre }) => centre.x));
   return [...new Set(rowByCurve.values())]
     .map((row) => ({
       row: row.sort((a, b) => a.centre.x - b.centre.x),

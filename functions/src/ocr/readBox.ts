@@ -4,7 +4,7 @@ import { splitWords } from './splitWords';
 import { cutStrip } from './strip';
 
 /** `start` and `end` are the middles of its first and last edge, in pixels of the image. */
-export interface PlacedWord {
+interface PlacedWord {
   text: string;
   start: Point;
   end: Point;

@@ -1,4 +1,4 @@
-import { median, sum, type GreyImage } from './geometry';
+import { computeMedian, sum, type GreyImage } from './geometry';
 import { readStrip } from './readStrip';
 import { splitWords, type StripWord } from './splitWords';
 import { createStrip } from './strip';
@@ -20,15 +20,15 @@ function dewarpCurve(
 ): GreyImage {
   const width = Math.ceil(length + 2 * HORIZONTAL_PADDING * thickness);
   const height = Math.ceil(thickness * (1 + 2 * VERTICAL_PADDING));
-  const clamp = (value: number, size: number) => Math.min(size - 1, Math.max(0, value));
+  const clampIndex = (value: number, size: number) => Math.min(size - 1, Math.max(0, value));
   const data = new Uint8Array(width * height);
   for (let x = 0; x < width; x++) {
-    const sourceX = clamp(Math.round(centre.x - width / 2) + x, image.width);
+    const sourceX = clampIndex(Math.round(centre.x - width / 2) + x, image.width);
     const top = interpolateY(centreLine, sourceX) - height / 2;
     const topRow = Math.floor(top);
     const fraction = top - topRow;
     const getPixel = (y: number) =>
-      image.data[clamp(topRow + y, image.height) * image.width + sourceX] ?? 0;
+      image.data[clampIndex(topRow + y, image.height) * image.width + sourceX] ?? 0;
     for (let y = 0; y < height; y++)
       data[y * width + x] = getPixel(y) * (1 - fraction) + getPixel(y + 1) * fraction;
   }
@@ -40,7 +40,7 @@ async function recognizeLine(line: GreyImage, horizontalScale: number) {
   const characters = await readStrip(strip);
   const pitches = characters.slice(1).map(({ x }, index) => x - (characters[index]?.x ?? 0));
   return {
-    words: splitWords(characters, strip, MIN_SPACE_PITCH_RATIO * median(pitches)),
+    words: splitWords(characters, strip, MIN_SPACE_PITCH_RATIO * computeMedian(pitches)),
     isCondensed: sum(pitches) < MIN_MEAN_PITCH * pitches.length,
   };
 }

@@ -20,7 +20,7 @@ export interface PageImage {
 }
 
 /** In pixels of the straightened page. `confidence` is that of its least sure character. */
-export interface OcrWord {
+interface OcrWord {
   text: string;
   left: number;
   right: number;

@@ -1,7 +1,7 @@
 import { cropToText } from './cropToText';
 import { detectTextAngle } from './direction';
 import { findBoxes, findCurves } from './findBoxes';
-import { facing, isElongated, median, sum, type GreyImage } from './geometry';
+import { facing, isElongated, computeMedian, sum, type GreyImage } from './geometry';
 import { groupRows } from './groupRows';
 import { recognizeCurve } from './recognizeCurve';
 import type { StripWord } from './splitWords';
@@ -46,7 +46,7 @@ export async function recognizePhoto(photo: GreyImage, resolution: Resolution): 
   const lineBoxes = coarseBoxes.map((box) => facing(box, textAngle)).filter(isElongated);
   if (lineBoxes.length === 0) return [];
 
-  const textHeight = median(lineBoxes.map((box) => box.thickness));
+  const textHeight = computeMedian(lineBoxes.map((box) => box.thickness));
   const crop = await cropToText(photo, coarseBoxes, textAngle, CROP_MARGIN * textHeight);
   const targetPixels = crop.width * crop.height * (lineHeight / textHeight) ** 2;
   const curves = await findCurves(crop, Math.min(targetPixels, maxFinePixels));

@@ -1,4 +1,4 @@
-import { median } from './geometry';
+import { computeMedian } from './geometry';
 import type { Character } from './readStrip';
 import { repairDigits } from './repairDigits';
 import { STRIP_HEIGHT, type Strip } from './strip';
@@ -93,7 +93,7 @@ export function splitWords(characters: Character[], strip: Strip, minSpacePitch 
     const next = characters[index + 1];
     return next ? [gapBetween(runs, character, next)] : [];
   });
-  const medianGap = Math.min(SPACE, median(gaps.map(widthOf)));
+  const medianGap = Math.min(SPACE, computeMedian(gaps.map(widthOf)));
 
   const words: StripWord[] = [];
   let startIndex = 0;

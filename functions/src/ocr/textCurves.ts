@@ -1,4 +1,4 @@
-import { median, type Point, type TextBox } from './geometry';
+import { computeMedian, type Point, type TextBox } from './geometry';
 
 /** These three distances are in line heights. */
 const SAMPLE_SPACING = 3;
@@ -48,7 +48,7 @@ function measureCrossSection(polygon: Point[], x: number) {
 export function fitCurve(polygon: Point[]): TextCurve | null {
   const left = Math.min(...polygon.map(({ x }) => x));
   const width = Math.max(...polygon.map(({ x }) => x)) - left;
-  const thickness = median(
+  const thickness = computeMedian(
     THICKNESS_SAMPLE_FRACTIONS.map(
       (fraction) => measureCrossSection(polygon, left + fraction * width).height,
     ),

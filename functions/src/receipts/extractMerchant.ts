@@ -24,10 +24,10 @@ const NON_NAME = anyOf(
   /^(?:getnet|clip|mercado ?pago|netpay|billpocket|zettle|evo|prosa|fiserv|american express)\b/,
 );
 
-const tokenize = (text: string) => wordsOf(fold(text));
+const tokenizeText = (text: string) => wordsOf(fold(text));
 
 function isPlausibleName({ text, confidence }: OcrLine): boolean {
-  const words = tokenize(text).join(' ');
+  const words = tokenizeText(text).join(' ');
   return (
     confidence >= MIN_NAME_CONFIDENCE &&
     /[a-z]{4}/.test(words) &&
@@ -37,7 +37,7 @@ function isPlausibleName({ text, confidence }: OcrLine): boolean {
 }
 
 function findBrandName(texts: string[]): string | undefined {
-  return texts.map((text) => findBrand(tokenize(text))).find(Boolean)?.name;
+  return texts.map((text) => findBrand(tokenizeText(text))).find(Boolean)?.name;
 }
 
 /** Prefers a known brand in the header, then the first name in it, then a brand's web domain. */
@@ -47,7 +47,7 @@ export function extractMerchant(lines: OcrLine[]): string | null {
     .slice(0, firstAmountIndex < 0 ? undefined : firstAmountIndex)
     .slice(0, MAX_HEADER_LINES)
     .map((line) => ({ ...line, text: line.text.replace(GREETING, '') }))
-    .filter(({ text }) => !ADDRESS.test(tokenize(text).join(' ')));
+    .filter(({ text }) => !ADDRESS.test(tokenizeText(text).join(' ')));
   const brandName = findBrandName(header.map(({ text }) => text));
   if (brandName) return brandName;
   const nameLine = header.find(isPlausibleName);

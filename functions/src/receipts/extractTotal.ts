@@ -30,13 +30,13 @@ function dropSuggestedTotals(amounts: PrintedAmount[], lines: string[]): Printed
     (line, index) => index > firstTotal.lineIndex && SUGGESTED_TIP.test(line),
   );
   if (tipLineIndex < 0) return amounts;
-  const paid = [...getCents(amounts, 'cardPayment'), ...subtractChange(amounts)];
+  const paidCents = [...getCents(amounts, 'cardPayment'), ...subtractChange(amounts)];
   return amounts.filter(
     ({ kind, lineIndex, cents }) =>
       lineIndex < tipLineIndex ||
       !isTotalKind(kind) ||
       cents <= firstTotal.cents ||
-      paid.includes(cents),
+      paidCents.includes(cents),
   );
 }
 
@@ -44,11 +44,11 @@ function dropSuggestedTotals(amounts: PrintedAmount[], lines: string[]): Printed
 function relabelIntermediateTotals(amounts: PrintedAmount[]): PrintedAmount[] {
   return amounts.map((amount, startIndex) => {
     if (!isTotalKind(amount.kind)) return amount;
-    const following = amounts.slice(startIndex + 1);
-    const isIntermediate = following.some(
+    const followingAmounts = amounts.slice(startIndex + 1);
+    const isIntermediate = followingAmounts.some(
       ({ kind, cents }, index) =>
         isTotalKind(kind) &&
-        applyAdjustments(amount.cents, following.slice(0, index)).includes(cents),
+        applyAdjustments(amount.cents, followingAmounts.slice(0, index)).includes(cents),
     );
     return isIntermediate ? { ...amount, kind: 'subtotal' } : amount;
   });
@@ -77,7 +77,7 @@ function findUnlabelledSale(amounts: PrintedAmount[], lines: string[]): number[]
  * when only the corrected value is corroborated.
  */
 function repairMisreadTotals(amounts: PrintedAmount[], derived: number[]): PrintedAmount[] {
-  const corroborated = [
+  const corroboratedCents = [
     ...derived,
     ...getCents(amounts, 'subtotal', 'cardPayment'),
     ...getCents(amounts, 'subtotal').flatMap((subtotal) => applyAdjustments(subtotal, amounts)),
@@ -85,11 +85,11 @@ function repairMisreadTotals(amounts: PrintedAmount[], derived: number[]): Print
   ];
   return amounts.map((amount) => {
     const isConfirmed =
-      corroborated.includes(amount.cents) ||
+      corroboratedCents.includes(amount.cents) ||
       amounts.some((other) => other !== amount && other.cents === amount.cents);
     if (!isTotalKind(amount.kind) || isConfirmed) return amount;
     const centsWithoutSign = Number(String(amount.cents).replace(/^[3589](?=[1-9])/, ''));
-    const cents = corroborated.find((value) =>
+    const cents = corroboratedCents.find((value) =>
       [centsWithoutSign, amount.joinedCents].includes(value),
     );
     return cents ? { ...amount, cents } : amount;
@@ -105,7 +105,7 @@ export function extractTotal(lines: string[]): Money | null {
   const amounts = relabelIntermediateTotals(
     repairMisreadTotals(printed, [...inWords, ...cashPaid]),
   );
-  const comparable = getCents(
+  const comparableCents = getCents(
     amounts,
     'grandTotal',
     'total',
@@ -127,7 +127,7 @@ export function extractTotal(lines: string[]): Money | null {
     [2.5, [...findAdjustedSubtotals(amounts), ...findVatInclusiveAmounts(amounts)]],
     [2, findItemSums(amounts)],
     [2, findUnlabelledSale(amounts, lines)],
-    [1, [Math.max(0, ...comparable)]],
+    [1, [Math.max(0, ...comparableCents)]],
   ];
   const scores = new Map<number, number>();
   for (const [weight, candidates] of evidence)

@@ -10,7 +10,7 @@ import { readReceipt } from './readReceipt';
 /** OCR saturates both cores, so an instance serves one request at a time. */
 const RUNTIME_OPTIONS: CallableOptions = { memory: '2GiB', cpu: 2, concurrency: 1 };
 
-export function receiptFunctions(dependencies: Dependencies) {
+export function createReceiptFunctions(dependencies: Dependencies) {
   return callable(
     dependencies,
     extractReceipt,

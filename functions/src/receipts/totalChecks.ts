@@ -12,20 +12,20 @@ export const getCents = (amounts: PrintedAmount[], ...kinds: AmountKind[]) =>
 /** Returns the totals that `base` can reach through the adjustments in `amounts`. */
 export function applyAdjustments(base: number, amounts: PrintedAmount[]): number[] {
   const sumDistinct = (kind: AmountKind) => sum([...new Set(getCents(amounts, kind))]);
-  const adjusted = base - sumDistinct('discount') + sumDistinct('surcharge');
+  const adjustedCents = base - sumDistinct('discount') + sumDistinct('surcharge');
   // The printed tax may already be included in `base`.
-  return [adjusted, adjusted + sumDistinct('tax')].filter((cents) => cents !== base);
+  return [adjustedCents, adjustedCents + sumDistinct('tax')].filter((cents) => cents !== base);
 }
 
 /** Returns each amount that equals an earlier subtotal plus the adjustments between the two. */
 export function findAdjustedSubtotals(amounts: PrintedAmount[]): number[] {
   return amounts.flatMap((subtotal, startIndex) => {
     if (subtotal.kind !== 'subtotal' && subtotal.kind !== 'weakTotal') return [];
-    const following = amounts.slice(startIndex + 1);
-    return following
+    const followingAmounts = amounts.slice(startIndex + 1);
+    return followingAmounts
       .map(({ cents }) => cents)
       .filter((cents, index) =>
-        applyAdjustments(subtotal.cents, following.slice(0, index)).includes(cents),
+        applyAdjustments(subtotal.cents, followingAmounts.slice(0, index)).includes(cents),
       );
   });
 }

@@ -74,13 +74,13 @@ export function formatLeader(
 ): string | null {
   const direction = query.ascending ? 1 : -1;
   const [currency] = currenciesOf(accounts);
-  const [leader] = accounts
+  const [topAccount] = accounts
     .filter((account) => account.currency === currency)
     .sort((a, b) => direction * compare(getAmount(a), getAmount(b)));
-  if (query.dimension !== 'account' || !leader) return null;
+  if (query.dimension !== 'account' || !topAccount) return null;
   const claim = context.translate(
     `La de ${query.ascending ? 'menor' : 'mayor'} ${query.intent === 'credit' ? 'crédito disponible' : 'saldo'} es`,
     `The ${query.ascending ? 'lowest' : 'highest'} ${query.intent === 'credit' ? 'available credit' : 'balance'} is on`,
   );
-  return `${claim} ${leader.name}: ${context.formatAmount(getAmount(leader), currency)}.`;
+  return `${claim} ${topAccount.name}: ${context.formatAmount(getAmount(topAccount), currency)}.`;
 }

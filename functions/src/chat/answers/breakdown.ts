@@ -50,10 +50,10 @@ export function answerBreakdown(selection: Selection, context: AnswerContext): A
   }
 
   function formatLeader(groupDimension: Dimension): string | null {
-    const [leader] = listGroups(groupDimension);
-    if (!leader) return null;
-    const { total, currency } = leader.selection;
-    const figure = `${leader.label}: ${context.formatAmount(total, currency)} (${formatPercent(ratio(total, selection.total))})`;
+    const [topGroup] = listGroups(groupDimension);
+    if (!topGroup) return null;
+    const { total, currency } = topGroup.selection;
+    const figure = `${topGroup.label}: ${context.formatAmount(total, currency)} (${formatPercent(ratio(total, selection.total))})`;
     const { es, en } = DIMENSIONS[groupDimension];
     return context.translate(
       `${es} con ${ascending ? 'menor' : 'mayor'} monto fue ${figure}.`,

@@ -89,10 +89,10 @@ function answerMonthlyNet(
   );
   const monthCount = formatMonthCount(nets.length, context);
   const direction = query.ascending ? 1 : -1;
-  const [leader] = [...nets].sort((a, b) => direction * compare(a.amount, b.amount));
+  const [topNet] = [...nets].sort((a, b) => direction * compare(a.amount, b.amount));
   const leaderLabel =
-    leader &&
-    `${formatPeriodLabel(leader.period, context)}: ${formatAmount(leader.amount, currency)}`;
+    topNet &&
+    `${formatPeriodLabel(topNet.period, context)}: ${formatAmount(topNet.amount, currency)}`;
   return {
     text: joinSentences(
       query.dimension === 'month' &&

@@ -10,7 +10,7 @@ import { listCategoryIds, type Period, type Query } from '../query';
 import type { AnswerContext } from './context';
 import { filterBySubject } from './subjects';
 
-/** The two halves of one transfer are posted within this many days of each other. */
+/** The two rows of one transfer are posted within this many days of each other. */
 const MAX_TRANSFER_DAYS = 5;
 
 export interface Selection {
@@ -51,7 +51,7 @@ function chooseCurrency({ accountGroups }: Query, { accounts }: AnswerContext): 
 }
 
 /** Keeps one row of each transfer that appears in both accounts. */
-function dropIncomingHalves(rows: readonly Transaction[]): Transaction[] {
+function deduplicateTransfers(rows: readonly Transaction[]): Transaction[] {
   const unmatchedOutgoing = new Set(rows.filter(({ amount }) => isNegative(amount)));
   return rows.filter((row) => {
     if (isNegative(row.amount)) return true;
@@ -129,7 +129,7 @@ export function selectRows(
       matchesFilter(row),
   );
   const accountRows = filterByAccount(matches, query, context);
-  const rows = flow === 'transfer' ? dropIncomingHalves(accountRows) : accountRows;
+  const rows = flow === 'transfer' ? deduplicateTransfers(accountRows) : accountRows;
   return { query, rows, loadedRows, currency, total: computeTotal(rows, query, currency, context) };
 }
 

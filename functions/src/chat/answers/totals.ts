@@ -37,9 +37,9 @@ function splitSelection({ query, loadedRows, rows }: Selection, context: AnswerC
 
 function listComponentDetails(selection: Selection, context: AnswerContext): ChatDetail[] {
   const { query, rows } = selection;
-  const sides = splitSelection(selection, context);
-  if (sides.length > 0)
-    return sides.map((side) => createTotalDetail(side.label, side.selection, context));
+  const parts = splitSelection(selection, context);
+  if (parts.length > 0)
+    return parts.map((part) => createTotalDetail(part.label, part.selection, context));
   if (query.subjects.length > 0) return [];
   if (rows.length <= MAX_ITEMIZED_ROWS)
     return rows.map((row) => createRowDetail(row, selection, context));
@@ -113,18 +113,18 @@ export function answerShare(selection: Selection, context: AnswerContext): Answe
         flow === 'spending'
           ? translate('tus gastos', 'your spending')
           : translate('tus ingresos', 'your income'),
-      whole: selectRows(
+      denominator: selectRows(
         createQuery({ intent: 'total', flow, periods: query.periods }),
         loadedRows,
         context,
         currency,
       ),
     }))
-    .filter(({ whole }) => isPositive(whole.total));
+    .filter(({ denominator }) => isPositive(denominator.total));
   const shares = context.formatList(
     denominators.map(
-      ({ label, whole }) =>
-        `${formatPercent(ratio(total, whole.total))} ${translate('de', 'of')} ${label}`,
+      ({ label, denominator }) =>
+        `${formatPercent(ratio(total, denominator.total))} ${translate('de', 'of')} ${label}`,
     ),
   );
   return {
@@ -132,8 +132,8 @@ export function answerShare(selection: Selection, context: AnswerContext): Answe
       formatTotalSentence(selection, context),
       shares && translate(`Es ${shares}.`, `That is ${shares}.`),
     ),
-    details: denominators.map(({ label, whole }) =>
-      createTotalDetail(capitalize(label), whole, context),
+    details: denominators.map(({ label, denominator }) =>
+      createTotalDetail(capitalize(label), denominator, context),
     ),
     link: createAnswerLink(selection, context),
   };
@@ -141,8 +141,8 @@ export function answerShare(selection: Selection, context: AnswerContext): Answe
 
 export function answerComparison(selection: Selection, context: AnswerContext): Answer {
   const { translate, formatAmount, today } = context;
-  const sides = splitSelection(selection, context);
-  const [highest, runnerUp] = [...sides].sort((a, b) =>
+  const parts = splitSelection(selection, context);
+  const [highest, runnerUp] = [...parts].sort((a, b) =>
     compare(b.selection.total, a.selection.total),
   );
 
@@ -164,11 +164,11 @@ export function answerComparison(selection: Selection, context: AnswerContext): 
   const hasOpenPeriod = periods.length > 1 && periods.some(({ to }) => to > today);
   return {
     text: joinSentences(
-      ...sides.map((side) => formatTotalSentence(side.selection, context)),
+      ...parts.map((part) => formatTotalSentence(part.selection, context)),
       formatVerdict(),
       hasOpenPeriod &&
         translate('El periodo actual aún no termina.', 'The current period has not ended yet.'),
     ),
-    details: sides.map((side) => createTotalDetail(side.label, side.selection, context)),
+    details: parts.map((part) => createTotalDetail(part.label, part.selection, context)),
   };
 }

@@ -16,7 +16,7 @@ import { isWithdrawalQuery, type Selection } from './selection';
 import { formatSubject } from './subjects';
 
 /** A shorter gap after the newest row is normal, and is not reported as missing data. */
-const MAX_QUIET_DAYS = 3;
+const MAX_DAYS_WITHOUT_ROWS = 3;
 
 const isWholeMonth = ({ from, to }: DayRange) =>
   from === firstDayOf(monthOf(from)) && to === lastDayOf(monthOf(from));
@@ -137,7 +137,9 @@ export function formatCoverageNote(
   const { latestDay, today, translate, formatDate } = context;
   if (
     !latestDay ||
-    periods.every(({ to }) => daysBetween(latestDay, to < today ? to : today) <= MAX_QUIET_DAYS)
+    periods.every(
+      ({ to }) => daysBetween(latestDay, to < today ? to : today) <= MAX_DAYS_WITHOUT_ROWS,
+    )
   )
     return null;
   return translate(

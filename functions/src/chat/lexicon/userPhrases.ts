@@ -31,7 +31,7 @@ const CARD_PHRASES = 'tarjeta(|s), plastico, credito, card(|s), credit';
 const BANK_ACCOUNT_PHRASES = 'cuenta, account';
 const ALL_ACCOUNT_PHRASES = 'cuentas, banco(|s), accounts, bank(|s)';
 
-/** A name that contains one phrase of a group answers to all of them. */
+/** A name that contains one phrase of a group also matches the group's other phrases. */
 const SYNONYM_GROUPS = [
   'bbva, bancomer',
   'banamex, citibanamex, citi',

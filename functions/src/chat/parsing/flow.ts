@@ -28,12 +28,12 @@ const asksForIncome = (terms: Terms) =>
 
 /** Adds the category that a verb implies, as in "¿cuánto le pagué a la tarjeta?". */
 export function addImpliedSubjects(terms: Terms, { accounts }: Books): Terms {
-  const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
+  const hasCue = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
   const selectCategory = (categoryId: string) => ({
     ...terms,
     subjects: [createCategorySubject(categoryId)],
   });
-  if (has('smallPurchase')) {
+  if (hasCue('smallPurchase')) {
     const subjects =
       terms.subjects.length > 0
         ? terms.subjects
@@ -53,12 +53,12 @@ export function addImpliedSubjects(terms: Terms, { accounts }: Books): Terms {
 
   const targetIds = terms.isPaidWithAccount ? [] : terms.accountGroups.flat();
   const targetTypes = accounts.filter(({ id }) => targetIds.includes(id)).map(({ type }) => type);
-  if (has('pay', 'paid', 'send') && targetTypes.includes('credit'))
+  if (hasCue('pay', 'paid', 'send') && targetTypes.includes('credit'))
     return selectCategory('card-payment');
   // A loan payment is a row of the account that pays it.
-  if (has('pay', 'paid', 'send') && targetTypes.includes('loan'))
+  if (hasCue('pay', 'paid', 'send') && targetTypes.includes('loan'))
     return { ...selectCategory('loans'), accountGroups: [] };
-  if (!has('send')) return terms;
+  if (!hasCue('send')) return terms;
   if (asksForIncome(terms)) return selectCategory('received');
   return selectCategory(targetTypes.length > 0 ? 'own-transfer' : 'sent');
 }

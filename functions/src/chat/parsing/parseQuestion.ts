@@ -16,7 +16,7 @@ import { collectTerms, hasAnyCue, type Terms } from './terms';
 import { tokenize } from './tokenize';
 import { buildTransactionQuery } from './transactionQuery';
 
-export type Rejection = 'help' | 'thanks' | 'off-topic' | 'afford' | 'unknown-account' | 'unclear';
+type Rejection = 'help' | 'thanks' | 'off-topic' | 'afford' | 'unknown-account' | 'unclear';
 
 export interface ParseContext extends UserNames {
   today: Day;
@@ -149,21 +149,21 @@ function extractRequestTerms(
   context: ParseContext,
   protectedWords: ReadonlySet<string>,
 ) {
-  const whole = extractTerms(question, context, protectedWords);
+  const fullQuestion = extractTerms(question, context, protectedWords);
   const texts = splitAsides(question);
-  if (!texts) return whole;
-  const clauseContext = { ...context, language: whole.language };
+  if (!texts) return fullQuestion;
+  const clauseContext = { ...context, language: fullQuestion.language };
   const request = extractTerms(texts.request, clauseContext, protectedWords).terms;
   // In "mi último cargo, ¿de cuánto fue?", the first clause is a part of the request.
-  const isWholeUnderstood =
-    listSearchWords(whole.terms.subjects).length === 0 &&
-    whole.terms.periods.length < 2 &&
-    typeof interpretTerms(whole.terms, context) !== 'string';
-  if (!hasOwnTopic(request) && isWholeUnderstood) return whole;
+  const isFullQuestionParsed =
+    listSearchWords(fullQuestion.terms.subjects).length === 0 &&
+    fullQuestion.terms.periods.length < 2 &&
+    typeof interpretTerms(fullQuestion.terms, context) !== 'string';
+  if (!hasOwnTopic(request) && isFullQuestionParsed) return fullQuestion;
   const aside = extractTerms(texts.aside, clauseContext, protectedWords).terms;
   const merged = mergeAside(request, aside, texts.aside);
   const isAsideUnrelated = hasOwnTopic(request) && interpretTerms(merged, context) === 'unclear';
-  return { ...whole, terms: isAsideUnrelated ? request : merged };
+  return { ...fullQuestion, terms: isAsideUnrelated ? request : merged };
 }
 
 /** `protectedWords` are exempt from spelling correction. `previousQuestions` are oldest first. */

@@ -15,7 +15,7 @@ const DISTINCTIVE_LENGTH = 7;
 const SUBJECT_PREFIX =
   /(?:^| )(?:en|de|del|a|al|para|on|at|for|to)(?: (?:el|la|los|las|un|una|mis?|the|my|a))?$/;
 
-const toSoundKey = (word: string) =>
+const toPhoneticKey = (word: string) =>
   toPhoneticText(
     word
       .replace(/ll/g, 'y')
@@ -50,7 +50,7 @@ function getEditCost(token: string, word: string, isSubject: boolean): number {
   if (isTransposition(token, word)) return TRANSPOSITION_COST;
   const editCount = distance(token, word);
   if (editCount > 3) return Infinity;
-  if (toSoundKey(token) === toSoundKey(word)) return 0;
+  if (toPhoneticKey(token) === toPhoneticKey(word)) return 0;
   if (token[0] !== word[0] && token.length < DISTINCTIVE_LENGTH) return Infinity;
   if (editCount === 2 && token.length >= MIN_LENGTH_FOR_TWO_EDITS) return 2;
   if (editCount > 1) return Infinity;

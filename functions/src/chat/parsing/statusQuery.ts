@@ -25,17 +25,20 @@ const FLOW_CUES: Cue[] = [
 ];
 
 function isRecurringQuestion(terms: Terms): boolean {
-  const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
+  const hasCue = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
   const { subjects, periods } = terms;
   const asksWhatIsPaidMonthly =
-    has('pay') && has('perMonth') && subjects.length === 0 && !has('howMuch', 'total', 'average');
-  if (has('recurring') || asksWhatIsPaidMonthly) return true;
+    hasCue('pay') &&
+    hasCue('perMonth') &&
+    subjects.length === 0 &&
+    !hasCue('howMuch', 'total', 'average');
+  if (hasCue('recurring') || asksWhatIsPaidMonthly) return true;
   if (
     subjects.length === 0 ||
-    has(...PAST_CUES, 'income', 'obtain', 'average', 'share', 'deductible')
+    hasCue(...PAST_CUES, 'income', 'obtain', 'average', 'share', 'deductible')
   )
     return false;
-  if (has('due'))
+  if (hasCue('due'))
     return subjects
       .flat()
       .some(
@@ -43,7 +46,7 @@ function isRecurringQuestion(terms: Terms): boolean {
       );
   if (
     periods.length > 0 ||
-    (has('total', 'versus', 'or') && !listCategoryIds(subjects).includes('subscriptions'))
+    (hasCue('total', 'versus', 'or') && !listCategoryIds(subjects).includes('subscriptions'))
   )
     return false;
   const isAllSubscriptions = subjects
@@ -53,45 +56,50 @@ function isRecurringQuestion(terms: Terms): boolean {
     );
   return (
     isAllSubscriptions ||
-    (has('pay') && !has('count', 'largest', 'smallest', 'list')) ||
-    (has('when') && has('purchase'))
+    (hasCue('pay') && !hasCue('count', 'largest', 'smallest', 'list')) ||
+    (hasCue('when') && hasCue('purchase'))
   );
 }
 
 function chooseAccountIntent(terms: Terms, accounts: readonly Account[]): AccountIntent | null {
-  const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
+  const hasCue = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
   const namedAccounts = accounts.filter(({ id }) => terms.accountGroups.flat().includes(id));
   const isAboutCards =
-    has('byCard') || (namedAccounts.length > 0 && namedAccounts.every(holdsDebt));
+    hasCue('byCard') || (namedAccounts.length > 0 && namedAccounts.every(holdsDebt));
   const hasAccount = terms.accountGroups.length > 0;
   const hasLongPeriod = terms.periods.some(({ unit }) => unit !== 'day');
 
-  const asksForAssetsAndDebt = has('debt') && has('have') && has('and', 'versus') && !hasAccount;
-  if (has('netWorth') || asksForAssetsAndDebt) return 'netWorth';
-  if (has('net') && !isAboutCards && (hasLongPeriod || !has('balance', 'debt'))) return null;
-  if (has('closing') && !has(...FLOW_CUES)) return has('due', 'pay') ? 'due' : 'closing';
-  if (has('due') || (has('when', 'byDay') && has('pay') && !has(...PAST_CUES, 'income')))
+  const asksForAssetsAndDebt =
+    hasCue('debt') && hasCue('have') && hasCue('and', 'versus') && !hasAccount;
+  if (hasCue('netWorth') || asksForAssetsAndDebt) return 'netWorth';
+  if (hasCue('net') && !isAboutCards && (hasLongPeriod || !hasCue('balance', 'debt'))) return null;
+  if (hasCue('closing') && !hasCue(...FLOW_CUES)) return hasCue('due', 'pay') ? 'due' : 'closing';
+  if (
+    hasCue('due') ||
+    (hasCue('when', 'byDay') && hasCue('pay') && !hasCue(...PAST_CUES, 'income'))
+  )
     return 'due';
-  if (has('creditLine') || (has('limit') && !has('spend'))) return 'credit';
-  if (has('debt') || (isAboutCards && has('missing', 'remaining') && has('pay'))) return 'debt';
-  if (isAboutCards && has('available', 'remaining', 'spendable')) {
+  if (hasCue('creditLine') || (hasCue('limit') && !hasCue('spend'))) return 'credit';
+  if (hasCue('debt') || (isAboutCards && hasCue('missing', 'remaining') && hasCue('pay')))
+    return 'debt';
+  if (isAboutCards && hasCue('available', 'remaining', 'spendable')) {
     return namedAccounts.some(({ type }) => type === 'credit') ? 'credit' : 'debt';
   }
-  if (has(...FLOW_CUES)) return null;
+  if (hasCue(...FLOW_CUES)) return null;
   if (
     isAboutCards &&
-    has('use', 'share') &&
+    hasCue('use', 'share') &&
     !hasLongPeriod &&
-    !has('count', 'when', 'latest', 'more')
+    !hasCue('count', 'when', 'latest', 'more')
   )
     return 'credit';
-  if (has('pay') && !has(...PAST_CUES) && terms.subjects.length === 0) {
-    return has('have') || (isAboutCards && !hasLongPeriod) ? 'due' : null;
+  if (hasCue('pay') && !hasCue(...PAST_CUES) && terms.subjects.length === 0) {
+    return hasCue('have') || (isAboutCards && !hasLongPeriod) ? 'due' : null;
   }
   if (hasLongPeriod && !hasAccount) return null;
   const asksForBalance =
-    has('balance', 'available', 'have', 'remaining', 'spendable') ||
-    (hasAccount && !has(...PAST_CUES) && !hasLongPeriod);
+    hasCue('balance', 'available', 'have', 'remaining', 'spendable') ||
+    (hasAccount && !hasCue(...PAST_CUES) && !hasLongPeriod);
   if (!asksForBalance || terms.subjects.length > 0) return null;
   return isAboutCards ? 'debt' : 'balance';
 }
@@ -100,22 +108,22 @@ export function chooseStatusIntent(
   terms: Terms,
   accounts: readonly Account[],
 ): StatusIntent | null {
-  const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
+  const hasCue = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
   const hasCategory = listCategoryIds(terms.subjects).length > 0;
   const hasAccount = terms.accountGroups.length > 0;
 
-  if (has('goal') || terms.goalIds.length > 0) return 'goal';
-  if (has('budget') || (has('overspent', 'spendable') && !hasAccount)) return 'budget';
+  if (hasCue('goal') || terms.goalIds.length > 0) return 'goal';
+  if (hasCue('budget') || (hasCue('overspent', 'spendable') && !hasAccount)) return 'budget';
   if (
     !hasAccount &&
-    !has('income', 'net', 'exclude', 'past') &&
+    !hasCue('income', 'net', 'exclude', 'past') &&
     !listCategoryIds(terms.subjects).includes('salary')
   ) {
-    if (hasCategory && has('remaining', 'limit', 'available')) return 'budget';
-    if (hasCategory && has('progress') && !has('compare', 'versus')) return 'budget';
+    if (hasCategory && hasCue('remaining', 'limit', 'available')) return 'budget';
+    if (hasCategory && hasCue('progress') && !hasCue('compare', 'versus')) return 'budget';
   }
   if (isRecurringQuestion(terms)) return 'recurring';
-  if (has('save') && has('have') && !hasAccount && terms.periods.length === 0) return 'goal';
+  if (hasCue('save') && hasCue('have') && !hasAccount && terms.periods.length === 0) return 'goal';
   return chooseAccountIntent(terms, accounts);
 }
 

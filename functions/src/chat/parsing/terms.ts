@@ -67,14 +67,14 @@ const listSubjects = (segments: readonly Segment[]): Subject[] =>
 
 /** "Tarjeta BBVA" is the BBVA credit card or, when there is none, any BBVA account. */
 function intersectAccounts(group: readonly Segment[]): string[] {
-  const intersect = (segments: readonly Segment[]) =>
+  const intersectAccountIds = (segments: readonly Segment[]) =>
     (segments[0]?.accountIds ?? []).filter((id) =>
       segments.every(({ accountIds }) => accountIds?.includes(id)),
     );
-  const accountIds = intersect(group);
+  const accountIds = intersectAccountIds(group);
   return accountIds.length > 0
     ? accountIds
-    : intersect(group.filter(({ isGenericAccount }) => !isGenericAccount));
+    : intersectAccountIds(group.filter(({ isGenericAccount }) => !isGenericAccount));
 }
 
 /** The segments after "sin" or "excluding", up to the next verb, period or comma. */

@@ -48,25 +48,25 @@ function removeIncomeTerms(terms: Terms): Terms {
 }
 
 function isNetQuestion(terms: Terms): boolean {
-  const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
-  if (has('net', 'save', 'remaining', 'balance')) return true;
-  if (has('summary', 'progress'))
-    return terms.subjects.length === 0 && !has('spend', 'spent', 'income');
+  const hasCue = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
+  if (hasCue('net', 'save', 'remaining', 'balance')) return true;
+  if (hasCue('summary', 'progress'))
+    return terms.subjects.length === 0 && !hasCue('spend', 'spent', 'income');
   return (
-    has('income', 'obtain') &&
-    has('spend', 'spent') &&
-    !has('largest', 'smallest', 'where', 'byCategory') &&
+    hasCue('income', 'obtain') &&
+    hasCue('spend', 'spent') &&
+    !hasCue('largest', 'smallest', 'where', 'byCategory') &&
     removeIncomeTerms(terms).subjects.length === 0
   );
 }
 
 function buildNetQuery(terms: Terms, today: Day): Query | null {
-  const has = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
+  const hasCue = (...cues: Cue[]) => hasAnyCue(terms, ...cues);
   const hasFilter =
     removeIncomeTerms(terms).subjects.length > 0 || Object.keys(terms.bounds).length > 0;
   if (
     hasFilter ||
-    has(
+    hasCue(
       'exclude',
       'count',
       'when',
@@ -84,14 +84,14 @@ function buildNetQuery(terms: Terms, today: Day): Query | null {
     )
   )
     return null;
-  const comparesPeriods = terms.startsWithBaseline || (has('compare') && !has('income'));
+  const comparesPeriods = terms.startsWithBaseline || (hasCue('compare') && !hasCue('income'));
   return createQuery({
     intent: 'net',
     periods: comparesPeriods ? completePeriods(terms, today) : terms.periods,
     accountGroups: terms.accountGroups,
-    averageUnit: has('average', 'perMonth') ? 'month' : undefined,
-    dimension: has('byMonth') ? 'month' : undefined,
-    ascending: has('less', 'smallest'),
+    averageUnit: hasCue('average', 'perMonth') ? 'month' : undefined,
+    dimension: hasCue('byMonth') ? 'month' : undefined,
+    ascending: hasCue('less', 'smallest'),
   });
 }
 

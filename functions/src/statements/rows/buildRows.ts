@@ -25,7 +25,8 @@ function flagUnreadDates(rows: Row[], entries: readonly Entry[]): void {
       isChronological &&
       row.balance !== null &&
       (entry?.isDateUncertain || entries[index - 1]?.isDateUncertain);
-    if (isOrdered && previous && precedesPrevious[index]) [previous, row].forEach(markDateUnverifiable);
+    if (isOrdered && previous && precedesPrevious[index])
+      [previous, row].forEach(markDateUnverifiable);
   });
 }
 
