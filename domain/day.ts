@@ -97,10 +97,11 @@ function createClockFormat(timeZone: string): Intl.DateTimeFormat {
 }
 
 /** The local day and hour in `timeZone`, or in DEFAULT_TIME_ZONE if that zone is unknown. */
-export function wallClock(instant: Instant, timeZone: string): { day: Day; hour: number } {
+export function getLocalTime(instant: Instant, timeZone: string): { day: Day; hour: number } {
   const text = createClockFormat(timeZone).format(instant);
   const [month, date, year, hour] = text.match(/\d+/g) ?? [];
   return { day: `${year}-${month}-${date}`, hour: Number(hour) % 24 };
 }
 
-export const dayAt = (instant: Instant, timeZone: string): Day => wallClock(instant, timeZone).day;
+export const dayAt = (instant: Instant, timeZone: string): Day =>
+  getLocalTime(instant, timeZone).day;

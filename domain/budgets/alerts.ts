@@ -3,9 +3,9 @@ import type { Budget } from '../entities/budget';
 import type { Money } from '../money';
 import { progressOf, type Threshold } from './progress';
 
-export type AlertFlags = Pick<Budget, 'alerted80' | 'alerted100'>;
+type AlertFlags = Pick<Budget, 'alerted80' | 'alerted100'>;
 
-export interface AlertTransition {
+interface AlertTransition {
   flags: AlertFlags;
   /** Null when flags only reset, or the month is over. */
   alert: Threshold | null;

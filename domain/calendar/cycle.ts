@@ -16,7 +16,7 @@ import { compareText } from '../lists';
 
 const USUAL_DAYS_TO_PAY = 20;
 
-export interface CycleDate {
+interface CycleDate {
   day: Day;
   estimated: boolean;
 }

@@ -125,7 +125,7 @@ export type FactsByKind = { [Kind in InsightKind]: Extract<InsightFacts, { kind:
 export const insightSchema = z.object({
   id: field.id,
   facts: factsSchema,
-  /** The pesos at stake. Each kind's detector defines it. */
+  /** The insight's value in pesos. Each kind's detector defines it. */
   value: field.money,
   /** The day of the newest evidence. */
   date: field.day,

@@ -16,7 +16,7 @@ export const currencyBalanceSchema = z.object({
   liabilities: field.money,
   total: field.money,
 });
-export type CurrencyBalance = z.infer<typeof currencyBalanceSchema>;
+type CurrencyBalance = z.infer<typeof currencyBalanceSchema>;
 
 export const currencyTotalsSchema = z.object({
   currency: field.currency,

@@ -21,8 +21,8 @@ function getRandomThreshold(total: number, monthTotals: number[], sizes: number[
 }
 
 /**
- * The threshold for a habit that is steadier than chance, such as a weekly shop. It exceeds the
- * largest charge, so a charge that slips into the next month does not reach it.
+ * The threshold for spending with less variance than a Poisson process, such as weekly groceries.
+ * It exceeds the largest charge, so one charge that posts in the next month does not reach it.
  */
 function getSteadyThreshold(monthTotals: number[], sizes: number[]): number {
   const range = Math.max(...monthTotals) - Math.min(...monthTotals);

@@ -30,7 +30,7 @@ function getCapReleaseTime(log: readonly AdviceLog[]): Instant {
   return oldestCounted === undefined ? 0 : oldestCounted + CAP_WINDOW_MS + 1;
 }
 
-export interface SelectionInput {
+interface SelectionInput {
   /** The entries of the last `LOG_HISTORY_MS`. */
   log: readonly AdviceLog[];
   mutedKinds: readonly string[];

@@ -17,7 +17,7 @@ export interface RecurringCharge extends Series, Recurring {
   lapsed: boolean;
 }
 
-export interface RecurringContext {
+interface RecurringContext {
   accounts: readonly Account[];
   /** The stored confirmations and dismissals. */
   answers: readonly Recurring[];
@@ -131,7 +131,7 @@ export function answerCharge(charge: RecurringCharge, status: Recurring['status'
 export const isActiveCharge = ({ status, lapsed }: RecurringCharge): boolean =>
   status !== 'dismissed' && !lapsed;
 
-export interface RecurringCost {
+interface RecurringCost {
   currency: string;
   monthly: Money;
   yearly: Money;

@@ -120,8 +120,8 @@ export function plansAt(rows: readonly Transaction[]): Run[] {
   if (isBusy && fixed.length === 0) return [];
 
   const charges = chargesOf(rows);
-  const varying = isBusy ? [] : priceBands(outside(fixed, charges)).flatMap(findRuns);
-  const runs = [...fixed, ...varying];
+  const variablePriceRuns = isBusy ? [] : priceBands(outside(fixed, charges)).flatMap(findRuns);
+  const runs = [...fixed, ...variablePriceRuns];
   const plans = joined(runs, outside(runs, charges));
   const visits = outside(plans, charges);
 

@@ -11,7 +11,7 @@ import { MIN_CHARGES, type Run } from './runs';
 /** Enough for three yearly charges, the last of them almost a year old. */
 export const RECURRING_MONTHS = 37;
 
-export interface PriceRise {
+interface PriceRise {
   from: Money;
   to: Money;
   /** The last charge at the old price and the first at the new one. */

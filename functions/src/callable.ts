@@ -81,7 +81,11 @@ function defineFunction(
 }
 
 /** Wraps a handler with the checks of caller, plan and input. Spread the result into the exports. */
-export function callable<Input extends z.ZodType, Output extends z.ZodType, Who extends Access>(
+export function defineCallable<
+  Input extends z.ZodType,
+  Output extends z.ZodType,
+  Who extends Access,
+>(
   dependencies: Dependencies,
   call: Call<Input, Output, Who>,
   handle: (
@@ -97,8 +101,8 @@ export function callable<Input extends z.ZodType, Output extends z.ZodType, Who 
   });
 }
 
-/** Like `callable`, for a caller with no login. */
-export function publicCallable<Input extends z.ZodType, Output extends z.ZodType>(
+/** Like `defineCallable`, for a caller with no login. */
+export function definePublicCallable<Input extends z.ZodType, Output extends z.ZodType>(
   call: Call<Input, Output, 'public'>,
   handle: (input: z.output<Input>) => Promise<z.input<Output>>,
 ) {

@@ -1,10 +1,10 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { adviceFunctions } from './advice/handlers';
+import { createAdviceFunctions } from './advice/handlers';
 import { createChatFunctions } from './chat/handlers';
 import type { Dependencies } from './dependencies';
-import { groupFunctions } from './groups/handlers';
+import { createGroupFunctions } from './groups/handlers';
 import { createImportFunctions } from './imports/handlers';
 import { languageModelFrom } from './languageModel';
 import { membershipFunctions } from './membership/handlers';
@@ -29,9 +29,9 @@ export function createFunctions(dependencies: Dependencies) {
     ...createImportFunctions(dependencies),
     ...createReceiptFunctions(dependencies),
     ...createChatFunctions(dependencies),
-    ...adviceFunctions(dependencies),
+    ...createAdviceFunctions(dependencies),
     ...membershipFunctions(dependencies),
-    ...groupFunctions(dependencies),
+    ...createGroupFunctions(dependencies),
     ...createSignInFunctions(dependencies),
   };
 }

@@ -28,7 +28,7 @@ export function useReminders(): void {
 
   useEffect(() => {
     if (!isReady) return;
-    function reschedule() {
+    function rescheduleReminders() {
       const reminders = isEnabled ? planReminders(sources, Date.now()) : [];
       notifier
         .schedule(
@@ -39,11 +39,11 @@ export function useReminders(): void {
         .catch(() =>
           toast(t('reminders.failed', { ns: 'calendar' }), {
             label: t('retry'),
-            onPress: reschedule,
+            onPress: rescheduleReminders,
           }),
         );
     }
-    const timer = setTimeout(reschedule, DEBOUNCE_MS);
+    const timer = setTimeout(rescheduleReminders, DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [isReady, isEnabled, sources, today, format, notifyWithDetails, notifier, toast]);
 }

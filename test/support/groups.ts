@@ -2,7 +2,7 @@ import { put } from '@alcorte/domain/changes';
 import { tierInForce } from '@alcorte/domain/plans';
 import { aTransaction } from '../../dev/samples/records';
 import { readRecords } from '../../functions/src/records';
-import { openServer } from './server';
+import { listAllDocuments, openServer } from './server';
 
 export const MONTH = '2026-03';
 
@@ -16,9 +16,8 @@ export function openGroupServer() {
 
   /** Returns every top-level document as one JSON string. */
   async function dumpDatabase() {
-    const collections = await server.db.listCollections();
-    const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-    return JSON.stringify(snapshots.flatMap(({ docs }) => docs.map((doc) => [doc.id, doc.data()])));
+    const documents = await listAllDocuments(server.db);
+    return JSON.stringify(documents.map((doc) => [doc.id, doc.data()]));
   }
 
   /** Resolves to the reason that the call was refused, or to null if it succeeded. */

@@ -45,7 +45,7 @@ export function detectInterestAndFees(context: InsightContext): Finding[] {
   ).filter(({ date }) => date >= context.recentSince);
 
   return context.openAccounts.flatMap((account): Finding[] => {
-    // Interest on a loan account is scheduled, so it is not news.
+    // Interest on a loan account is scheduled, so it is not reported.
     if (account.type === 'loan') return [];
     const rows = recentFees.filter(({ accountId }) => accountId === account.id);
     const preTaxRows = rows.filter((row) => !isTax(row));

@@ -36,8 +36,8 @@ export function describeInsight(
 ): InsightText & { formattedValue: string } {
   const format = createFormat(locale);
   // The type parameter lets the compiler match a kind's template with that kind's facts.
-  const render = <Kind extends InsightKind>(kind: Kind, kindFacts: FactsByKind[Kind]) =>
+  const renderTemplate = <Kind extends InsightKind>(kind: Kind, kindFacts: FactsByKind[Kind]) =>
     TEMPLATES[locale.language][kind](kindFacts, format, value);
   const formatValue = ESTIMATED_KINDS.includes(facts.kind) ? format.wholeMoney : format.money;
-  return { ...render(facts.kind, facts), formattedValue: formatValue(value) };
+  return { ...renderTemplate(facts.kind, facts), formattedValue: formatValue(value) };
 }

@@ -10,7 +10,7 @@ export const TIME_BUDGET_MS = (JOB_TIMEOUT_SECONDS - 60) * 1000;
 export const WORKER_COUNT = 20;
 const PAGE_SIZE = 100;
 
-async function* paginate(query: Query): AsyncGenerator<QueryDocumentSnapshot> {
+async function* paginateQuery(query: Query): AsyncGenerator<QueryDocumentSnapshot> {
   const firstPage = query.limit(PAGE_SIZE);
   let { docs } = await firstPage.get();
   yield* docs;
@@ -24,7 +24,7 @@ async function* paginate(query: Query): AsyncGenerator<QueryDocumentSnapshot> {
 export async function runAdviceJob(dependencies: Dependencies): Promise<void> {
   const deadline = dependencies.now() + TIME_BUDGET_MS;
   // The workers share this iterator, so each schedule goes to one of them.
-  const dueSchedules = paginate(queryDueSchedules(dependencies));
+  const dueSchedules = paginateQuery(queryDueSchedules(dependencies));
 
   async function runWorker(): Promise<void> {
     for await (const schedule of dueSchedules) {

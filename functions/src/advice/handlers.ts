@@ -6,7 +6,7 @@ import {
 } from '@alcorte/domain/calls/advice';
 import { dayAt } from '@alcorte/domain/day';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { callable, publicCallable } from '../callable';
+import { defineCallable, definePublicCallable } from '../callable';
 import type { Dependencies } from '../dependencies';
 import { deletePushToken } from '../push/pushTokens';
 import { HOUR_MS, spendTry, type RateLimit } from '../rateLimit';
@@ -16,10 +16,10 @@ import { enrollDevice } from './schedules';
 
 const REFRESH_LIMIT: RateLimit = { name: 'insight-refreshes', tries: 120, windowMs: HOUR_MS };
 
-export function adviceFunctions(dependencies: Dependencies) {
+export function createAdviceFunctions(dependencies: Dependencies) {
   const { db, now } = dependencies;
   return {
-    ...callable(
+    ...defineCallable(
       dependencies,
       refreshInsights,
       async (_input, { uid, user }) => {
@@ -29,15 +29,15 @@ export function adviceFunctions(dependencies: Dependencies) {
       },
       { memory: '512MiB', concurrency: 20 },
     ),
-    ...callable(dependencies, dismissInsight, async ({ insightId, dismissed }, { uid }) => {
+    ...defineCallable(dependencies, dismissInsight, async ({ insightId, dismissed }, { uid }) => {
       await setInsightDismissed(db, uid, insightId, dismissed);
       return {};
     }),
-    ...callable(dependencies, registerDevice, async (target, { uid }) => {
+    ...defineCallable(dependencies, registerDevice, async (target, { uid }) => {
       await enrollDevice(dependencies, uid, target);
       return {};
     }),
-    ...publicCallable(unregisterDevice, async ({ token }) => {
+    ...definePublicCallable(unregisterDevice, async ({ token }) => {
       await deletePushToken(db, token);
       return {};
     }),

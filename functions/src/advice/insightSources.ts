@@ -3,7 +3,7 @@ import { getWindowStart, type InsightSources } from '@alcorte/domain/insights/co
 import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 import { readRecords } from '../records';
 
-export const MAX_ROW_COUNT = 3000;
+const MAX_ROW_COUNT = 3000;
 
 const SOURCE_COLLECTIONS = [
   'transactions',

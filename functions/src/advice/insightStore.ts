@@ -54,7 +54,7 @@ function toInsights(userId: string, { key, evidence, validUntil, ...fields }: Fi
 function saveInsights(
   db: Firestore,
   userId: string,
-  computed: Insight[],
+  computedInsights: Insight[],
   run: Omit<InsightRun, 'insightIds'>,
 ) {
   const runRef = getRunRef(db, userId);
@@ -65,12 +65,12 @@ function saveInsights(
     );
     if (!user?.exists) return [];
     const lastRun = runSnapshot?.data() as InsightRun | undefined;
-    const stored = await readRunInsights(db, userId, lastRun, transaction);
-    if (lastRun && lastRun.startedAt.toMillis() > run.startedAt.toMillis()) return stored;
+    const storedInsights = await readRunInsights(db, userId, lastRun, transaction);
+    if (lastRun && lastRun.startedAt.toMillis() > run.startedAt.toMillis()) return storedInsights;
 
-    const storedById = indexById(stored);
+    const storedById = indexById(storedInsights);
     const insightsById = indexById(
-      computed.map((insight) => ({
+      computedInsights.map((insight) => ({
         ...insight,
         dismissed: storedById.get(insight.id)?.dismissed ?? false,
       })),
@@ -113,9 +113,9 @@ export async function loadInsights(
     return { insights: await readRunInsights(db, userId, lastRun), computedOn: lastRun.day };
   }
   const findings = detectInsights(await readInsightSources(db, userId, today));
-  const computed = findings.flatMap((finding) => toInsights(userId, finding));
+  const computedInsights = findings.flatMap((finding) => toInsights(userId, finding));
   const run = { day: today, startedAt: runSnapshot.readTime };
-  return { insights: await saveInsights(db, userId, computed, run), computedOn: today };
+  return { insights: await saveInsights(db, userId, computedInsights, run), computedOn: today };
 }
 
 export function setInsightDismissed(

@@ -38,9 +38,11 @@ export function enrollDevice(
     );
     if (!user?.exists) throw new Refusal('needs-account');
     await savePushToken(dependencies, transaction, userId, target);
-    const stored = snapshot?.data() as Schedule | undefined;
+    const storedSchedule = snapshot?.data() as Schedule | undefined;
     const schedule: Schedule =
-      stored && !stored.paused ? stored : { dueAt: now(), paused: false, unfinishedCount: 0 };
+      storedSchedule && !storedSchedule.paused
+        ? storedSchedule
+        : { dueAt: now(), paused: false, unfinishedCount: 0 };
     // `enrolledAt` changes the document, so a visit in progress can't delete or pause it.
     transaction.set(scheduleRef, {
       ...schedule,

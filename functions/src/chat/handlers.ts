@@ -2,7 +2,7 @@ import { chat, clearChat } from '@alcorte/domain/calls/chat';
 import { dayAt } from '@alcorte/domain/day';
 import { chatMessageSchema } from '@alcorte/domain/entities/chatMessage';
 import { hasActiveFamily } from '@alcorte/domain/groups/familyPlan';
-import { callable } from '../callable';
+import { defineCallable } from '../callable';
 import type { Dependencies } from '../dependencies';
 import { HOUR_MS, spendTry, type RateLimit } from '../rateLimit';
 import { answerQuestion } from './answerQuestion';
@@ -14,7 +14,7 @@ export const CHAT_RATE_LIMIT: RateLimit = { name: 'chat', tries: 60, windowMs: H
 export function createChatFunctions(dependencies: Dependencies) {
   const { db, now, languageModel } = dependencies;
   return {
-    ...callable(
+    ...defineCallable(
       dependencies,
       chat,
       async ({ id, question, previousQuestions }, { uid, user }) => {
@@ -38,7 +38,7 @@ export function createChatFunctions(dependencies: Dependencies) {
       },
       { memory: '1GiB' },
     ),
-    ...callable(dependencies, clearChat, async (_input, { uid }) => {
+    ...defineCallable(dependencies, clearChat, async (_input, { uid }) => {
       await deleteMessages(db, uid);
       return {};
     }),

@@ -109,8 +109,8 @@ export async function saveFamily(
 ): Promise<void> {
   const remainingIds = family.memberIds.filter((userId) => !removedIds.includes(userId));
   const users = await readUsers(db, transaction, remainingIds);
-  const departedIds = family.memberIds.filter((userId) => !users.has(userId));
-  if (departedIds.length > 0) await detachMembers(db, transaction, family.id, departedIds);
+  const formerMemberIds = family.memberIds.filter((userId) => !users.has(userId));
+  if (formerMemberIds.length > 0) await detachMembers(db, transaction, family.id, formerMemberIds);
   publishFamily(db, transaction, family, users);
 }
 

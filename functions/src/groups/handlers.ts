@@ -1,5 +1,5 @@
 import * as calls from '@alcorte/domain/calls/groups';
-import { callable } from '../callable';
+import { defineCallable } from '../callable';
 import type { Dependencies } from '../dependencies';
 import { claimBudgetAlerts } from './budgetAlerts';
 import {
@@ -23,32 +23,32 @@ import { refreshFamilyTotals, shareBudget, unshareBudget } from './sharedBudgets
 
 const toEmptyResponse = () => ({});
 
-export function groupFunctions(dependencies: Dependencies) {
+export function createGroupFunctions(dependencies: Dependencies) {
   const { db } = dependencies;
   return {
-    ...callable(dependencies, calls.createFamily, async (_input, { uid }) => ({
+    ...defineCallable(dependencies, calls.createFamily, async (_input, { uid }) => ({
       familyId: await createFamily(dependencies, uid),
     })),
-    ...callable(dependencies, calls.joinFamily, async ({ code }, { uid }) => ({
+    ...defineCallable(dependencies, calls.joinFamily, async ({ code }, { uid }) => ({
       familyId: await joinFamily(dependencies, uid, code),
     })),
-    ...callable(dependencies, calls.leaveFamily, (_input, { uid }) =>
+    ...defineCallable(dependencies, calls.leaveFamily, (_input, { uid }) =>
       leaveFamily(db, uid).then(toEmptyResponse),
     ),
-    ...callable(dependencies, calls.removeFamilyMember, ({ userId }, { uid }) =>
+    ...defineCallable(dependencies, calls.removeFamilyMember, ({ userId }, { uid }) =>
       removeMember(db, uid, userId).then(toEmptyResponse),
     ),
-    ...callable(dependencies, calls.renewFamilyCode, async (_input, { uid }) => ({
+    ...defineCallable(dependencies, calls.renewFamilyCode, async (_input, { uid }) => ({
       code: await renewInviteCode(db, uid),
     })),
-    ...callable(dependencies, calls.dissolveFamily, (_input, { uid }) =>
+    ...defineCallable(dependencies, calls.dissolveFamily, (_input, { uid }) =>
       dissolveFamily(db, uid).then(toEmptyResponse),
     ),
 
-    ...callable(dependencies, calls.getHousehold, (input, caller) =>
+    ...defineCallable(dependencies, calls.getHousehold, (input, caller) =>
       getHousehold(dependencies, caller, input),
     ),
-    ...callable(
+    ...defineCallable(
       dependencies,
       calls.refreshFamilyTotals,
       ({ months }, caller) =>
@@ -56,30 +56,30 @@ export function groupFunctions(dependencies: Dependencies) {
       // A member's first call reads a year of their transactions.
       { memory: '512MiB', concurrency: 20 },
     ),
-    ...callable(dependencies, calls.shareBudget, (input, caller) =>
+    ...defineCallable(dependencies, calls.shareBudget, (input, caller) =>
       shareBudget(dependencies, caller, input).then(toEmptyResponse),
     ),
-    ...callable(dependencies, calls.unshareBudget, (input, caller) =>
+    ...defineCallable(dependencies, calls.unshareBudget, (input, caller) =>
       unshareBudget(dependencies, caller, input).then(toEmptyResponse),
     ),
-    ...callable(dependencies, calls.claimBudgetAlerts, async (_input, caller) => ({
+    ...defineCallable(dependencies, calls.claimBudgetAlerts, async (_input, caller) => ({
       alerts: await claimBudgetAlerts(dependencies, caller),
     })),
 
-    ...callable(dependencies, calls.createChallenge, async (input, { uid }) => ({
+    ...defineCallable(dependencies, calls.createChallenge, async (input, { uid }) => ({
       code: await createChallenge(dependencies, uid, input),
     })),
-    ...callable(dependencies, calls.joinChallenge, async ({ code }, { uid }) => ({
+    ...defineCallable(dependencies, calls.joinChallenge, async ({ code }, { uid }) => ({
       challengeId: await joinChallenge(dependencies, uid, code),
     })),
-    ...callable(dependencies, calls.recordSavings, (input, { uid }) =>
+    ...defineCallable(dependencies, calls.recordSavings, (input, { uid }) =>
       recordSavings(dependencies, uid, input).then(toEmptyResponse),
     ),
-    ...callable(dependencies, calls.leaveChallenge, ({ challengeId }, { uid }) =>
+    ...defineCallable(dependencies, calls.leaveChallenge, ({ challengeId }, { uid }) =>
       leaveChallenge(db, uid, challengeId).then(toEmptyResponse),
     ),
 
-    ...callable(dependencies, calls.publishDisplayName, async (_input, { uid, user }) => {
+    ...defineCallable(dependencies, calls.publishDisplayName, async (_input, { uid, user }) => {
       if (user.familyId) await republishFamily(db, user.familyId);
       await renameParticipant(db, uid, user.displayName);
       return {};

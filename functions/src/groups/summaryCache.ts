@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { serverCollection } from '../serverCollections';
 import { getUserRef } from './users';
 
-export interface CacheResult<Summary> {
+interface CacheResult<Summary> {
   summary: Summary;
   /** The user has synced an edit since `summary` was computed. */
   isStale: boolean;

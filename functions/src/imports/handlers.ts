@@ -1,6 +1,6 @@
 import { extractStatement } from '@alcorte/domain/calls/imports';
 import type { CallableOptions } from 'firebase-functions/https';
-import { callable } from '../callable';
+import { defineCallable } from '../callable';
 import type { Dependencies } from '../dependencies';
 import { handleExtraction } from './extraction';
 
@@ -13,7 +13,7 @@ const EXTRACTION_OPTIONS: CallableOptions = {
 };
 
 export function createImportFunctions(dependencies: Dependencies) {
-  return callable(
+  return defineCallable(
     dependencies,
     extractStatement,
     (input, caller) => handleExtraction(dependencies, caller, input),

@@ -2,7 +2,7 @@ import { deleteAccount, forgetGuest, openAccount } from '@alcorte/domain/calls/m
 import { Refusal } from '@alcorte/domain/calls/refusal';
 import { USER_ID } from '@alcorte/domain/entities/user';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { callable } from '../callable';
+import { defineCallable } from '../callable';
 import type { Dependencies } from '../dependencies';
 import { recordRef } from '../records';
 import { eraseAccount, finishDeletions } from './deletion';
@@ -10,14 +10,14 @@ import { openOnce } from './opening';
 
 export function membershipFunctions(dependencies: Dependencies) {
   return {
-    ...callable(dependencies, openAccount, async ({ profile }, { uid, user }) =>
+    ...defineCallable(dependencies, openAccount, async ({ profile }, { uid, user }) =>
       user ? { created: false, user } : openOnce(dependencies, uid, profile),
     ),
-    ...callable(dependencies, deleteAccount, async (_input, { uid }) => {
+    ...defineCallable(dependencies, deleteAccount, async (_input, { uid }) => {
       await eraseAccount(dependencies, uid);
       return {};
     }),
-    ...callable(dependencies, forgetGuest, async (_input, { uid }) => {
+    ...defineCallable(dependencies, forgetGuest, async (_input, { uid }) => {
       // An anonymous token stays valid after its uid is linked to an account, so check the record.
       const userDocument = await recordRef(dependencies.db, 'users', uid, USER_ID).get();
       if (userDocument.exists) throw new Refusal('not-allowed');

@@ -1,7 +1,7 @@
 import { extractReceipt } from '@alcorte/domain/calls/receipts';
 import { includesPro } from '@alcorte/domain/plans';
 import type { CallableOptions } from 'firebase-functions/https';
-import { callable } from '../callable';
+import { defineCallable } from '../callable';
 import { createCategorizer } from '../categories/categorizer';
 import type { Dependencies } from '../dependencies';
 import { digestOf, withAllowance } from '../membership/allowance';
@@ -11,7 +11,7 @@ import { readReceipt } from './readReceipt';
 const RUNTIME_OPTIONS: CallableOptions = { memory: '2GiB', cpu: 2, concurrency: 1 };
 
 export function createReceiptFunctions(dependencies: Dependencies) {
-  return callable(
+  return defineCallable(
     dependencies,
     extractReceipt,
     ({ photo, today }, caller) => {

@@ -1,7 +1,7 @@
 import { checkAccount, exchangeSignInCode, revokeAppleAccess } from '@alcorte/domain/calls/signIn';
 import { USER_ID } from '@alcorte/domain/entities/user';
 import { onRequest } from 'firebase-functions/https';
-import { callable, publicCallable } from '../callable';
+import { defineCallable, definePublicCallable } from '../callable';
 import type { Dependencies } from '../dependencies';
 import { recordRef } from '../records';
 import { readOAuthClient } from './oauthClients';
@@ -16,16 +16,16 @@ export function createSignInFunctions(dependencies: Dependencies) {
       const parameters: unknown = request.method === 'POST' ? request.body : request.query;
       response.set('Cache-Control', 'no-store').redirect(303, buildReturnUrl(parameters));
     }),
-    ...publicCallable(exchangeSignInCode, async (input) => {
+    ...definePublicCallable(exchangeSignInCode, async (input) => {
       const client = await readOAuthClient(input.provider, process.env, now());
       const { idToken } = await exchangeCode(client, input);
       return { idToken };
     }),
-    ...callable(dependencies, revokeAppleAccess, async (grant) => {
+    ...defineCallable(dependencies, revokeAppleAccess, async (grant) => {
       await revokeAppleGrant(await readOAuthClient('apple', process.env, now()), grant);
       return {};
     }),
-    ...publicCallable(checkAccount, async ({ uid }) => {
+    ...definePublicCallable(checkAccount, async ({ uid }) => {
       const { exists } = await recordRef(db, 'users', uid, USER_ID).get();
       return { exists };
     }),

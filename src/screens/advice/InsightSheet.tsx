@@ -30,7 +30,7 @@ export function InsightSheet({ insight, onClose }: { insight: Insight; onClose: 
     return allRows.filter(({ id }) => rowIds.has(id));
   }, [allRows, insight.rowIds]);
 
-  const closeThen = (callback: () => unknown) => () => {
+  const createClosingHandler = (callback: () => unknown) => () => {
     onClose();
     callback();
   };
@@ -46,8 +46,8 @@ export function InsightSheet({ insight, onClose }: { insight: Insight; onClose: 
       onClose={onClose}
       footer={
         <>
-          <Button kind="secondary" label={t('dismiss')} onPress={closeThen(dismiss)} />
-          <Button fill label={action.label} onPress={closeThen(action.onPress)} />
+          <Button kind="secondary" label={t('dismiss')} onPress={createClosingHandler(dismiss)} />
+          <Button fill label={action.label} onPress={createClosingHandler(action.onPress)} />
         </>
       }
     >
@@ -73,7 +73,7 @@ export function InsightSheet({ insight, onClose }: { insight: Insight; onClose: 
           <Button
             kind="link"
             label={t('seeRows', { count: evidenceRows.length })}
-            onPress={closeThen(openRows)}
+            onPress={createClosingHandler(openRows)}
           />
         </Column>
       )}
