@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChipChoice } from '../../components/Chip';
+import { FlashListCell } from '../../components/FlashListCell';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -70,6 +71,7 @@ export function TaxesScreen({ navigation }: ScreenProps<'Taxes'>) {
   return (
     <Screen title={t('title')} scroll={false} footer={exportButton}>
       <FlashList
+        CellRendererComponent={FlashListCell}
         data={buildTaxItems(report, suggestions)}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}

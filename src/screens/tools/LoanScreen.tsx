@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { AmountRow } from '../../components/AmountRow';
 import { Card } from '../../components/Card';
 import { typed } from '../../components/fields/typed';
+import { FlashListCell } from '../../components/FlashListCell';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -76,6 +77,7 @@ export function LoanScreen() {
   return (
     <Screen title={t('loan.title')} scroll={false}>
       <FlashList
+        CellRendererComponent={FlashListCell}
         data={loan?.table}
         renderItem={({ item }) => <LoanPaymentRow {...item} />}
         ListHeaderComponent={header}

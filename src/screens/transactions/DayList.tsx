@@ -5,6 +5,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { FlashListCell } from '../../components/FlashListCell';
 import { FLOATING_CLEARANCE } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useFormat } from '../../hooks/useFormat';
@@ -40,6 +41,7 @@ export function DayList({ rows, queryKey, onOpen }: DayListProps) {
 
   return (
     <FlashList
+      CellRendererComponent={FlashListCell}
       ref={listRef}
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}

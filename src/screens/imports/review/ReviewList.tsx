@@ -4,6 +4,7 @@ import type { ReviewRow } from '@alcorte/domain/imports/reviewRows';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FlashListCell } from '../../../components/FlashListCell';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
@@ -39,6 +40,7 @@ export function ReviewList({
 
   return (
     <FlashList
+      CellRendererComponent={FlashListCell}
       ref={list}
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : String(item.position))}
