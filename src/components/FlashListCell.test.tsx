@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import { FlashList } from '@shopify/flash-list';
 import { render, screen } from '@testing-library/react-native';
 import { Text, View } from 'react-native';

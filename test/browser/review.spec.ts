@@ -1,5 +1,10 @@
 import { put } from '@alcorte/domain/changes';
-import { buildReadyUpload, buildStatement, buildStatementRow } from '../../dev/samples/imports';
+import {
+  buildReadyUpload,
+  buildSampleStatement,
+  buildStatement,
+  buildStatementRow,
+} from '../../dev/samples/imports';
 import { button, input, openAsGuest, openTab, sheet, shown } from './support/app';
 import { expect, test } from './support/test';
 
@@ -41,6 +46,17 @@ test('several rows are deleted at once, and Undo restores them', async ({ page }
   await expect(page.getByRole('checkbox')).toHaveCount(1);
   await button(page, 'Deshacer').click();
   await expect(button(page, 'Confirmar 3')).toBeVisible();
+});
+
+test('the list survives fast typing in the search field', async ({ page }) => {
+  await openReview(page, { rows: [...buildSampleStatement(120).rows, ...ROWS] });
+  await button(page, 'Buscar').click();
+  for (const [index, query] of ['spei', 'oxxo', 'uber eats', 'netflix', 'rimex'].entries()) {
+    await page.keyboard.press('ControlOrMeta+A');
+    await page.keyboard.press('Backspace');
+    await page.keyboard.type(query, { delay: index * 8 });
+  }
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
 });
 
 test('adding the missing row closes the gap to the bank’s balance', async ({ page }) => {
