@@ -84,6 +84,7 @@ test.each([
   ['the end of a range', 'Vigencia del 1 al 31/12/2026'],
   ['a future date', '25/03/2027 14:32'],
   ['an invalid date', '31/04/2026'],
+  ['a software version', 'Version 03.12.21'],
   ['a phone number', 'TEL 55-12-10-11-24'],
   ['a card expiry', '************4821 12/26'],
   ['an item', '2 MAYO 25.50'],

@@ -14,7 +14,7 @@ const ARRIVAL_LABEL = /entrada|ingreso|llegada/;
 const UNRELATED_LABEL = anyOf(
   /vigen|venc|valid[oae]|hasta(?!pronto|luego)|antesde|limite|caduc|expir|apartir|desde|tardar|plazo/,
   /promo|sorteo|periodo|corte(?!s|z)|nacimiento|garantia|entrega|proxim|renova|ultim[ao]/,
-  /publicad|^dof|oficio|permiso|resolucion|saldo|puntos/,
+  /publicad|^dof|oficio|permiso|resolucion|saldo|puntos|^version/,
 );
 /** Mexican streets are often named after dates. */
 const ADDRESS_LABEL = /\b(?:av|ave|avenida|calle|col|colonia|blvd|calz|esq|prol)\W*$/;

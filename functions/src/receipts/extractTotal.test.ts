@@ -142,6 +142,16 @@ describe('recovers from', () => {
       '500.00',
     ],
     ['a voucher with no label', 'Taquería El Paisa | $260.00 MXN | Pago aprobado', '260.00'],
+    [
+      'a total label beside the last item',
+      'PAN 63.00 | LECHE 79.00 | TOTAL 223.00 | $ 365.00',
+      '365.00',
+    ],
+    [
+      'a total label beside the tip',
+      '123.02 | Alimentos 19.68 | I.V.A. $142.70 | Total a pagar 21.41',
+      '142.70',
+    ],
     ['a dropped decimal point', 'PAN 85.50 | TOTAL 8550', '85.50'],
     ['an illegible total', 'TOTAL | EFECTIVO 100.00 | CAMBIO 14.50', '85.50'],
     ['an illegible label', 'SUBTOTAL 100.00 | IVA 16.00 | XQZRW 116.00', '116.00'],

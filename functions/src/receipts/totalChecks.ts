@@ -81,3 +81,21 @@ export function findItemSums(amounts: PrintedAmount[]): number[] {
     return isSum ? [cents] : [];
   });
 }
+
+/**
+ * Returns each amount next to a labelled total that is larger and that the VAT or the items add up
+ * to. On warped paper, the label is then beside the amount of an adjacent row.
+ */
+export function findShiftedTotals(amounts: PrintedAmount[]): number[] {
+  const vatInclusiveAmounts = findVatInclusiveAmounts(amounts);
+  return amounts.flatMap(({ kind, cents }, index) => {
+    if (kind !== 'total' && kind !== 'grandTotal') return [];
+    const itemSum = sum(getCents(amounts.slice(0, index), 'item'));
+    const verified = [...vatInclusiveAmounts, ...(itemSum === cents ? [] : [itemSum + cents])];
+    return amounts
+      .slice(Math.max(0, index - 1), index + 2)
+      .filter((neighbor) => neighbor.kind !== 'subtotal' && neighbor.cents > cents)
+      .map((neighbor) => neighbor.cents)
+      .filter((neighborCents) => verified.includes(neighborCents));
+  });
+}
