@@ -1,4 +1,4 @@
-import { GIVEN_NAMES, isSurname } from './personalNames';
+import { isNamePart } from './personalNames';
 
 const FUSED_TRADE =
   /^([a-z]{4,}?eria|abarrotes|miscelanea|farmacias?|restaurante|tacos|tortas|mariscos|carnitas|antojitos|hamburguesas|fonda|estetica|autolavado|refaccionaria|veterinaria|consultorio)([a-z]{4,})$/;
@@ -9,6 +9,6 @@ export function splitFusedName(word: string): string[] {
   const [, trade, remainder] = FUSED_TRADE.exec(word) ?? [];
   if (!trade || !remainder) return [word];
   const [, article, name] = FUSED_ARTICLE.exec(remainder) ?? [];
-  const isPersonalName = GIVEN_NAMES.has(remainder) || isSurname(remainder);
+  const isPersonalName = isNamePart(remainder);
   return article && name && !isPersonalName ? [trade, article, name] : [trade, remainder];
 }

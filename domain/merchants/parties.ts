@@ -1,5 +1,5 @@
 import { findBrand } from './brands';
-import { GIVEN_NAMES, isSurname } from './personalNames';
+import { GIVEN_NAMES, isNamePart, isSurname } from './personalNames';
 import { LEGAL_FORM, MONTHS, PARTICLES, wordSet } from './words';
 
 const ORGANISATIONS = wordSet(`
@@ -18,7 +18,6 @@ const PURPOSES = wordSet(`
 
 const isPurpose = (word: string) =>
   PURPOSES.has(word) || /\d/.test(word) || (MONTHS.has(word) && !GIVEN_NAMES.has(word));
-const isNamePart = (word: string) => GIVEN_NAMES.has(word) || isSurname(word);
 const isOrganisation = (words: readonly string[]) =>
   ORGANISATIONS.has(words[0] ?? '') || LEGAL_FORM.test(words.join(' '));
 

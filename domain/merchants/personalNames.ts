@@ -58,3 +58,5 @@ export const SURNAMES = wordSet(`
 
 export const isSurname = (word: string): boolean =>
   SURNAMES.has(word) || (word.length > 4 && word.endsWith('ez'));
+
+export const isNamePart = (word: string): boolean => GIVEN_NAMES.has(word) || isSurname(word);

@@ -1,10 +1,9 @@
-import { GIVEN_NAMES, isSurname } from '@alcorte/domain/merchants/personalNames';
+import { GIVEN_NAMES, isNamePart, isSurname } from '@alcorte/domain/merchants/personalNames';
 
 const MIN_NAME_LENGTH = 3;
 const MAX_FUSED_NAME_LENGTH = 30;
 const DOCTOR_TITLES = ['dra', 'dr'];
 
-const isNamePart = (word: string) => GIVEN_NAMES.has(word) || isSurname(word);
 
 /** The remainder of `letters` after each given name that it starts with. */
 function stripGivenName(letters: string): string[] {
