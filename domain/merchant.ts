@@ -6,7 +6,7 @@ import type { Transfer } from './merchants/transfer';
 import { MONTHS, wordsOf } from './merchants/words';
 import { fold } from './text';
 
-export interface Merchant {
+interface Merchant {
   /** What lists show. */
   name: string;
   /** What rules, search and recurring detection compare. A name has its descriptor's key. */

@@ -95,10 +95,10 @@ function computeTotalBalance(reading: AccountReading): Money | null {
     ),
   );
   const netAmount = sum(rows.filter(({ included }) => included).map(({ amount }) => amount));
-  const billed =
+  const billedAmount =
     reading.noInterestPayment ?? (openingBalance && subtract(openingBalance, netAmount));
-  const omitsPending = billed
-    ? compare(closingBalance, billed) <= 0
+  const omitsPending = billedAmount
+    ? compare(closingBalance, billedAmount) <= 0
     : compare(closingBalance, pending) < 0;
   return omitsPending ? add(closingBalance, pending) : closingBalance;
 }

@@ -38,8 +38,8 @@ function countStatementsSince(lastPeriodEnd: Day, today: Day): number {
 /** One account's months, from its first statement to the last that the bank should have issued. */
 export function listCoveredMonths(imports: readonly StatementImport[], today: Day): CoveredMonth[] {
   const periods = imports.flatMap((record) => getImportPeriod(record) ?? []);
-  const covered = periods.flatMap(listPeriodMonths).sort();
-  const [first, last] = [covered[0], covered.at(-1)];
+  const coveredMonths = periods.flatMap(listPeriodMonths).sort();
+  const [first, last] = [coveredMonths[0], coveredMonths.at(-1)];
   const lastPeriodEnd = periods
     .map(({ to }) => to)
     .sort()
@@ -48,7 +48,7 @@ export function listCoveredMonths(imports: readonly StatementImport[], today: Da
   return monthsThrough(first, addMonths(last, countStatementsSince(lastPeriodEnd, today))).map(
     (month) => ({
       month,
-      covered: covered.includes(month),
+      covered: coveredMonths.includes(month),
     }),
   );
 }

@@ -95,11 +95,11 @@ function listNearbyDayNumbers(date: Day): number[] {
 function matchDuplicates(rows: IndexedRow[], saved: Transaction[]): Map<number, Transaction> {
   const unmatchedRowsByKey = groupBy(rows, ({ amount, day }) => `${amount} ${day}`);
   const matches = new Map<number, Transaction>();
-  let unused = saved.map((row) => ({ row, day: dayNumber(getPrintedValues(row).date) }));
+  let unmatchedRows = saved.map((row) => ({ row, day: dayNumber(getPrintedValues(row).date) }));
   // The nearest date wins. `MATCH_PREDICATES` breaks ties, strictest first.
   for (const offset of [0, MAX_DAYS_APART, -MAX_DAYS_APART]) {
     for (const isMatch of MATCH_PREDICATES) {
-      unused = unused.filter(({ row, day }) => {
+      unmatchedRows = unmatchedRows.filter(({ row, day }) => {
         const candidates =
           unmatchedRowsByKey.get(`${getPrintedValues(row).amount} ${day + offset}`) ?? [];
         const index = candidates.findIndex((candidate) => isMatch(candidate, row));

@@ -47,8 +47,8 @@ export function payableCards(row: Transaction, accounts: readonly Account[]): Ac
 export function paidCardId(row: Transaction, { accounts, anchors }: Ledger): string | null {
   const cards = payableCards(row, accounts);
   if (cards.length === 0) return null;
-  const [card, rival] = findLikeliestCards(row, cards);
-  if (!card || rival) return null;
+  const [card, otherCandidate] = findLikeliestCards(row, cards);
+  if (!card || otherCandidate) return null;
   // A statement that closed after the payment would have listed it.
   const anchor = newestAnchors(anchors).get(card.id);
   return anchor?.importId && anchor.day >= row.date ? null : card.id;

@@ -28,7 +28,7 @@ export const isMerged = (row: ReviewRow): boolean => row.merged && row.tipOn !==
 /** A duplicate is part of the statement's sums, even though it isn't saved a second time. */
 const isAccountedFor = (row: ReviewRow) => isIncluded(row) || row.duplicateOf !== null;
 
-export interface StatementTotals {
+interface StatementTotals {
   charges: Money;
   credits: Money;
 }
@@ -59,13 +59,13 @@ export function computeVerdict(
   const getPrintedAmount = (row: ReviewRow) =>
     row.printed && !row.notCounted ? row.printed.amount : ZERO;
   const getEditedAmount = (row: ReviewRow) => (isAccountedFor(row) ? row.amount : ZERO);
-  const changed = rows.filter((row) => getPrintedAmount(row) !== getEditedAmount(row));
-  const [removed, added] = [
-    sumBySign(changed.map(getPrintedAmount)),
-    sumBySign(changed.map(getEditedAmount)),
+  const changedRows = rows.filter((row) => getPrintedAmount(row) !== getEditedAmount(row));
+  const [removedTotals, addedTotals] = [
+    sumBySign(changedRows.map(getPrintedAmount)),
+    sumBySign(changedRows.map(getEditedAmount)),
   ];
-  const moreCharges = subtract(added.charges, removed.charges);
-  const moreCredits = subtract(added.credits, removed.credits);
+  const moreCharges = subtract(addedTotals.charges, removedTotals.charges);
+  const moreCredits = subtract(addedTotals.credits, removedTotals.credits);
   const gap = subtract(reading.gap?.amount ?? ZERO, subtract(moreCredits, moreCharges));
   return {
     charges: add(printed.charges, moreCharges),

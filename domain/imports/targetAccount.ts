@@ -19,7 +19,7 @@ export const isSameKind = (reading: AccountReading, account: Account): boolean =
   account.type !== 'cash' && holdsDebt(account) === (reading.accountType === 'credit');
 
 /** The saved account that a statement belongs to, by its bank and last digits. */
-export function findMatchingAccount(part: Part, accounts: readonly Account[]): Account | null {
+function findMatchingAccount(part: Part, accounts: readonly Account[]): Account | null {
   const { reading } = part;
   const compatibleAccounts = accounts
     .filter((account) => isSameKind(reading, account) && account.currency === reading.currency)

@@ -18,7 +18,7 @@ export function findMismatch(reading: AccountReading, account: Account): Mismatc
   return last4 && account.last4s.length > 0 && !account.last4s.includes(last4) ? 'digits' : null;
 }
 
-export type Repetition =
+type Repetition =
   { kind: 'same-file'; importedAt: Instant } | { kind: 'overlap'; period: DayRange };
 
 /** Whether this file, or some of its period in this account, was imported before. */

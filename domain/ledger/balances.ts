@@ -126,7 +126,7 @@ export function balanceReader(
   };
 }
 
-export interface NetWorth {
+interface NetWorth {
   assets: Money;
   liabilities: Money;
   total: Money;

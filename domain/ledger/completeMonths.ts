@@ -5,7 +5,7 @@ import { listStatementCoverage, type CoverageSources } from './statementCoverage
 /** A ledger whose first row is later than this day of the month started part-way through it. */
 const LATEST_START_DAY = 5;
 
-export interface CompletenessInput extends CoverageSources {
+interface CompletenessInput extends CoverageSources {
   rowsByMonth: Readonly<Record<Month, readonly Transaction[]>>;
   today: Day;
 }

@@ -26,7 +26,7 @@ test('renaming a manual row updates its merchant key', () => {
 });
 
 const payment = { ...row, categoryId: 'card-payment', pairId: 'partner', counterAccountId: 'card' };
-const partner = {
+const pairedRow = {
   ...payment,
   id: 'partner',
   accountId: 'card',
@@ -36,15 +36,17 @@ const partner = {
 };
 
 test('a restored row is paired with its partner again', () => {
-  const ledger = createLedger([{ ...partner, pairId: null, counterAccountId: null }]);
-  expect(restoringChanges({ row: payment, partner }, 'restored', ledger)).toMatchObject([
+  const ledger = createLedger([{ ...pairedRow, pairId: null, counterAccountId: null }]);
+  expect(restoringChanges({ row: payment, partner: pairedRow }, 'restored', ledger)).toMatchObject([
     { id: 'restored', fields: { pairId: 'partner' } },
     { id: 'partner', fields: { pairId: 'restored', counterAccountId: 'debit' } },
   ]);
 });
 
 test('a restored row is unpaired when its partner no longer exists', () => {
-  expect(restoringChanges({ row: payment, partner }, 'restored', createLedger([]))).toEqual([
+  expect(
+    restoringChanges({ row: payment, partner: pairedRow }, 'restored', createLedger([])),
+  ).toEqual([
     put('transactions', { ...payment, id: 'restored', pairId: null, counterAccountId: null }),
   ]);
 });

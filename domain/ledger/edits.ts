@@ -5,7 +5,7 @@ import { pairingChanges } from '../imports/pairing';
 import { normalizeMerchant } from '../merchant';
 import { negate } from '../money';
 
-export type EditableFields = Pick<
+type EditableFields = Pick<
   Transaction,
   'accountId' | 'amount' | 'categoryId' | 'date' | 'deductible' | 'description' | 'note'
 >;

@@ -1,6 +1,6 @@
 import { isPositive, max, multiply, ratio, ZERO, type Money } from '../money';
 
-export interface Utilization {
+interface Utilization {
   /** Rounded down, so that the figure never names a threshold that its colour hasn't reached. */
   percent: number;
   level: 'low' | 'raised' | 'high';

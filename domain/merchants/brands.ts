@@ -86,14 +86,14 @@ function endsWord(words: readonly string[], length: number): boolean {
 function findLeadingBrand(words: readonly string[]): Brand | null {
   const text = words.join('').replace(/&/g, '');
   const candidates = (buckets ??= indexSpellings()).get(text.slice(0, BUCKET_LETTERS));
-  const found = candidates?.find(({ letters, minLength, isFusable }) =>
+  const matchedEntry = candidates?.find(({ letters, minLength, isFusable }) =>
     text.startsWith(letters)
       ? isFusable ||
         endsWord(words, letters.length) ||
         (letters.length > 2 && FUSED_ENDING.test(text.slice(letters.length)))
       : text.length >= minLength && letters.startsWith(text),
   );
-  return found?.brand ?? null;
+  return matchedEntry?.brand ?? null;
 }
 
 /** Only the start counts, since what follows is a place: `OXXO LIVERPOOL` is an Oxxo. */

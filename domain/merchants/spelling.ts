@@ -6,7 +6,7 @@ const ACRONYMS = wordSet('iva isr sat imss issste unam ipn uam uanl atm usa ine 
 const TITLES = wordSet('dr sr mr mrs st');
 
 /** The accented spelling of each folded word that has one. */
-export type Spellings = ReadonlyMap<string, string>;
+type Spellings = ReadonlyMap<string, string>;
 
 export function spellingsIn(printed: string): Spellings {
   if (!/[À-\u036f]/.test(printed)) return new Map();

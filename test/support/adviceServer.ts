@@ -36,14 +36,19 @@ export function openAdviceServer() {
   } = {}) {
     const login = { uid: randomUUID() };
     const target = buildTarget();
-    const save = (savedChanges) => writeToCloud(server.db, login.uid, savedChanges);
-    await save([
+    const saveChanges = (savedChanges) => writeToCloud(server.db, login.uid, savedChanges);
+    await saveChanges([
       put('users', { ...NEW_USER, plan: 'pro', ...user }),
       put('accounts', anAccount()),
       ...changes,
     ]);
     await server.call(login, registerDevice, target);
-    return { ...login, target, save, read: (name) => readRecords(server.db, name, login.uid) };
+    return {
+      ...login,
+      target,
+      save: saveChanges,
+      read: (name) => readRecords(server.db, name, login.uid),
+    };
   }
 
   function runJob(now = server.clock.now) {

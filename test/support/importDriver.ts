@@ -19,9 +19,9 @@ import { memoryDatabase } from './memoryDatabase';
 export async function openImportDriver(initialChanges = []) {
   const localStore = new LocalStore(await memoryDatabase(), GUEST);
   const { store } = await openStore(localStore);
-  const save = (changes) => localStore.save(changes);
+  const saveChanges = (changes) => localStore.save(changes);
   const getLedger = () => ({ ...store.getState().records, rows: selectAllRows(store.getState()) });
-  await save(initialChanges);
+  await saveChanges(initialChanges);
 
   function reviewUpload(upload, reviewFields = {}) {
     const ledger = getLedger();
@@ -39,19 +39,19 @@ export async function openImportDriver(initialChanges = []) {
     reviewUpload(buildReadyUpload(statement), reviewFields);
 
   async function confirmReview(review) {
-    await save(buildConfirmChanges(review, getLedger()));
+    await saveChanges(buildConfirmChanges(review, getLedger()));
     return getLedger().imports.find(({ id }) => id === review.part.id);
   }
 
   return {
-    save,
+    save: saveChanges,
     getLedger,
     reviewUpload,
     reviewStatement,
     confirmReview,
     importStatement: (statement, reviewFields = {}) =>
       confirmReview(reviewStatement(statement, reviewFields)),
-    undoImport: (record) => save(undoImport(record, getLedger()).changes),
+    undoImport: (record) => saveChanges(undoImport(record, getLedger()).changes),
     getBalance: (accountId) => selectBalances(store.getState()).get(accountId).amount,
     getTotals: (month) => selectTotals(store.getState(), month, 'MXN'),
   };

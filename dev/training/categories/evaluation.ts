@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import type { Categorizer, Movement } from '../../../functions/src/categories/categorizer';
 import { CONFIDENCE } from '../../../functions/src/categories/types';
 
-export interface LabelledMovement extends Movement {
+interface LabelledMovement extends Movement {
   /** Every acceptable category id, separated by `/`. */
   expected: string;
 }

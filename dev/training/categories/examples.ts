@@ -6,7 +6,7 @@ import { seededRandom, type Random } from '../../samples/random';
 import type { Example } from '../trainClassifier';
 import { BUSINESS_NAMES, NEUTRAL_NAMES } from './businessNames';
 
-/** A wrong guess among these would distort totals or deductions, so only rules assign them. */
+/** A misclassification among these would distort totals or deductions, so only rules assign them. */
 const RULE_ONLY_LABELS = new Set(['card-payment', 'own-transfer', 'sent', 'loans', 'donations']);
 const VARIANT_COUNTS = { leading: 2, hint: 4, trade: 6, qualifier: 6, businessName: 6 };
 const UNINFORMATIVE_EXAMPLE_COUNT = 3000;

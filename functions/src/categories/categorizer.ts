@@ -26,7 +26,7 @@ export interface Movement {
   accountType: 'debit' | 'credit';
 }
 
-export interface Suggestion {
+interface Suggestion {
   categoryId: string;
   confidence: number;
   merchant: string;
@@ -34,7 +34,7 @@ export interface Suggestion {
 
 export type Categorizer = (movement: Movement) => Suggestion;
 
-export interface CategorizerOptions {
+interface CategorizerOptions {
   /** Adds the trained model. Only the server decides this, from the member's plan. */
   smart: boolean;
   history?: readonly ConfirmedRow[];

@@ -35,7 +35,8 @@ function matchParty({ party, isPerson }: Transfer): CategoryMatch | null {
 
 function matchConcept({ concept }: Transfer): CategoryMatch | null {
   const match = matchConceptKeywords(concept);
-  // `ahorro` does not prove that the other account is the user's, and a wrong guess hides spending.
+  // `ahorro` does not prove that the other account is the user's, and a misclassification hides
+  // spending.
   return match?.categoryId === 'own-transfer'
     ? createMatch('own-transfer', CONFIDENCE.medium)
     : match;
@@ -70,7 +71,7 @@ export function categorizeCharge(
   if (wordings.PLAN_CONVERSION.test(wording)) return UNKNOWN_MATCH;
   if (wordings.UTILITY_BILL.test(wording)) return createMatch('utilities', CONFIDENCE.reliable);
   const unnamedMatch = matchUnnamedCharge(wording);
-  // A bank's wording is weaker evidence than a keyword, but stronger than the model's guess.
+  // A bank's wording is weaker evidence than a keyword, but stronger than the model's prediction.
   if (unnamedMatch) return matchSeller(seller, matchMerchantKeywords) ?? unnamedMatch;
   return matchSeller(seller, matchBusiness) ?? UNKNOWN_MATCH;
 }

@@ -14,7 +14,7 @@ const KEYWORD_WEIGHT = 1.2;
 
 const classify = loadClassifier(model);
 
-/** Consults the trained model where the keywords are silent, weak or in conflict. */
+/** Uses the trained model when the keyword matches are absent, weak or conflicting. */
 export function matchWithModel(words: readonly string[]): CategoryMatch | null {
   if (isPersonalName(words)) return null;
   const keywordMatch = matchMerchantKeywords(words);

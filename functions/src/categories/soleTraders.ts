@@ -4,7 +4,6 @@ const MIN_NAME_LENGTH = 3;
 const MAX_FUSED_NAME_LENGTH = 30;
 const DOCTOR_TITLES = ['dra', 'dr'];
 
-
 /** The remainder of `letters` after each given name that it starts with. */
 function stripGivenName(letters: string): string[] {
   const remainders: string[] = [];

@@ -8,7 +8,7 @@ export interface CategoryMatch {
 export const CONFIDENCE = {
   certain: 0.97,
   high: 0.9,
-  /** The lowest confidence that promises a correct answer 95% of the time. */
+  /** The lowest confidence at which 95% of the predictions are expected to be correct. */
   reliable: 0.8,
   medium: 0.65,
   low: 0.2,

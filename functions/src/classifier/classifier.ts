@@ -18,13 +18,13 @@ export interface ClassifierModel {
 
 export const IDF_STEP = 1 / 16;
 
-export interface Prediction {
+interface Prediction {
   label: string;
   probability: number;
 }
 
 /** Every label with its probability, the likeliest first. */
-export type Classifier = (text: string) => [Prediction, ...Prediction[]];
+type Classifier = (text: string) => [Prediction, ...Prediction[]];
 
 export function softmax(
   vector: SparseVector,

@@ -8,12 +8,13 @@ import { buildSources } from '../../support/insights';
 function listYearFindings(rowsPerMonth, seed) {
   const months = buildSteadyMonths({ lastMonth: '2026-12', monthCount: 12, rowsPerMonth, seed });
   return months.flatMap(({ month, accounts }, index) => {
-    const collect = (name) => months.slice(0, index + 1).flatMap((imported) => imported[name]);
+    const collectRecords = (name) =>
+      months.slice(0, index + 1).flatMap((imported) => imported[name]);
     const fields = {
       accounts,
-      rows: collect('transactions'),
-      anchors: collect('anchors'),
-      imports: collect('imports'),
+      rows: collectRecords('transactions'),
+      anchors: collectRecords('anchors'),
+      imports: collectRecords('imports'),
     };
     return [3, 14, 28].flatMap((dayCount) =>
       detectInsights(buildSources({ ...fields, today: addDays(lastDayOf(month), dayCount) })),

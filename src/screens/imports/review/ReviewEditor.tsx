@@ -15,7 +15,7 @@ import { ReviewList } from './ReviewList';
 import { ReviewNotices } from './ReviewNotices';
 import { ReviewSheets, type ReviewSheet } from './ReviewSheets';
 import { SelectionBar } from './SelectionBar';
-import { SummaryCard } from './SummaryCard';
+import { StatementSummaryCard } from './StatementSummaryCard';
 import type { ReviewResult } from './useCloseReview';
 import { useReview } from './useReview';
 import { useRowActions } from './useRowActions';
@@ -128,7 +128,10 @@ export function ReviewEditor({
       >
         {query === null && (
           <>
-            <SummaryCard state={state} onChangeAccount={() => setSheet({ type: 'account' })} />
+            <StatementSummaryCard
+              state={state}
+              onChangeAccount={() => setSheet({ type: 'account' })}
+            />
             <ReviewNotices
               state={state}
               otherParts={otherParts}

@@ -22,7 +22,7 @@ const VERDICT_STYLES: Record<Verdict['check'], { tone: Tone; icon: IconName }> =
   edited: { tone: 'info', icon: 'pencil' },
 };
 
-export function SummaryCard({
+export function StatementSummaryCard({
   state,
   onChangeAccount,
 }: {
