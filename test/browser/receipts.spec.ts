@@ -6,6 +6,7 @@ import { button, input, openAsGuest, openTab, sheet, shown } from './support/app
 import { LAUNCH_OPTIONS } from './support/phone';
 import { expect, test } from './support/test';
 
+const HAVE_ENOUGH_DATA = 4;
 const RECEIPT_LINES = [
   '^Cadena Comercial Oxxo, S.A. de C.V.',
   'FOLIO 4471\t03/12/2024 14:32',
@@ -32,6 +33,13 @@ async function pickFromGallery(page, buffer) {
   const fileChooser = page.waitForEvent('filechooser');
   await button(page, 'Elegir de la galería').click();
   await (await fileChooser).setFiles({ name: 'ticket.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+async function takePhoto(page) {
+  // In a browser, expo-camera reports ready before the video has a frame.
+  await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
+  await button(page, 'Tomar foto').click();
+  await expect(button(page, 'Leer ticket')).toBeVisible();
 }
 
 test('check 7: a denied camera shows an explanation, a settings link and the gallery', async ({
@@ -94,15 +102,14 @@ test.describe('with the camera allowed', () => {
 
   test('a camera photo is previewed and can be retaken', async ({ page }) => {
     await openReceiptScreen(page);
-    await button(page, 'Tomar foto').click();
-    await expect(button(page, 'Leer ticket')).toBeVisible();
+    await takePhoto(page);
     await button(page, 'Repetir').click();
     await expect(button(page, 'Tomar foto')).toBeEnabled();
   });
 
   test('offline, extraction is disabled and manual entry is offered', async ({ page, context }) => {
     await openReceiptScreen(page);
-    await button(page, 'Tomar foto').click();
+    await takePhoto(page);
     await context.setOffline(true);
     await expect(shown(page, 'Necesita conexión')).toBeVisible();
     await expect(button(page, 'Leer ticket')).toBeDisabled();
