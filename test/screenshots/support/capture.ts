@@ -8,6 +8,7 @@ import type { Language, Step } from './steps';
 import { applyVariant, expandViewport, VARIANTS, waitForIdle } from './variants';
 
 const OUTPUT_DIRECTORY = join(BUILD, 'screenshots');
+const STEP_TIMEOUT_MS = 20_000;
 const LOCALES = { es: 'es-MX', en: 'en-US' };
 
 /** Runs `steps` from the current state, then checks and saves each variant as `name`. */
@@ -17,6 +18,7 @@ type Capture = (name: string, ...steps: Step[]) => Promise<void>;
 async function captureState(page: Page, language: Language, name: string, steps: Step[]) {
   const [defaultVariant] = VARIANTS[language];
   for (const step of steps) await step(page, language);
+  await waitForIdle(page);
   await page
     .getByLabel(common[language].loading)
     .filter({ visible: true })
@@ -49,6 +51,7 @@ export function captureScreens(
     test(`${title} (${language})`, async ({ newPhone }) => {
       const [{ colorScheme }] = VARIANTS[language];
       const page = await newPhone({ locale: LOCALES[language], colorScheme });
+      page.setDefaultTimeout(STEP_TIMEOUT_MS);
       await runCaptures(page, async (name, ...steps) => {
         const defects = await captureState(page, language, name, steps).catch((error) => [
           error.message,
