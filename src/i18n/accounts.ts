@@ -88,7 +88,7 @@ export const accounts = strings(
     creditLimit: 'Credit limit',
     statementDay: 'Closing day',
     dueDay: 'Due day',
-    dayOfMonth: 'Day {{day}} of each month',
+    dayOfMonth: 'Day {{day}}',
     balance: 'Balance',
     debt: 'Debt',
     credit: 'In your favor',

@@ -44,11 +44,11 @@ export const privacyNotice = strings(
     sections: {
       data: {
         title: 'What data we use',
-        text: 'Financial data that you upload or type: accounts, their last four digits, balances, transactions with the bank’s text, budgets and goals.\nIf you create an account: your name, e-mail, plan, language, time zone and preferences, your chat messages, the patterns and advice that we compute for you, and the identifier that your phone uses to receive notifications.\nTo apply limits, we count your readings, questions and attempts, and keep a fingerprint of each file, from which its content can’t be recovered.\nWe collect no advertising identifiers, location or contacts, and use no analytics tools.',
+        text: 'Financial data that you upload or type: accounts, their last four digits, balances, transactions with the bank’s text, budgets and goals.\nIf you create an account: your name, email, plan, language, time zone and preferences, your chat messages, the patterns and advice that we compute for you, and the identifier that your phone uses to receive notifications.\nTo apply limits, we count your readings, questions and attempts, and keep a fingerprint of each file, from which its content can’t be recovered.\nWe collect no advertising identifiers, location or contacts, and use no analytics tools.',
       },
       purposes: {
         title: 'What for',
-        text: 'Only to provide the service: to read and categorise your transactions, show you your finances, back them up, notify you and apply your plan’s limits. With Pro, also to answer your questions and give you advice.\nWhat categorisation learns from your transactions is used only for you. We ask for your consent before your first file is sent.',
+        text: 'Only to provide the service: to read and categorize your transactions, show you your finances, back them up, notify you and apply your plan’s limits. With Pro, also to answer your questions and give you advice.\nWhat categorization learns from your transactions is used only for you. We ask for your consent before your first file is sent.',
       },
       guest: {
         title: 'Without an account',
@@ -64,7 +64,7 @@ export const privacyNotice = strings(
       },
       rights: {
         title: 'Your rights (ARCO)',
-        text: 'Access: export your data in Settings. Rectification: edit it in the app. Cancellation: delete your account or erase your data in Settings, which also withdraws your consent. Objection: turn off advice and notifications.\nYou can also exercise them by writing to us from your account’s e-mail address.',
+        text: 'Access: export your data in Settings. Rectification: edit it in the app. Cancellation: delete your account or erase your data in Settings, which also withdraws your consent. Objection: turn off advice and notifications.\nYou can also exercise them by writing to us from your account’s email address.',
       },
       retention: {
         title: 'How long we keep it',

@@ -44,7 +44,7 @@ export const terms = strings(
     sections: {
       service: {
         title: 'The service',
-        text: 'Alcorte reads the statements and receipts that you upload and organises your finances. It does not connect to your bank and has no tie to it. By using the app you accept these terms and the privacy notice.',
+        text: 'Alcorte reads the statements and receipts that you upload and organizes your finances. It does not connect to your bank and has no tie to it. By using the app you accept these terms and the privacy notice.',
       },
       accuracy: {
         title: 'Check what we read',

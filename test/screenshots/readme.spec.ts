@@ -31,7 +31,9 @@ async function captureScreen(page, path: string): Promise<Buffer> {
 
 test('the README’s image', async ({ newPhone }) => {
   const options = { viewport: VIEWPORT, deviceScaleFactor: SCALE };
-  const changes = buildTypicalData(GUEST_TODAY);
+  const changes = buildTypicalData(GUEST_TODAY).filter(
+    ({ collection }) => collection !== 'imports',
+  );
   // Review has its own phone, because an unfinished review would head the dashboard.
   const [reviewPage, ledgerPage] = [await newPhone(options), await newPhone(options)];
   await openWithGuestClock(reviewPage, [...changes, ...UPLOAD_CHANGES.matching]);

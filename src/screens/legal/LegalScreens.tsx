@@ -29,8 +29,9 @@ function LegalDocument({ name }: { name: 'privacy' | 'terms' }) {
           {t('revised', { date: format.day(REVISION_DATE, 'long') })}
         </Text>
       </HeadlineCard>
+      {/* The cards are focusable so that a hardware keyboard can scroll the document. */}
       {Object.values(sections).map(({ title, text }) => (
-        <Card key={title} title={title}>
+        <Card key={title} title={title} tabIndex={0}>
           {text.split('\n').map((paragraph) => (
             <Text key={paragraph} color="muted" selectable>
               {paragraph}
