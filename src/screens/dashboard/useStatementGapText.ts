@@ -18,7 +18,11 @@ export function useStatementGapText(month: Month): string | null {
   const lastDataDay = useAppSelector(selectDataThrough) ?? '';
   const gaps = listStatementCoverage(sources, useMonthRows(month), rangeOfMonth(month)).flatMap(
     ({ account: { name }, gap }) =>
-      gap && gap.from <= lastDataDay ? [{ name, period: format.range(gap) }] : [],
+      {
+if (!gap || gap.from > lastDataDay) return [];
+const to = gap.to < lastDataDay ? gap.to : lastDataDay;
+return [{ name, period: format.range({ from: gap.from, to }) }];
+},
   );
   if (gaps.length === 0) return null;
   const entries = [...groupBy(gaps, ({ period }) => period)].map(
