@@ -17,12 +17,11 @@ export function useStatementGapText(month: Month): string | null {
   const sources = { accounts: useRecords('accounts'), imports: useRecords('imports') };
   const lastDataDay = useAppSelector(selectDataThrough) ?? '';
   const gaps = listStatementCoverage(sources, useMonthRows(month), rangeOfMonth(month)).flatMap(
-    ({ account: { name }, gap }) =>
-      {
-if (!gap || gap.from > lastDataDay) return [];
-const to = gap.to < lastDataDay ? gap.to : lastDataDay;
-return [{ name, period: format.range({ from: gap.from, to }) }];
-},
+    ({ account: { name }, gap }) => {
+      if (!gap || gap.from > lastDataDay) return [];
+      const to = gap.to < lastDataDay ? gap.to : lastDataDay;
+      return [{ name, period: format.range({ from: gap.from, to }) }];
+    },
   );
   if (gaps.length === 0) return null;
   const entries = [...groupBy(gaps, ({ period }) => period)].map(

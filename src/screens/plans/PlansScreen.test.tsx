@@ -25,13 +25,13 @@ const renderAsMember = (membership, billing = null) =>
 
 test('a build without billing says so and offers no purchase', async () => {
   await renderAsMember({});
-  expect(screen.getByText('Las compras aún no están disponibles.')).toBeOnTheScreen();
+  expect(await screen.findByText('Las compras aún no están disponibles.')).toBeOnTheScreen();
   expect(screen.queryByText('Elegir Pro')).toBeNull();
 });
 
 test('an expired trial shows the Free plan', async () => {
   await renderAsMember({ trialEndsAt: addDaysToNow(-1) });
-  expect(screen.getByText('Sin costo y sin fecha de vencimiento.')).toBeOnTheScreen();
+  expect(await screen.findByText('Sin costo y sin fecha de vencimiento.')).toBeOnTheScreen();
 });
 
 test('a trial names the purchased plan that follows it', async () => {
@@ -40,13 +40,13 @@ test('a trial names the purchased plan that follows it', async () => {
     plan: 'plus',
     planEndsAt: addDaysToNow(30),
   });
-  expect(screen.getByText(/pasas a Plus con todos tus datos/)).toBeOnTheScreen();
+  expect(await screen.findByText(/pasas a Plus con todos tus datos/)).toBeOnTheScreen();
 });
 
 test('a purchase that the server has not granted is shown as pending', async () => {
   await renderAsMember({}, createBilling({ getPlan: async () => 'pro' }));
   expect(await screen.findByText(/esperamos su confirmación/)).toBeOnTheScreen();
-  expect(screen.getByText('Sin costo y sin fecha de vencimiento.')).toBeOnTheScreen();
+  expect(await screen.findByText('Sin costo y sin fecha de vencimiento.')).toBeOnTheScreen();
 });
 
 test('a failed purchase shows an error', async () => {
@@ -54,12 +54,12 @@ test('a failed purchase shows an error', async () => {
     {},
     createBilling({ purchase: () => Promise.reject(new Error('declined')) }),
   );
-  await userEvent.press(screen.getByText('Elegir Pro'));
+  await userEvent.press(await screen.findByText('Elegir Pro'));
   expect(await screen.findByText(/La tienda no pudo completar/)).toBeOnTheScreen();
 });
 
 test('guest usage counts each file once', async () => {
   const changes = ['first', 'first', 'second'].map((fileId) => recordGuestRead('receipts', fileId));
   await renderInApp(<PlansScreen />, { changes });
-  expect(screen.getByText('2 de 5')).toBeOnTheScreen();
+  expect(await screen.findByText('2 de 5')).toBeOnTheScreen();
 });
