@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState, type ComponentType } from 'react';
+import { screensEnabled } from 'react-native-screens';
 import { BackgroundWork } from '../background/BackgroundWork';
 import { ConfirmDialog, ConfirmProvider } from '../components/overlays/ConfirmProvider';
 import { OverlayHost } from '../components/overlays/OverlayHost';
@@ -15,6 +16,14 @@ import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
 
 const Stack = createStackNavigator<StackRoutes>();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Without `flex`, a card grows with its list and the list mounts every row.
+  cardStyle: { flex: 1 },
+  // Without native screens, a detached list measures its rows as zero and also mounts them all.
+  detachPreviousScreen: screensEnabled(),
+};
 
 export function RootNavigator() {
   const { status, isLaunchSession } = useSession();
@@ -39,8 +48,7 @@ export function RootNavigator() {
       <ToastProvider>
         <ConfirmProvider>
           <OverlayHost>
-            {/* Without `flex`, a card grows with its list and the list mounts every row. */}
-            <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
               {rootRoute === 'Welcome' ? (
                 <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
               ) : (
