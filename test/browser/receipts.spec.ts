@@ -2,7 +2,7 @@ import { put } from '@alcorte/domain/changes';
 import sharp from 'sharp';
 import { renderPhoto } from '../../dev/samples/receipts/renderPhoto';
 import { anAccount } from '../../dev/samples/records';
-import { button, input, openAsGuest, openTab, sheet, shown } from './support/app';
+import { button, input, openAsGuest, sheet, shown } from './support/app';
 import { LAUNCH_OPTIONS } from './support/phone';
 import { expect, test } from './support/test';
 
@@ -92,8 +92,7 @@ test.describe('with the camera allowed', () => {
     await button(page, 'Confirmar').click();
     await expect(shown(page, 'Ticket guardado')).toBeVisible();
 
-    await openTab(page, 'Movimientos');
-    await page.reload();
+    await page.goto('/transactions');
     await shown(page, 'Oxxo de la esquina').click();
     await expect(input(sheet(page), 'Monto')).toHaveValue('85.50');
     await expect(button(sheet(page), 'Cuenta: Cartera')).toBeVisible();
