@@ -93,11 +93,11 @@ test('a paused user is due again as soon as their phone registers', async () => 
 test('one user’s failure does not stop the others, and is retried an hour later', async () => {
   const server = openAdviceServer();
   const [brokenUser, otherUser] = await Promise.all([server.addUser(), server.addUser()]);
-  await brokenUser.save([patch('accounts', 'debit', { type: 'unknown' })]);
+  await brokenUser.save([patch('users', USER_ID, { plan: 'unknown' })]);
   await server.runJob();
   expect(server.pushes).toMatchObject([otherUser.target]);
 
-  await brokenUser.save([patch('accounts', 'debit', { type: 'debit' })]);
+  await brokenUser.save([patch('users', USER_ID, { plan: 'pro' })]);
   await server.runJob(NOON + HOUR_MS);
   expect(server.pushes).toMatchObject([otherUser.target, brokenUser.target]);
 });

@@ -6,7 +6,7 @@ import { renderPaper } from './renderPaper';
 const [WIDTH, HEIGHT] = [1500, 2000];
 
 const DEFAULT_OPTIONS = {
-  font: 'monospace',
+  font: 'DejaVu Sans Mono, monospace',
   lineHeight: 29,
   dotsPerLine: 576,
   rotationDegrees: 0,

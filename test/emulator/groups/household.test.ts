@@ -69,6 +69,7 @@ test('counts a transfer once when the accounts need more than one query', async 
   await saveChanges(member, [
     ...accounts.map((account) => put('accounts', account)),
     put('accounts', anAccount({ id: 'visa', type: 'credit' })),
+    putAnchor('500.00', 'visa'),
     putExpense('100.00', {
       accountId: 'account-0',
       categoryId: 'card-payment',
@@ -76,7 +77,7 @@ test('counts a transfer once when the accounts need more than one query', async 
     }),
   ]);
   expect((await fetchHousehold()).balances).toMatchObject([
-    { assets: '-100.00', liabilities: '-100.00' },
+    { assets: '-100.00', liabilities: '400.00' },
   ]);
 });
 
