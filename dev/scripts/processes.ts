@@ -57,7 +57,8 @@ export function script(main: () => Promise<unknown>): void {
     ending = true;
     if (error) console.error(error instanceof SetupError ? error.message : error);
     await Promise.all([...running].map(stop));
-    process.exit(code);
+    // `process.exit` drops the output that is still queued for a full pipe.
+    process.stdout.write('', () => process.exit(code));
   }
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void end(130));
   process.on('uncaughtException', (error) => void end(1, error));
