@@ -92,6 +92,7 @@ test.describe('with the camera allowed', () => {
     await button(page, 'Confirmar').click();
     await expect(shown(page, 'Ticket guardado')).toBeVisible();
 
+    await expect(page).not.toHaveURL(/receipt/);
     await page.goto('/transactions');
     await shown(page, 'Oxxo de la esquina').click();
     await expect(input(sheet(page), 'Monto')).toHaveValue('85.50');

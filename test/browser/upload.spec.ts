@@ -69,7 +69,8 @@ test('check 1: a guest uploads a statement, reviews its categories and confirms 
 
   await expect(shown(page, '$15,464.50')).toBeVisible();
   await expect(shown(page, '$335.50')).toBeVisible();
-  await page.goto('/');
+  await expect(page).not.toHaveURL(/review/);
+  await page.reload();
   await openTab(page, 'Movimientos');
   await expect(shown(page, /^4 movimientos$/)).toBeVisible();
   await expect(button(page, /^Oxxo −\$85\.50 Súper/)).toBeVisible();
