@@ -1,5 +1,7 @@
 import { Dimensions } from 'react-native';
 
+const HIDDEN_SCREEN_SELECTOR = '[aria-hidden="true"]:has([tabindex="0"])';
+
 /**
  * A phone detaches an inactive screen, but a browser only marks it `aria-hidden` and leaves its
  * controls focusable. `inert` removes them from the focus order.
@@ -10,6 +12,16 @@ function makeHiddenScreensInert(): void {
       if (target instanceof HTMLElement) target.inert = target.ariaHidden === 'true';
     }
   }).observe(document.body, { subtree: true, attributeFilter: ['aria-hidden'] });
+
+  // The screen under a deep link mounts already hidden, so its attribute never changes.
+  new MutationObserver((mutations) => {
+    for (const node of mutations.flatMap(({ addedNodes }) => Array.from(addedNodes))) {
+      if (!(node instanceof HTMLElement)) continue;
+      node
+        .querySelectorAll(HIDDEN_SCREEN_SELECTOR)
+        .forEach((screen) => screen.setAttribute('inert', ''));
+    }
+  }).observe(document.body, { subtree: true, childList: true });
 }
 
 /** A browser has no system font scale, so `<html data-font-scale>` sets it at the next resize. */
